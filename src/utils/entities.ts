@@ -1,0 +1,82 @@
+export interface Law {
+  id: string;
+  title: string;
+  shortTitle: string;
+  /** The name on a filter chip, such as 个保法. */
+  abbreviation: string;
+  /** One character for the Library's row. */
+  badge: string;
+  /** Other names that people cite it by. */
+  aliases: string[];
+  versionLabel: string;
+  adoptedOn: string;
+  effectiveOn: string;
+  /** Enactment history, oldest first. */
+  history: string[];
+  sourceName: string;
+  sourceUrl: string;
+  retrievedOn: string;
+  summary: string;
+  articleCount: number;
+  order: number;
+  /** The article of this law that repeals the laws it names in 《》. */
+  repealingArticleNo?: number;
+}
+
+export type TocLevel = 'part' | 'subpart' | 'chapter' | 'section';
+
+export interface TocNode {
+  id: string;
+  lawId: string;
+  level: TocLevel;
+  title: string;
+  parentId: string | null;
+  order: number;
+  firstArticleNo: number;
+  lastArticleNo: number;
+}
+
+/** A half-open range of UTF-16 offsets. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface ArticleTarget {
+  articleId: string;
+  /** Indexes into `splitParts(article.text)`; empty when the whole article is meant. */
+  parts: number[];
+}
+
+/** A span of an article's text that cites articles or a contents node. It stays within one line. */
+export type Reference = Span &
+  ({ targets: ArticleTarget[] } | { nodeId: string });
+
+export interface Article {
+  id: string;
+  lawId: string;
+  number: number;
+  label: string;
+  tocNodeId: string;
+  text: string;
+  searchText: string;
+  /** In text order, never overlapping; absent when there are none. */
+  references?: Reference[];
+}
+
+export interface ContentMeta {
+  contentVersion: string;
+  totalArticles: number;
+  /** True for the invented library that stands in when the real text is not at hand. */
+  isSample: boolean;
+  /** Two strings of equal length: each traditional character, and its simplified form. */
+  variants: { traditional: string; simplified: string };
+}
+
+/** Laws in order; nodes and articles in law order, then reading order. */
+export interface Statutes {
+  meta: ContentMeta;
+  laws: Law[];
+  tocNodes: TocNode[];
+  articles: Article[];
+}

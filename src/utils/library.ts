@@ -1,0 +1,77 @@
+import type { Article, ContentMeta, Law, Statutes, TocNode } from './entities';
+
+export function articleIdOf(lawId: string, number: number): string {
+  return `${lawId}-${number}`;
+}
+
+function byId<T extends { id: string }>(rows: T[]): Map<string, T> {
+  const map = new Map<string, T>();
+  rows.forEach(row => map.set(row.id, row));
+  return map;
+}
+
+/** Look-ups over the loaded statutes. */
+export class Library {
+  readonly meta: ContentMeta;
+  readonly laws: readonly Law[];
+  readonly tocNodes: readonly TocNode[];
+  readonly articles: readonly Article[];
+  private readonly lawById: Map<string, Law>;
+  private readonly nodeById: Map<string, TocNode>;
+  private readonly articleById: Map<string, Article>;
+  private citingArticles?: Article[];
+
+  constructor({ meta, laws, tocNodes, articles }: Statutes) {
+    this.meta = meta;
+    this.laws = laws;
+    this.tocNodes = tocNodes;
+    this.articles = articles;
+    this.lawById = byId(laws);
+    this.nodeById = byId(tocNodes);
+    this.articleById = byId(articles);
+  }
+
+  law(id: string): Law | undefined {
+    return this.lawById.get(id);
+  }
+
+  node(id: string): TocNode | undefined {
+    return this.nodeById.get(id);
+  }
+
+  article(id: string): Article | undefined {
+    return this.articleById.get(id);
+  }
+
+  articleByNumber(lawId: string, number: number): Article | undefined {
+    return this.article(articleIdOf(lawId, number));
+  }
+
+  lawOf({ lawId }: Article | TocNode): Law {
+    const law = this.law(lawId);
+    if (!law) throw new Error(`The library lacks the law ${lawId}`);
+    return law;
+  }
+
+  /** The nodes from the law's top level down to this one. */
+  pathTo(nodeId: string | null): TocNode[] {
+    const node = nodeId === null ? undefined : this.node(nodeId);
+    return node ? [...this.pathTo(node.parentId), node] : [];
+  }
+
+  /** Ids of the other articles that this one cites, each once. */
+  cites(article: Article): string[] {
+    const ids = (article.references ?? [])
+      .flatMap(reference => ('targets' in reference ? reference.targets : []))
+      .map(target => target.articleId);
+    return [...new Set(ids)].filter(id => id !== article.id);
+  }
+
+  citedBy(article: Article): Article[] {
+    this.citingArticles ??= this.articles.filter(other => other.references);
+    return this.citingArticles.filter(
+      other =>
+        other.lawId === article.lawId && this.cites(other).includes(article.id),
+    );
+  }
+}

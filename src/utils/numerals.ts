@@ -1,0 +1,57 @@
+const DIGITS = '零一二三四五六七八九';
+const UNITS = ['', '十', '百', '千'];
+
+function digitValue(char: string): number {
+  if (char >= '0' && char <= '9') return Number(char);
+  if (char === '〇') return 0;
+  return char === '两' ? 2 : DIGITS.indexOf(char);
+}
+
+function parsePositional(chars: string[]): number | null {
+  const digits = chars.map(digitValue);
+  return digits.includes(-1) ? null : Number(digits.join(''));
+}
+
+function parseWithUnits(chars: string[]): number | null {
+  let total = 0;
+  let digit: number | null = null;
+  let lastPower = UNITS.length;
+  for (const char of chars) {
+    const power = UNITS.indexOf(char);
+    if (power > 0) {
+      if (power >= lastPower || (digit === null && power > 1)) return null;
+      total += (digit ?? 1) * 10 ** power;
+      digit = null;
+      lastPower = power;
+    } else {
+      const value = digitValue(char);
+      if (value < 0 || digit !== null) return null;
+      if (value > 0) digit = value;
+    }
+  }
+  return total + (digit ?? 0);
+}
+
+/** Reads half-width digits or Chinese numerals; null when the text is no well-formed numeral. */
+export function parseNumeral(text: string): number | null {
+  if (text === '') return null;
+  const chars = text.split('');
+  return chars.some(char => UNITS.includes(char))
+    ? parseWithUnits(chars)
+    : parsePositional(chars);
+}
+
+/** Spells 1 to 9,999 as statutes do: 十二, 一百一十, 一千零七十七. */
+export function toChineseNumeral(value: number): string {
+  return String(value)
+    .split('')
+    .map((digit, index, { length }) =>
+      digit === '0'
+        ? '零'
+        : `${DIGITS[Number(digit)]}${UNITS[length - 1 - index]}`,
+    )
+    .join('')
+    .replace(/零+/g, '零')
+    .replace(/零$/, '')
+    .replace(/^一十/, '十');
+}
