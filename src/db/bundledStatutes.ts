@@ -1,0 +1,11 @@
+import type { Statutes } from '../utils/entities';
+import version from './generated/version.json';
+import type { StatuteBundle } from './statuteCopy';
+
+export const bundledStatutes: StatuteBundle = {
+  contentVersion: version.contentVersion,
+  async load() {
+    const asset = await import('./generated/statutes.json');
+    return asset.default as Statutes;
+  },
+};

@@ -1,0 +1,14 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
+import type { Platform } from './types';
+
+export const devicePlatform: Platform = {
+  async share(message) {
+    await Share.share({ message });
+    return 'offered';
+  },
+  copy: async text => Clipboard.setString(text),
+  openUrl: async url => Linking.openURL(url),
+  announce: message => AccessibilityInfo.announceForAccessibility(message),
+  isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
+};

@@ -1,0 +1,48 @@
+import type { Platform } from './types';
+
+// The user cancelled, or the sheet is still open from an earlier tap.
+const HARMLESS_SHARE_ERRORS = ['AbortError', 'InvalidStateError'];
+const ANNOUNCEMENT_LIFE_MS = 5000;
+
+// Screen readers speak changes only to a region that was already on the page.
+const liveRegion = document.body.appendChild(document.createElement('div'));
+liveRegion.setAttribute('aria-live', 'polite');
+liveRegion.style.cssText =
+  'position:fixed;top:0;width:1px;height:1px;overflow:hidden;white-space:nowrap;clip-path:inset(50%)';
+
+export const devicePlatform: Platform = {
+  async share(text) {
+    if (!navigator.share) return 'unavailable';
+    try {
+      await navigator.share({ text });
+    } catch (error) {
+      if (!HARMLESS_SHARE_ERRORS.includes((error as Error).name)) throw error;
+    }
+    return 'offered';
+  },
+
+  copy: async text => navigator.clipboard.writeText(text),
+
+  // With `noopener`, window.open returns null whether it was blocked or not.
+  // So open a blank tab, cut its tie to this one, and follow a link inside it.
+  async openUrl(url) {
+    const tab = window.open('', '_blank');
+    if (!tab) throw new Error('The browser blocked the new tab');
+    tab.opener = null;
+    const link = tab.document.createElement('a');
+    link.href = url;
+    link.rel = 'noreferrer';
+    link.click();
+  },
+
+  // A new element each time, so that a repeated message is spoken again.
+  announce(message) {
+    const line = document.createElement('div');
+    line.textContent = message;
+    liveRegion.replaceChildren(line);
+    setTimeout(() => line.remove(), ANNOUNCEMENT_LIFE_MS);
+  },
+
+  // Browsers do not tell.
+  isScreenReaderOn: async () => false,
+};

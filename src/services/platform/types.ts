@@ -1,0 +1,9 @@
+/** What the app asks of the phone or browser. A promise rejects when the thing was not done. */
+export interface Platform {
+  /** Cancelling counts as `offered`. On iOS it may never settle. */
+  share(text: string): Promise<'offered' | 'unavailable'>;
+  copy(text: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  announce(message: string): void;
+  isScreenReaderOn(): Promise<boolean>;
+}

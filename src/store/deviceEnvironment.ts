@@ -1,0 +1,13 @@
+import legacyStorage from '@react-native-async-storage/async-storage';
+import { bundledStatutes } from '../db/bundledStatutes';
+import { deviceStorage } from '../db/deviceStorage';
+import { devicePlatform } from '../services/platform/devicePlatform';
+import type { Environment } from './environment';
+
+export const deviceEnvironment: Environment = {
+  storage: deviceStorage,
+  legacyStorage,
+  bundle: bundledStatutes,
+  platform: devicePlatform,
+  now: () => new Date(),
+};

@@ -1,0 +1,12 @@
+import type { StatuteBundle } from '../db/statuteCopy';
+import type { KeyValueStorage, LegacyStorage } from '../db/storage';
+import type { Platform } from '../services/platform/types';
+
+/** Everything outside the app's own code. Tests pass stand-ins. */
+export interface Environment {
+  storage: KeyValueStorage;
+  legacyStorage: LegacyStorage;
+  bundle: StatuteBundle;
+  platform: Platform;
+  now: () => Date;
+}
