@@ -1,0 +1,26 @@
+import type { Statutes } from '../../src/utils/entities';
+import { statuteCharacters } from './characters';
+import type { LibrarySource } from './chooseSource';
+import { sha256 } from './files';
+import { parseLaw } from './parseLaw';
+import { buildVariants } from './variants';
+
+export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
+  const parsed = sources
+    .map(parseLaw)
+    .sort((a, b) => a.law.order - b.law.order);
+  const content = {
+    laws: parsed.map(({ law }) => law),
+    tocNodes: parsed.flatMap(({ tocNodes }) => tocNodes),
+    articles: parsed.flatMap(({ articles }) => articles),
+  };
+  const meta = {
+    contentVersion: '',
+    totalArticles: content.articles.length,
+    isSample,
+    variants: buildVariants(statuteCharacters(content)),
+  };
+  const statutes = { meta, ...content };
+  const contentVersion = sha256(JSON.stringify(statutes)).slice(0, 16);
+  return { ...statutes, meta: { ...meta, contentVersion } };
+}

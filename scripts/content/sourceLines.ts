@@ -1,0 +1,112 @@
+import type { TocLevel } from '../../src/utils/entities';
+import { parseNumeral } from '../../src/utils/numerals';
+import type { SourceFile } from './pinnedText';
+
+export interface Heading {
+  kind: 'heading';
+  level: TocLevel;
+  /** Null for a bare 附则. */
+  number: number | null;
+  title: string;
+}
+
+export interface ArticleStart {
+  kind: 'article';
+  number: number;
+  label: string;
+  text: string;
+}
+
+type LineContent =
+  | Heading
+  | ArticleStart
+  | { kind: 'title'; text: string }
+  | { kind: 'text'; text: string };
+
+/** `at` is the line's place as path:line. */
+export type Located<T> = T & { at: string };
+export type SourceLine = Located<LineContent>;
+
+const LEVEL_BY_UNIT = new Map<string, TocLevel>([
+  ['编', 'part'],
+  ['分编', 'subpart'],
+  ['章', 'chapter'],
+  ['节', 'section'],
+]);
+const NUMERAL = '[零〇一二三四五六七八九十百千]+';
+const HEADING = new RegExp(`^(第(${NUMERAL})(分编|编|章|节))(.+)$`);
+const ARTICLE = new RegExp(`^\\*\\*(第(${NUMERAL})条)\\*\\*\\s*(.*)$`);
+const UNMARKED_LABEL = new RegExp(`^第${NUMERAL}(分编|编|章|节|条)(\\s|$)`);
+const MARKUP_OR_DAMAGE = /[*#<>[\]|`_\\\p{Cc}\uFFFD]|&\w+;|^[-+:]/u;
+const INVISIBLE = /\p{Cf}/gu;
+const FRONT_MATTER_FENCE = '---';
+
+export function failAt(at: string, problem: string): never {
+  throw new Error(`${at}: ${problem}`);
+}
+
+export function failToPlace(at: string, text: string, reason: string): never {
+  failAt(at, `cannot place "${text.slice(0, 30)}": ${reason}`);
+}
+
+function numberOf(numeral: string, at: string): number {
+  return parseNumeral(numeral) ?? failAt(at, `${numeral} is not a number`);
+}
+
+// The count of # differs between files, so the level comes from the words.
+function classifyHeading(words: string, at: string): LineContent {
+  if (words === '附则') {
+    return { kind: 'heading', level: 'part', number: null, title: words };
+  }
+  const [, label, numeral = '', unit = '', name = ''] =
+    HEADING.exec(words) ?? [];
+  const level = LEVEL_BY_UNIT.get(unit);
+  if (!level) return { kind: 'title', text: words };
+  const number = numberOf(numeral, at);
+  return {
+    kind: 'heading',
+    level,
+    number,
+    title: `${label} ${plainText(name, at)}`,
+  };
+}
+
+function plainText(text: string, at: string): string {
+  if (MARKUP_OR_DAMAGE.test(text)) {
+    failToPlace(at, text, 'it holds markup or is not UTF-8');
+  }
+  if (UNMARKED_LABEL.test(text)) {
+    failToPlace(at, text, 'a heading needs its # and an article its **');
+  }
+  return text;
+}
+
+function classify(line: string, at: string): LineContent {
+  if (line.startsWith('#')) {
+    return classifyHeading(line.replace(/^#+|\s/g, ''), at);
+  }
+  const [, label, numeral = '', text = ''] = ARTICLE.exec(line) ?? [];
+  if (!label) return { kind: 'text', text: plainText(line, at) };
+  const number = numberOf(numeral, at);
+  return { kind: 'article', number, label, text: plainText(text, at) };
+}
+
+/** The file's lines, classified, without blank ones and front matter. */
+export function readLines({ path, text }: SourceFile): SourceLine[] {
+  const lines = text
+    .split('\n')
+    .map((line, index) => ({
+      line: line.replace(INVISIBLE, '').trim(),
+      at: `${path}:${index + 1}`,
+    }))
+    .filter(({ line }) => line !== '');
+  const [first] = lines;
+  let bodyStart = 0;
+  if (first?.line === FRONT_MATTER_FENCE) {
+    bodyStart = lines.map(({ line }) => line).indexOf(first.line, 1) + 1;
+    if (bodyStart === 0) failAt(first.at, 'the front matter never ends');
+  }
+  return lines
+    .slice(bodyStart)
+    .map(({ line, at }) => ({ ...classify(line, at), at }));
+}

@@ -1,0 +1,15 @@
+import asset from '../src/db/generated/statutes.json';
+import type { Statutes } from '../src/utils/entities';
+import { Library } from '../src/utils/library';
+
+export const statutes = asset as Statutes;
+export const library = new Library(statutes);
+
+const SKIP_REASON =
+  'needs the real statute text, and the sample stands in for it (see docs/content.md)';
+
+/** A suite that holds only for the real laws. Jest runs a skipped suite's body, but not its tests. */
+export function describeRealText(name: string, suite: () => void): void {
+  if (statutes.meta.isSample) describe.skip(`${name}: ${SKIP_REASON}`, suite);
+  else describe(name, suite);
+}
