@@ -30,7 +30,7 @@ function articleNumberOf(entry: unknown): number | null {
 }
 
 function parseLegacy(raw: string | null): LegacyFavorites {
-  const entries = raw ? (parseJson(raw) ?? raw) : [];
+  const entries = raw ? parseJson(raw) : [];
   if (!Array.isArray(entries)) {
     return { numbers: [], dropped: [], unreadable: raw };
   }
