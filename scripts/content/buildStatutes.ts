@@ -3,6 +3,7 @@ import { statuteCharacters } from './characters';
 import type { LibrarySource } from './chooseSource';
 import { sha256 } from './files';
 import { parseLaw } from './parseLaw';
+import { addReferences } from './references';
 import { buildVariants } from './variants';
 
 export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
@@ -20,7 +21,8 @@ export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
     isSample,
     variants: buildVariants(statuteCharacters(content)),
   };
-  const statutes = { meta, ...content };
+  const statutes = addReferences({ meta, ...content });
+  // Taken last, so that a phone's stored copy is replaced when anything in it changes.
   const contentVersion = sha256(JSON.stringify(statutes)).slice(0, 16);
   return { ...statutes, meta: { ...meta, contentVersion } };
 }

@@ -107,7 +107,7 @@ export function parseLaw({ law, files }: LawSource): ParsedLaw {
   const bodyStart = opening.indexOf(first);
   const history = readHistory(opening.slice(0, bodyStart), law);
   const blocks = [opening.slice(bodyStart), ...laterFiles].flatMap(groupBlocks);
-  if (blocks.every(block => block.kind === 'article')) {
+  if (!blocks.some(block => block.kind === 'heading')) {
     blocks.unshift({ ...WHOLE_TEXT, at: first.at });
   }
 

@@ -1,6 +1,18 @@
 import { Converter } from 'opencc-js/t2cn';
 import type { ContentMeta } from '../../src/utils/entities';
 
+// OpenCC converts these only inside phrases (答覆, 瞭解), or not to the form that laws use (帳戶).
+const SUPPLEMENT = new Map([
+  ['覆', '复'],
+  ['瞭', '了'],
+  ['藉', '借'],
+  ['揹', '背'],
+  ['乾', '干'],
+  ['帳', '账'],
+  ['帐', '账'],
+  ['妳', '你'],
+]);
+
 const range = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
@@ -25,17 +37,22 @@ export function buildVariants(
   const converters = (['t', 'tw', 'hk'] as const).map(from =>
     Converter({ from, to: 'cn' }),
   );
-  const pairs = new Map<string, string>();
-  for (const char of range(0x3400, 0x9fff).map(c => String.fromCharCode(c))) {
+  const formOf = (char: string): string | undefined =>
     // Taiwan's tables also read some everyday simplified characters as variants: 么 as 幺.
-    if (used.has(char) || everyday.has(char)) continue;
-    const form = converters
-      .map(convert => convert(char))
-      .find(other => other !== char && (common.has(other) || used.has(other)));
-    if (form?.length === 1) pairs.set(char, form);
+    everyday.has(char)
+      ? undefined
+      : converters
+          .map(convert => convert(char))
+          .find(form => form !== char && (common.has(form) || used.has(form)));
+
+  const variants = { traditional: '', simplified: '' };
+  for (const code of range(0x3400, 0x9fff)) {
+    const char = String.fromCharCode(code);
+    const form = SUPPLEMENT.get(char) ?? formOf(char);
+    if (form?.length === 1 && !used.has(char)) {
+      variants.traditional += char;
+      variants.simplified += form;
+    }
   }
-  return {
-    traditional: [...pairs.keys()].join(''),
-    simplified: [...pairs.values()].join(''),
-  };
+  return variants;
 }

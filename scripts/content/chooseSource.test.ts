@@ -1,0 +1,92 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  deliver,
+  editFile,
+  makeProject,
+  notFound,
+  serveSample,
+} from '../../testing/contentFixtures';
+import { chooseSource, type SourceOptions } from './chooseSource';
+
+const HOW_TO_SUPPLY = 'set STATUTE_DIR to the clone';
+
+async function setUp(respond = deliver) {
+  const { address, requests } = await serveSample(respond);
+  const { root, contentDir, textDir } = makeProject(address);
+  const absentDir = join(root, 'absent');
+  const cacheDir = join(root, 'cache');
+  const logged: string[] = [];
+  const choose = (options: Partial<SourceOptions> = {}) =>
+    chooseSource({
+      contentDir,
+      statuteDir: undefined,
+      defaultStatuteDir: absentDir,
+      cacheDir,
+      allowSample: false,
+      log: message => logged.push(message),
+      ...options,
+    });
+  return { choose, textDir, absentDir, requests, logged };
+}
+
+test.each(['statuteDir', 'defaultStatuteDir'])(
+  'reads %s and downloads nothing',
+  async option => {
+    const { choose, textDir, requests } = await setUp();
+    const { isSample, sources } = await choose({ [option]: textDir });
+    expect(isSample).toBe(false);
+    expect(sources[1]!.files[0]!.path).toBe(join(textDir, 'kite.md'));
+    expect(requests).toEqual([]);
+  },
+);
+
+test('downloads once when the default folder does not exist', async () => {
+  const { choose, requests } = await setUp();
+  const first = await choose({ allowSample: true });
+  expect(first.isSample).toBe(false);
+  expect(await choose()).toEqual(first);
+  expect(requests).toHaveLength(3);
+});
+
+test('never downloads in place of a folder that the user named', async () => {
+  const { choose, absentDir, requests } = await setUp();
+  await expect(choose({ statuteDir: absentDir })).rejects.toThrow(
+    `Missing: ${join(absentDir, 'lantern-code.md')}, and 2 more.`,
+  );
+  expect(requests).toEqual([]);
+});
+
+test('without the text it stops, or says the same and takes the sample', async () => {
+  const { choose, logged } = await setUp(notFound);
+  await expect(choose()).rejects.toThrow(HOW_TO_SUPPLY);
+  expect((await choose({ allowSample: true })).isSample).toBe(true);
+  expect(logged.at(-1)).toContain(HOW_TO_SUPPLY);
+  expect(logged.at(-1)).toContain('no real law');
+});
+
+test('a checkout with CRLF and a byte-order mark gives the same text', async () => {
+  const { choose, textDir } = await setUp();
+  const clean = await choose({ statuteDir: textDir });
+  editFile(
+    join(textDir, 'kite.md'),
+    text => `\uFEFF${text.replace(/\r?\n/g, '\r\n')}`,
+  );
+  expect(await choose({ statuteDir: textDir })).toEqual(clean);
+});
+
+test('a changed character is an error even where the sample is allowed and another file is missing', async () => {
+  const { choose, textDir } = await setUp();
+  rmSync(join(textDir, 'lantern-code.md'));
+  editFile(join(textDir, 'kite.md'), text => text.replace('三阵风', '两阵风'));
+  await expect(
+    choose({ statuteDir: textDir, allowSample: true }),
+  ).rejects.toThrow('kite.md is not the pinned text');
+});
+
+test('the cache is verified too', async () => {
+  const { choose } = await setUp();
+  const { path } = (await choose()).sources[0]!.files[0]!;
+  editFile(path, text => text.slice(0, 100));
+  await expect(choose()).rejects.toThrow(`${path} is not the pinned text`);
+});
