@@ -53,7 +53,7 @@ function howToSupply({ repository, commit }: Lock, reason: string): string {
     'To supply it, clone the pinned commit and set STATUTE_DIR to the clone:',
     `  git clone ${repository} ../just-laws`,
     `  git -C ../just-laws checkout ${commit}`,
-    '  STATUTE_DIR=../just-laws npm run content',
+    '  export STATUTE_DIR=../just-laws',
   ].join('\n');
 }
 
