@@ -1,10 +1,30 @@
 const DIGITS = '零一二三四五六七八九';
 const UNITS = ['', '十', '百', '千'];
 
+/** Other ways to write a digit or a unit. ○ is the circle that keyboards offer for 〇. */
+const VARIANTS = new Map([
+  ...[...'〇壹贰叁肆伍陆柒捌玖'].map(
+    (char, digit) => [char, DIGITS.charAt(digit)] as const,
+  ),
+  ...Object.entries({
+    '○': '零',
+    两: '二',
+    拾: '十',
+    佰: '百',
+    仟: '千',
+    廿: '二十',
+    卅: '三十',
+  }),
+]);
+
+export const CHINESE_NUMERAL_CHARS = [
+  DIGITS,
+  ...UNITS,
+  ...VARIANTS.keys(),
+].join('');
+
 function digitValue(char: string): number {
-  if (char >= '0' && char <= '9') return Number(char);
-  if (char === '〇') return 0;
-  return char === '两' ? 2 : DIGITS.indexOf(char);
+  return char >= '0' && char <= '9' ? Number(char) : DIGITS.indexOf(char);
 }
 
 function parsePositional(chars: string[]): number | null {
@@ -35,7 +55,9 @@ function parseWithUnits(chars: string[]): number | null {
 /** Reads half-width digits or Chinese numerals; null when the text is no well-formed numeral. */
 export function parseNumeral(text: string): number | null {
   if (text === '') return null;
-  const chars = text.split('');
+  const chars = text
+    .split('')
+    .flatMap(char => (VARIANTS.get(char) ?? char).split(''));
   return chars.some(char => UNITS.includes(char))
     ? parseWithUnits(chars)
     : parsePositional(chars);
