@@ -1,3 +1,3 @@
-<resources>
-    <string name="app_name">LawReader</string>
+<resources xmlns:tools="http://schemas.android.com/tools" tools:locale="zh">
+    <string name="app_name">离线法条</string>
 </resources>

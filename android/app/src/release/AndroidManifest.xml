@@ -1,0 +1,5 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+    <!-- No library can merge it in. -->
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
