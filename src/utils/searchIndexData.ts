@@ -7,8 +7,8 @@ export interface SearchIndexData {
   units: string;
   /** Per unit, the posting lists of the grams that start with it. See services/search/packing.ts. */
   rows: string[];
-  /** Per article, its search terms as written, joined by line breaks. */
+  /** Per article, one search term a line: as written, then after a tab as compared, if that differs. */
   searchTerms: string[];
-  /** One everyday word a line, followed by its statutory words, joined by spaces. */
+  /** One everyday word a line, longest first, followed by its statutory words, joined by spaces. */
   everydayWords: string;
 }

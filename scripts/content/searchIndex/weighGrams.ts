@@ -3,16 +3,19 @@ import { phrasesOf } from '../../../src/services/search/phrases';
 import type { PostingTable } from './packRows';
 
 // BM25F: each field's count is damped by its length, weighted, summed, then saturated.
-const SATURATION = 1.5;
+const SATURATION = 2;
 const FIELDS = [
-  { name: 'text', weight: 1, lengthDamping: 0.75 },
-  { name: 'headings', weight: 1, lengthDamping: 0 },
+  { name: 'text', weight: 0.6, lengthDamping: 0.75 },
+  { name: 'headings', weight: 0.5, lengthDamping: 0 },
   { name: 'names', weight: 2, lengthDamping: 0.3 },
-  { name: 'situations', weight: 1, lengthDamping: 0.3 },
+  { name: 'situations', weight: 1, lengthDamping: 0 },
 ] as const;
+/** Articles that the public meets often have more search terms, and win close calls. */
+const POPULARITY_POWER = 0.12;
 
 export type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
   searchText: string;
+  termCount: number;
 };
 
 /** Gives each gram of each article its BM25 term weight, and marks those of the normalized text. */
@@ -25,7 +28,11 @@ export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
       articles.length,
   }));
 
+  const mostTerms = Math.max(...articles.map(article => article.termCount));
+
   articles.forEach((article, position) => {
+    const popularity =
+      ((article.termCount + 1) / (mostTerms + 1)) ** POPULARITY_POWER;
     const frequencies = new Map<string, number>();
     const keysOf = (normalized: string): string[] =>
       gramsOf(normalized).map(({ first, second }) => `${first} ${second}`);
@@ -46,7 +53,7 @@ export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
       table.set(first, row.set(second, postings));
       postings.push({
         position,
-        weight: frequency / (frequency + SATURATION),
+        weight: (popularity * frequency) / (frequency + SATURATION),
         inText: inText.has(key),
       });
     });

@@ -1,5 +1,6 @@
 import type { Law } from '../../utils/entities';
 import { normalize } from '../../utils/normalize';
+import { isLatin } from './grams';
 
 export interface QueryScope {
   /** The normalized terms that must all match. */
@@ -13,13 +14,20 @@ export function scopeOf(
   query: string,
   lawNamed: (term: string) => Law | undefined,
 ): QueryScope {
-  const all = [...new Set(query.split(/[\s\u0085]+/).map(normalize))].filter(
-    term => term !== '',
-  );
+  const all = query
+    .split(/[\s\u0085]+/)
+    .map(normalize)
+    .filter(term => term !== '');
   const terms = all.filter(term => !lawNamed(term));
   if (terms.length === 0) return { terms: all, laws: [] };
   const laws = all.flatMap(term => lawNamed(term) ?? []);
   return { terms, laws: [...new Set(laws)] };
+}
+
+/** A query of one Latin letter or one digit is too little to search text for. */
+export function isTooShort({ terms, laws }: QueryScope): boolean {
+  const joined = terms.join('');
+  return laws.length === 0 && joined.length === 1 && isLatin(joined);
 }
 
 /** The normalized names by which a law is found. */

@@ -1,11 +1,45 @@
-import type { Article } from '../../utils/entities';
+import type { Article, Law } from '../../utils/entities';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
+import { findClues, scoreArticles } from './clues';
 import type { GramIndex } from './gramIndex';
-import { type Question, readQuestion } from './question';
+import { phrasesOf } from './phrases';
+import { namesOf } from './queryScope';
+import { isOnTopic, readQuestion } from './question';
+import { explain } from './reasons';
 import { WordTable } from './wordTable';
 
 const MAX_RELATED = 20;
+/** An article is related only when it scores this share of the best score in the whole library. */
+const MIN_SHARE_OF_BEST = 0.35;
+const NAMED_LAW_BOOST = 1.5;
+/** Reasons are sought among this many of the heaviest words. */
+const MAX_REASON_CLUES = 32;
+
+function highest(scores: Float64Array): number {
+  const [position = 0] = topPositions(scores, 0, () => true, 1);
+  return scores[position] ?? 0;
+}
+
+/** Positions of the highest scores above `floor`, best first and in statute order among equals. */
+function topPositions(
+  scores: Float64Array,
+  floor: number,
+  isWanted: (position: number) => boolean,
+  limit: number,
+): number[] {
+  const top: number[] = [];
+  let bar = floor;
+  for (let at = 0, end = scores.length; at < end; at++) {
+    const score = scores[at] ?? 0;
+    if (score <= bar || !isWanted(at)) continue;
+    let place = top.length;
+    while (place > 0 && (scores[top[place - 1] ?? 0] ?? 0) < score) place -= 1;
+    top.splice(place, 0, at);
+    if (top.length > limit) bar = scores[top.pop() ?? 0] ?? 0;
+  }
+  return top;
+}
 
 /** BM25 ranking, for the relevance order and for related articles. */
 export class Ranker {
@@ -14,49 +48,55 @@ export class Ranker {
   constructor(
     private readonly articles: readonly Article[],
     private readonly grams: GramIndex,
-    data: SearchIndexData,
+    private readonly data: SearchIndexData,
   ) {
     this.words = new WordTable(data.everydayWords);
   }
 
   /** Text matches, best first; those that match only across punctuation come last. */
   byRelevance(positions: number[], terms: readonly string[]): number[] {
-    const scores = this.score(
-      readQuestion(terms.join(' '), this.grams, this.words),
-    );
-    const isUnbroken = (at: number): boolean =>
-      terms.every(term => this.articles[at]?.text.includes(term));
+    const phrases = terms
+      .flatMap(phrasesOf)
+      .map(phrase => ({ phrase, weight: 1 }));
+    const scores = scoreArticles(this.grams, findClues(this.grams, phrases));
+    const unbroken: number[] = [];
+    const broken: number[] = [];
+    positions.forEach(at => {
+      const text = this.articles[at]?.text ?? '';
+      (terms.every(term => text.includes(term)) ? unbroken : broken).push(at);
+    });
     const byScore = (a: number, b: number): number =>
       (scores[b] ?? 0) - (scores[a] ?? 0) || a - b;
-    return [
-      ...positions.filter(isUnbroken).sort(byScore),
-      ...positions.filter(at => !isUnbroken(at)).sort(byScore),
-    ];
+    return unbroken.sort(byScore).concat(broken.sort(byScore));
   }
 
-  related(text: string, favour: (article: Article) => number): RelatedHit[] {
-    const question = readQuestion(text, this.grams, this.words);
-    const scores = this.score(question);
-    return this.articles
-      .map((article, at) => ({
-        article,
-        score: (scores[at] ?? 0) * favour(article),
-      }))
-      .filter(({ score }) => score > 3)
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_RELATED)
-      .map(({ article }) => ({
-        article,
-        terms: question.clues
-          .filter(clue => clue.isPair && article.searchText.includes(clue.text))
-          .slice(0, 3)
-          .map(clue => clue.text),
-      }));
-  }
+  /** The wanted articles that best answer a query in everyday words; none when it is off topic. */
+  related(
+    query: string,
+    namedLaws: readonly Law[],
+    isWanted: (position: number) => boolean,
+  ): RelatedHit[] {
+    const lawNames = namedLaws
+      .flatMap(namesOf)
+      .sort((a, b) => b.length - a.length);
+    const question = readQuestion(query, lawNames, this.grams, this.words);
+    const scores = scoreArticles(this.grams, question.clues);
+    const best = highest(scores);
+    if (!isOnTopic(question, best)) return [];
 
-  private score({ clues }: Question): Float64Array {
-    const scores = new Float64Array(this.articles.length);
-    clues.forEach(({ list, weight }) => list.addWeightsTo(scores, weight));
-    return scores;
+    namedLaws.forEach(law =>
+      this.articles.forEach(({ lawId }, at) => {
+        if (lawId === law.id) scores[at] = (scores[at] ?? 0) * NAMED_LAW_BOOST;
+      }),
+    );
+    const words = question.clues
+      .filter(clue => clue.isWord)
+      .slice(0, MAX_REASON_CLUES);
+    const floor = best * MIN_SHARE_OF_BEST;
+    return topPositions(scores, floor, isWanted, MAX_RELATED).flatMap(at => {
+      const article = this.articles[at];
+      const searchTerms = this.data.searchTerms[at] ?? '';
+      return (article && explain(article, searchTerms, words)) ?? [];
+    });
   }
 }

@@ -1,6 +1,6 @@
-import type { Article, Law, TocNode } from '../../utils/entities';
+import type { Law } from '../../utils/entities';
 import type { Library } from '../../utils/library';
-import { normalize, simplify } from '../../utils/normalize';
+import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type {
   SearchNotice,
@@ -9,11 +9,12 @@ import type {
 } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
 import { CitationReader } from '../citations';
+import type { CitationReading } from '../citations/citationReader';
 import { GramIndex } from './gramIndex';
-import { isLatin } from './grams';
-import { namesOf, type QueryScope, scopeOf } from './queryScope';
+import { isTooShort, type QueryScope, scopeOf } from './queryScope';
 import { Ranker } from './ranker';
 import { matchText } from './textMatch';
+import { TitleIndex } from './titleIndex';
 
 const MAX_QUERY_LENGTH = 500;
 /** With this many text matches, related articles would only be noise. */
@@ -38,27 +39,27 @@ function isTooLong(query: string): boolean {
   return Array.from(head).length > MAX_QUERY_LENGTH;
 }
 
-/** One Latin letter or digit is too little to search text for. */
-function isTooShort(terms: readonly string[]): boolean {
-  const joined = terms.join('');
-  return joined.length === 1 && isLatin(joined);
-}
-
-function holdsAll(text: string, terms: readonly string[]): boolean {
-  return terms.every(term => text.includes(term));
-}
-
-function isWithin({ laws }: QueryScope, lawId: string): boolean {
-  return laws.length === 0 || laws.some(law => law.id === lawId);
+/** The citation reader says this of citations; a law may also be named without one. */
+function withFilterNotice(
+  notices: SearchNotice[],
+  namedLaws: readonly Law[],
+  lawId: string | null,
+): SearchNotice[] {
+  const hidden = namedLaws.filter(law => lawId !== null && law.id !== lawId);
+  const isSaid = notices.some(({ action }) => action?.kind === 'clearFilter');
+  if (hidden.length === 0 || isSaid) return notices;
+  const message = searchWording.lawHiddenByFilter(
+    hidden.map(law => law.shortTitle),
+  );
+  return [...notices, { message, action: { kind: 'clearFilter' } }];
 }
 
 /** Answers a query with every group of the Search screen. */
 export class SearchEngine {
   private readonly citations: CitationReader;
   private readonly grams: GramIndex;
+  private readonly titles: TitleIndex;
   private readonly ranker: Ranker;
-  private readonly lawNames: { law: Law; names: string[] }[];
-  private readonly headings: { node: TocNode; title: string }[];
 
   constructor(
     private readonly library: Library,
@@ -66,82 +67,83 @@ export class SearchEngine {
   ) {
     this.citations = new CitationReader(library);
     this.grams = new GramIndex(index);
+    this.titles = new TitleIndex(library);
     this.ranker = new Ranker(library.articles, this.grams, index);
-    this.lawNames = library.laws.map(law => ({ law, names: namesOf(law) }));
-    this.headings = library.tocNodes.map(node => ({
-      node,
-      title: normalize(node.title),
-    }));
   }
 
-  search({ query: typed, lawId, order }: SearchRequest): SearchResult {
-    const trimmed = typed.trim();
-    if (trimmed === '') return emptyResult();
-    if (isTooLong(trimmed)) {
+  search(request: SearchRequest): SearchResult {
+    const typed = request.query.trim();
+    if (typed === '') return emptyResult();
+    if (isTooLong(typed)) {
       return emptyResult(searchWording.tooLong(MAX_QUERY_LENGTH));
     }
-    const query = simplify(
-      trimmed.normalize('NFKC'),
-      this.library.meta.variants,
-    );
+    const query = simplify(foldWidthAndCase(typed), this.library.meta.variants);
     const scope = scopeOf(query, term => this.citations.lawNamed(term));
     if (scope.terms.length === 0) return emptyResult(searchWording.noWords);
 
-    const reading = this.citations.read(trimmed, lawId);
-    const isSearchable = scope.laws.length > 0 || !isTooShort(scope.terms);
-    if (!isSearchable && !reading.isCitation) {
-      return emptyResult(searchWording.tooShort);
+    const reading = this.citations.read(typed, request.lawId);
+    if (!isTooShort(scope)) {
+      return this.gather({ ...request, query }, scope, reading);
     }
-    const terms = isSearchable ? scope.terms : [];
-    const isShown = (id: string): boolean =>
-      isWithin(scope, id) && (lawId === null || id === lawId);
+    return reading.isCitation
+      ? this.gather(request, { terms: [], laws: [] }, reading)
+      : emptyResult(searchWording.tooShort);
+  }
 
-    const countByLaw = new Map(this.library.laws.map(law => [law.id, 0]));
+  private gather(
+    { query, lawId, order }: SearchRequest,
+    scope: QueryScope,
+    reading: CitationReading,
+  ): SearchResult {
     const { articles } = this.library;
-    const count = (id: string): void => {
-      countByLaw.set(id, (countByLaw.get(id) ?? 0) + 1);
-    };
-    const matches = (
-      isSearchable ? matchText(this.grams, articles, terms) : []
-    ).filter(at => {
-      const id = articles[at]?.lawId ?? '';
-      if (isWithin(scope, id)) count(id);
-      return isShown(id);
-    });
-    [...reading.direct, ...reading.hidden].forEach(hit =>
-      count(this.library.article(hit.articleId)?.lawId ?? ''),
+    const { terms } = scope;
+    const lawIdAt = (position: number): string =>
+      articles[position]?.lawId ?? '';
+    const inScope = (id: string): boolean =>
+      scope.laws.length === 0 || scope.laws.some(law => law.id === id);
+    const isShown = (id: string): boolean =>
+      (lawId === null || id === lawId) && inScope(id);
+    const namedLaws = [...new Set([...scope.laws, ...reading.namedLaws])];
+
+    const matches = matchText(this.grams, articles, terms).filter(at =>
+      inScope(lawIdAt(at)),
     );
-    const found: Article[] = (
-      order === 'relevance' ? this.ranker.byRelevance(matches, terms) : matches
-    ).flatMap(at => articles[at] ?? []);
-    const notices: SearchNotice[] = reading.notices;
+    const shown = matches.filter(at => lawId === null || lawIdAt(at) === lawId);
+    const ordered =
+      order === 'relevance' ? this.ranker.byRelevance(shown, terms) : shown;
+    const wantsRelated = !reading.isCitation && shown.length < ENOUGH_MATCHES;
+    const isFurther = (at: number): boolean =>
+      isShown(lawIdAt(at)) && !shown.includes(at);
+
     return {
       direct: reading.direct,
-      laws: this.lawNames
-        .filter(
-          ({ law, names }) =>
-            isSearchable &&
-            isShown(law.id) &&
-            names.some(name => holdsAll(name, terms)),
-        )
-        .map(({ law }) => law),
-      contents: this.headings
-        .filter(
-          ({ node, title }) =>
-            reading.contents.includes(node) ||
-            (isSearchable && holdsAll(title, terms) && isShown(node.lawId)),
-        )
-        .map(({ node }) => node),
-      articles: found,
-      related:
-        reading.isCitation || found.length >= ENOUGH_MATCHES
-          ? []
-          : this.ranker.related(query, article =>
-              Number(isShown(article.lawId) && !found.includes(article)),
-            ),
+      laws: this.titles
+        .findLaws(terms, reading.isCitation ? [] : namedLaws)
+        .filter(law => isShown(law.id)),
+      contents: this.titles.findHeadings(terms, isShown, reading.contents),
+      articles: ordered.flatMap(at => articles[at] ?? []),
+      related: wantsRelated
+        ? this.ranker.related(query, namedLaws, isFurther)
+        : [],
       terms,
-      countByLaw,
-      notices,
+      countByLaw: this.countByLaw(reading, matches),
+      notices: withFilterNotice(reading.notices, namedLaws, lawId),
     };
+  }
+
+  private countByLaw(
+    { direct, hidden }: CitationReading,
+    matches: readonly number[],
+  ): Map<string, number> {
+    const { library } = this;
+    const counts = new Map(library.laws.map(law => [law.id, 0]));
+    [...direct, ...hidden]
+      .map(hit => library.article(hit.articleId))
+      .concat(matches.map(at => library.articles[at]))
+      .forEach(article => {
+        if (!article) return;
+        counts.set(article.lawId, (counts.get(article.lawId) ?? 0) + 1);
+      });
+    return counts;
   }
 }

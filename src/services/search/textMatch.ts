@@ -34,6 +34,7 @@ export function matchText(
   articles: readonly Article[],
   terms: readonly string[],
 ): number[] {
+  if (terms.length === 0) return [];
   const list = rarestList(index, terms);
   if (list === null) return [];
   const candidates = list?.positionsInText() ?? articles.map((_, at) => at);
