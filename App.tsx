@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ThemeProvider } from './src/components/theme/Theme';
+import { Shell } from './src/screens/shell/Shell';
+import { StoreProvider } from './src/store';
+import type { Environment } from './src/store';
+import { deviceEnvironment } from './src/store/deviceEnvironment';
+
+interface AppProps {
+  /** Storage, platform and clock. Tests pass stand-ins. */
+  environment?: Environment;
+}
+
+export function App({
+  environment = deviceEnvironment,
+}: AppProps): ReactElement {
+  return (
+    <StoreProvider environment={environment}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <Shell />
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </StoreProvider>
+  );
+}

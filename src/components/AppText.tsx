@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
+import { scaled } from './platform/textScale';
+import { themedStyles } from './theme/Theme';
+import { BAR_TEXT_SCALE, fonts } from './theme/tokens';
+
+function typeStyle(
+  size: number,
+  lineHeight: number,
+  face: TextStyle = {},
+  maxScale?: number,
+): { style: TextStyle; maxScale?: number } {
+  const { style } = StyleSheet.create({
+    style: {
+      ...face,
+      fontSize: scaled(size, maxScale),
+      lineHeight: scaled(lineHeight, maxScale),
+    },
+  });
+  return { style, maxScale };
+}
+
+const SERIF: TextStyle = { fontFamily: fonts.serif };
+const SERIF_BOLD: TextStyle = { fontFamily: fonts.serifBold };
+const BOLD: TextStyle = { fontWeight: '700' };
+
+const VARIANTS = {
+  display: typeStyle(30, 42, SERIF_BOLD, BAR_TEXT_SCALE),
+  title: typeStyle(24, 36, SERIF_BOLD),
+  statute: typeStyle(18, 31.5, SERIF),
+  snippet: typeStyle(15, 24, SERIF),
+  rowSnippet: typeStyle(14, 22, SERIF),
+  strong: typeStyle(16, 24, BOLD),
+  body: typeStyle(16, 24),
+  label: typeStyle(14, 21, BOLD),
+  small: typeStyle(14, 21),
+  caption: typeStyle(13, 20),
+  badge: typeStyle(20, 28, SERIF_BOLD, 1),
+  barTitle: typeStyle(18, 26, BOLD, BAR_TEXT_SCALE),
+  barLabel: typeStyle(15, 22, {}, BAR_TEXT_SCALE),
+  barChip: typeStyle(14, 21, {}, BAR_TEXT_SCALE),
+  barCaption: typeStyle(12, 18, {}, BAR_TEXT_SCALE),
+};
+
+export type TextVariant = keyof typeof VARIANTS;
+
+const useTones = themedStyles(colors => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  surface: { color: colors.surface },
+}));
+
+type Tone = keyof ReturnType<typeof useTones>;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  headingLevel?: 1 | 2;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  headingLevel,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const tones = useTones();
+  return (
+    <Text
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      style={[VARIANTS[variant].style, tones[tone], style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+
+export interface Action {
+  title: string;
+  onPress(): void;
+}
+
+interface MessageProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: Action;
+  headingLevel?: 1 | 2;
+}
+
+/** An empty or error state that says what to do next. */
+export function Message({
+  icon,
+  title,
+  hint,
+  action,
+  headingLevel = 2,
+}: MessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      <Icon name={icon} tone="muted" size={36} />
+      <AppText
+        variant="strong"
+        headingLevel={headingLevel}
+        style={styles.centred}
+      >
+        {title}
+      </AppText>
+      {hint !== undefined && (
+        <AppText variant="small" tone="muted" style={styles.centred}>
+          {hint}
+        </AppText>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+/** A message that is all there is on the screen. */
+export function MessagePage(props: MessageProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <Message {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center' },
+  message: {
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 28,
+    paddingVertical: 48,
+  },
+  centred: { textAlign: 'center' },
+  action: { marginTop: 10, paddingHorizontal: 28 },
+});

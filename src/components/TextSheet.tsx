@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { Action } from './Message';
+import { Sheet } from './Sheet';
+import { GUTTER } from './theme/tokens';
+
+interface TextSheetProps {
+  title: string;
+  paragraphs: readonly string[];
+  confirm: Action;
+  cancelTitle?: string;
+  onClose?(): void;
+}
+
+/** Something to read, then confirm. */
+export function TextSheet({
+  title,
+  paragraphs,
+  confirm,
+  cancelTitle,
+  onClose,
+}: TextSheetProps): ReactElement {
+  const footer = (
+    <>
+      {cancelTitle !== undefined && onClose && (
+        <Button
+          title={cancelTitle}
+          onPress={onClose}
+          look="soft"
+          variant="barLabel"
+          style={styles.button}
+        />
+      )}
+      <Button {...confirm} variant="barLabel" style={styles.button} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {paragraphs.map(paragraph => (
+        <AppText key={paragraph} style={styles.paragraph}>
+          {paragraph}
+        </AppText>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraph: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+  button: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import type { FlashListProps } from '@shopify/flash-list';
+
+export const platformListProps: Pick<
+  FlashListProps<unknown>,
+  | 'keyboardDismissMode'
+  | 'automaticallyAdjustKeyboardInsets'
+  | 'CellRendererComponent'
+  | 'drawDistance'
+> = {
+  keyboardDismissMode: 'on-drag',
+  automaticallyAdjustKeyboardInsets: true,
+};

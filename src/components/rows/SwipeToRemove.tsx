@@ -1,0 +1,63 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../AppText';
+import { themedStyles } from '../theme/Theme';
+
+const REMOVE_AFTER = 80;
+
+interface SwipeToRemoveProps {
+  /** What the row shows now; a recycled row must start closed. */
+  itemId: string;
+  title: string;
+  onRemove(): void;
+  /** Wrap press handlers in `unlessSwiped`: a drag with a mouse ends in a click. */
+  children(unlessSwiped: (press: () => void) => () => void): ReactNode;
+}
+
+export function SwipeToRemove({
+  itemId,
+  title,
+  onRemove,
+  children,
+}: SwipeToRemoveProps): ReactElement {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setSwiping] = useState(false);
+  useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={REMOVE_AFTER}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableWillOpen={() => {
+        onRemove();
+        swipeable.current?.close();
+      }}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.behind}>
+          <AppText variant="barLabel" tone="surface">
+            {title}
+          </AppText>
+        </View>
+      )}
+    >
+      {children(press => () => {
+        if (!isSwiping) press();
+      })}
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  behind: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 20,
+    backgroundColor: colors.accent,
+  },
+}));

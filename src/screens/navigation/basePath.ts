@@ -1,0 +1,2 @@
+/** What every address starts with. A phone's links have nothing before the path. */
+export const basePath: string = '/';

@@ -1,0 +1,128 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { BackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { useArrowKeys } from '../../components/platform/keyboard';
+import { PageBar } from '../../components/reader/PageBar';
+import { SwipePager } from '../../components/reader/SwipePager';
+import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
+import type { Article, ArticleTarget, Reference } from '../../utils/entities';
+import { spoken } from '../../utils/format';
+import { ui } from '../../utils/wording/ui';
+import type { ScreenProps, StackParams } from '../navigation/routes';
+import { NotFoundScreen } from '../NotFoundScreen';
+import { ArticlePage } from './ArticlePage';
+import { CitedSheet } from './CitedSheet';
+import { CopySheet } from './CopySheet';
+import { FavoriteStar } from './FavoriteStar';
+
+function Reader({
+  navigation,
+  route,
+  article,
+}: ScreenProps<'Reader'> & { article: Article }): ReactElement {
+  const library = useLibrary();
+  const { recordReading, shareArticle, announce } = useActions();
+  const isFocused = useIsFocused();
+  const isRead = useDisclaimerAccepted() && isFocused;
+  const [sheet, setSheet] = useState<'copy' | ArticleTarget[] | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const { tocNodeId, number } = article;
+  const law = library.lawOf(article);
+  const crumbs = useMemo(
+    () => [{ title: law.shortTitle }, ...library.pathTo(tocNodeId)],
+    [library, law, tocNodeId],
+  );
+
+  useEffect(() => {
+    if (!isRead) return;
+    recordReading(article);
+    announce(spoken(...crumbs.map(crumb => crumb.title), article.label));
+  }, [announce, article, crumbs, isRead, recordReading]);
+
+  const turn = useCallback(
+    (step: -1 | 1) => {
+      // Presses can outrun rendering, so count from the navigator's own state.
+      const latest = navigation
+        .getState()
+        .routes.find(({ key }) => key === route.key);
+      const from =
+        latest &&
+        library.article((latest.params as StackParams['Reader']).articleId);
+      const to =
+        from && library.articleByNumber(from.lawId, from.number + step);
+      if (to) navigation.replaceParams({ articleId: to.id });
+    },
+    [library, navigation, route.key],
+  );
+  useArrowKeys(isRead && sheet === null, turn);
+
+  const showInContents = useCallback(
+    (nodeId?: string) =>
+      navigation.popTo('Contents', { lawId: law.id, nodeId }),
+    [navigation, law],
+  );
+  const follow = useCallback(
+    (reference: Reference) => {
+      if ('targets' in reference) setSheet(reference.targets);
+      else
+        navigation.push('Contents', {
+          lawId: law.id,
+          nodeId: reference.nodeId,
+        });
+    },
+    [navigation, law],
+  );
+
+  return (
+    <>
+      <BackHeader onBack={navigation.goBack}>
+        <FavoriteStar article={article} />
+        <IconButton
+          name="copy"
+          label={ui.reader.copy}
+          onPress={() => setSheet('copy')}
+        />
+        <IconButton
+          name="share"
+          label={ui.reader.share}
+          onPress={() => shareArticle(article)}
+        />
+      </BackHeader>
+      <SwipePager
+        hasPrevious={number > 1}
+        hasNext={number < law.articleCount}
+        onTurn={turn}
+      >
+        <ArticlePage
+          {...route.params}
+          article={article}
+          crumbs={crumbs}
+          onCrumb={showInContents}
+          onReference={follow}
+          onCiting={setSheet}
+        />
+      </SwipePager>
+      <PageBar number={number} total={law.articleCount} onTurn={turn} />
+      {isFocused && sheet === 'copy' && (
+        <CopySheet article={article} onClose={closeSheet} />
+      )}
+      {isFocused && Array.isArray(sheet) && (
+        <CitedSheet
+          targets={sheet}
+          onClose={closeSheet}
+          onOpen={target => {
+            closeSheet();
+            navigation.push('Reader', target);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReaderScreen(props: ScreenProps<'Reader'>): ReactElement {
+  const article = useLibrary().article(props.route.params.articleId);
+  return article ? <Reader {...props} article={article} /> : <NotFoundScreen />;
+}

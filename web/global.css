@@ -1,0 +1,53 @@
+@font-face {
+  font-family: NotoSerifSC-Regular;
+  src: url('../src/db/generated/fonts/NotoSerifSC-Regular.woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: NotoSerifSC-Bold;
+  src: url('../src/db/generated/fonts/NotoSerifSC-Bold.woff2');
+  font-display: swap;
+}
+
+/* These colours repeat the theme's, for the moment before the app has drawn. */
+:root {
+  color-scheme: light dark;
+  --background: #f7f4ee;
+  --accent: #a3281e;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #15130f;
+    --accent: #f0917f;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--background);
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+/* A field's box shows its focus, and a heading takes focus only to start the reading order. */
+input:focus-visible,
+h1:focus-visible {
+  outline: none;
+}
