@@ -4,7 +4,10 @@ import { gramsOf, isLatin } from './grams';
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
 const POSTING_BUDGET = 3;
 
-export interface WeightedPhrase {
+/** The weight of a phrase that the user typed; any other weighs less. */
+export const TYPED_WEIGHT = 1;
+
+interface WeightedPhrase {
   phrase: string;
   weight: number;
 }
@@ -16,6 +19,7 @@ export interface Clue {
   phrase: string;
   /** It can stand as a reason for a match, as one ideograph cut from a longer phrase cannot. */
   isWord: boolean;
+  isTyped: boolean;
   /** Its phrase's weight times its inverse document frequency. */
   weight: number;
   list: PostingList;
@@ -41,6 +45,7 @@ export function findClues(
         isWord: text.length > 1 || (text === phrase && !isLatin(text)),
         weight:
           weight * Math.log((index.articleCount + 1) / (list.count + 0.5)),
+        isTyped: weight === TYPED_WEIGHT,
         list,
       });
     }),

@@ -7,21 +7,36 @@ export interface QueryScope {
   terms: string[];
   /** The laws named beside those terms; empty when the terms apply to every law. */
   laws: Law[];
+  /** The query without the terms that are laws' names, punctuation kept. */
+  wording: string;
 }
 
-/** Splits a query into terms. A law's name narrows the other terms to that law; with none, it is a term itself. */
+const SPACE = /[\s\u0085]+/;
+const LATIN_WORDS = /[a-z]+(?:\s+[a-z]+)+/g;
+
+/**
+ * Splits a folded, simplified query into terms. A law's name narrows the other
+ * terms to that law; with no others, it is a term itself.
+ */
 export function scopeOf(
   query: string,
   lawNamed: (term: string) => Law | undefined,
 ): QueryScope {
-  const all = query
-    .split(/[\s\u0085]+/)
-    .map(normalize)
-    .filter(term => term !== '');
-  const terms = all.filter(term => !lawNamed(term));
-  if (terms.length === 0) return { terms: all, laws: [] };
-  const laws = all.flatMap(term => lawNamed(term) ?? []);
-  return { terms, laws: [...new Set(laws)] };
+  const words = query
+    .replace(LATIN_WORDS, run =>
+      lawNamed(normalize(run)) ? normalize(run) : run,
+    )
+    .split(SPACE)
+    .map(typed => ({ typed, term: normalize(typed) }))
+    .filter(({ term }) => term !== '')
+    .map(word => ({ ...word, law: lawNamed(word.term) }));
+  const others = words.filter(({ law }) => !law);
+  const isNarrowed = others.length > 0;
+  return {
+    terms: [...new Set((isNarrowed ? others : words).map(({ term }) => term))],
+    laws: isNarrowed ? [...new Set(words.flatMap(({ law }) => law ?? []))] : [],
+    wording: others.map(({ typed }) => typed).join(' '),
+  };
 }
 
 /** A query of one Latin letter or one digit is too little to search text for. */

@@ -1,20 +1,19 @@
 import type { Article, Law } from '../../utils/entities';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
-import { findClues, scoreArticles } from './clues';
+import { findClues, scoreArticles, TYPED_WEIGHT } from './clues';
 import type { GramIndex } from './gramIndex';
 import { phrasesOf } from './phrases';
 import { namesOf } from './queryScope';
-import { isOnTopic, readQuestion } from './question';
-import { explain } from './reasons';
+import { readQuestion } from './question';
+import { explain, reasonsAmong } from './reasons';
+import { isOnTopic } from './topicGate';
 import { WordTable } from './wordTable';
 
 const MAX_RELATED = 20;
 /** An article is related only when it scores this share of the best score in the whole library. */
 const MIN_SHARE_OF_BEST = 0.35;
 const NAMED_LAW_BOOST = 1.5;
-/** Reasons are sought among this many of the heaviest words. */
-const MAX_REASON_CLUES = 32;
 
 function highest(scores: Float64Array): number {
   const [position = 0] = topPositions(scores, 0, () => true, 1);
@@ -57,7 +56,7 @@ export class Ranker {
   byRelevance(positions: number[], terms: readonly string[]): number[] {
     const phrases = terms
       .flatMap(phrasesOf)
-      .map(phrase => ({ phrase, weight: 1 }));
+      .map(phrase => ({ phrase, weight: TYPED_WEIGHT }));
     const scores = scoreArticles(this.grams, findClues(this.grams, phrases));
     const unbroken: number[] = [];
     const broken: number[] = [];
@@ -89,9 +88,7 @@ export class Ranker {
         if (lawId === law.id) scores[at] = (scores[at] ?? 0) * NAMED_LAW_BOOST;
       }),
     );
-    const words = question.clues
-      .filter(clue => clue.isWord)
-      .slice(0, MAX_REASON_CLUES);
+    const words = reasonsAmong(question.clues);
     const floor = best * MIN_SHARE_OF_BEST;
     return topPositions(scores, floor, isWanted, MAX_RELATED).flatMap(at => {
       const article = this.articles[at];

@@ -3,6 +3,15 @@ import type { RelatedHit } from '../../utils/searchTypes';
 import type { Clue } from './clues';
 
 const MAX_HIGHLIGHTED_WORDS = 3;
+const MAX_REASONS = 32;
+
+/** The heaviest clues that can explain a match. A statutory word from the table does so only when whole. */
+export function reasonsAmong(clues: readonly Clue[]): Clue[] {
+  return clues
+    .filter(({ isWord, text }) => isWord && !text.includes('的'))
+    .slice(0, MAX_REASONS)
+    .map(clue => (clue.isTyped ? clue : { ...clue, text: clue.phrase }));
+}
 
 /** Extends a clue along its phrase for as long as the text has it: 押金 to 退还押金. */
 function widen({ text: clue, phrase }: Clue, text: string): string {
@@ -42,7 +51,7 @@ function closestTerm(
 }
 
 /**
- * Says why an article is related, from clues that are words, heaviest first.
+ * Says why an article is related, given what `reasonsAmong` chose.
  * Undefined when it shares only scattered characters with the query.
  */
 export function explain(

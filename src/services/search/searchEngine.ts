@@ -1,12 +1,7 @@
-import type { Law } from '../../utils/entities';
 import type { Library } from '../../utils/library';
 import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import type { SearchIndexData } from '../../utils/searchIndexData';
-import type {
-  SearchNotice,
-  SearchRequest,
-  SearchResult,
-} from '../../utils/searchTypes';
+import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
 import { CitationReader } from '../citations';
 import type { CitationReading } from '../citations/citationReader';
@@ -39,21 +34,6 @@ function isTooLong(query: string): boolean {
   return Array.from(head).length > MAX_QUERY_LENGTH;
 }
 
-/** The citation reader says this of citations; a law may also be named without one. */
-function withFilterNotice(
-  notices: SearchNotice[],
-  namedLaws: readonly Law[],
-  lawId: string | null,
-): SearchNotice[] {
-  const hidden = namedLaws.filter(law => lawId !== null && law.id !== lawId);
-  const isSaid = notices.some(({ action }) => action?.kind === 'clearFilter');
-  if (hidden.length === 0 || isSaid) return notices;
-  const message = searchWording.lawHiddenByFilter(
-    hidden.map(law => law.shortTitle),
-  );
-  return [...notices, { message, action: { kind: 'clearFilter' } }];
-}
-
 /** Answers a query with every group of the Search screen. */
 export class SearchEngine {
   private readonly citations: CitationReader;
@@ -77,21 +57,21 @@ export class SearchEngine {
     if (isTooLong(typed)) {
       return emptyResult(searchWording.tooLong(MAX_QUERY_LENGTH));
     }
-    const query = simplify(foldWidthAndCase(typed), this.library.meta.variants);
-    const scope = scopeOf(query, term => this.citations.lawNamed(term));
+    const scope = scopeOf(
+      simplify(foldWidthAndCase(typed), this.library.meta.variants),
+      term => this.citations.lawNamed(term),
+    );
     if (scope.terms.length === 0) return emptyResult(searchWording.noWords);
 
     const reading = this.citations.read(typed, request.lawId);
-    if (!isTooShort(scope)) {
-      return this.gather({ ...request, query }, scope, reading);
-    }
+    if (!isTooShort(scope)) return this.gather(request, scope, reading);
     return reading.isCitation
-      ? this.gather(request, { terms: [], laws: [] }, reading)
+      ? this.gather(request, { ...scope, terms: [] }, reading)
       : emptyResult(searchWording.tooShort);
   }
 
   private gather(
-    { query, lawId, order }: SearchRequest,
+    { lawId, order }: SearchRequest,
     scope: QueryScope,
     reading: CitationReading,
   ): SearchResult {
@@ -123,11 +103,11 @@ export class SearchEngine {
       contents: this.titles.findHeadings(terms, isShown, reading.contents),
       articles: ordered.flatMap(at => articles[at] ?? []),
       related: wantsRelated
-        ? this.ranker.related(query, namedLaws, isFurther)
+        ? this.ranker.related(scope.wording, namedLaws, isFurther)
         : [],
       terms,
       countByLaw: this.countByLaw(reading, matches),
-      notices: withFilterNotice(reading.notices, namedLaws, lawId),
+      notices: reading.notices,
     };
   }
 

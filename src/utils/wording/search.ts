@@ -3,6 +3,4 @@ export const searchWording = {
   tooLong: (limit: number): string =>
     `搜索内容不能超过 ${limit} 个字，请删减后再试`,
   noWords: '标点和符号不参与搜索，请输入文字或条号',
-  lawHiddenByFilter: (titles: readonly string[]): string =>
-    `${titles.map(title => `《${title}》`).join('')}不在当前筛选范围内`,
 };
