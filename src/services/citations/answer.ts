@@ -12,6 +12,7 @@ import {
   type ResolvedArticle,
 } from './resolve';
 import type { Source } from './source';
+import { PRIVATE_DOCUMENT } from './vocabulary';
 
 type Held = Extract<Source, { kind: 'held' }>;
 
@@ -19,8 +20,14 @@ export function noticeFor(
   library: Library,
   source: Exclude<Source, Held>,
 ): SearchNotice {
-  if (source.kind === 'unheld')
-    return { message: wording.notHeld(source.name) };
+  if (source.kind === 'unheld') {
+    const { name } = source;
+    return {
+      message: PRIVATE_DOCUMENT.test(name)
+        ? wording.privateDocument
+        : wording.notHeld(name),
+    };
+  }
   if (source.kind === 'otherVersion')
     return { message: wording.otherVersion(source.law) };
   const { name, by } = source;
@@ -40,7 +47,7 @@ export class Answer {
     cited: CitedArticles;
     isElsewhere: boolean;
   }[] = [];
-  private readonly seen = new Set<string>();
+  private readonly passed = new Map<Law, Set<number>>();
 
   constructor(
     private readonly library: Library,
@@ -98,13 +105,19 @@ export class Answer {
     return this.lawFilter === null || this.lawFilter === lawId;
   }
 
+  private passedIn(law: Law): Set<number> {
+    const numbers = this.passed.get(law) ?? new Set();
+    this.passed.set(law, numbers);
+    return numbers;
+  }
+
   private lawsOf({ law }: Held): readonly Law[] {
     return law ? [law] : this.library.laws;
   }
 
   /** Unknown words are a topic if the article or one of its headings speaks of it. */
   private isAbout({ article }: ResolvedArticle, words: string): boolean {
-    const topic = words.slice(-2);
+    const topic = words.slice(-3);
     const { shortTitle } = this.library.lawOf(article);
     const titles = this.library
       .pathTo(article.tocNodeId)
@@ -112,7 +125,7 @@ export class Answer {
     const subject = [article.text, ...titles].join();
     // 有限责任 before 公司法 makes a longer name, as the text's own 责任公司 shows.
     return (
-      topic.length === 2 &&
+      topic.length > 1 &&
       subject.includes(topic) &&
       !subject.includes(topic + shortTitle.slice(0, 2))
     );
@@ -120,15 +133,15 @@ export class Answer {
 
   private addArticles(source: Held, cited: CitedArticles): void {
     const { law, doubt } = source;
-    const key = JSON.stringify([
-      law?.id,
-      doubt,
-      { ...cited, start: 0, end: 0 },
-    ]);
-    if (this.seen.has(key)) return;
-    this.seen.add(key);
     const found = this.lawsOf(source)
-      .flatMap(each => resolveArticles(this.library, each, cited))
+      .flatMap(each =>
+        resolveArticles(
+          this.library,
+          each,
+          cited,
+          doubt ? undefined : this.passedIn(each),
+        ),
+      )
       .filter(hit => !doubt || this.isAbout(hit, doubt.words));
     for (const hit of found) {
       const earlier = this.found.get(hit.articleId);

@@ -1,13 +1,13 @@
 import type { Law, TocNode } from '../../utils/entities';
 import type { Library } from '../../utils/library';
-import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer, noticeFor } from './answer';
 import { findCitations, type Citation } from './attribution';
+import { foldTyped } from './fold';
 import { LawNames } from './lawNames';
-import { namesALaw, type Mention } from './mentions';
-import type { Source } from './source';
+import { namedSources } from './mentions';
+import { PRIVATE_DOCUMENT } from './vocabulary';
 
 export interface CitationReading {
   /** It cites some article or heading, ours or not. */
@@ -21,22 +21,29 @@ export interface CitationReading {
   notices: SearchNotice[];
 }
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-/** NFKC would run the ① of 1079① into the number. */
-const CIRCLED = /[①-⑳]/g;
-
 function withoutRepeats(notices: SearchNotice[]): SearchNotice[] {
   return [...new Map(notices.map(notice => [notice.message, notice])).values()];
 }
 
-/** 劳动合同法 996 may be meant as words, so it earns its notice but stays open to a search by meaning. */
-function isOnlyAStrayNumber({ source, run }: Citation): boolean {
-  const first = run.articles[0]?.first ?? 0;
+/** Words enough after a citation to be a question of their own. */
+const QUESTION = /[\u4e00-\u9fff]{6}/;
+
+/**
+ * 劳动法 996, 消法315 and 合同第3条写的试用期合法吗 are questions more than citations:
+ * they earn their notice, but stay open to a search by meaning.
+ */
+function isIncidental(text: string, { source, run }: Citation): boolean {
+  if (source.kind === 'held') {
+    const length = source.law?.articleCount ?? Infinity;
+    return (
+      run.form === 'loose' && run.articles.every(({ first }) => first > length)
+    );
+  }
+  if (run.form === 'loose') return text[run.start - 1] === ' ';
   return (
-    run.form === 'loose' &&
-    source.kind === 'held' &&
-    !!source.law &&
-    first > source.law.articleCount
+    source.kind === 'unheld' &&
+    PRIVATE_DOCUMENT.test(source.name) &&
+    QUESTION.test(text.slice(run.end))
   );
 }
 
@@ -55,13 +62,13 @@ export class CitationReader {
   }
 
   read(query: string, lawFilter: string | null): CitationReading {
-    const text = this.fold(query);
+    const text = foldTyped(query, this.library.meta.variants);
     const { citations, mentions } = findCitations(text, this.names);
     const answer = new Answer(this.library, lawFilter, citations);
     const sources =
       citations.length > 0
         ? citations.map(({ source }) => source)
-        : namedAlone(text, mentions);
+        : namedSources(text, mentions);
     const held = sources.flatMap(source =>
       source.kind === 'held' ? [source] : [],
     );
@@ -90,7 +97,7 @@ export class CitationReader {
       });
     }
     return {
-      isCitation: !citations.every(isOnlyAStrayNumber),
+      isCitation: !citations.every(citation => isIncidental(text, citation)),
       direct,
       hidden,
       contents: [...answer.contents].filter(node => answer.shows(node.lawId)),
@@ -102,7 +109,7 @@ export class CitationReader {
   /** The one article of this law that the Contents screen's field asks for. */
   jump(typed: string, lawId: string): Jump {
     const law = this.library.law(lawId);
-    const text = this.fold(typed).trim();
+    const text = foldTyped(typed, this.library.meta.variants).trim();
     if (text === '') return { error: wording.jump.empty };
     if (!law) return { error: wording.noSuchArticle };
     const citations = findCitations(text, this.names, true).citations.filter(
@@ -123,19 +130,4 @@ export class CitationReader {
       ? { target }
       : { error: answer.notices[0]?.message ?? wording.noSuchArticle };
   }
-
-  private fold(typed: string): string {
-    const visible = typed.replace(INVISIBLE, '').replace(CIRCLED, '($&)');
-    return simplify(foldWidthAndCase(visible), this.library.meta.variants);
-  }
-}
-
-/** The laws named by a text that cites nothing. 民法典 in 民法典合同编解释 is only part of a longer name. */
-function namedAlone(text: string, mentions: Mention[]): Source[] {
-  return mentions.flatMap((mention, index) => {
-    const { source } = mention;
-    const next = mentions[index + 1];
-    if (typeof source === 'string' || !namesALaw(text, mention)) return [];
-    return next?.start === mention.end ? [] : [source];
-  });
 }

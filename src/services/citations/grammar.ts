@@ -102,7 +102,8 @@ function continuesArticles(term: Term, before: Term): boolean {
     return joiner === 'and' || joiner === 'comma' || !!unitOf(before);
   }
   const isList = joiner === 'comma' || joiner === 'space';
-  return joiner === 'and' || (isList && term.isArabic && !before.unit);
+  const isOpenList = !before.unit || before.opening === 'label';
+  return joiner === 'and' || (isList && term.isArabic && isOpenList);
 }
 
 function addArticle(articles: CitedArticles[], term: Term): void {
@@ -183,7 +184,7 @@ export function findRuns(text: string): Run[] {
   let before: Term | null = null;
   for (const term of readTerms(text)) {
     const open = lastOf(runs);
-    if (isYear(term)) {
+    if (isYear(term) && text.trim().length > term.end - term.start) {
       before = null;
     } else if (open && before && extend(open, term, before)) {
       open.end = term.end;

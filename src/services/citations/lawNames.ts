@@ -48,9 +48,9 @@ export class LawNames {
   /** Matches a known name (group 1), or else a word that ends some document's name. */
   readonly pattern: RegExp;
   private readonly byName: Map<string, Named>;
-  private readonly headings: Set<string>;
+  private headings?: Set<string>;
 
-  constructor(library: Library) {
+  constructor(private readonly library: Library) {
     const entries = library.laws.flatMap(law => [
       ...[
         withoutState(law.title),
@@ -65,7 +65,6 @@ export class LawNames {
     this.byName = new Map(
       entries.map(([name, named]) => [normalize(name), named]),
     );
-    this.headings = new Set(library.tocNodes.map(headingName));
     const longestFirst = [...new Set(entries.map(([name]) => name))]
       .sort((a, b) => b.length - a.length)
       .map(patternOf);
@@ -77,6 +76,7 @@ export class LawNames {
   }
 
   isHeading(normalized: string): boolean {
+    this.headings ??= new Set(this.library.tocNodes.map(headingName));
     return this.headings.has(normalized);
   }
 }

@@ -3,46 +3,32 @@ import { normalize } from '../../utils/normalize';
 import type { LawNames, Named } from './lawNames';
 import {
   isOtherVersion,
-  lastWord,
+  noQualifiers,
   readPrefix,
   readSuffix,
   type Qualifiers,
 } from './qualifiers';
 import type { Source } from './source';
-import {
-  BEFORE_A_NAME,
-  FORMER_LAW,
-  NOT_A_DOCUMENT,
-  SAME_LAW,
-} from './vocabulary';
+import { NOT_A_DOCUMENT, POINTERS } from './vocabulary';
+import { lastWord, nameEnding } from './words';
 
 /** The name of a law or other document, with its closing brackets and notes. */
 export interface Mention extends Span {
-  /** `same` is 该法 and `former` is 旧法: both point back at the law named before. */
-  source: Source | 'same' | 'former';
+  source: Source;
 }
 
-const MAX_NAME_LENGTH = 60;
-
-/** The name that ends the text, for a notice. */
-export function nameEnding(text: string): string {
-  const tail = text.slice(-MAX_NAME_LENGTH);
-  const title = /《([^《》]*(?:《[^《》]*》[^《》]*)?)》$/.exec(tail)?.[1];
-  const english = /(?:[a-z]+ ){0,3}[a-z]+$/.exec(tail)?.[0];
-  if (english)
-    return english.replace(/^.*\b(?:the|of|and|under) /, '').toUpperCase();
-  return (
-    title ??
-    lastWord(tail.replace(/[《》〈〉<>]/g, '')).replace(BEFORE_A_NAME, '')
-  );
-}
+const LOOK_BACK = 60;
+const LONGEST_ENDING = 5;
+const LAW_NAME =
+  /.(?:法|法典|条例|细则|草案|公约|纪要|[法典编]的?解释)$| (?:LAW|ACT|CODE)$|^GDPR$/;
+const AFTER_A_LAW_NAME =
+  /^(?:$|[^\u4e00-\u9fff]|规定|[的中里对和与关有怎是全一二三四五])/;
+const SHORT_NAME_LENGTH = 3;
 
 function sourceOf(named: Named, name: string, read: Qualifiers): Source {
   const { foreign, glued } = read;
   const written = (words: string): string =>
-    /^[a-z]/.test(name)
-      ? `${words.trim()} ${name}`.toUpperCase()
-      : nameEnding(words + name);
+    nameEnding(/^[a-z]/.test(name) ? `${words} ${name}` : words + name);
   if (foreign) return { kind: 'unheld', name: written(foreign) };
   if ('repealed' in named) {
     return glued
@@ -55,99 +41,136 @@ function sourceOf(named: Named, name: string, read: Qualifiers): Source {
   return { kind: 'held', ...named, doubt };
 }
 
-function knownMention(
-  text: string,
-  name: Span,
-  from: number,
-  named: Named,
-): Mention {
-  const written = text.slice(name.start, name.end);
-  const read = readPrefix(
-    text.slice(from, name.start),
-    /^[a-z]+$/.test(written),
-  );
-  const end = name.end + readSuffix(text.slice(name.end), read);
-  return { start: name.start, end, source: sourceOf(named, written, read) };
+/** What 该法, 新法 or 旧法 stands for, given the law named last. */
+function pointedAt(
+  pointer: (typeof POINTERS)[number]['to'],
+  last: Source | undefined,
+): Source {
+  if (last && !('law' in last)) return last;
+  const law = last?.law ?? null;
+  const isFormer =
+    pointer === 'former' ||
+    (pointer === 'same' && last?.kind === 'otherVersion');
+  if (!isFormer) return { kind: 'held', law };
+  return law ? { kind: 'otherVersion', law } : { kind: 'unheld', name: '旧法' };
 }
 
-function unknownMention(
-  text: string,
-  word: Span,
-  from: number,
-): Mention | null {
-  const upTo = text.slice(Math.max(0, word.end - MAX_NAME_LENGTH), word.end);
-  if (SAME_LAW.test(upTo)) return { ...word, source: 'same' };
-  if (FORMER_LAW.test(upTo)) return { ...word, source: 'former' };
-  const isLone = upTo.endsWith('法') && lastWord(upTo) === '法';
-  if (
-    isLone ||
-    NOT_A_DOCUMENT.test(upTo) ||
-    (upTo.endsWith('》') && word.start === from)
-  )
-    return null;
-  const notes = readSuffix(text.slice(word.end), readPrefix('', false));
-  const isTitle = text[word.end] === '》';
-  const name = nameEnding(isTitle ? `${upTo}》` : upTo);
-  return {
-    start: word.start,
-    end: word.end + notes,
-    source: { kind: 'unheld', name },
-  };
+class MentionFinder {
+  readonly mentions: Mention[] = [];
+  private lastLaw?: Source;
+
+  constructor(
+    private readonly text: string,
+    private readonly names: LawNames,
+  ) {}
+
+  /** `floor` is the end of the last citation, over which no name reaches back. */
+  add(word: Span, isKnown: boolean, floor: number): Mention | undefined {
+    const last = this.mentions[this.mentions.length - 1];
+    const from = Math.max(floor, last?.end ?? 0);
+    const mention = isKnown
+      ? this.known(word, from, last)
+      : this.unknown(word, from, floor);
+    if (!mention) return undefined;
+    this.mentions.push(mention);
+    const { source } = mention;
+    if (source.kind !== 'unheld' || /[法典]$/.test(source.name))
+      this.lastLaw = source;
+    return mention;
+  }
+
+  private known(
+    { start, end }: Span,
+    from: number,
+    last?: Mention,
+  ): Mention | undefined {
+    const name = this.text.slice(start, end);
+    const named = this.names.get(normalize(name));
+    if (!named) return undefined;
+    // The mark keeps the 55 of 消法55民法典 from passing for a year that opens the text.
+    const before = (from > 0 ? '。' : '') + this.text.slice(from, start);
+    const read = readPrefix(before, /^[a-z]+$/.test(name));
+    const notes = readSuffix(this.text.slice(end), read);
+    // 合同编 belongs to the code named before it, whichever that is.
+    const code = 'part' in named && last?.end === from ? last.source : null;
+    const source =
+      code && (code.kind !== 'held' || code.doubt)
+        ? code
+        : sourceOf(named, name, read);
+    return { start, end: end + notes, source };
+  }
+
+  private unknown(
+    word: Span,
+    from: number,
+    floor: number,
+  ): Mention | undefined {
+    const { text } = this;
+    const upTo = text.slice(Math.max(floor, word.end - LOOK_BACK), word.end);
+    const ending = upTo.slice(-LONGEST_ENDING);
+    const pointer = POINTERS.find(({ pattern }) => pattern.test(ending));
+    if (pointer)
+      return { ...word, source: pointedAt(pointer.to, this.lastLaw) };
+    if (lastWord(ending) === '法' || NOT_A_DOCUMENT.test(ending))
+      return undefined;
+    if (upTo.endsWith('》') && from > 0) {
+      // It closes 《民法典第5条》 or 《民法典 总则》, and no title of its own.
+      const inner = normalize(upTo.slice(from - word.end));
+      if (inner === '' || this.names.isHeading(inner)) return undefined;
+    }
+    const notes = readSuffix(text.slice(word.end), noQualifiers());
+    const name = nameEnding(text[word.end] === '》' ? `${upTo}》` : upTo);
+    return {
+      start: word.start,
+      end: word.end + notes,
+      source: { kind: 'unheld', name },
+    };
+  }
 }
 
-/**
- * Every document that the text names, in order.
- * `stops` are the ends of citations: no name reaches back over one, and 《第5条》 is no title.
- */
+/** Every document that the text names, in order. `citations` are the spans of its plain citations. */
 export function findMentions(
   text: string,
   names: LawNames,
-  stops: Span[],
+  citations: Span[],
 ): Mention[] {
-  const mentions: Mention[] = [];
+  const finder = new MentionFinder(text, names);
   const { pattern } = names;
-  let nextStop = 0;
-  let from = 0;
+  let passed = 0;
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    const span = { start: match.index, end: pattern.lastIndex };
-    for (; (stops[nextStop]?.end ?? Infinity) <= span.start; nextStop += 1) {
-      from = Math.max(from, stops[nextStop]?.end ?? 0);
-    }
-    const named = match[1] ? names.get(normalize(match[1])) : undefined;
-    const mention = named
-      ? knownMention(text, span, from, named)
-      : unknownMention(text, span, from);
-    if (!mention) continue;
-    const last = mentions[mentions.length - 1];
-    if (last && named && 'part' in named) {
-      // 合同编 belongs to the code named before it, whichever that is.
-      const { source } = last;
-      const isHeld = typeof source !== 'string' && source.kind === 'held';
-      mention.source = isHeld ? { ...source, ...named } : source;
-    }
-    mentions.push(mention);
-    from = pattern.lastIndex = mention.end;
+    const word = { start: match.index, end: pattern.lastIndex };
+    while ((citations[passed]?.end ?? Infinity) <= word.start) passed += 1;
+    const mention = finder.add(
+      word,
+      !!match[1],
+      citations[passed - 1]?.end ?? 0,
+    );
+    if (mention) pattern.lastIndex = mention.end;
   }
-  return mentions;
+  return finder.mentions;
 }
 
-const LAW_NAME =
-  /(?:法|法典|条例|解释|细则|草案|公约|纪要)$|^[A-Z ]+ (?:LAW|ACT|CODE)$|^GDPR$/;
-const AFTER_A_LAW_NAME =
-  /^(?:$|[^\u4e00-\u9fff]|规定|[的中里对和与关有怎是全])/;
-const SHORT_NAME_LENGTH = 3;
-
-/** With no article number after it, only a clear name is worth a notice: 劳动法, but not 这种搞法靠谱吗. */
-export function namesALaw(text: string, { source, end }: Mention): boolean {
-  if (typeof source === 'string' || source.kind !== 'unheld') return true;
-  const { name } = source;
-  if (
-    !LAW_NAME.test(name) ||
-    /^(?:法典|条例|(?:司法)?解释|细则|草案|公约|纪要)$/.test(name)
-  )
-    return false;
-  return (
-    name.length <= SHORT_NAME_LENGTH ||
-    AFTER_A_LAW_NAME.test(text.slice(end, end + 2))
-  );
+/**
+ * The laws named by a text that cites nothing. Only a clear name counts: 劳动法,
+ * but neither 这种搞法靠谱吗 nor the 民法典 of 民法典解释.
+ */
+export function namedSources(text: string, mentions: Mention[]): Source[] {
+  return mentions
+    .filter(({ source, end }, index) => {
+      const next = mentions[index + 1];
+      const isOurs = next?.source.kind === 'held' && !next.source.part;
+      const goesOn =
+        next &&
+        !isOurs &&
+        /^(?:司法|实施|的)?$/.test(text.slice(end, next.start));
+      if (goesOn && text[end - 1] !== '》') return false;
+      if (source.kind !== 'unheld') return true;
+      const isClear =
+        source.name.length <= SHORT_NAME_LENGTH ||
+        AFTER_A_LAW_NAME.test(text.slice(end, end + 2));
+      return (
+        isClear && LAW_NAME.test(source.name) && source.name !== '司法解释'
+      );
+    })
+    .map(({ source }) => source);
 }

@@ -46,15 +46,21 @@ function resolvePinpoints(
   };
 }
 
-/** The cited articles that the law has. A range is cut to the law's length. */
+/**
+ * The cited articles that the law has. A range is cut to the law's length. It leaves out the inner
+ * numbers already in `passed` and adds its own, so that overlapping ranges do not multiply the work.
+ */
 export function resolveArticles(
   library: Library,
   law: Law,
   { first, last, pinpoints, isInserted }: CitedArticles,
+  passed = new Set<number>(),
 ): ResolvedArticle[] {
   const resolved: ResolvedArticle[] = [];
   const end = isInserted ? -1 : Math.min(last, law.articleCount);
   for (let number = first; number <= end; number += 1) {
+    if (passed.has(number) && number !== first && number !== last) continue;
+    passed.add(number);
     const article = library.articleByNumber(law.id, number);
     if (article) {
       resolved.push(
@@ -89,12 +95,22 @@ export function toPaths(headings: CitedHeading[]): HeadingPath[] {
   return paths;
 }
 
+const headingNumbers = new WeakMap<TocNode, number>();
+
+/** NaN for a heading without a number, such as 附则. */
+function numberOf(node: TocNode): number {
+  const number =
+    headingNumbers.get(node) ??
+    parseNumeral(/^第(.+?)分?[编章节]/.exec(node.title)?.[1] ?? '') ??
+    NaN;
+  headingNumbers.set(node, number);
+  return number;
+}
+
 function isAt(node: TocNode, { level, first, last }: CitedHeading): boolean {
   if (node.level !== level) return false;
-  const number = parseNumeral(
-    /^第(.+?)分?[编章节]/.exec(node.title)?.[1] ?? '',
-  );
-  return number !== null && number >= first && number <= last;
+  const number = numberOf(node);
+  return number >= first && number <= last;
 }
 
 /** Every node that the path fits: the Civil Code has a 第一章 in each part. */

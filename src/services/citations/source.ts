@@ -19,3 +19,7 @@ export interface Doubt {
   /** The name as written, were it another document's. */
   name: string;
 }
+
+export function heldLaw(source: Source): Law | null {
+  return source.kind === 'held' ? source.law : null;
+}

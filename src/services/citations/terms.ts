@@ -1,5 +1,6 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
 import type { Span } from '../../utils/entities';
+import { CHINESE_NUMERAL_CHARS } from '../../utils/numerals';
 import { tokenize, type Token, type Unit } from './tokens';
 import { MEASURE } from './vocabulary';
 
@@ -25,6 +26,7 @@ export interface Term extends Span {
 
 const JOINERS: readonly string[] = ['and', 'comma', 'to', 'dot', 'within'];
 const SHARING_JOINERS: readonly Joiner[] = ['and', 'comma', 'to', 'dot'];
+const MAY_HOLD_A_TERM = new RegExp(`[\\d${CHINESE_NUMERAL_CHARS}条]`);
 const MAX_MEASURE_LENGTH = 8;
 
 function joinerOf(between: Token[], isSpaced: boolean): Joiner {
@@ -75,7 +77,9 @@ function isQuantity(term: Term, text: string): boolean {
   if (term.unit || term.isBracketed) return false;
   const after = text.slice(term.end, term.end + MAX_MEASURE_LENGTH);
   const isGlued = /^(?![和及与或至到第的])[\u4e00-\u9fff]/.test(after);
-  return MEASURE.test(after) || (isGlued && !term.isArabic);
+  // The 三 of 解释三第13条 numbers a document.
+  const isSerial = term.value < 10 && /^第[^款项]{1,7}条/.test(after);
+  return isSerial || MEASURE.test(after) || (isGlued && !term.isArabic);
 }
 
 /** A list's last term says what all of them are: 第36、37条, or 3-5年. */
@@ -93,6 +97,7 @@ function shareBackwards(terms: Term[]): void {
 }
 
 export function readTerms(text: string): Term[] {
+  if (!MAY_HOLD_A_TERM.test(text)) return [];
   const tokens = tokenize(text);
   const terms: Term[] = [];
   let gapStart = 0;
@@ -104,6 +109,9 @@ export function readTerms(text: string): Term[] {
         const between = tokens.slice(gapStart, at);
         term.joiner = joinerOf(between, last.end < term.start);
       }
+      // In English a section is an article, unless it is a chapter's.
+      const isSection = term.opening === 'label' && term.unit === 'section';
+      if (isSection && last?.unit !== 'chapter') term.unit = 'article';
       term.isQuantity = isQuantity(term, text);
       terms.push(term);
       gapStart = next;

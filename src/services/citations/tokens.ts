@@ -37,6 +37,7 @@ const SPELLINGS: [Meaning, string][] = [
   [{ kind: 'unit', unit: 'subitem' }, '目 句'],
   [{ kind: 'label', unit: 'part' }, 'book'],
   [{ kind: 'label', unit: 'chapter' }, 'chapter chapters ch'],
+  [{ kind: 'label', unit: 'section' }, 'section sections sec'],
   [{ kind: 'label', unit: 'article' }, '§ art arts article articles'],
   [{ kind: 'label', unit: 'paragraph' }, '¶ para paras paragraph paragraphs'],
   [{ kind: 'label', unit: 'item' }, 'item items subparagraph'],
@@ -60,14 +61,13 @@ const DATE = '(?:19|20)\\d\\d(?:[-./]\\d\\d?){1,2}(?!\\d)';
 const FRACTION = '\\d/\\d(?![\\d\\s]*[条款项/])|\\d\\.\\d+(?![\\d条])';
 /** Words that only look like a unit, and things that 条 counts: 第三条狗. */
 const NOT_A_UNIT =
-  '前?条(?:件|狗|鱼|命|路|街|线|河|船|腿|烟|龙|裤|裙|毛巾|项链|道路|短信|微信|消息|评论|差评|视频|朋友圈|建议)' +
+  '前?条(?:件|狗|鱼|命|路|街|线|河|船|腿|烟|龙|裤|裙|毛巾|项链|道路|短信|微信|消息|评论|差评|视频|朋友圈)' +
   '|前条[款例]|章程|节[课日假]|编[号辑]|篇[文论]|项目';
 
 const LEXEME = new RegExp(
   [
     `(${DATE}|${FRACTION}|${NOT_A_UNIT})`,
-    // A line break may fall inside a pasted numeral.
-    `(1,\\d{3}(?![\\d,])|\\d+|${NUMERAL}+(?:\\n${NUMERAL}+)?)`,
+    `(1,\\d{3}(?![\\d,])|\\d+|${NUMERAL}+)`,
     `(之(?:${NUMERAL}+|\\d+)(?!${NUMERAL}|[\\d款项般]))`,
     '([a-z]+)\\.?',
     '前条|分编|以及|或者|还有|\\S',
@@ -84,7 +84,7 @@ function meaningOf(match: RegExpExecArray): Meaning {
   const value =
     numeral === '两' && match.input[match.index - 1] !== '第'
       ? null
-      : parseNumeral(numeral.replace(/[,\n]/, ''));
+      : parseNumeral(numeral.replace(',', ''));
   return value === null
     ? { kind: 'word' }
     : { kind: 'number', value, isArabic: /^\d/.test(numeral) };

@@ -6,8 +6,8 @@ const endingIn = (words: string): RegExp => new RegExp(`(?:${anyOf(words)})$`);
 /** At the start of the text after a number, it makes the number an amount or a rank. */
 export const MEASURE = new RegExp(
   `^(?:[a-z]|\\+n|:\\d|\\s*(?:${anyOf(`
-    [%‰年月日天周岁倍元块万千百亿个名位次号点分成折级期届版种类份家件楼层米斤薪工字问题讲审胎孩]
-    人(?!格|身) 小时 多 余 以[上下内] 左右 星期 顺[序位] 险 大 条 赔[\\d一三十] 方 者
+    [%‰年月日天周岁倍元块万千百亿名位次号点分成折级期届版种类份家件楼层米斤薪工字问题讲审胎孩]
+    人(?!格|身) 个(?!保法|信|人信息) 小时 多 余 以[上下内] 左右 星期 顺[序位] 险 大 条 赔[\\d一三十] 方 者
     [nkw]\\b (?:day|week|month|year|hour|time|percent|yuan|rmb)s?\\b
   `)}))`,
 );
@@ -29,6 +29,7 @@ export const LEAD_IN = endingIn(`
   ${CITING_VERBS}
   [的了过着在是和及与或跟同按据照于以由从对把被将即如为有用找看读背问说讲到至而但且并也还又就则若因当那这该此现请吗呢吧啊期]
   或者 加上 比如 另外 其中 此外 同时 然后 所以 构成 满足 违约 遵守 执行 落实 实施 施行 贯彻 颁布 出台 生效 主张 提出 涉及 包括
+  新增 增加 增设 明确 专门 部分 修[订正改]后 \\d[年天元倍] 个月 第
   考察 比较 对比 区别 分析 解析 介绍 了解 告诉我 给我 什么 怎么 如何 是否 能否 可以 不受 排除 突破 我们 咱们 国家 中国 我国
 `);
 
@@ -55,28 +56,51 @@ export const ENGLISH_LEAD_IN = new RegExp(
 
 /** Makes a document of the words before it, wherever it stands. The 法 of 违法 and 法院 does not. */
 export const DOCUMENT = anyOf(`
-  法典 法(?![院律定人官庭务国理学考条]|规(?!定)) 条例 解释(?!一?下) 细则 草案 修正案 [见议审]稿 纪要 公约 条约 通则 章程
+  法典 法(?![院律定人官庭务国理学考条]|规(?!定)) 条例 解释(?!一?下) 细则 草案 修正案 [见议审]稿 纪要 公约 条约 章程
   批复 手册 守则 》
   \\b(?:laws?|act|code|regulations?|rules|interpretations?|measures|provisions|draft|directive|ordinance|constitution)\\b
-  \\b(?:gdpr|ccpa|[b-df-hj-np-tv-z]{3,5})\\b
+  \\b(?:gdpr|ccpa|[b-df-hj-np-tv-xz]{3,4})\\b
 `);
 
 export const NOT_A_DOCUMENT = endingIn(`
   [违合依非不无方说看想做作用算写读叫玩手立执守犯普懂学书语疗减加除合于有没变设枉]法 (?:^|[^公])司法 最高法
-  (?:没有?|什么|啥|想|解决|的|有)办法 (?:怎么|如何|怎样|请|帮我|求|的|名词)解释 \\b(?:prc|pls)
+  (?:没有?|什么|啥|想|解决|的|有)办法 (?:怎么|如何|怎样|请|帮我|求|的|名词)解释 \\b(?:prc|pls|rmb|www|pdf)
 `);
 
 /** Makes a document only directly before a number: 合同第5条, but not 解除合同，第39条. */
 export const DOCUMENT_BEFORE_NUMBER = endingIn(`
-  合同书? 协议书? 合约 契约 规定 规则 规章 规程 规范 规约 制度 办法 意见 通知 决定 决议 标准 准则 指引 指南 政策 条款 须知
+  通则 合同书? 约定 协议书? 合约 契约 规定 规则 规章 规程 规范 规约 制度 办法 意见 通知 决定 决议 标准 准则 指引 指南 政策 条款 须知
   声明 公告 方案 纲要 答复 解答 解释 判决书? 裁定书? 保单 遗嘱 附件 清单 法规 法律 令 号文?
 `);
 
-/** Points back at the law last named. */
-export const SAME_LAW = /(?:[该同本此]|[上前]述|这部|现行|新)法(?:典|律)?$/;
-export const FORMER_LAW = /[旧原老]法$/;
+/** The user's own papers, whose clauses are numbered like articles. */
+export const PRIVATE_DOCUMENT = endingIn(
+  '合同书? 协议书? 合约 契约 约定 章程 手册 守则 规章制度 公司规定 条款 保单 遗嘱 须知',
+);
 
-export const STATE = '中华人民共和国';
+/** Words that point back at the law named last. */
+export const POINTERS = [
+  {
+    to: 'same',
+    pattern:
+      /(?:[该此]|(?:^|[^合])同|(?:^|[^基根日成资文版])本|[上前]述|这部)法典?$/,
+  },
+  { to: 'current', pattern: /(?:现行|(?:^|[^创])新)法$/ },
+  { to: 'former', pattern: /(?:旧|(?:^|[^草])原|(?:^|[^养])老)法$/ },
+] as const;
+
+/** Glued before one of our names, it makes the name of another law: 股份公司法. */
+export const NAME_MODIFIER = endingIn(
+  '股份 有限 有限责任 上市 外资 外商 国有 独资 合资 控股 集团 一人 商事 证券 保险 集体 金融 网络 儿童 未成年人 敏感',
+);
+
+/** After 十条 it makes a count of points, not article 10. */
+export const COUNTED_POINTS =
+  /^(?:常识|要点|亮点|重点|干货|知识|变化|新规|建议|红线|经验|硬核|必知)/;
+
+/** The state's name in a title, with the slips that people make in it. */
+export const STATE = '中[华国]?人[民名]共和国{0,2}';
 
 /** Keeps 公司法人 and 人民法院 from naming a law. */
-export const NOT_AFTER_A_NAME = '(?!人(?![格身])|定代|[院律务庭官]|规(?!定))';
+export const NOT_AFTER_A_NAME =
+  '(?!人(?![格身])|定(?!义)|[院律务庭官]|规(?!定))';

@@ -19,6 +19,7 @@ export const citationWording = {
     return `《${law.shortTitle}》${label}没有${names.join('、')}，请核对全条`;
   },
   notHeld: (name: string): string => `本应用未收录《${name}》`,
+  privateDocument: '本应用未收录合同、章程等文件，其中的条号不是法律的条号',
   unclearLaw: (words: string): string =>
     `本应用未收录“${words}”。如要查已收录的法律，请只输入法律名称和条号`,
   otherVersion: (law: Law): string =>
