@@ -18,7 +18,7 @@ export interface Citation {
   run: Run;
 }
 
-export interface Findings {
+interface Findings {
   citations: Citation[];
   mentions: Mention[];
 }

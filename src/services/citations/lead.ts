@@ -14,7 +14,7 @@ import {
 import { endsInPlace, lastWord, nameEnding } from './words';
 
 /** The words between a run and the name or citation before it. */
-export interface Lead {
+interface Lead {
   text: string;
   /** Without the marks and particles at its end. */
   words: string;

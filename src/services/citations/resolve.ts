@@ -72,7 +72,7 @@ export function resolveArticles(
 }
 
 /** Headings from the outermost down, spanning those that the text spells out for it. */
-export interface HeadingPath extends Span {
+interface HeadingPath extends Span {
   steps: CitedHeading[];
 }
 
