@@ -40,6 +40,18 @@ function normalizeByPiece(text: string): {
   return { normalized, pieces };
 }
 
+/** The last piece that starts at or before a normalized offset. */
+function pieceAt(pieces: readonly Piece[], offset: number): Piece {
+  let low = 0;
+  let high = pieces.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if ((pieces[middle] as Piece).normalizedStart <= offset) low = middle;
+    else high = middle - 1;
+  }
+  return pieces[low] as Piece;
+}
+
 /** Every occurrence of each term that occurs, in the original text's offsets. */
 function findOccurrences(
   text: string,
@@ -47,9 +59,7 @@ function findOccurrences(
 ): Occurrence[][] {
   const { normalized, pieces } = normalizeByPiece(text);
   const sourceOf = (offset: number): Span => {
-    const piece = pieces.reduce((found, next) =>
-      next.normalizedStart <= offset ? next : found,
-    );
+    const piece = pieceAt(pieces, offset);
     const start = piece.start + offset - piece.normalizedStart;
     return piece.verbatim ? { start, end: start + 1 } : piece;
   };

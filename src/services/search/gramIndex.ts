@@ -1,51 +1,59 @@
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { Gram } from './grams';
-import { HIGH_BASE, LOW_BASE, pairKey, WEIGHT_LEVELS, ZERO } from './packing';
+import {
+  COUNT_WIDTH,
+  HIGH_BASE,
+  LOW_BASE,
+  pairKey,
+  unpackCount,
+  WEIGHT_LEVELS,
+  ZERO,
+} from './packing';
 
 /** The articles that hold one gram, read in place from its packed row. */
 export class PostingList {
   readonly count: number;
+  private readonly row: string;
   private readonly start: number;
 
-  constructor(
-    private readonly row: string,
-    private at: number,
-  ) {
-    this.count = this.readNumber();
-    this.start = this.at;
+  constructor(row: string, offset: number) {
+    this.count = unpackCount(row, offset);
+    this.row = row;
+    this.start = offset + COUNT_WIDTH;
   }
 
   /** Positions of the articles whose own text holds the gram, ascending. */
   positionsInText(): number[] {
-    const positions: number[] = [];
-    let position = 0;
-    this.at = this.start;
-    for (let left = this.count; left > 0; left--) {
-      position += this.readNumber();
-      if ((this.row.charCodeAt(this.at++) - ZERO) & 1) positions.push(position);
-    }
-    return positions;
+    return this.read(null, 0);
   }
 
   addWeightsTo(scores: Float64Array, factor: number): void {
-    const perLevel = factor / WEIGHT_LEVELS;
-    let position = 0;
-    this.at = this.start;
-    for (let left = this.count; left > 0; left--) {
-      position += this.readNumber();
-      const level = (this.row.charCodeAt(this.at++) - ZERO) >> 1;
-      scores[position] = (scores[position] ?? 0) + level * perLevel;
-    }
+    this.read(scores, factor / WEIGHT_LEVELS);
   }
 
-  private readNumber(): number {
-    let high = 0;
-    let digit = this.row.charCodeAt(this.at++) - ZERO;
-    while (digit >= LOW_BASE) {
-      high = high * HIGH_BASE + digit - LOW_BASE;
-      digit = this.row.charCodeAt(this.at++) - ZERO;
+  /** Search spends most of its time in this loop, and on Hermes a call for each posting would double it. */
+  private read(scores: Float64Array | null, perLevel: number): number[] {
+    const { row } = this;
+    const zero = ZERO;
+    const lowBase = LOW_BASE;
+    const inText: number[] = [];
+    let found = 0;
+    let at = this.start;
+    let position = 0;
+    for (let left = this.count; left > 0; left--) {
+      let high = 0;
+      let digit = row.charCodeAt(at++) - zero;
+      for (; digit >= lowBase; digit = row.charCodeAt(at++) - zero) {
+        high = high * HIGH_BASE + digit - lowBase;
+      }
+      position += high * lowBase + digit;
+      const impact = row.charCodeAt(at++) - zero;
+      if (scores)
+        scores[position] =
+          (scores[position] as number) + (impact >> 1) * perLevel;
+      else if (impact & 1) inText[found++] = position;
     }
-    return high * LOW_BASE + digit;
+    return inText;
   }
 }
 

@@ -16,7 +16,7 @@ export const QUESTION_WORD = anyOf(`
 
 /** Marks of fields of law that the library does not hold: crime, tax, traffic, entry and exit, the state, benefits. */
 export const OTHER_FIELD_WORD = anyOf(`
-  [^犯]罪 刑 判几年 判多久 坐牢 拘留 逮捕 立案标准 治安 取保 自首 假释 案底 毒品 贩毒 吸毒
+  [^犯]罪 刑 判几年 判多久 拘留 逮捕 立案标准 治安 取保 自首 假释 案底 毒品 贩毒 吸毒
   税 海关 报关
   驾照 驾驶证 违章 扣几分 扣分 年检 限行
   签证 护照 移民 绿卡 国籍 落户 居住证

@@ -14,6 +14,8 @@ const MAX_RELATED = 20;
 /** An article is related only when it scores this share of the best score in the whole library. */
 const MIN_SHARE_OF_BEST = 0.35;
 const NAMED_LAW_BOOST = 1.5;
+const RANK_PRECISION = 1e5;
+const RANK_RANGE = 1e9;
 
 function highest(scores: Float64Array): number {
   const [position = 0] = topPositions(scores, 0, () => true, 1);
@@ -54,19 +56,22 @@ export class Ranker {
 
   /** Text matches, best first; those that match only across punctuation come last. */
   byRelevance(positions: number[], terms: readonly string[]): number[] {
+    if (positions.length < 2) return positions;
     const phrases = terms
       .flatMap(phrasesOf)
       .map(phrase => ({ phrase, weight: TYPED_WEIGHT }));
     const scores = scoreArticles(this.grams, findClues(this.grams, phrases));
-    const unbroken: number[] = [];
-    const broken: number[] = [];
-    positions.forEach(at => {
+    const size = this.articles.length;
+    // Sorting numbers that hold rank and position needs no comparator, which is slow on Hermes.
+    const keys = Float64Array.from(positions, at => {
       const text = this.articles[at]?.text ?? '';
-      (terms.every(term => text.includes(term)) ? unbroken : broken).push(at);
+      const isUnbroken = terms.every(term => text.includes(term));
+      const rank =
+        (isUnbroken ? 1 : 2) * RANK_RANGE -
+        Math.round((scores[at] ?? 0) * RANK_PRECISION);
+      return rank * size + at;
     });
-    const byScore = (a: number, b: number): number =>
-      (scores[b] ?? 0) - (scores[a] ?? 0) || a - b;
-    return unbroken.sort(byScore).concat(broken.sort(byScore));
+    return Array.from(keys.sort(), key => key % size);
   }
 
   /** The wanted articles that best answer a query in everyday words; none when it is off topic. */

@@ -3,7 +3,7 @@ import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';
 
 /** Checking this many articles costs less than looking for a rarer gram. */
-const FEW_CANDIDATES = 6;
+const FEW_CANDIDATES = 12;
 
 /**
  * The rarest list among the terms' grams: null when a gram occurs nowhere, and
@@ -14,7 +14,8 @@ function rarestList(
   terms: readonly string[],
 ): PostingList | null | undefined {
   let rarest: PostingList | undefined;
-  for (const term of terms) {
+  for (let nth = 0; nth < terms.length; nth++) {
+    const term = terms[nth] ?? '';
     for (let at = 0; at < Math.max(1, term.length - 1); at++) {
       const first = term.charAt(at);
       const second = term.charAt(at + 1);
@@ -28,6 +29,20 @@ function rarestList(
   return rarest;
 }
 
+/** A plain loop, which Hermes runs twice as fast as `filter`. */
+function keepHolding(
+  articles: readonly Article[],
+  positions: number[],
+  term: string,
+): number[] {
+  const kept: number[] = [];
+  for (let at = 0, end = positions.length; at < end; at++) {
+    const position = positions[at] as number;
+    if (articles[position]?.searchText.includes(term)) kept.push(position);
+  }
+  return kept;
+}
+
 /** Positions, ascending, of the articles whose normalized text holds every term. */
 export function matchText(
   index: GramIndex,
@@ -39,9 +54,10 @@ export function matchText(
   if (list === null) return [];
   const candidates = list?.positionsInText() ?? articles.map((_, at) => at);
   const isWholeQuery = list && terms.length === 1 && terms.join('').length <= 2;
-  if (isWholeQuery) return candidates;
-  return terms.reduce(
-    (left, term) => left.filter(at => articles[at]?.searchText.includes(term)),
-    candidates,
-  );
+  return isWholeQuery
+    ? candidates
+    : terms.reduce(
+        (left, term) => keepHolding(articles, left, term),
+        candidates,
+      );
 }

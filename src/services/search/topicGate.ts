@@ -3,7 +3,7 @@ import type { Question } from './question';
 import { OTHER_FIELD_WORD } from './questionWords';
 
 /** Evidence is the best article's score times the question's familiarity. */
-const MIN_EVIDENCE = 13;
+const MIN_EVIDENCE = 14;
 const MIN_EVIDENCE_IN_OTHER_FIELD = 45;
 /** A word of the word table is as familiar as one that this many articles hold. */
 const TABLE_WORD_COUNT = 30;

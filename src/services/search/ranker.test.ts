@@ -1,0 +1,106 @@
+import { idsOf, search } from '../../../testing/search';
+import { describeRealText } from '../../../testing/statutes';
+
+const relatedIds = (query, lawId = null) =>
+  idsOf(search(query, lawId).related.map(hit => hit.article));
+
+const QUESTIONS = [
+  ['离婚冷静期', 'civil-code-1077'],
+  ['表见代理', 'civil-code-172'],
+  ['凶宅', 'civil-code-148'],
+  ['ｎ＋１', 'labor-contract-40'],
+  ['辞职要提前30天吗', 'labor-contract-37'],
+  ['2倍的工资', 'labor-contract-82'],
+  ['我怀孕了公司要开除我', 'labor-contract-42'],
+  ['热水器坏了房东不修', 'civil-code-713'],
+  ['网上买的衣服不喜欢能退吗', 'consumer-rights-25'],
+  ['醉驾撞了人保险赔不赔', 'civil-code-1213'],
+  ['犯罪记录被公开，算不算侵犯隐私权？', 'civil-code-1032'],
+  [
+    '请问一下，朋友借了我五万块一直不还，只有转账记录，我该怎么办？',
+    'civil-code-679',
+  ],
+];
+
+describeRealText('related articles', () => {
+  test.each(QUESTIONS)('%s finds %s among the first five', (query, id) => {
+    expect(relatedIds(query).slice(0, 5)).toContain(id);
+  });
+
+  test.each(QUESTIONS)('each row for %s says why it is there', query => {
+    const { related } = search(query);
+    expect(related.length).toBeLessThanOrEqual(20);
+    for (const { article, terms, via } of related) {
+      expect(terms.length > 0 || via !== undefined).toBe(true);
+      expect(terms.filter(term => !article.searchText.includes(term))).toEqual(
+        [],
+      );
+    }
+  });
+
+  test('name the search term, as written, only when the text lacks the word', () => {
+    expect(search('离婚冷静期').related[0].via).toBe('离婚冷静期');
+    expect(search('n+1').related[0].via).toContain('N+1');
+    const [hit] = search('辞职要提前30天吗').related;
+    expect(hit.terms).toContain('提前三十日');
+    expect(hit.via).toBeUndefined();
+  });
+
+  test('are not changed by question words', () => {
+    expect(relatedIds('请问，拖欠房租怎么办？')).toEqual(
+      relatedIds('拖欠房租'),
+    );
+  });
+
+  test('follow fewer than ten text matches, and repeat none', () => {
+    const { articles } = search('试用期', 'labor-contract');
+    const related = relatedIds('试用期', 'labor-contract');
+    expect(articles).toHaveLength(8);
+    expect(related).not.toEqual([]);
+    expect(related.filter(id => idsOf(articles).includes(id))).toEqual([]);
+    expect(search('试用期').articles).toHaveLength(11);
+    expect(relatedIds('试用期')).toEqual([]);
+  });
+
+  test('never follow a citation', () => {
+    expect(relatedIds('劳动法第41条加班')).toEqual([]);
+    expect(relatedIds('民法典第1077条离婚冷静期')).toEqual([]);
+  });
+
+  test('stay within the filter, and do not fill it with chance matches', () => {
+    const ids = relatedIds('泄露个人信息怎么赔', 'consumer-rights');
+    expect(ids).toContain('consumer-rights-29');
+    expect(ids.filter(id => !id.startsWith('consumer-rights'))).toEqual([]);
+    expect(relatedIds('离婚冷静期', 'company')).toEqual([]);
+  });
+
+  test.each([
+    ['民法典', 'civil-code'],
+    ['个保法', 'personal-information'],
+    ['消法', 'consumer-rights'],
+  ])('favour %s when the question names it', (name, lawId) => {
+    expect(
+      search(`${name}对泄露个人信息怎么规定`).related[0].article.lawId,
+    ).toBe(lawId);
+  });
+
+  test.each([
+    '明天会下雨吗',
+    '糖醋排骨怎么做',
+    '世界杯冠军是谁',
+    'python列表排序',
+    '你好',
+    '你是谁',
+    '怎么办',
+    '锟斤拷烫烫烫',
+    'qwerty',
+    'constructor',
+    '床前明月光',
+    '盗窃罪判几年',
+    '个人所得税怎么算',
+    '签证怎么办理',
+    '驾照过期怎么换',
+  ])('are none for %s', query => {
+    expect(search(query)).toMatchObject({ articles: [], related: [] });
+  });
+});

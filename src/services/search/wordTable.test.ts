@@ -1,0 +1,22 @@
+import { WordTable } from './wordTable';
+
+const table = new WordTable(
+  '二房东 转租\napp 应用程序\n房东 出租人\n东家 用人单位 雇主',
+);
+const found = phrase => table.translate(phrase).map(word => word.everyday);
+
+test('gives every statutory word of an everyday word', () => {
+  expect(table.translate('找东家')).toEqual([
+    { everyday: '东家', statutory: ['用人单位', '雇主'] },
+  ]);
+});
+
+test('skips a word inside a longer one, but not one that only overlaps', () => {
+  expect(found('二房东跑了')).toEqual(['二房东']);
+  expect(found('房东家')).toEqual(['房东', '东家']);
+});
+
+test('finds a Latin word only when it is whole', () => {
+  expect(found('这个app要权限')).toEqual(['app']);
+  expect(found('apple和whatsapp')).toEqual([]);
+});
