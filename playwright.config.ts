@@ -1,17 +1,26 @@
 import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+const PORT = 4187;
+const baseURL = `http://127.0.0.1:${PORT}`;
+
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  workers: 2,
   reporter: 'list',
-  timeout: 30000,
+  timeout: 90000,
+  expect: { timeout: 10000 },
+  forbidOnly: true,
   use: {
-    baseURL: 'http://127.0.0.1:4187',
+    baseURL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
     locale: 'zh-CN',
     launchOptions: {
-      executablePath: process.env.CHROMIUM,
+      executablePath:
+        process.env.CHROMIUM ??
+        execSync('command -v chromium', { encoding: 'utf8' }).trim(),
       args: [
         '--disable-quic',
         '--disable-background-networking',
@@ -21,7 +30,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'vite preview --port 4187 --strictPort',
-    url: 'http://127.0.0.1:4187',
+    command: `vite preview --port ${PORT} --strictPort`,
+    url: baseURL,
   },
 });

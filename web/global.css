@@ -48,6 +48,7 @@ body {
 
 /* A field's box shows its focus, and a heading takes focus only to start the reading order. */
 input:focus-visible,
-h1:focus-visible {
+h1:focus-visible,
+[aria-modal] [tabindex='-1']:focus-visible {
   outline: none;
 }

@@ -27,7 +27,7 @@ const BOLD: TextStyle = { fontWeight: '700' };
 
 const VARIANTS = {
   display: typeStyle(30, 42, SERIF_BOLD, BAR_TEXT_SCALE),
-  title: typeStyle(24, 36, SERIF_BOLD),
+  title: typeStyle(24, 36, SERIF_BOLD, 2.75),
   statute: typeStyle(18, 31.5, SERIF),
   snippet: typeStyle(15, 24, SERIF),
   rowSnippet: typeStyle(14, 22, SERIF),
@@ -36,6 +36,8 @@ const VARIANTS = {
   label: typeStyle(14, 21, BOLD),
   small: typeStyle(14, 21),
   caption: typeStyle(13, 20),
+  // Uncapped, a long path would push every article off the first screen.
+  crumb: typeStyle(13, 20, {}, 2),
   badge: typeStyle(20, 28, SERIF_BOLD, 1),
   barTitle: typeStyle(18, 26, BOLD, BAR_TEXT_SCALE),
   barLabel: typeStyle(15, 22, {}, BAR_TEXT_SCALE),

@@ -49,7 +49,10 @@ export function Message({
 /** A message that is all there is on the screen. */
 export function MessagePage(props: MessageProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView
+      tabIndex={props.action ? undefined : 0}
+      contentContainerStyle={styles.page}
+    >
       <Message {...props} />
     </ScrollView>
   );

@@ -65,7 +65,8 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom + GUTTER }]}
         >
-          <View style={styles.header}>
+          {/* Focus starts here, on the title. */}
+          <View tabIndex={-1} style={styles.header}>
             <AppText variant="barTitle" headingLevel={2} style={styles.title}>
               {title}
             </AppText>

@@ -88,7 +88,7 @@ export function FavoritesScreen({
     <>
       <TabHeader title={ui.tabs.favorites} />
       {rows.length > 0 ? (
-        <List data={rows} renderItem={renderItem} />
+        <List testID="favorites" data={rows} renderItem={renderItem} />
       ) : (
         <MessagePage
           icon="star"

@@ -41,6 +41,7 @@ export function RecentScreen({
       </TabHeader>
       {rows.length > 0 ? (
         <List
+          testID="recent"
           data={rows}
           renderItem={({ item: { article, openedAt } }) => (
             <EntryRow

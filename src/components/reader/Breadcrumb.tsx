@@ -40,7 +40,7 @@ export const Breadcrumb = memo(function Breadcrumb({
           onPress={() => onPress(id)}
           style={styles.crumb}
         >
-          <AppText variant="caption" tone="muted">
+          <AppText variant="crumb" tone="muted">
             {index < crumbs.length - 1 ? `${title}\u00a0›\u00a0` : title}
           </AppText>
         </Tappable>

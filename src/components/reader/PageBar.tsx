@@ -41,7 +41,7 @@ export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       {button(-1, ui.reader.previous, number === 1)}
-      <AppText variant="barCaption" tone="muted">
+      <AppText testID={`position-${number}`} variant="barCaption" tone="muted">
         {ui.reader.position(number, total)}
       </AppText>
       {button(1, ui.reader.next, number === total)}

@@ -120,6 +120,7 @@ export function ContentsScreen({
         data={rows}
         renderItem={renderItem}
         ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: false }}
         onLoad={() => setLaidOut(true)}
       />
     </>

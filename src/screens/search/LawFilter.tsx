@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -12,47 +13,61 @@ interface LawFilterProps {
   onChange(lawId: string | null): void;
 }
 
+/** How much of the chips before the chosen one stays in view. */
+const LEAD = 120;
+
 export function LawFilter({
   lawId,
   counts,
   onChange,
 }: LawFilterProps): ReactElement {
   const { laws } = useLibrary();
-  const total =
-    counts && [...counts.values()].reduce((sum, count) => sum + count, 0);
-  const chip = (
-    id: string | null,
-    title: string,
-    name: string,
-    count?: number,
-  ): ReactElement => (
-    <Chip
-      key={id}
-      role="radio"
-      variant="barChip"
-      aria-checked={id === lawId}
-      title={count === undefined ? title : `${title} ${count}`}
-      label={spoken(name, count !== undefined && ui.search.spokenCount(count))}
-      onPress={() => onChange(id)}
-    />
+  const row = useRef<ScrollView>(null);
+  const chipStarts = useRef(new Map<string | null, number>());
+  // A recent search can choose a chip that is scrolled out of view.
+  useEffect(() => {
+    const start = chipStarts.current.get(lawId) ?? 0;
+    row.current?.scrollTo({ x: Math.max(0, start - LEAD), animated: false });
+  }, [lawId]);
+
+  // A row of zeros above approximate or heading matches would read as "no results".
+  const total = [...(counts?.values() ?? [])].reduce(
+    (sum, count) => sum + count,
+    0,
   );
+  const choices = [
+    { id: null, abbreviation: ui.search.all, shortTitle: ui.search.all },
+    ...laws,
+  ];
   return (
     <View role="radiogroup" aria-label={ui.search.filter}>
       <ScrollView
+        ref={row}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {chip(null, ui.search.all, ui.search.all, total)}
-        {laws.map(law =>
-          chip(
-            law.id,
-            law.abbreviation,
-            law.shortTitle,
-            counts && (counts.get(law.id) ?? 0),
-          ),
-        )}
+        {choices.map(({ id, abbreviation, shortTitle }) => {
+          const count = id === null ? total : (counts?.get(id) ?? 0);
+          return (
+            <Chip
+              key={id}
+              role="radio"
+              variant="barChip"
+              aria-checked={id === lawId}
+              title={total > 0 ? `${abbreviation} ${count}` : abbreviation}
+              label={spoken(
+                shortTitle,
+                total > 0 && ui.search.spokenCount(count),
+              )}
+              onLayout={event =>
+                chipStarts.current.set(id, event.nativeEvent.layout.x)
+              }
+              onPress={() => onChange(id)}
+            />
+          );
+        })}
       </ScrollView>
     </View>
   );

@@ -36,6 +36,15 @@ export function countOf({
   );
 }
 
+/** A query that was refused, or whose notice leads on, needs no "nothing found" as well. */
+function isUnexplainedMiss(result: SearchResult): boolean {
+  return (
+    countOf(result) === 0 &&
+    result.terms.length > 0 &&
+    !result.notices.some(notice => notice.action)
+  );
+}
+
 function group(name: string, count: number, rows: ResultRow[]): ResultRow[] {
   const hasOrderSwitch = name === words.articles && count > 1;
   return count === 0
@@ -61,10 +70,9 @@ export function resultRows(
   shownCount: number,
 ): ResultRow[] {
   const { notices, direct, laws, contents, articles, related, terms } = result;
-  const nothing: ResultRow[] =
-    countOf(result) === 0 && terms.length > 0
-      ? [{ kind: 'nothing', key: 'nothing' }]
-      : [];
+  const nothing: ResultRow[] = isUnexplainedMiss(result)
+    ? [{ kind: 'nothing', key: 'nothing' }]
+    : [];
   return [
     ...notices.map((notice): ResultRow => ({
       kind: 'notice',
@@ -91,14 +99,12 @@ export function resultRows(
       contents.map(node => ({ kind: 'heading', key: node.id, node, terms })),
     ),
     ...group(words.articles, articles.length, [
-      ...articles
-        .slice(0, shownCount)
-        .map((article): ResultRow => ({
-          kind: 'article',
-          key: article.id,
-          article,
-          terms,
-        })),
+      ...articles.slice(0, shownCount).map((article): ResultRow => ({
+        kind: 'article',
+        key: article.id,
+        article,
+        terms,
+      })),
       ...(shownCount < articles.length
         ? [note(words.shown(shownCount, articles.length))]
         : []),

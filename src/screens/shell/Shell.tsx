@@ -53,9 +53,12 @@ function Loading(): ReactElement {
   );
 }
 
-function FirstLaunchDisclaimer(): ReactElement | null {
+/** Toasts wait their turn, since under the sheet they would expire unseen. */
+function Overlay(): ReactElement {
   const { acceptDisclaimer } = useActions();
-  return useDisclaimerAccepted() ? null : (
+  return useDisclaimerAccepted() ? (
+    <ToastHost />
+  ) : (
     <DisclaimerSheet onAccept={acceptDisclaimer} />
   );
 }
@@ -83,7 +86,7 @@ function Started(): ReactElement {
       <ErrorBoundary key={recoveries} fallback={crashed}>
         <Navigation startAtLibrary={recoveries > 0} />
       </ErrorBoundary>
-      <FirstLaunchDisclaimer />
+      <Overlay />
     </>
   );
 }
@@ -107,7 +110,6 @@ export function Shell(): ReactElement {
         />
       )}
       {status === 'ready' && <Started />}
-      <ToastHost />
     </View>
   );
 }

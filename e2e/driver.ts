@@ -1,0 +1,84 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Role = Parameters<Page['getByRole']>[0];
+type Point = [x: number, y: number];
+
+/** Uses the app as a person would, by spoken labels. Shared by tests, the benchmark and the screenshots. */
+export class Driver {
+  constructor(readonly page: Page) {}
+
+  control(name: string | RegExp, role: Role = 'button'): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  heading(name: string | RegExp): Locator {
+    return this.control(name, 'heading');
+  }
+
+  /** An element of the screen on top; covered screens stay in the DOM. */
+  shown(testId: string): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  get articleRows(): Locator {
+    return this.control(/^第[^，]+条，/);
+  }
+
+  async press(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    await this.control(name, role).first().click();
+  }
+
+  async launch(path = '/'): Promise<void> {
+    await this.page.goto(path);
+    await this.press('我已了解');
+  }
+
+  async jumpTo(text: string): Promise<void> {
+    await this.control('条号', 'textbox').fill(text);
+    await this.press('跳转');
+  }
+
+  /** Types into the search field, from any tab. */
+  async search(query: string): Promise<void> {
+    await this.press('搜索', 'tab');
+    await this.control('搜索法条', 'searchbox').fill(query);
+  }
+
+  /** Sets the browser's default font size, as its settings page does. */
+  async scaleText(scale: number): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: 16 * scale },
+    });
+  }
+
+  /** Drags a finger, and returns a function that lifts it. */
+  async drag(
+    [fromX, fromY]: Point,
+    [toX, toY]: Point,
+  ): Promise<() => Promise<unknown>> {
+    const session = await this.page.context().newCDPSession(this.page);
+    const steps = 10;
+    for (let step = 0; step <= steps; step++) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          {
+            x: fromX + ((toX - fromX) * step) / steps,
+            y: fromY + ((toY - fromY) * step) / steps,
+          },
+        ],
+      });
+    }
+    return () =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+      });
+  }
+
+  async swipe(from: Point, to: Point): Promise<void> {
+    const lift = await this.drag(from, to);
+    await lift();
+  }
+}

@@ -1,0 +1,165 @@
+import { expect, scrollTopOf, test } from './app';
+
+const LONG_ARTICLE = '/articles/company-162';
+
+test('a swipe follows the finger and turns the page; a short one does not', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/articles/labor-contract-35');
+  const lift = await app.drag([320, 500], [120, 500]);
+  await expect
+    .poll(async () => (await app.shown('page').boundingBox())!.x)
+    .toBeLessThan(-120);
+  await lift();
+  await expect(app.heading('第三十六条')).toBeVisible();
+  await expect(app.control(/^第四章/, 'link')).toBeVisible();
+  await expect
+    .poll(async () => (await app.shown('page').boundingBox())!.x)
+    .toBe(0);
+
+  await app.swipe([80, 500], [300, 500]);
+  await expect(page).toHaveURL('/articles/labor-contract-35');
+  await expect
+    .poll(async () => (await app.shown('page').boundingBox())!.x)
+    .toBe(0);
+  // From the edge, the gesture is the system's.
+  await app.swipe([8, 500], [300, 500]);
+  await app.swipe([200, 500], [178, 500]);
+  await app.press('下一条');
+  await expect(page).toHaveURL('/articles/labor-contract-36');
+});
+
+test('a vertical drag scrolls, and turning resets the scroll', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.launch(LONG_ARTICLE);
+  const lift = await app.drag([200, 350], [190, 100]);
+  await expect
+    .poll(() => scrollTopOf(app.shown('article')))
+    .toBeGreaterThan(100);
+  await page.waitForTimeout(200);
+  await lift();
+  await page.keyboard.press('ArrowLeft');
+  await expect(app.heading('第一百六十一条')).toBeInViewport();
+  expect(await scrollTopOf(app.shown('article'))).toBe(0);
+});
+
+test('twenty fast presses move twenty articles and add no history', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/laws/labor-contract');
+  await app.jumpTo('１');
+  await app.control('下一条').evaluate((next: HTMLElement) => {
+    for (let count = 0; count < 20; count++) next.click();
+  });
+  await expect(page).toHaveURL('/articles/labor-contract-21');
+  await expect(page).toHaveTitle('劳动合同法第二十一条 - 离线法条');
+  await page.goBack();
+  await expect(app.control('继续阅读 第二十一条')).toBeVisible();
+  await page.goForward();
+  await page.reload();
+  await expect(app.heading('第二十一条')).toBeVisible();
+  await page.goBack();
+  await expect(app.control(/^第二十一条，当前条文/)).toBeVisible();
+});
+
+test('items hang, and a mouse selects text instead of turning', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/articles/labor-contract-39');
+  const [marker, body] = await Promise.all(
+    (await app.shown('part').nth(4).locator('> div').all()).map(
+      async half => (await half.boundingBox())!,
+    ),
+  );
+  expect(body.x).toBeCloseTo(marker.x + marker.width, 0);
+  await page.mouse.move(body.x + 1, body.y + 15);
+  await page.mouse.down();
+  await page.mouse.move(body.x + 200, body.y + 15, { steps: 8 });
+  await page.mouse.up();
+  expect(await page.evaluate(() => String(getSelection()))).toMatch(
+    /^劳动者同时与其他/,
+  );
+  await expect(app.heading('第三十九条')).toBeVisible();
+});
+
+test('a search scrolls to its first highlight, and a pinpoint to its part', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.launch();
+  await app.search('本公司的股份作为质权');
+  await app.press(/^第一百六十二条/);
+  await expect(app.shown('highlight')).toBeInViewport();
+  await app.press('返回');
+  await app.search('公司法第162条第4款');
+  await page.keyboard.press('Enter');
+  await expect(app.shown('marked-part')).toBeInViewport();
+  await expect(app.shown('marked-part')).toHaveText(/^上市公司收购/);
+});
+
+test('a preview takes and returns focus, and Back returns to the same spot', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.launch('/articles/labor-contract-39');
+  const link = app.control('第二十六条第一款第一项', 'link');
+  await link.focus();
+  const place = await scrollTopOf(app.shown('article'));
+  expect(place).toBeGreaterThan(0);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('Escape');
+  await expect(link).toBeFocused();
+
+  await link.click();
+  await app.press('打开第二十六条');
+  await expect(page).toHaveURL('/articles/labor-contract-26');
+  await expect(app.heading('第二十六条')).toBeFocused();
+  await page.goBack();
+  await expect(link).toBeFocused();
+  expect(await scrollTopOf(app.shown('article'))).toBe(place);
+});
+
+test('without a share sheet the text is copied; cancelling one is silent', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.launch('/articles/company-20');
+  await page.evaluate(
+    "navigator.share = () => Promise.reject(new DOMException('', 'AbortError'))",
+  );
+  await app.press('分享');
+  await expect(app.shown('toast')).toHaveCount(0);
+  await page.evaluate('navigator.share = undefined');
+  await app.press('分享');
+  await expect(app.shown('toast')).toContainText('已复制');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^《中华人民共和国公司法》第二十条\n/,
+  );
+});
+
+test('a change of theme or text size keeps the article', async ({
+  app,
+  page,
+}) => {
+  await app.launch(LONG_ARTICLE);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.scaleText(2);
+  await expect(app.heading('第一百六十二条')).toHaveCSS(
+    'color',
+    'rgb(236, 230, 218)',
+  );
+  await expect(app.heading('第一百六十二条')).toHaveCSS('font-size', '48px');
+  await expect(app.control('下一条')).toHaveText('');
+});

@@ -1,0 +1,113 @@
+import { expect, test } from './app';
+import { inspect } from './inspect';
+
+const SETTINGS = [
+  { colorScheme: 'light', width: 390, scale: 1 },
+  { colorScheme: 'dark', width: 390, scale: 1 },
+  { colorScheme: 'light', width: 320, scale: 3.5 },
+  { colorScheme: 'dark', width: 320, scale: 1 },
+  { colorScheme: 'dark', width: 1280, scale: 3.5 },
+] as const;
+
+for (const { colorScheme, width, scale } of SETTINGS) {
+  test(`every screen is sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height: 844 });
+    await app.scaleText(scale);
+    const at = async (heading: string | RegExp) => {
+      await expect(app.heading(heading).first()).toBeVisible();
+      await inspect(page, String(heading));
+    };
+
+    await page.goto('/nowhere');
+    await at('免责声明');
+    await app.press('我已了解');
+    await at('未找到该页面');
+    await app.press('返回法库');
+    await app.press('收藏', 'tab');
+    await at('暂无收藏');
+    await app.press('最近', 'tab');
+    await at('暂无阅读记录');
+    await app.press('去法库');
+
+    await app.press(/^消费者权益保护法/);
+    await app.jumpTo('你好');
+    await at('消费者权益保护法');
+    await app.press('关于此版本');
+    await at('关于此版本');
+    await app.press(/^来源链接/, 'link');
+    await at(/打开来源链接/);
+    await app.press('取消');
+
+    await app.press('搜索', 'tab');
+    await at('查条文');
+    for (const [query, heading] of [
+      ['74', /^条号直达/],
+      ['公司法', /^法律/],
+      ['一般规定', /^目录/],
+      ['试用期', /^条文/],
+      ['离婚冷静期', /^相关条文/],
+      ['劳动法第41条', '未找到相关条文'],
+    ] as const) {
+      await app.search(query);
+      await at(heading);
+    }
+    await app.search('民法典616条');
+    await page.keyboard.press('Enter');
+    await app.press('收藏');
+    await app.press('下一条');
+    await at('第六百一十七条');
+    await app.press(/至第五百八十四条/, 'link');
+    await at('条文预览');
+    await app.press('关闭');
+    await app.press('复制');
+    await at('复制');
+    await app.press('关闭');
+    await app.press(/^第九章/, 'link');
+    await at('民法典');
+    await app.press('返回');
+    await app.press('清除输入');
+    await at('最近搜索');
+
+    await app.press('收藏', 'tab');
+    await at('民法典 · 1');
+    await app.press(/^取消收藏/);
+    await app.control('撤销').focus();
+    await at('暂无收藏');
+    await app.press('撤销');
+    await app.press('最近', 'tab');
+    await at('最近阅读');
+    await app.press('清空阅读记录');
+    await at('清空阅读记录？');
+    await app.press('取消');
+    await app.press('法库', 'tab');
+    await app.press('法库', 'tab');
+    await at('法库');
+  });
+}
+
+test.describe('when an asset cannot be fetched', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('start-up and search each offer a retry that works', async ({
+    app,
+    page,
+  }) => {
+    await page.route('**/*.json', route => route.abort());
+    await page.goto('/search');
+    await expect(app.heading('法条载入失败')).toBeVisible();
+    await inspect(page, 'start-up failed');
+    await page.route('**/statutes*.json', route => route.continue());
+    await app.press('重试');
+    await app.press('我已了解');
+    await expect(app.heading('搜索暂时无法使用')).toBeVisible();
+    await page.unrouteAll();
+    await app.search('试用期');
+    await app.press('重试');
+    await expect(app.heading('条文 · 11')).toBeVisible();
+  });
+});

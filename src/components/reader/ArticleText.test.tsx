@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+import { library } from '../../../testing/statutes';
+import { findHighlights } from '../../utils/highlight';
+import { ArticleText } from './ArticleText';
+
+const textOf = (node: ReactTestInstance | string): string =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+test('every article is drawn whole, and each of its links resolves', () => {
+  for (const article of library.articles) {
+    const followed = [];
+    render(
+      <ArticleText
+        article={article}
+        highlights={findHighlights(article.text, ['本法第', '的'])}
+        onReference={reference => followed.push(reference)}
+      />,
+      { wrapper: View },
+    );
+    expect(screen.getAllByTestId('part').map(textOf).join('\n')).toBe(
+      article.text,
+    );
+
+    const references = article.references ?? [];
+    const links = screen.queryAllByRole('link');
+    links.forEach(link => fireEvent.press(link));
+    expect(followed).toEqual(references);
+    expect(links.map(textOf)).toEqual(
+      references.map(({ start, end }) => article.text.slice(start, end)),
+    );
+    for (const reference of references) {
+      const found =
+        'targets' in reference
+          ? reference.targets.map(target => library.article(target.articleId))
+          : [library.node(reference.nodeId)];
+      expect(new Set(found.map(target => target?.lawId))).toEqual(
+        new Set([article.lawId]),
+      );
+    }
+    screen.unmount();
+  }
+});

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  control,
+  expectHeading,
+  jumpTo,
+  labels,
+  launch,
+  openArticle,
+  press,
+  settle,
+} from '../../../testing/app';
+import { describeRealText, library } from '../../../testing/statutes';
+
+describeRealText('the Reader', () => {
+  test('twenty presses before any redraw move twenty articles, and one Back leaves', async () => {
+    const { platform } = await launch();
+    await openArticle('劳动合同法', 1);
+    expect(control('上一条')).toBeDisabled();
+    const next = control('下一条');
+    act(() => {
+      for (let count = 0; count < 20; count++) fireEvent.press(next);
+    });
+    await settle();
+    expect(screen.getByText('21 / 98')).toBeOnTheScreen();
+    expect(platform.announced.pop()).toBe(
+      '劳动合同法，第二章 劳动合同的订立，第二十一条',
+    );
+    await press('返回');
+    expect(control('继续阅读 第二十一条')).toBeOnTheScreen();
+  });
+
+  test('a link previews the cited item without moving progress, and opens it', async () => {
+    const { storage } = await launch();
+    const progress = () => storage.dataOf('progress')[0].articleId;
+    await openArticle('劳动合同法', 39);
+    await press('第二十六条第一款第一项', 'link');
+    expect(screen.getByTestId('marked-part')).toHaveTextContent(
+      /^（一）以欺诈/,
+    );
+    expect(progress()).toBe('labor-contract-39');
+
+    await press('打开第二十六条');
+    expect(screen.getByTestId('marked-part')).toHaveTextContent(
+      /^（一）以欺诈/,
+    );
+    expect(progress()).toBe('labor-contract-26');
+    await press('返回');
+    expectHeading('第三十九条');
+    expect(progress()).toBe('labor-contract-39');
+  });
+
+  test('a range previews every article in it', async () => {
+    await launch();
+    await openArticle('民法典', 617);
+    await press(/至第五百八十四条/, 'link');
+    expect(labels(/^打开/)).toEqual([
+      '打开第五百八十二条',
+      '打开第五百八十三条',
+      '打开第五百八十四条',
+    ]);
+  });
+
+  test('lists the articles that cite it', async () => {
+    await launch();
+    await openArticle('劳动合同法', 39);
+    expect(labels(/引用了本条/).map(label => label.split('，')[0])).toEqual([
+      '第十四条',
+      '第二十一条',
+      '第六十五条',
+    ]);
+  });
+
+  test('a link to a section opens Contents, and Back returns', async () => {
+    await launch();
+    await openArticle('民法典', 108);
+    await press(/第三章第一节/, 'link');
+    expect(control(/^第三章 法人/)).toBeExpanded();
+    await press('返回');
+    expectHeading('第一百零八条');
+  });
+
+  test('the breadcrumb expands its node and marks the article', async () => {
+    await launch();
+    await openArticle('劳动合同法', 2);
+    await press(/^第一章 总则/, 'link');
+    expect(control(/^第一章/)).toBeExpanded();
+    expect(labels(/当前条文/)).toEqual([expect.stringMatching(/^第二条/)]);
+  });
+
+  test('a pinpoint is marked until the page turns, and a missing one is named', async () => {
+    await launch();
+    await press(/^劳动合同法/);
+    await jumpTo('第39条第2项');
+    expect(screen.getByTestId('marked-part')).toHaveTextContent(/^（二）/);
+    await press('下一条');
+    expect(screen.queryByTestId('marked-part')).toBeNull();
+    await press('返回');
+    await jumpTo('第39条第9项');
+    expect(screen.getByText(/第三十九条没有第九项/)).toBeOnTheScreen();
+  });
+
+  test('copies the article, its citation, or one item', async () => {
+    const { platform } = await launch();
+    await openArticle('劳动合同法', 39);
+    for (const choice of [/^复制全文/, /^仅复制出处/, /^复制第二项/]) {
+      await press('复制');
+      await press(choice);
+    }
+    const { text } = library.article('labor-contract-39')!;
+    const citation = '《中华人民共和国劳动合同法》第三十九条';
+    expect(platform.copied).toEqual([
+      `${citation}\n${text}`,
+      citation,
+      `${citation}第二项\n${text.split('\n')[2]}`,
+    ]);
+    expect(screen.getByTestId('toast')).toHaveTextContent('已复制');
+  });
+
+  test('a failed share and a failed star each say so', async () => {
+    const { platform, storage } = await launch();
+    await openArticle('公司法', 1);
+    platform.rejects = true;
+    await press('分享');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/分享失败/);
+    await settle(4000);
+    storage.failNextWrite();
+    await press('收藏');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/未能收藏/);
+    expect(labels('取消收藏')).toEqual([]);
+  });
+});

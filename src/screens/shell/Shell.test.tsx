@@ -1,0 +1,157 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
+import {
+  expectHeading,
+  labels,
+  launch,
+  openArticle,
+  press,
+  settle,
+  start,
+} from '../../../testing/app';
+import { bundleOf, createTestEnvironment } from '../../../testing/environment';
+import { library, statutes } from '../../../testing/statutes';
+
+const law = library.laws[0];
+const second = library.articleByNumber(law.id, 2)!;
+const openedBy = (url: string) =>
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+
+test('the disclaimer needs its button at first, and a link still leads to its article', async () => {
+  openedBy(`lawreader://articles/${second.id}`);
+  await start();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(labels('关闭')).toEqual([]);
+  expect(
+    screen.getByText(/非官方工具，不隶属于任何国家机关，不提供法律意见/),
+  ).toBeOnTheScreen();
+  await press('我已了解');
+  expectHeading(second.label);
+
+  await press('法库', 'tab');
+  await press('免责声明');
+  await press('关闭');
+  expect(labels('我已了解')).toEqual([]);
+});
+
+test.each([
+  'articles/__proto__',
+  `articles/${law.id}-0`,
+  'laws/constructor/about',
+  'nowhere',
+])('the link %s is not found, with a way back', async path => {
+  openedBy(`lawreader://${path}`);
+  await launch();
+  expectHeading('未找到该页面');
+  await press('返回法库');
+  expectHeading('法库');
+});
+
+test('a failed load shows the error screen, writes nothing, and can be retried', async () => {
+  const environment = createTestEnvironment();
+  environment.storage.failNextWrite();
+  await start(environment);
+  expectHeading('法条载入失败');
+  expect(environment.storage.values.size).toBe(0);
+  await press('重试');
+  await press('我已了解');
+  expectHeading('法库');
+});
+
+test('a render error shows a way back', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const laws = statutes.laws.map(each => ({ ...each, history: null as never }));
+  await launch(
+    createTestEnvironment({ bundle: bundleOf({ ...statutes, laws }) }),
+  );
+  await press(new RegExp(`^${law.shortTitle}`));
+  await press('关于此版本');
+  expectHeading('页面出错了');
+  await press('返回法库');
+  expectHeading('法库');
+  logged.mockRestore();
+});
+
+test.each([true, false])(
+  'the sample banner follows the content (%s)',
+  async isSample => {
+    await launch(
+      createTestEnvironment({
+        bundle: bundleOf({ ...statutes, meta: { ...statutes.meta, isSample } }),
+      }),
+    );
+    await openArticle(law.shortTitle, 2);
+    expect(screen.queryAllByText(/不是真实法律/)).toHaveLength(
+      isSample ? 1 : 0,
+    );
+  },
+);
+
+test.each([
+  [false, 0],
+  [true, 1],
+])(
+  'undo lasts 4 s, or waits for a screen reader (%s)',
+  async (screenReaderOn, left) => {
+    const { platform } = await launch();
+    platform.screenReaderOn = screenReaderOn;
+    await openArticle(law.shortTitle, 2);
+    await press('收藏');
+    await press('收藏', 'tab');
+    await press(/^取消收藏，/);
+    await settle(3800);
+    expect(labels('撤销')).toHaveLength(1);
+    await settle(300);
+    expect(labels('撤销')).toHaveLength(left);
+  },
+);
+
+test('clearing the history asks first, and keeps progress', async () => {
+  await launch();
+  await openArticle(law.shortTitle, 2);
+  await press('最近', 'tab');
+  await press('清空阅读记录');
+  await press('取消');
+  expect(labels(/^第二条/)).toHaveLength(1);
+  await press('清空阅读记录');
+  fireEvent.press(screen.getByLabelText('清空'));
+  await settle();
+  expectHeading('暂无阅读记录');
+  await press('去法库');
+  expect(labels(/^继续阅读.*第二条/)).toHaveLength(1);
+});
+
+test('the source link opens after a confirmation, and says when it cannot', async () => {
+  const { platform } = await launch();
+  await press(new RegExp(`^${law.shortTitle}`));
+  await press('关于此版本');
+  await press(/^来源链接/, 'link');
+  expect(platform.opened).toEqual([]);
+  await press('打开');
+  expect(platform.opened).toEqual([law.sourceUrl]);
+
+  platform.rejects = true;
+  await press(/^来源链接/, 'link');
+  await press('打开');
+  expect(screen.getByTestId('toast')).toHaveTextContent('无法打开链接');
+});
+
+test('opening an article redraws no screen that does not show it', async () => {
+  await launch();
+  await openArticle(law.shortTitle, 1);
+  for (const tab of ['搜索', '收藏', '最近', '法库']) await press(tab, 'tab');
+  // A redraw gives a host element new props, so their identity counts renders.
+  const headingProps = () =>
+    screen
+      .getAllByRole('heading', { includeHiddenElements: true })
+      .map(heading => heading.props);
+  const before = headingProps();
+  await press('下一条');
+  const redrawn = headingProps().filter(props => !before.includes(props));
+  expect(before.length).toBeGreaterThanOrEqual(6);
+  expect(
+    redrawn
+      .map(props => props.children)
+      .filter(title => title !== '引用本条的条文'),
+  ).toEqual([second.label]);
+});

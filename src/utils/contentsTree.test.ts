@@ -1,0 +1,54 @@
+import { library } from '../../testing/statutes';
+import { treeRows, visibleRows } from './contentsTree';
+import { articleRange } from './format';
+
+describe.each(library.laws.map(law => [law.id, law] as const))(
+  '%s',
+  (lawId, law) => {
+    const rows = treeRows(library, lawId);
+
+    test('lists every article once, in order, under its breadcrumb', () => {
+      const above: string[] = [];
+      const numbers: number[] = [];
+      for (const row of rows) {
+        above.length = row.depth;
+        if (row.kind === 'node') {
+          above.push(row.node.id);
+          continue;
+        }
+        const { number, tocNodeId } = row.article;
+        const path = library.pathTo(tocNodeId);
+        expect(path.map(node => node.id)).toEqual(above);
+        expect(
+          path.every(
+            node =>
+              node.firstArticleNo <= number && number <= node.lastArticleNo,
+          ),
+        ).toBe(true);
+        numbers.push(number);
+      }
+      expect(numbers).toEqual(
+        Array.from({ length: law.articleCount }, (_, index) => index + 1),
+      );
+    });
+
+    test('shows a row only when all its ancestors are expanded', () => {
+      const roots = rows.filter(row => row.depth === 0);
+      const inner = rows.filter(row => row.depth > 0).map(row => row.key);
+      expect(visibleRows(rows, new Set(inner))).toEqual(roots);
+      expect(visibleRows(rows, new Set(rows.map(row => row.key)))).toEqual(
+        rows,
+      );
+    });
+  },
+);
+
+test('a range of one article has no dash', () => {
+  const node = library.tocNodes[0];
+  expect(articleRange({ ...node, firstArticleNo: 5, lastArticleNo: 5 })).toBe(
+    '第5条',
+  );
+  expect(articleRange({ ...node, firstArticleNo: 1, lastArticleNo: 11 })).toBe(
+    '第1–11条',
+  );
+});
