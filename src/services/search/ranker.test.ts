@@ -46,6 +46,12 @@ describeRealText('related articles', () => {
     expect(hit.via).toBeUndefined();
   });
 
+  test('take no chance pair of characters for a reason', () => {
+    const reasons = search('请假被扣钱').related.map(hit => hit.via);
+    expect(reasons).toContainEqual(expect.stringContaining('扣钱'));
+    expect(reasons).not.toContainEqual(expect.stringContaining('造假'));
+  });
+
   test('are not changed by question words', () => {
     expect(relatedIds('请问，拖欠房租怎么办？')).toEqual(
       relatedIds('拖欠房租'),

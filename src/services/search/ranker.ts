@@ -14,6 +14,7 @@ const MAX_RELATED = 20;
 /** An article is related only when it scores this share of the best score in the whole library. */
 const MIN_SHARE_OF_BEST = 0.35;
 const NAMED_LAW_BOOST = 1.5;
+/** Scores become whole ranks at this precision, and stay far below the range. */
 const RANK_PRECISION = 1e5;
 const RANK_RANGE = 1e9;
 

@@ -4,11 +4,13 @@ import type { Clue } from './clues';
 
 const MAX_HIGHLIGHTED_WORDS = 3;
 const MAX_REASONS = 32;
+/** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
+const PARTICLE = /[的被把了]/;
 
 /** The heaviest clues that can explain a match. A statutory word from the table does so only when whole. */
 export function reasonsAmong(clues: readonly Clue[]): Clue[] {
   return clues
-    .filter(({ isWord, text }) => isWord && !text.includes('的'))
+    .filter(({ isWord, text }) => isWord && !PARTICLE.test(text))
     .slice(0, MAX_REASONS)
     .map(clue => (clue.isTyped ? clue : { ...clue, text: clue.phrase }));
 }
