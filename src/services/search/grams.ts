@@ -8,7 +8,7 @@ export interface Gram {
   second: string;
 }
 
-export function unitsOf(normalized: string): string[] {
+function unitsOf(normalized: string): string[] {
   return normalized.match(UNIT) ?? [];
 }
 
