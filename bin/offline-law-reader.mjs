@@ -49,13 +49,8 @@ function serve(port) {
   if (!existsSync(join(APP_DIR, 'index.html'))) {
     fail('The app is not built. Run "npm run build:web" in the project.');
   }
-  const server = createServer(
-    sirv(APP_DIR, {
-      single: true,
-      etag: true,
-      setHeaders: response => response.setHeader('Cache-Control', 'no-cache'),
-    }),
-  );
+  // With `dev` it reads the disk on each request, so an upgrade under a running server is safe.
+  const server = createServer(sirv(APP_DIR, { single: true, dev: true }));
   server.on('error', ({ code, message }) => {
     const causes = {
       EADDRINUSE: `Port ${port} is already in use.`,

@@ -1,7 +1,8 @@
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { lightColors } from '../../src/components/theme/tokens';
 
-export interface Shape {
+interface Shape {
   path: string;
   color: string;
 }
@@ -20,7 +21,7 @@ const FONT = '@expo-google-fonts/noto-serif-sc/700Bold/NotoSerifSC_700Bold.ttf';
 
 /** The outline of 法, fitted to a square. */
 function character(size: number, centreY: number): string {
-  const font = openSync(require.resolve(FONT)) as Font;
+  const font = create(readFileSync(require.resolve(FONT))) as Font;
   const { path, bbox } = font.glyphForCodePoint('法'.charCodeAt(0));
   const scale = size / Math.max(bbox.width, bbox.height);
   return path

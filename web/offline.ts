@@ -1,0 +1,47 @@
+/** Every open tab shares this lock, so it is free only when there is none. */
+const OPEN_TABS = `tabs of ${document.baseURI}`;
+
+const forever = (): Promise<never> => new Promise(() => {});
+
+function joinOpenTabs(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request(OPEN_TABS, { mode: 'shared' }, () => {
+        resolve();
+        return forever();
+      })
+      .catch(reject);
+  });
+}
+
+/** A new version deletes the old one's files as it takes over, and an open tab may yet need them. */
+async function activateIfAlone(worker: ServiceWorker): Promise<void> {
+  await navigator.locks.request(
+    OPEN_TABS,
+    { ifAvailable: true },
+    async lock => {
+      if (!lock || worker.state !== 'installed') return;
+      await new Promise(resolve => {
+        worker.addEventListener('statechange', resolve);
+        worker.postMessage({ type: 'SKIP_WAITING' });
+      });
+    },
+  );
+}
+
+/** Settles when the app may draw. A page that a new version replaces reloads instead, still blank. */
+export async function keepOffline(): Promise<void> {
+  if (import.meta.env.DEV) return;
+
+  const update = (await navigator.serviceWorker.getRegistration())?.waiting;
+  if (update) await activateIfAlone(update);
+  await joinOpenTabs();
+  // This tab activated it, or another that was starting at the same moment.
+  if (update && update.state !== 'installed') {
+    location.reload();
+    await forever();
+  }
+
+  void navigator.storage.persist();
+  navigator.serviceWorker.register('sw.js').catch(console.warn);
+}
