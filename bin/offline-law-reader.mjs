@@ -50,7 +50,12 @@ function serve(port) {
     fail('The app is not built. Run "npm run build:web" in the project.');
   }
   // With `dev` it reads the disk on each request, so an upgrade under a running server is safe.
-  const server = createServer(sirv(APP_DIR, { single: true, dev: true }));
+  const files = sirv(APP_DIR, { single: true, dev: true });
+  const server = createServer((request, response) => {
+    // sirv throws on a backwards range, and the app asks for whole files only.
+    delete request.headers.range;
+    files(request, response);
+  });
   server.on('error', ({ code, message }) => {
     const causes = {
       EADDRINUSE: `Port ${port} is already in use.`,

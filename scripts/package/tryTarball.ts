@@ -49,6 +49,8 @@ async function tryCommand(command: string, cwd: string): Promise<void> {
     });
     const [address = '', port = ''] =
       /http:\/\/127\.0\.0\.1:(\d+)\//.exec(String(output)) ?? [];
+    const badRange = await fetch(address, { headers: { Range: 'bytes=5-1' } });
+    assert.equal(badRange.status, 200);
     await readAnArticle(address);
 
     const second = spawnSync(command, ['--port', port], { timeout: 30_000 });
