@@ -57,7 +57,7 @@ test('acceptance 4: a filtered search shows highlighted articles of that law onl
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 390, height: 1100 });
+  await page.setViewportSize({ width: 390, height: 1300 });
   await app.launch('/search');
   await app.press('劳动合同法', 'radio');
   await app.search('试用期');

@@ -13,7 +13,7 @@ import { join } from 'node:path';
 import { readSampleLaws } from '../scripts/content/lock';
 
 export const CONTENT_DIR = join(__dirname, '../content');
-export const SAMPLE_DIR = join(CONTENT_DIR, 'sample');
+const SAMPLE_DIR = join(CONTENT_DIR, 'sample');
 export const sampleLaws = readSampleLaws(join(SAMPLE_DIR, 'laws.lock.json'));
 export const sampleFiles = sampleLaws.flatMap(law => law.files);
 

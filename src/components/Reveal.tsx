@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ViewProps } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
+import { MotionView, startingFrom } from './platform/motion';
 import { MOTION_MS } from './theme/tokens';
 
 function entering(translateY: number): object {
   return {
-    animationName: css.keyframes({
-      from: { opacity: 0, transform: [{ translateY }] },
-    }),
-    animationDuration: MOTION_MS,
+    ...startingFrom({ opacity: 0, transform: [{ translateY }] }),
+    animationDuration: `${MOTION_MS}ms`,
     animationTimingFunction: 'ease-out',
   };
 }
 
-const ENTERING = { above: entering(-12), below: entering(32) };
+const ENTERING = StyleSheet.create({
+  above: entering(-12),
+  below: entering(32),
+});
 
 interface RevealProps extends ViewProps {
   /** Where it slides in from; left out, it just appears. */
@@ -23,7 +26,7 @@ interface RevealProps extends ViewProps {
 export function Reveal({ from, style, ...props }: RevealProps): ReactElement {
   const isStill = useReducedMotion();
   return (
-    <Animated.View
+    <MotionView
       style={[style, from && !isStill && ENTERING[from]]}
       {...props}
     />

@@ -51,5 +51,6 @@ function OrderedCell({ index, ref, ...props }: CellProps): ReactElement {
 
 export const platformListProps: typeof Native.platformListProps = {
   CellRendererComponent: OrderedCell,
-  drawDistance: 250,
+  // Enough for Tab to find the next row; more only slows each list's first paint.
+  drawDistance: 100,
 };

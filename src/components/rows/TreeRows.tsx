@@ -1,17 +1,22 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Article, TocNode } from '../../utils/entities';
 import { articleRange, excerpt, spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { MotionView } from '../platform/motion';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { GUTTER, MOTION_MS } from '../theme/tokens';
 
 const SNIPPET_LENGTH = 18;
+const TURNING: object = {
+  transitionProperty: 'transform',
+  transitionDuration: `${MOTION_MS}ms`,
+};
 
 function useIndent(depth: number): { paddingLeft: number } {
   return { paddingLeft: 12 + depth * (useTheme().isCramped ? 6 : GUTTER) };
@@ -47,15 +52,11 @@ export const NodeRow = memo(function NodeRow({
       onPress={() => onToggle(node)}
       style={[styles.row, styles.node, useIndent(depth)]}
     >
-      <Animated.View
-        style={{
-          transform: [{ rotate: isExpanded ? '90deg' : '0deg' }],
-          transitionProperty: 'transform',
-          transitionDuration: isStill ? 0 : MOTION_MS,
-        }}
+      <MotionView
+        style={[isExpanded && styles.turned, !isStill && styles.turning]}
       >
         <Icon name="right" tone="muted" size={20} />
-      </Animated.View>
+      </MotionView>
       <View style={[styles.words, !isCramped && styles.sideBySide]}>
         <AppText
           variant={depth === 0 ? 'strong' : 'body'}
@@ -126,6 +127,8 @@ const useStyles = themedStyles(colors => ({
     gap: 6,
     paddingVertical: 12,
   },
+  turned: { transform: [{ rotate: '90deg' }] },
+  turning: TURNING,
   current: { backgroundColor: colors.softAccent },
   words: { flex: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 8 },
