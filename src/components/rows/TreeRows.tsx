@@ -61,7 +61,7 @@ export const NodeRow = memo(function NodeRow({
         <AppText
           variant={depth === 0 ? 'strong' : 'body'}
           tone={isSought ? 'accent' : 'text'}
-          style={styles.title}
+          style={!isCramped && styles.words}
         >
           {node.title}
         </AppText>
@@ -132,5 +132,4 @@ const useStyles = themedStyles(colors => ({
   current: { backgroundColor: colors.softAccent },
   words: { flex: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexGrow: 1, flexShrink: 1 },
 }));
