@@ -64,6 +64,8 @@ test('twenty fast presses move twenty articles and add no history', async ({
   await page.reload();
   await expect(app.heading('第二十一条')).toBeVisible();
   await page.goBack();
+  await app.control(/^第七条/).hover();
+  await page.mouse.wheel(0, 700);
   await expect(app.control(/^第二十一条，当前条文/)).toBeVisible();
 });
 

@@ -1,12 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -35,15 +29,15 @@ export function ContentsScreen({
     useTree(params, current);
 
   const list = useRef<FlashListRef<TreeRow>>(null);
-  const [isLaidOut, setLaidOut] = useState(false);
-  const scrollToSought = useEffectEvent(() => {
+  const isLaidOut = useRef(false);
+  const scrollToSought = (): void => {
+    if (!isLaidOut.current) return;
     const index = rows.findIndex(row => row.key === nodeId);
     if (index < 0) list.current?.scrollToTop();
     else list.current?.scrollToIndex({ index });
-  });
-  useEffect(() => {
-    if (isLaidOut) scrollToSought();
-  }, [isLaidOut, params]);
+  };
+  const onArrival = useEffectEvent(scrollToSought);
+  useEffect(() => onArrival(), [params]);
 
   const open = useCallback(
     (article: Article) =>
@@ -121,7 +115,10 @@ export function ContentsScreen({
         renderItem={renderItem}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: false }}
-        onLoad={() => setLaidOut(true)}
+        onLoad={() => {
+          isLaidOut.current = true;
+          scrollToSought();
+        }}
       />
     </>
   );

@@ -150,6 +150,8 @@ export const Results = memo(function Results({
     <List
       ref={list}
       testID="results"
+      // A keyboard must be able to scroll a long notice, which holds no control.
+      tabIndex={0}
       data={rows}
       renderItem={renderItem}
       onEndReached={onMore}
