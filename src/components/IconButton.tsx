@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
@@ -5,7 +6,7 @@ import type { IconProps } from './Icon';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   name,
   tone,
   size,
@@ -17,6 +18,6 @@ export function IconButton({
       <Icon name={name} tone={tone} size={size} filled={filled} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

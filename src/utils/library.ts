@@ -19,7 +19,7 @@ export class Library {
   private readonly lawById: Map<string, Law>;
   private readonly nodeById: Map<string, TocNode>;
   private readonly articleById: Map<string, Article>;
-  private citingArticles?: Article[];
+  private citingById?: Map<string, Article[]>;
 
   constructor({ meta, laws, tocNodes, articles }: Statutes) {
     this.meta = meta;
@@ -67,11 +67,20 @@ export class Library {
     return [...new Set(ids)].filter(id => id !== article.id);
   }
 
-  citedBy(article: Article): Article[] {
-    this.citingArticles ??= this.articles.filter(other => other.references);
-    return this.citingArticles.filter(
-      other =>
-        other.lawId === article.lawId && this.cites(other).includes(article.id),
-    );
+  citedBy({ id }: Article): readonly Article[] {
+    this.citingById ??= this.indexCitations();
+    return this.citingById.get(id) ?? [];
+  }
+
+  private indexCitations(): Map<string, Article[]> {
+    const citingById = new Map<string, Article[]>();
+    for (const article of this.articles.filter(
+      ({ references }) => references,
+    )) {
+      for (const id of this.cites(article)) {
+        citingById.set(id, [...(citingById.get(id) ?? []), article]);
+      }
+    }
+    return citingById;
   }
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ui } from '../../utils/wording/ui';
@@ -6,20 +7,21 @@ import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 
-interface PageBarProps {
-  number: number;
-  total: number;
+interface TurnButtonProps {
+  step: -1 | 1;
+  disabled: boolean;
   onTurn(step: -1 | 1): void;
 }
 
-export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
+const TurnButton = memo(function TurnButton({
+  step,
+  disabled,
+  onTurn,
+}: TurnButtonProps): ReactElement {
   const styles = useStyles();
   const { isCramped } = useTheme();
-  const button = (
-    step: -1 | 1,
-    title: string,
-    disabled: boolean,
-  ): ReactElement => (
+  const title = step === 1 ? ui.reader.next : ui.reader.previous;
+  return (
     <Tappable
       label={title}
       disabled={disabled}
@@ -38,13 +40,23 @@ export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
       )}
     </Tappable>
   );
+});
+
+interface PageBarProps {
+  number: number;
+  total: number;
+  onTurn(step: -1 | 1): void;
+}
+
+export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.bar}>
-      {button(-1, ui.reader.previous, number === 1)}
+      <TurnButton step={-1} disabled={number === 1} onTurn={onTurn} />
       <AppText testID={`position-${number}`} variant="barCaption" tone="muted">
         {ui.reader.position(number, total)}
       </AppText>
-      {button(1, ui.reader.next, number === total)}
+      <TurnButton step={1} disabled={number === total} onTurn={onTurn} />
     </View>
   );
 }

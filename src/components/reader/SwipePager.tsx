@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -5,6 +6,7 @@ import {
   PointerType,
   usePanGesture,
 } from 'react-native-gesture-handler';
+import type { PanGestureConfig } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -34,31 +36,38 @@ export function SwipePager({
   children,
 }: SwipePagerProps): ReactElement {
   const offset = useSharedValue(0);
-  const pan = usePanGesture({
-    activeOffsetX: [-16, 16],
-    failOffsetY: [-14, 14],
-    hitSlop: { horizontal: -EDGE },
-    maxPointers: 1,
-    onUpdate: ({ translationX, pointerType }) => {
-      'worklet';
-      // A drag with a mouse selects text.
-      if (pointerType === PointerType.MOUSE) return;
-      const canTurn = translationX < 0 ? hasNext : hasPrevious;
-      offset.set(translationX * (canTurn ? 1 : RESISTANCE_AT_END));
-    },
-    onDeactivate: ({ translationX, velocityX, pointerType, canceled }) => {
-      'worklet';
-      const step = translationX < 0 ? 1 : -1;
-      const reach = -step * (translationX + velocityX * FLICK_SECONDS);
-      const isSwipe =
-        !canceled && pointerType !== PointerType.MOUSE && reach > TURN_DISTANCE;
-      if (isSwipe && (step === 1 ? hasNext : hasPrevious)) {
-        scheduleOnRN(onTurn, step);
-        offset.set(step * ENTER_FROM);
-      }
-      offset.set(withTiming(0, { duration: MOTION_MS }));
-    },
-  });
+  // A new configuration would be sent to the native side on every page turn.
+  const config = useMemo(
+    (): PanGestureConfig => ({
+      activeOffsetX: [-16, 16],
+      failOffsetY: [-14, 14],
+      hitSlop: { horizontal: -EDGE },
+      maxPointers: 1,
+      onUpdate: ({ translationX, pointerType }) => {
+        'worklet';
+        // A drag with a mouse selects text.
+        if (pointerType === PointerType.MOUSE) return;
+        const canTurn = translationX < 0 ? hasNext : hasPrevious;
+        offset.set(translationX * (canTurn ? 1 : RESISTANCE_AT_END));
+      },
+      onDeactivate: ({ translationX, velocityX, pointerType, canceled }) => {
+        'worklet';
+        const step = translationX < 0 ? 1 : -1;
+        const reach = -step * (translationX + velocityX * FLICK_SECONDS);
+        const isSwipe =
+          !canceled &&
+          pointerType !== PointerType.MOUSE &&
+          reach > TURN_DISTANCE;
+        if (isSwipe && (step === 1 ? hasNext : hasPrevious)) {
+          scheduleOnRN(onTurn, step);
+          offset.set(step * ENTER_FROM);
+        }
+        offset.set(withTiming(0, { duration: MOTION_MS }));
+      },
+    }),
+    [hasNext, hasPrevious, offset, onTurn],
+  );
+  const pan = usePanGesture(config);
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));

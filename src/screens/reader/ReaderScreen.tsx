@@ -16,17 +16,27 @@ import { ArticlePage } from './ArticlePage';
 import { CitedSheet } from './CitedSheet';
 import { CopySheet } from './CopySheet';
 import { FavoriteStar } from './FavoriteStar';
+import { usePaging } from './usePaging';
+
+interface ReaderProps {
+  navigation: ScreenProps<'Reader'>['navigation'];
+  article: Article;
+  page: StackParams['Reader'];
+  turn(step: -1 | 1): void;
+}
 
 function Reader({
   navigation,
-  route,
   article,
-}: ScreenProps<'Reader'> & { article: Article }): ReactElement {
+  page,
+  turn,
+}: ReaderProps): ReactElement {
   const library = useLibrary();
   const { recordReading, shareArticle, announce } = useActions();
   const isFocused = useIsFocused();
   const isRead = useDisclaimerAccepted() && isFocused;
   const [sheet, setSheet] = useState<'copy' | ArticleTarget[] | null>(null);
+  const openCopySheet = useCallback(() => setSheet('copy'), []);
   const closeSheet = (): void => setSheet(null);
   const { tocNodeId, number } = article;
   const law = library.lawOf(article);
@@ -41,21 +51,6 @@ function Reader({
     announce(spoken(...crumbs.map(crumb => crumb.title), article.label));
   }, [announce, article, crumbs, isRead, recordReading]);
 
-  const turn = useCallback(
-    (step: -1 | 1) => {
-      // Presses can outrun rendering, so count from the navigator's own state.
-      const latest = navigation
-        .getState()
-        .routes.find(({ key }) => key === route.key);
-      const from =
-        latest &&
-        library.article((latest.params as StackParams['Reader']).articleId);
-      const to =
-        from && library.articleByNumber(from.lawId, from.number + step);
-      if (to) navigation.replaceParams({ articleId: to.id });
-    },
-    [library, navigation, route.key],
-  );
   useArrowKeys(isRead && sheet === null, turn);
 
   const showInContents = useCallback(
@@ -82,7 +77,7 @@ function Reader({
         <IconButton
           name="copy"
           label={ui.reader.copy}
-          onPress={() => setSheet('copy')}
+          onPress={openCopySheet}
         />
         <IconButton
           name="share"
@@ -96,7 +91,7 @@ function Reader({
         onTurn={turn}
       >
         <ArticlePage
-          {...route.params}
+          {...page}
           article={article}
           crumbs={crumbs}
           onCrumb={showInContents}
@@ -123,6 +118,8 @@ function Reader({
 }
 
 export function ReaderScreen(props: ScreenProps<'Reader'>): ReactElement {
-  const article = useLibrary().article(props.route.params.articleId);
-  return article ? <Reader {...props} article={article} /> : <NotFoundScreen />;
+  const paging = usePaging(props);
+  const article = useLibrary().article(paging.page.articleId);
+  if (!article) return <NotFoundScreen />;
+  return <Reader navigation={props.navigation} article={article} {...paging} />;
 }
