@@ -41,6 +41,19 @@ body {
   display: flex;
 }
 
+/* A screen. Contained, so that a change inside lays out nothing around it. */
+main {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+main[data-covered] {
+  content-visibility: hidden;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -2px;

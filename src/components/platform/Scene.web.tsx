@@ -29,13 +29,7 @@ export const Scene: typeof Native.Scene = ({ isActive, children }) => {
           lastFocused.current = target;
         }
       }}
-      style={{
-        display: 'flex',
-        flexDirection: 'column',
-        flex: 1,
-        minHeight: 0,
-        visibility: isActive ? 'visible' : 'hidden',
-      }}
+      data-covered={isActive ? undefined : ''}
     >
       {children}
     </main>

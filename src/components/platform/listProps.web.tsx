@@ -5,7 +5,8 @@ import type { ViewProps } from 'react-native';
 import type * as Native from './listProps';
 
 const indexOf = new WeakMap<Element, number>();
-const unsorted = new Set<Element>();
+const sortTimers = new WeakMap<Element, ReturnType<typeof setTimeout>>();
+const AFTER_SCROLLING_MS = 100;
 
 /** Moves rows around the focused one, because moving that one would blur it. */
 function sortRows(list: Element): void {
@@ -13,7 +14,8 @@ function sortRows(list: Element): void {
     (a, b) => (indexOf.get(a) ?? 0) - (indexOf.get(b) ?? 0),
   );
   const pivot =
-    rows.find(row => row.contains(document.activeElement)) ?? rows[0];
+    rows.find(row => row.contains(document.activeElement)) ??
+    rows[rows.length >> 1];
   const pivotAt = rows.findIndex(row => row === pivot);
   for (let at = pivotAt - 1; at >= 0; at--) {
     const [row, next] = [rows[at], rows[at + 1]];
@@ -25,13 +27,15 @@ function sortRows(list: Element): void {
   }
 }
 
+/** A moved row is styled and laid out anew, so only the keyboard gets its order in mid-scroll. */
 function sortSoon(list: Element): void {
-  if (unsorted.has(list)) return;
-  unsorted.add(list);
-  queueMicrotask(() => {
-    unsorted.delete(list);
-    sortRows(list);
-  });
+  clearTimeout(sortTimers.get(list));
+  const usesKeys = document.activeElement?.matches(':focus-visible');
+  const wait = usesKeys ? 0 : AFTER_SCROLLING_MS;
+  sortTimers.set(
+    list,
+    setTimeout(() => sortRows(list), wait),
+  );
 }
 
 interface CellProps extends ViewProps {

@@ -6,8 +6,8 @@ import type { Article, TocNode } from '../../utils/entities';
 import { articleRange, excerpt, spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { MotionView } from '../platform/motion';
+import { Reveal } from '../Reveal';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { GUTTER, MOTION_MS } from '../theme/tokens';
@@ -22,9 +22,14 @@ function useIndent(depth: number): { paddingLeft: number } {
   return { paddingLeft: 12 + depth * (useTheme().isCramped ? 6 : GUTTER) };
 }
 
-interface NodeRowProps {
-  node: TocNode;
+interface RowProps {
   depth: number;
+  /** Its parent has just been expanded. */
+  isEntering: boolean;
+}
+
+interface NodeRowProps extends RowProps {
+  node: TocNode;
   isExpanded: boolean;
   /** It is the node that the user came here for. */
   isSought: boolean;
@@ -36,6 +41,7 @@ interface NodeRowProps {
 export const NodeRow = memo(function NodeRow({
   node,
   depth,
+  isEntering,
   isExpanded,
   isSought,
   isAnimated,
@@ -45,71 +51,80 @@ export const NodeRow = memo(function NodeRow({
   const { isCramped } = useTheme();
   const isStill = useReducedMotion() || !isAnimated;
   const range = articleRange(node);
-  return (
-    <Tappable
-      label={spoken(node.title, range, ui.contents.level(depth))}
-      aria-expanded={isExpanded}
-      onPress={() => onToggle(node)}
-      style={[styles.row, styles.node, useIndent(depth)]}
-    >
-      <MotionView
-        style={[isExpanded && styles.turned, !isStill && styles.turning]}
+  const words = (
+    <>
+      <AppText
+        variant={depth === 0 ? 'strong' : 'body'}
+        tone={isSought ? 'accent' : 'text'}
+        style={!isCramped && styles.words}
       >
-        <Icon name="right" tone="muted" size={20} />
-      </MotionView>
-      <View style={[styles.words, !isCramped && styles.sideBySide]}>
-        <AppText
-          variant={depth === 0 ? 'strong' : 'body'}
-          tone={isSought ? 'accent' : 'text'}
-          style={!isCramped && styles.words}
-        >
-          {node.title}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {range}
-        </AppText>
-      </View>
-    </Tappable>
+        {node.title}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {range}
+      </AppText>
+    </>
+  );
+  return (
+    <Reveal from={isEntering ? 'above' : undefined}>
+      <Tappable
+        label={spoken(node.title, range, ui.contents.level(depth))}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle(node)}
+        style={[styles.row, styles.node, useIndent(depth)]}
+      >
+        <MotionView
+          style={[
+            styles.arrow,
+            isExpanded && styles.turned,
+            !isStill && styles.turning,
+          ]}
+        />
+        {isCramped ? <View style={styles.words}>{words}</View> : words}
+      </Tappable>
+    </Reveal>
   );
 });
 
-interface ArticleRowProps {
+interface ArticleRowProps extends RowProps {
   article: Article;
-  depth: number;
   isCurrent: boolean;
-  onOpen(article: Article): void;
+  onOpen(page: { articleId: string }): void;
 }
 
 export const ArticleRow = memo(function ArticleRow({
   article,
   depth,
+  isEntering,
   isCurrent,
   onOpen,
 }: ArticleRowProps): ReactElement {
   const styles = useStyles();
   const snippet = excerpt(article.text, SNIPPET_LENGTH);
   return (
-    <Tappable
-      label={spoken(
-        article.label,
-        isCurrent && ui.contents.current,
-        snippet,
-        ui.contents.level(depth),
-      )}
-      onPress={() => onOpen(article)}
-      style={[
-        styles.row,
-        isCurrent && styles.current,
-        useIndent(depth + 0.625),
-      ]}
-    >
-      <AppText variant="label" tone="accent">
-        {article.label}
-      </AppText>
-      <AppText variant="rowSnippet" tone="muted">
-        {snippet}
-      </AppText>
-    </Tappable>
+    <Reveal from={isEntering ? 'above' : undefined}>
+      <Tappable
+        label={spoken(
+          article.label,
+          isCurrent && ui.contents.current,
+          snippet,
+          ui.contents.level(depth),
+        )}
+        onPress={() => onOpen({ articleId: article.id })}
+        style={[
+          styles.row,
+          isCurrent && styles.current,
+          useIndent(depth + 0.625),
+        ]}
+      >
+        <AppText variant="label" tone="accent">
+          {article.label}
+        </AppText>
+        <AppText variant="rowSnippet" tone="muted">
+          {snippet}
+        </AppText>
+      </Tappable>
+    </Reveal>
   );
 });
 
@@ -124,12 +139,21 @@ const useStyles = themedStyles(colors => ({
   node: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 8,
     paddingVertical: 12,
   },
-  turned: { transform: [{ rotate: '90deg' }] },
+  // Two borders of a turned square cost a row far less than a vector icon.
+  arrow: {
+    width: 8,
+    height: 8,
+    marginHorizontal: 5,
+    borderRightWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderColor: colors.muted,
+    transform: [{ rotate: '-45deg' }],
+  },
+  turned: { transform: [{ rotate: '45deg' }] },
   turning: TURNING,
   current: { backgroundColor: colors.softAccent },
   words: { flex: 1 },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 }));

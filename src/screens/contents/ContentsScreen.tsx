@@ -1,22 +1,42 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { BackHeader, SectionHeader } from '../../components/Headers';
+import { BackHeader } from '../../components/Headers';
 import { List } from '../../components/List';
-import { Reveal } from '../../components/Reveal';
 import { ArticleRow, NodeRow } from '../../components/rows/TreeRows';
-import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary, useProgress } from '../../store';
 import type { TreeRow } from '../../utils/contentsTree';
-import type { Article } from '../../utils/entities';
+import type { Law } from '../../utils/entities';
 import { ui } from '../../utils/wording/ui';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps, StackParams } from '../navigation/routes';
 import { NotFoundScreen } from '../NotFoundScreen';
-import { JumpField } from './JumpField';
+import { TreeHeader } from './TreeHeader';
 import { useTree } from './useTree';
+
+const ROW_STAYS = { disabled: false };
+
+const ContentsBar = memo(function ContentsBar({
+  law,
+  navigation,
+}: {
+  law: Law;
+  navigation: ScreenProps<'Contents'>['navigation'];
+}): ReactElement {
+  return (
+    <BackHeader title={law.shortTitle} onBack={navigation.goBack}>
+      <Button
+        look="plain"
+        variant="barLabel"
+        title={ui.contents.about}
+        onPress={() => navigation.navigate('LawInfo', { lawId: law.id })}
+        style={styles.about}
+      />
+    </BackHeader>
+  );
+});
 
 export function ContentsScreen({
   navigation,
@@ -40,81 +60,53 @@ export function ContentsScreen({
   useEffect(() => onArrival(), [params]);
 
   const open = useCallback(
-    (article: Article) =>
-      navigation.navigate('Reader', { articleId: article.id }),
+    (page: StackParams['Reader']) => navigation.navigate('Reader', page),
     [navigation],
   );
 
   const renderItem = useCallback(
-    ({ item }: { item: TreeRow }): ReactElement => (
-      <Reveal from={item.parentId === toggledId ? 'above' : undefined}>
-        {item.kind === 'node' ? (
-          <NodeRow
-            node={item.node}
-            depth={item.depth}
-            isExpanded={expanded.has(item.key)}
-            isSought={item.key === nodeId}
-            isAnimated={item.key === toggledId}
-            onToggle={toggle}
-          />
-        ) : (
-          <ArticleRow
-            article={item.article}
-            depth={item.depth}
-            isCurrent={item.article === current}
-            onOpen={open}
-          />
-        )}
-      </Reveal>
-    ),
+    ({ item }: { item: TreeRow }): ReactElement =>
+      item.kind === 'node' ? (
+        <NodeRow
+          node={item.node}
+          depth={item.depth}
+          isEntering={item.parentId === toggledId}
+          isExpanded={expanded.has(item.key)}
+          isSought={item.key === nodeId}
+          isAnimated={item.key === toggledId}
+          onToggle={toggle}
+        />
+      ) : (
+        <ArticleRow
+          article={item.article}
+          depth={item.depth}
+          isEntering={item.parentId === toggledId}
+          isCurrent={item.article === current}
+          onOpen={open}
+        />
+      ),
     [current, expanded, nodeId, open, toggle, toggledId],
   );
 
   if (!law) return <NotFoundScreen />;
-  const header = (
-    <>
-      <View style={styles.controls}>
-        <JumpField
-          law={law}
-          onJump={target => navigation.navigate('Reader', target)}
-        />
-        {current && (
-          <Button
-            look="soft"
-            title={`${ui.library.continueReading} ${current.label}`}
-            onPress={() => open(current)}
-          />
-        )}
-      </View>
-      <SectionHeader title={ui.contents.heading}>
-        <Button
-          look="plain"
-          title={
-            isAllExpanded ? ui.contents.collapseAll : ui.contents.expandAll
-          }
-          onPress={toggleAll}
-        />
-      </SectionHeader>
-    </>
-  );
   return (
     <>
-      <BackHeader title={law.shortTitle} onBack={navigation.goBack}>
-        <Button
-          look="plain"
-          variant="barLabel"
-          title={ui.contents.about}
-          onPress={() => navigation.navigate('LawInfo', { lawId })}
-          style={styles.about}
-        />
-      </BackHeader>
+      <ContentsBar law={law} navigation={navigation} />
       <List
         ref={list}
         testID="contents"
         data={rows}
         renderItem={renderItem}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: false }}
+        ListHeaderComponent={
+          <TreeHeader
+            law={law}
+            current={current}
+            isAllExpanded={isAllExpanded}
+            onOpen={open}
+            onToggleAll={toggleAll}
+          />
+        }
+        maintainVisibleContentPosition={ROW_STAYS}
         onLoad={() => {
           isLaidOut.current = true;
           scrollToSought();
@@ -125,6 +117,5 @@ export function ContentsScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
   about: { paddingHorizontal: 12 },
 });

@@ -60,13 +60,18 @@ export function useTree(arrival: Arrival, current: Article | undefined): Tree {
   );
 
   const isAllExpanded = nodeIds.every(id => expanded.has(id));
+  const toggleAll = useCallback(
+    () =>
+      setState({ arrival, expanded: new Set(isAllExpanded ? [] : nodeIds) }),
+    [arrival, isAllExpanded, nodeIds],
+  );
+
   return {
     rows: useMemo(() => visibleRows(allRows, expanded), [allRows, expanded]),
     expanded,
     toggledId,
     isAllExpanded,
     toggle,
-    toggleAll: () =>
-      setState({ arrival, expanded: new Set(isAllExpanded ? [] : nodeIds) }),
+    toggleAll,
   };
 }

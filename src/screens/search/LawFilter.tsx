@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -16,7 +16,7 @@ interface LawFilterProps {
 /** How much of the chips before the chosen one stays in view. */
 const LEAD = 120;
 
-export function LawFilter({
+export const LawFilter = memo(function LawFilter({
   lawId,
   counts,
   onChange,
@@ -71,7 +71,7 @@ export function LawFilter({
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6 },
