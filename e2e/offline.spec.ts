@@ -40,7 +40,7 @@ const test = appTest.extend<
   },
 });
 
-const entryScript = (page: Page) => page.locator('script[type=module]');
+const entryScript = (page: Page) => page.locator('script[src]');
 
 async function visitOnce(app: Driver, address: string) {
   const { page } = app;

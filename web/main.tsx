@@ -1,11 +1,17 @@
+// First, so that the browser answers it while the app's modules load.
+import { mayDraw } from './offline';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import './global.css';
-import { keepOffline } from './offline';
+
+const AFTER_LAUNCH_MS = 1000;
 
 const root = document.getElementById('root');
 
-// A browser that refuses service workers still runs the app online.
-void keepOffline()
-  .catch(console.warn)
-  .then(() => root && createRoot(root).render(<App />));
+void mayDraw.then(() => root && createRoot(root).render(<App />));
+
+// The Library may need no statute font, and the first article would then be set twice.
+setTimeout(
+  () => document.fonts.forEach(font => font.load().catch(console.warn)),
+  AFTER_LAUNCH_MS,
+);

@@ -29,13 +29,14 @@ async function activateIfAlone(worker: ServiceWorker): Promise<void> {
   );
 }
 
-/** Settles when the app may draw. A page that a new version replaces reloads instead, still blank. */
-export async function keepOffline(): Promise<void> {
+async function keepOffline(): Promise<void> {
   if (import.meta.env.DEV) return;
 
   const update = (await navigator.serviceWorker.getRegistration())?.waiting;
   if (update) await activateIfAlone(update);
-  await joinOpenTabs();
+  const joined = joinOpenTabs().catch(console.warn);
+  // Joining waits for another tab that is activating the same update.
+  if (update) await joined;
   // This tab activated it, or another that was starting at the same moment.
   if (update && update.state !== 'installed') {
     location.reload();
@@ -45,3 +46,9 @@ export async function keepOffline(): Promise<void> {
   void navigator.storage.persist();
   navigator.serviceWorker.register('sw.js').catch(console.warn);
 }
+
+/**
+ * Settles when the app may draw. A page that a new version replaces reloads instead, still blank.
+ * A browser that refuses service workers still runs the app online.
+ */
+export const mayDraw: Promise<void> = keepOffline().catch(console.warn);

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import type { Article } from '../utils/entities';
 import type { Library } from '../utils/library';
-import type { RecentSearch } from '../utils/records';
+import type { Favorite, RecentRead, RecentSearch } from '../utils/records';
 import type { Observable } from './observable';
 import type { Actions } from './openStore';
 import { useStore, useToasts } from './StoreProvider';
@@ -27,22 +27,23 @@ function useValue<T>(source: Observable<T>, live = true): T {
   return useSelection(source, live, value => value);
 }
 
+type WithArticle<Row> = Row & { article: Article };
+
 /** Rows whose article no longer exists are left out here, and stay stored. */
-function useArticleRows<Row extends { articleId: string }, Item>(
+function useArticleRows<Row extends { articleId: string }>(
   source: Observable<Row[]>,
   live: boolean,
-  toItem: (article: Article, row: Row) => Item,
-): Item[] {
+): WithArticle<Row>[] {
   const library = useLibrary();
   const rows = useValue(source, live);
-  return useMemo(() => {
-    const items: Item[] = [];
-    rows.forEach(row => {
-      const article = library.article(row.articleId);
-      if (article) items.push(toItem(article, row));
-    });
-    return items;
-  }, [library, rows, toItem]);
+  return useMemo(
+    () =>
+      rows.flatMap(row => {
+        const article = library.article(row.articleId);
+        return article ? { ...row, article } : [];
+      }),
+    [library, rows],
+  );
 }
 
 export function useLibrary(): Library {
@@ -53,22 +54,9 @@ export function useActions(): Actions {
   return useStore().actions;
 }
 
-interface FavoriteItem {
-  article: Article;
-  createdAt: string;
-}
-
-function toFavoriteItem(
-  article: Article,
-  { createdAt }: { createdAt: string },
-): FavoriteItem {
-  return { article, createdAt };
-}
-
 /** Newest first. */
-export function useFavorites(live = true): FavoriteItem[] {
-  const { favorites } = useStore().records;
-  return useArticleRows(favorites.shown, live, toFavoriteItem);
+export function useFavorites(live = true): WithArticle<Favorite>[] {
+  return useArticleRows(useStore().records.favorites.shown, live);
 }
 
 export function useIsFavorite(articleId: string, live = true): boolean {
@@ -77,22 +65,9 @@ export function useIsFavorite(articleId: string, live = true): boolean {
   );
 }
 
-interface RecentItem {
-  article: Article;
-  openedAt: string;
-}
-
-function toRecentItem(
-  article: Article,
-  { openedAt }: { openedAt: string },
-): RecentItem {
-  return { article, openedAt };
-}
-
 /** Newest first. */
-export function useRecentReads(live = true): RecentItem[] {
-  const { recentReads } = useStore().records;
-  return useArticleRows(recentReads.shown, live, toRecentItem);
+export function useRecentReads(live = true): WithArticle<RecentRead>[] {
+  return useArticleRows(useStore().records.recentReads.shown, live);
 }
 
 function useLastRead(

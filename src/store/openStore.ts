@@ -78,9 +78,10 @@ export async function openStore(
   const library = new Library(
     await loadStatutes(storage, bundle, appState.stored),
   );
-  if (!appState.stored.value.legacyMigrated) await migrate(environment, toasts);
-  // Takes up what those two steps, or another tab, wrote meanwhile.
-  await Promise.all(all.map(record => record.refresh()));
+  if (!appState.stored.value.legacyMigrated) {
+    await migrate(environment, toasts);
+    await records.favorites.refresh();
+  }
   await Promise.all(all.map(record => record.repair()));
 
   const disclaimerAccepted = new Observable(
@@ -98,12 +99,16 @@ export async function openStore(
       ...createRecordActions(records, toasts, now),
       ...createPlatformActions(platform, toasts, library),
     },
-    followOtherTabs: () =>
-      storage.onChange(keys => {
-        // A missed refresh loses nothing, since every write reads first.
+    followOtherTabs() {
+      // A missed refresh loses nothing, since every write reads first.
+      const refresh = (keys: string[]): void => {
         for (const record of all) {
           if (keys.includes(record.key)) record.refresh().catch(() => {});
         }
-      }),
+      };
+      // Another tab may have written while this one started.
+      refresh(all.map(record => record.key));
+      return storage.onChange(refresh);
+    },
   };
 }

@@ -7,7 +7,7 @@ import { useLibrary } from './hooks';
 export function useJump(lawId: string): (text: string) => Jump {
   const library = useLibrary();
   return useCallback(
-    text => new CitationReader(library).jump(text, lawId),
+    text => CitationReader.of(library).jump(text, lawId),
     [library, lawId],
   );
 }

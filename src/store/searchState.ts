@@ -49,7 +49,12 @@ function useEngine(): {
   useEffect(() => {
     if (hasFailed) return;
     loadSearchIndex()
-      .then(index => setEngine(new SearchEngine(library, index)))
+      .then(index => {
+        const loaded = new SearchEngine(library, index);
+        // Patterns compile on first use, and the user is still typing.
+        loaded.search({ query: '合同 第一条', lawId: null, order: 'statute' });
+        setEngine(loaded);
+      })
       .catch(() => setFailed(true));
   }, [library, hasFailed]);
   return { engine, hasFailed, retry: () => setFailed(false) };

@@ -47,12 +47,21 @@ function isIncidental(text: string, { source, run }: Citation): boolean {
   );
 }
 
+const readers = new WeakMap<Library, CitationReader>();
+
 /** Reads citations as people type them. */
 export class CitationReader {
   private readonly names: LawNames;
 
   constructor(private readonly library: Library) {
     this.names = new LawNames(library);
+  }
+
+  /** The library's one reader, since compiling its names takes longer than most searches. */
+  static of(library: Library): CitationReader {
+    const reader = readers.get(library) ?? new CitationReader(library);
+    readers.set(library, reader);
+    return reader;
   }
 
   /** The law of which a normalized, simplified term is wholly a name or alias. */

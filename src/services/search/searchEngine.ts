@@ -45,7 +45,7 @@ export class SearchEngine {
     private readonly library: Library,
     index: SearchIndexData,
   ) {
-    this.citations = new CitationReader(library);
+    this.citations = CitationReader.of(library);
     this.grams = new GramIndex(index);
     this.titles = new TitleIndex(library);
     this.ranker = new Ranker(library.articles, this.grams, index);
