@@ -56,7 +56,7 @@ async function expectSearchToWork(app: Driver) {
 async function expectEveryAddressToLoad(app: Driver, base: string) {
   const { page } = app;
   const headings = {
-    '': '离线法条',
+    '': '法库',
     favorites: '收藏',
     recent: '最近阅读',
     'laws/company': /公司法/,

@@ -69,6 +69,23 @@ test('twenty fast presses move twenty articles and add no history', async ({
   await expect(app.control(/^第二十一条，当前条文/)).toBeVisible();
 });
 
+test('a held arrow key changes the address once, when it is let go', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.launch('/articles/civil-code-1');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let repeat = 0; repeat < 30; repeat++) {
+    await page.keyboard.down('ArrowRight');
+    await page.clock.runFor(33);
+  }
+  await expect(app.heading('第三十一条')).toBeVisible();
+  await expect(page).toHaveURL('/articles/civil-code-1');
+  await page.clock.resume();
+  await expect(page).toHaveURL('/articles/civil-code-31');
+});
+
 test('items hang, and a mouse selects text instead of turning', async ({
   app,
   page,

@@ -50,7 +50,9 @@ main {
   contain: strict;
 }
 
+/* The second spares restyling it, in browsers that know the property. */
 main[data-covered] {
+  visibility: hidden;
   content-visibility: hidden;
 }
 

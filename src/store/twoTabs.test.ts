@@ -28,6 +28,19 @@ test('a tab that has heard nothing from the other still keeps its favorite', asy
   expect(one.storage.dataOf('favorites')).toHaveLength(2);
 });
 
+test('a favorite saved while another tab starts shows there too', async () => {
+  const one = await launch({ bundle });
+  const storage = one.storage.openTab();
+  storage.intercept = async (_, keys) => {
+    if (!keys.includes('statutes/manifest')) return;
+    one.actions.addFavorite(first);
+    await settle();
+  };
+  const two = await launch({ storage, bundle });
+  await settle();
+  expect(two.favoriteIds()).toEqual([first.id]);
+});
+
 test('however two tabs interleave, both end up showing every favorite', async () => {
   const tabOfEachAdd = fc.array(fc.nat(1), { minLength: 2, maxLength: 12 });
   await fc.assert(

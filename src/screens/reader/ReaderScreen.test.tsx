@@ -29,6 +29,21 @@ describeRealText('the Reader', () => {
     expect(control('继续阅读 第二十一条')).toBeOnTheScreen();
   });
 
+  test('presses count right however they fall around the route catching up', async () => {
+    await launch();
+    await openArticle('消费者权益保护法', 55);
+    for (const pause of [0, 99, 100, 101, 500, 0, 100, 0, 0, 100]) {
+      fireEvent.press(control('下一条'));
+      await settle(pause);
+    }
+    expect(screen.getByText('63 / 63')).toBeOnTheScreen();
+    for (const pause of [100, 0, 99, 500]) {
+      fireEvent.press(control('上一条'));
+      await settle(pause);
+    }
+    expect(screen.getByText('59 / 63')).toBeOnTheScreen();
+  });
+
   test('a link previews the cited item without moving progress, and opens it', async () => {
     const { storage } = await launch();
     const progress = () => storage.dataOf('progress')[0].articleId;
