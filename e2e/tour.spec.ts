@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from './app';
 import { inspect } from './inspect';
 
@@ -105,9 +106,14 @@ test.describe('when an asset cannot be fetched', () => {
     await app.press('重试');
     await app.press('我已了解');
     await expect(app.heading('搜索暂时无法使用')).toBeVisible();
-    await page.unrouteAll();
+    await inspect(page, 'search failed');
+    const retried = new Promise<Route>(hold =>
+      page.route('**/search-index*.json', hold),
+    );
     await app.search('试用期');
     await app.press('重试');
+    await expect(app.control('正在准备搜索', 'progressbar')).toBeVisible();
+    await (await retried).continue();
     await expect(app.heading('条文 · 11')).toBeVisible();
   });
 });

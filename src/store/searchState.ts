@@ -26,6 +26,8 @@ interface Search {
   result: SearchResult | null;
   /** How many of the result's articles are paged in. */
   shownCount: number;
+  /** A search is waiting for the index. */
+  isWaiting: boolean;
   hasFailed: boolean;
   setQuery(query: string): void;
   setLawId(lawId: string | null): void;
@@ -116,6 +118,7 @@ export function useSearch(onOnlyHit: (hit: DirectHit) => void): Search {
     order,
     result,
     shownCount,
+    isWaiting: !engine && searched.trim() !== '',
     hasFailed,
     setQuery(text) {
       setQuery(text);

@@ -76,6 +76,7 @@ export const NodeRow = memo(function NodeRow({
         <MotionView
           style={[
             styles.arrow,
+            isCramped && styles.largeArrow,
             isExpanded && styles.turned,
             !isStill && styles.turning,
           ]}
@@ -144,14 +145,16 @@ const useStyles = themedStyles(colors => ({
   },
   // Two borders of a turned square cost a row far less than a vector icon.
   arrow: {
-    width: 8,
-    height: 8,
-    marginHorizontal: 5,
-    borderRightWidth: 1.5,
-    borderBottomWidth: 1.5,
+    width: 9,
+    height: 9,
+    marginLeft: 4,
+    marginRight: 5,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
     borderColor: colors.muted,
     transform: [{ rotate: '-45deg' }],
   },
+  largeArrow: { width: 14, height: 14 },
   turned: { transform: [{ rotate: '45deg' }] },
   turning: TURNING,
   current: { backgroundColor: colors.softAccent },

@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useFontScale } from '../platform/textScale';
-import { darkColors, lightColors } from './tokens';
+import { COLUMN_WIDTH, darkColors, lightColors } from './tokens';
 import type { Colors } from './tokens';
 
 interface Theme {
@@ -26,8 +26,8 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const isCramped =
-    useWindowDimensions().width / useFontScale() < CRAMPED_BELOW;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const isCramped = width / useFontScale() < CRAMPED_BELOW;
   const theme = useMemo(
     () => ({ colors: isDark ? darkColors : lightColors, isDark, isCramped }),
     [isDark, isCramped],

@@ -32,7 +32,7 @@ export const fonts = {
 export const GUTTER = 16;
 export const RADIUS = 14;
 export const TOUCH_TARGET = 48;
-const COLUMN_WIDTH = 720;
+export const COLUMN_WIDTH = 720;
 export const MOTION_MS = 180;
 
 /** Text in fixed bars grows only this much, or the bars would leave no room for the law. */

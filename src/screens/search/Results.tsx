@@ -129,14 +129,14 @@ export const Results = memo(function Results({
         );
       case 'nothing': {
         const law = library.law(lawId ?? '');
-        const scope = words.onlyTheseLaws(
-          library.laws.map(({ shortTitle }) => shortTitle),
-        );
+        const titles = library.laws.map(({ shortTitle }) => shortTitle);
         return (
           <Message
             icon="search"
             title={words.nothing}
-            hint={law ? words.filtered(law.shortTitle) + scope : scope}
+            hint={
+              law ? words.filtered(law.shortTitle) : words.onlyTheseLaws(titles)
+            }
             action={law && clearFilter}
           />
         );

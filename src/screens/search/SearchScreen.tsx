@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MessagePage } from '../../components/Message';
+import { Spinner } from '../../components/Spinner';
 import { TextField } from '../../components/TextField';
 import { GUTTER } from '../../components/theme/tokens';
 import { useSearch } from '../../store/searchState';
@@ -52,10 +53,12 @@ export function SearchScreen({
         <MessagePage
           icon="alert"
           title={ui.search.failed}
+          hint={ui.search.failedHint}
           action={{ title: ui.retry, onPress: search.retry }}
         />
       );
     }
+    if (search.isWaiting) return <Spinner label={ui.search.loading} />;
     if (!result) return <RecentSearches onPick={search.submit} />;
     return (
       <Results

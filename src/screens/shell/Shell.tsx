@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { MessagePage } from '../../components/Message';
 import { Scene } from '../../components/platform/Scene';
+import { Spinner } from '../../components/Spinner';
 import { themedStyles, useTheme } from '../../components/theme/Theme';
 import {
   useActions,
@@ -39,16 +40,12 @@ function Failure(props: {
 
 function Loading(): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View role="main" style={styles.loading}>
       <AppText variant="display" headingLevel={1}>
         {ui.appName}
       </AppText>
-      <ActivityIndicator
-        aria-label={ui.startup.loading}
-        color={colors.accent}
-      />
+      <Spinner label={ui.startup.loading} />
     </View>
   );
 }
@@ -116,6 +113,6 @@ export function Shell(): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   shell: { flex: 1, backgroundColor: colors.background },
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   banner: { alignItems: 'center', padding: 6, backgroundColor: colors.accent },
 }));

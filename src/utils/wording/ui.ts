@@ -105,7 +105,9 @@ export const ui = {
     introTitle: '查条文',
     intro:
       '输入关键词（试用期）、条号（民法典1077），或直接写下问题（房东不退押金）。',
+    loading: '正在准备搜索',
     failed: '搜索暂时无法使用',
+    failedHint: '搜索数据未能载入。仍可在法库中按目录或条号查找。',
   },
   favorites: {
     empty: '暂无收藏',
