@@ -22,6 +22,7 @@ describeRealText('the Reader', () => {
     });
     await settle();
     expect(screen.getByText('21 / 98')).toBeOnTheScreen();
+    await settle(100);
     expect(platform.announced.pop()).toBe(
       '劳动合同法，第二章 劳动合同的订立，第二十一条',
     );

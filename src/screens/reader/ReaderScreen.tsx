@@ -10,25 +10,25 @@ import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
 import type { Article, ArticleTarget, Reference } from '../../utils/entities';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
-import type { ScreenProps, StackParams } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/routes';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { ArticlePage } from './ArticlePage';
 import { CitedSheet } from './CitedSheet';
 import { CopySheet } from './CopySheet';
 import { FavoriteStar } from './FavoriteStar';
 import { usePaging } from './usePaging';
+import type { Paging } from './usePaging';
 
-interface ReaderProps {
+interface ReaderProps extends Paging {
   navigation: ScreenProps<'Reader'>['navigation'];
   article: Article;
-  page: StackParams['Reader'];
-  turn(step: -1 | 1): void;
 }
 
 function Reader({
   navigation,
   article,
   page,
+  isTurning,
   turn,
 }: ReaderProps): ReactElement {
   const library = useLibrary();
@@ -46,10 +46,12 @@ function Reader({
   );
 
   useEffect(() => {
-    if (!isRead) return;
-    recordReading(article);
+    if (isRead) recordReading(article);
+  }, [article, isRead, recordReading]);
+  useEffect(() => {
+    if (!isRead || isTurning) return;
     announce(spoken(...crumbs.map(crumb => crumb.title), article.label));
-  }, [announce, article, crumbs, isRead, recordReading]);
+  }, [announce, article, crumbs, isRead, isTurning]);
 
   useArrowKeys(isRead && sheet === null, turn);
 

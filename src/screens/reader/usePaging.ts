@@ -4,14 +4,21 @@ import type { ScreenProps, StackParams } from '../navigation/routes';
 
 type Page = StackParams['Reader'];
 
+export interface Paging {
+  page: Page;
+  /** The pause after the last turn is not over. */
+  isTurning: boolean;
+  turn(step: -1 | 1): void;
+}
+
 /** Longer than a held key's repeat: Safari refuses an address that changes that often. */
 const ROUTE_FOLLOWS_MS = 100;
 
 /** A turn shows at once. The route follows after a pause, since changing it redraws every navigator. */
-export function usePaging({ navigation, route }: ScreenProps<'Reader'>): {
-  page: Page;
-  turn(step: -1 | 1): void;
-} {
+export function usePaging({
+  navigation,
+  route,
+}: ScreenProps<'Reader'>): Paging {
   const library = useLibrary();
   const [turnedTo, setTurnedTo] = useState<Page>();
 
@@ -40,5 +47,9 @@ export function usePaging({ navigation, route }: ScreenProps<'Reader'>): {
     [library, navigation, route.key],
   );
 
-  return { page: turnedTo ?? route.params, turn };
+  return {
+    page: turnedTo ?? route.params,
+    isTurning: turnedTo !== undefined,
+    turn,
+  };
 }
