@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { expect, labelsOf, scrollTopOf, test } from './app';
 import { stored } from './database';
 import { Driver } from './driver';
+import { inspect } from './inspect';
 
 async function scrollBy(list: Locator, distance: number) {
   await list.evaluate(async (element, by) => {
@@ -53,6 +54,20 @@ test('the expanded Civil Code keeps a small DOM in visual order, and its place',
   await expect(row).toHaveAccessibleName(/当前条文/);
   await expect(row).toBeFocused();
   expect(await row.boundingBox()).toEqual(before);
+});
+
+test('a covered tree follows a change of text size and width', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/laws/company');
+  await app.press(/^第一章/);
+  await app.press(/^第二条/);
+  await app.scaleText(2);
+  await page.setViewportSize({ width: 320, height: 844 });
+  await app.press('返回');
+  await expect(app.control(/^第一条/)).toBeVisible();
+  await inspect(page, 'uncovered');
 });
 
 test('Tab walks the tree row by row, in both directions', async ({

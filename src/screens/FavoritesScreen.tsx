@@ -33,9 +33,9 @@ export function FavoritesScreen({
         const saved = favorites
           .filter(({ article }) => article.lawId === law.id)
           .map((item): Row => ({
+            ...item,
             kind: 'favorite',
             key: item.article.id,
-            ...item,
           }));
         const title = counted(law.shortTitle, saved.length);
         return saved.length > 0

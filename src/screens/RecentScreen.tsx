@@ -22,7 +22,7 @@ export function RecentScreen({
   const goToLibrary = useGoToLibrary();
   const [isConfirming, setConfirming] = useState(false);
   const rows = useMemo(
-    () => reads.map(read => ({ kind: 'read', key: read.article.id, ...read })),
+    () => reads.map(read => ({ ...read, kind: 'read', key: read.article.id })),
     [reads],
   );
 
