@@ -32,7 +32,7 @@ describeRealText('the Reader', () => {
 
   test('presses count right however they fall around the route catching up', async () => {
     await launch();
-    await openArticle('消费者权益保护法', 55);
+    await openArticle('消费者权益保护法', 53);
     for (const pause of [0, 99, 100, 101, 500, 0, 100, 0, 0, 100]) {
       fireEvent.press(control('下一条'));
       await settle(pause);
