@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { execSync } from 'node:child_process';
 
-const PORT = 4187;
+const PORT = Number(process.env.E2E_PORT ?? 4187);
 const baseURL = `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { SearchEngine } from '../src/services/search';
-import { Library } from '../src/utils/library';
+import { Library } from '../src/utils/statute/library';
 
 const USAGE =
   'expected {"query": text, "law": id or null} or {"article": id}, in JSON on one line';

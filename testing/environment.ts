@@ -1,6 +1,7 @@
+import { bundledAssets } from '../src/db/assets';
 import type { StatuteBundle } from '../src/db/statuteCopy';
 import type { Environment } from '../src/store';
-import type { Statutes } from '../src/utils/entities';
+import type { Statutes } from '../src/utils/statute/entities';
 import { FakePlatform } from './fakePlatform';
 import { MemoryStorage } from './memoryStorage';
 import { statutes } from './statutes';
@@ -27,6 +28,7 @@ export function createTestEnvironment(
     storage: new MemoryStorage(),
     legacyStorage: new MemoryStorage(),
     bundle: bundleOf(statutes),
+    assets: bundledAssets,
     platform: new FakePlatform(),
     now: () => new Date((time += 1000)),
     ...overrides,

@@ -1,6 +1,6 @@
 import asset from '../src/db/generated/statutes.json';
-import type { Statutes } from '../src/utils/entities';
-import { Library } from '../src/utils/library';
+import type { Statutes } from '../src/utils/statute/entities';
+import { Library } from '../src/utils/statute/library';
 
 export const statutes = asset as Statutes;
 export const library = new Library(statutes);

@@ -1,4 +1,4 @@
-import type { Statutes } from '../../src/utils/entities';
+import type { Statutes } from '../../src/utils/statute/entities';
 
 export interface Bundle {
   /** The paths of the modules in it. */

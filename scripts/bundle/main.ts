@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { relative } from 'node:path';
-import type { Statutes } from '../../src/utils/entities';
+import type { Statutes } from '../../src/utils/statute/entities';
 import { findFaults, type Bundle } from './checks';
 
 const OUTPUT_DIR = 'build/bundles';

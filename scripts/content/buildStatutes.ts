@@ -1,4 +1,4 @@
-import type { Statutes } from '../../src/utils/entities';
+import type { Statutes } from '../../src/utils/statute/entities';
 import { statuteCharacters } from './characters';
 import type { LibrarySource } from './chooseSource';
 import { sha256 } from './files';

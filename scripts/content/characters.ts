@@ -1,4 +1,4 @@
-import type { Statutes } from '../../src/utils/entities';
+import type { Statutes } from '../../src/utils/statute/entities';
 
 type Content = Omit<Statutes, 'meta'>;
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Statutes } from '../../src/utils/entities';
+import type { Statutes } from '../../src/utils/statute/entities';
 import { fontCharacters } from './characters';
 import { chooseSource } from './chooseSource';
 import { codeDigest, fileDigest, folderDigest, makeIfStale } from './upToDate';

@@ -1,4 +1,4 @@
-import type { TocLevel, TocNode } from '../../src/utils/entities';
+import type { TocLevel, TocNode } from '../../src/utils/statute/entities';
 import { failAt, type Heading, type Located } from './sourceLines';
 
 const LEVELS: TocLevel[] = ['part', 'subpart', 'chapter', 'section'];

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import type { Article, Law, TocNode } from '../../src/utils/entities';
-import { articleIdOf } from '../../src/utils/library';
+import type { Article, Law, TocNode } from '../../src/utils/statute/entities';
+import { articleIdOf } from '../../src/utils/statute/library';
 import { normalize } from '../../src/utils/normalize';
 import { toChineseNumeral } from '../../src/utils/numerals';
 import { Outline } from './outline';

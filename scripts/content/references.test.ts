@@ -1,5 +1,5 @@
-import { splitParts } from '../../src/utils/articleParts';
-import { Library } from '../../src/utils/library';
+import { splitParts } from '../../src/utils/statute/articleParts';
+import { Library } from '../../src/utils/statute/library';
 import { describeRealText, statutes } from '../../testing/statutes';
 import { addReferences } from './references';
 

@@ -14,8 +14,8 @@ import type {
   Span,
   Statutes,
   TocLevel,
-} from '../../src/utils/entities';
-import { Library } from '../../src/utils/library';
+} from '../../src/utils/statute/entities';
+import { Library } from '../../src/utils/statute/library';
 import { foldWidthAndCase } from '../../src/utils/normalize';
 
 const SCOPES: [string, TocLevel][] = [

@@ -1,4 +1,4 @@
-import type { TocLevel } from '../../src/utils/entities';
+import type { TocLevel } from '../../src/utils/statute/entities';
 import { parseNumeral } from '../../src/utils/numerals';
 import type { SourceFile } from './pinnedText';
 

@@ -1,5 +1,5 @@
 import { Converter } from 'opencc-js/t2cn';
-import type { ContentMeta } from '../../src/utils/entities';
+import type { ContentMeta } from '../../src/utils/statute/entities';
 
 // OpenCC converts these only inside phrases (答覆, 瞭解), or not to the form that laws use (帳戶).
 const SUPPLEMENT = new Map([

@@ -1,4 +1,4 @@
-import type { Statutes } from '../utils/entities';
+import type { Statutes } from '../utils/statute/entities';
 import version from './generated/version.json';
 import type { StatuteBundle } from './statuteCopy';
 

@@ -1,4 +1,4 @@
-import { articleIdOf } from '../utils/library';
+import { articleIdOf } from '../utils/statute/library';
 import type { Favorite } from '../utils/records';
 import { parseJson, wrap } from './envelope';
 import { newestFirst } from './operations';

@@ -4,7 +4,7 @@ import type {
   Law,
   Statutes,
   TocNode,
-} from '../utils/entities';
+} from '../utils/statute/entities';
 import type { AppState } from '../utils/records';
 import { checksum } from './checksum';
 import { fieldsOf, unwrap, wrap } from './envelope';

@@ -8,7 +8,7 @@ import { MessagePage } from '../components/Message';
 import { EntryRow } from '../components/rows/EntryRow';
 import { SwipeToRemove } from '../components/rows/SwipeToRemove';
 import { useActions, useFavorites, useLibrary } from '../store';
-import type { Article } from '../utils/entities';
+import type { Article } from '../utils/statute/entities';
 import { counted, excerpt, formatDate, spoken } from '../utils/format';
 import { ui } from '../utils/wording/ui';
 import type { ScreenProps } from './navigation/routes';

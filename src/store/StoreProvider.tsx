@@ -8,6 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import type { Assets } from '../db/assets';
 import type { Platform } from '../services/platform/types';
 import type { Environment } from './environment';
 import { openStore, type Store } from './openStore';
@@ -19,7 +20,7 @@ interface Startup {
 }
 
 const StartupContext = createContext<Startup | null>(null);
-const PlatformContext = createContext<Platform | null>(null);
+const EnvironmentContext = createContext<Environment | null>(null);
 const ToastsContext = createContext<Toasts | null>(null);
 const StoreContext = createContext<Store | null>(null);
 
@@ -51,13 +52,13 @@ export function StoreProvider({ environment, children }: Props): ReactElement {
   );
 
   return (
-    <PlatformContext value={environment.platform}>
+    <EnvironmentContext value={environment}>
       <ToastsContext value={toasts}>
         <StartupContext value={startup}>
           <StoreContext value={store}>{children}</StoreContext>
         </StartupContext>
       </ToastsContext>
-    </PlatformContext>
+    </EnvironmentContext>
   );
 }
 
@@ -74,7 +75,11 @@ export function useStartup(): Startup {
 }
 
 export function usePlatform(): Platform {
-  return useProvided(PlatformContext);
+  return useProvided(EnvironmentContext).platform;
+}
+
+export function useAssets(): Assets {
+  return useProvided(EnvironmentContext).assets;
 }
 
 export function useToasts(): Toasts {

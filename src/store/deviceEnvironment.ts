@@ -1,4 +1,5 @@
 import legacyStorage from '@react-native-async-storage/async-storage';
+import { bundledAssets } from '../db/assets';
 import { bundledStatutes } from '../db/bundledStatutes';
 import { deviceStorage } from '../db/deviceStorage';
 import { devicePlatform } from '../services/platform/devicePlatform';
@@ -8,6 +9,7 @@ export const deviceEnvironment: Environment = {
   storage: deviceStorage,
   legacyStorage,
   bundle: bundledStatutes,
+  assets: bundledAssets,
   platform: devicePlatform,
   now: () => new Date(),
 };

@@ -1,3 +1,4 @@
+import type { Assets } from '../db/assets';
 import type { StatuteBundle } from '../db/statuteCopy';
 import type { KeyValueStorage, LegacyStorage } from '../db/storage';
 import type { Platform } from '../services/platform/types';
@@ -7,6 +8,7 @@ export interface Environment {
   storage: KeyValueStorage;
   legacyStorage: LegacyStorage;
   bundle: StatuteBundle;
+  assets: Assets;
   platform: Platform;
   now: () => Date;
 }

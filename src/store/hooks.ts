@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import type { Article } from '../utils/entities';
-import type { Library } from '../utils/library';
+import type { Article } from '../utils/statute/entities';
+import type { Library } from '../utils/statute/library';
 import type { Favorite, RecentRead, RecentSearch } from '../utils/records';
 import type { Observable } from './observable';
 import type { Actions } from './openStore';

@@ -8,7 +8,7 @@ import {
 } from '../db/recordFormats';
 import { loadStatutes } from '../db/statuteCopy';
 import type { RecordFormat } from '../db/storedRecord';
-import { Library } from '../utils/library';
+import { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import { createPlatformActions, type PlatformActions } from './platformActions';
 import {

@@ -1,6 +1,6 @@
 import type { Platform } from '../services/platform/types';
-import type { Article } from '../utils/entities';
-import type { Library } from '../utils/library';
+import type { Article } from '../utils/statute/entities';
+import type { Library } from '../utils/statute/library';
 import { shareText } from '../utils/shareText';
 import { storeWording } from '../utils/wording/store';
 import type { Toasts } from './toasts';

@@ -6,7 +6,7 @@ import {
   withRecentSearch,
   type Operation,
 } from '../db/operations';
-import type { Article } from '../utils/entities';
+import type { Article } from '../utils/statute/entities';
 import type {
   AppState,
   Favorite,

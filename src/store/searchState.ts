@@ -5,7 +5,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { loadSearchIndex } from '../db/searchIndex';
 import { SearchEngine } from '../services/search';
 import type {
   ArticleOrder,
@@ -13,6 +12,7 @@ import type {
   SearchResult,
 } from '../utils/searchTypes';
 import { useActions, useLibrary } from './hooks';
+import { useAssets } from './StoreProvider';
 
 const DEBOUNCE_MS = 250;
 const PAGE_SIZE = 50;
@@ -46,11 +46,13 @@ function useEngine(): {
   retry(): void;
 } {
   const library = useLibrary();
+  const assets = useAssets();
   const [engine, setEngine] = useState<SearchEngine>();
   const [hasFailed, setFailed] = useState(false);
   useEffect(() => {
     if (hasFailed) return;
-    loadSearchIndex()
+    assets
+      .searchIndex()
       .then(index => {
         const loaded = new SearchEngine(library, index);
         // Patterns compile on first use, and the user is still typing.
@@ -58,7 +60,7 @@ function useEngine(): {
         setEngine(loaded);
       })
       .catch(() => setFailed(true));
-  }, [library, hasFailed]);
+  }, [assets, library, hasFailed]);
   return { engine, hasFailed, retry: () => setFailed(false) };
 }
 

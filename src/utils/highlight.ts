@@ -1,4 +1,4 @@
-import type { Span } from './entities';
+import type { Span } from './statute/entities';
 import { normalize } from './normalize';
 import type { Segment } from './searchTypes';
 

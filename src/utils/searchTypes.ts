@@ -1,4 +1,4 @@
-import type { Article, ArticleTarget, Law, TocNode } from './entities';
+import type { Article, ArticleTarget, Law, TocNode } from './statute/entities';
 
 export type ArticleOrder = 'statute' | 'relevance';
 

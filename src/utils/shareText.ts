@@ -1,4 +1,4 @@
-import type { Article, Law } from './entities';
+import type { Article, Law } from './statute/entities';
 import { storeWording } from './wording/store';
 
 export function citationOf(law: Law, article: Article): string {

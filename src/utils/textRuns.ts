@@ -1,4 +1,4 @@
-import type { Reference, Span } from './entities';
+import type { Reference, Span } from './statute/entities';
 import { toSegments } from './highlight';
 import type { Segment } from './searchTypes';
 

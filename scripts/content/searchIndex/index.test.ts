@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import index from '../../../src/db/generated/search-index.json';
 import { SearchEngine } from '../../../src/services/search';
-import { Library } from '../../../src/utils/library';
+import { Library } from '../../../src/utils/statute/library';
 import { describeRealText, statutes as all } from '../../../testing/statutes';
 import { buildSearchIndex } from '.';
 

@@ -1,4 +1,4 @@
-import type { Statutes } from '../../../src/utils/entities';
+import type { Statutes } from '../../../src/utils/statute/entities';
 import type { SearchIndexData } from '../../../src/utils/searchIndexData';
 import { readEverydayWords } from './everydayWords';
 import { indexStatutes } from './indexStatutes';

@@ -1,6 +1,6 @@
 import { phrasesOf } from '../../../src/services/search/phrases';
-import type { Statutes } from '../../../src/utils/entities';
-import { Library } from '../../../src/utils/library';
+import type { Statutes } from '../../../src/utils/statute/entities';
+import { Library } from '../../../src/utils/statute/library';
 import { simplify } from '../../../src/utils/normalize';
 import type { SearchIndexData } from '../../../src/utils/searchIndexData';
 import { packRows } from './packRows';

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Article } from '../../../src/utils/entities';
+import type { Article } from '../../../src/utils/statute/entities';
 import { readContentLines } from './contentLines';
 
 export interface SearchTerms {

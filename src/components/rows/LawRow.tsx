@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Law } from '../../utils/entities';
+import type { Law } from '../../utils/statute/entities';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';

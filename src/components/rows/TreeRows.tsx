@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Article, TocNode } from '../../utils/entities';
+import type { Article, TocNode } from '../../utils/statute/entities';
 import { articleRange, excerpt, spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';

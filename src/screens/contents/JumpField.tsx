@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useActions } from '../../store';
 import { useJump } from '../../store/searchJump';
-import type { Law } from '../../utils/entities';
+import type { Law } from '../../utils/statute/entities';
 import type { DirectHit } from '../../utils/searchTypes';
 import { ui } from '../../utils/wording/ui';
 

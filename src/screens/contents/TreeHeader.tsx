@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
 import { GUTTER } from '../../components/theme/tokens';
-import type { Article, Law } from '../../utils/entities';
+import type { Article, Law } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import type { StackParams } from '../navigation/routes';
 import { JumpField } from './JumpField';

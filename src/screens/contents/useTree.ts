@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useLibrary } from '../../store';
-import { treeRows, visibleRows } from '../../utils/contentsTree';
-import type { TreeRow } from '../../utils/contentsTree';
-import type { Article, TocNode } from '../../utils/entities';
+import { treeRows, visibleRows } from './contentsTree';
+import type { TreeRow } from './contentsTree';
+import type { Article, TocNode } from '../../utils/statute/entities';
 import type { StackParams } from '../navigation/routes';
 
 type Arrival = StackParams['Contents'];

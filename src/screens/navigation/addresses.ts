@@ -5,7 +5,7 @@ import type {
   ParamListBase,
   PartialState,
 } from '@react-navigation/native';
-import type { Library } from '../../utils/library';
+import type { Library } from '../../utils/statute/library';
 import { ui } from '../../utils/wording/ui';
 import { basePath } from './basePath';
 import { TABS } from './routes';

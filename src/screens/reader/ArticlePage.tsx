@@ -9,7 +9,11 @@ import { Breadcrumb } from '../../components/reader/Breadcrumb';
 import type { Crumb } from '../../components/reader/Breadcrumb';
 import { useSought } from '../../components/reader/useSought';
 import { useLibrary } from '../../store';
-import type { Article, ArticleTarget, Reference } from '../../utils/entities';
+import type {
+  Article,
+  ArticleTarget,
+  Reference,
+} from '../../utils/statute/entities';
 import { spoken } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { GUTTER } from '../../components/theme/tokens';
 import { useSought } from '../../components/reader/useSought';
 import { useLibrary } from '../../store';
-import type { ArticleTarget } from '../../utils/entities';
+import type { ArticleTarget } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 
 interface CitedSheetProps {

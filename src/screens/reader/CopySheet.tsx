@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { EntryRow } from '../../components/rows/EntryRow';
 import { Sheet } from '../../components/Sheet';
 import { useActions, useLibrary } from '../../store';
-import { copyChoices } from '../../utils/copyChoices';
-import type { Article } from '../../utils/entities';
+import { copyChoices } from './copyChoices';
+import type { Article } from '../../utils/statute/entities';
 import { excerpt } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { useActions, useIsFavorite } from '../../store';
-import type { Article } from '../../utils/entities';
+import type { Article } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 
 export function FavoriteStar({ article }: { article: Article }): ReactElement {

@@ -7,7 +7,11 @@ import { useArrowKeys } from '../../components/platform/keyboard';
 import { PageBar } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
-import type { Article, ArticleTarget, Reference } from '../../utils/entities';
+import type {
+  Article,
+  ArticleTarget,
+  Reference,
+} from '../../utils/statute/entities';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import type { ScreenProps } from '../navigation/routes';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EntryRow } from '../../components/rows/EntryRow';
 import { LawRow } from '../../components/rows/LawRow';
 import { useLibrary } from '../../store';
-import { splitParts } from '../../utils/articleParts';
+import { splitParts } from '../../utils/statute/articleParts';
 import { articleRange, excerpt, headingName } from '../../utils/format';
 import { findHighlights, makeSnippet, toSegments } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';

@@ -1,4 +1,4 @@
-import type { Article, Law, TocNode } from '../../utils/entities';
+import type { Article, Law, TocNode } from '../../utils/statute/entities';
 import { counted } from '../../utils/format';
 import type {
   DirectHit,

@@ -1,6 +1,6 @@
 // Turns attributed citations into hits, headings and notices.
-import type { Law, TocNode } from '../../utils/entities';
-import type { Library } from '../../utils/library';
+import type { Law, TocNode } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 import type { DirectHit, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import type { Citation } from './attribution';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describeRealText, library } from '../../../testing/statutes';
-import { splitParts } from '../../utils/articleParts';
+import { splitParts } from '../../utils/statute/articleParts';
 import { toChineseNumeral } from '../../utils/numerals';
 import { CitationReader } from '.';
 

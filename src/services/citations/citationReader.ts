@@ -1,5 +1,5 @@
-import type { Law, TocNode } from '../../utils/entities';
-import type { Library } from '../../utils/library';
+import type { Law, TocNode } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer, noticeFor } from './answer';

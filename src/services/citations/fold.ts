@@ -1,4 +1,4 @@
-import type { ContentMeta } from '../../utils/entities';
+import type { ContentMeta } from '../../utils/statute/entities';
 import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
 

@@ -2,7 +2,7 @@
 // articles := article ((and | to) article)*
 // article  := term(条) (term(款) | term(项))*
 // headings := term(编 | 分编 | 章 | 节)+
-import type { Span, TocLevel } from '../../utils/entities';
+import type { Span, TocLevel } from '../../utils/statute/entities';
 import { readTerms, type Term } from './terms';
 import type { Unit } from './tokens';
 

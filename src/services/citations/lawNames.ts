@@ -1,5 +1,5 @@
-import type { Article, Law, TocNode } from '../../utils/entities';
-import type { Library } from '../../utils/library';
+import type { Article, Law, TocNode } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 import { foldWidthAndCase, normalize } from '../../utils/normalize';
 import { DOCUMENT, NOT_AFTER_A_NAME, STATE } from './vocabulary';
 

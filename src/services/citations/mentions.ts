@@ -1,4 +1,4 @@
-import type { Span } from '../../utils/entities';
+import type { Span } from '../../utils/statute/entities';
 import { normalize } from '../../utils/normalize';
 import type { LawNames, Named } from './lawNames';
 import {

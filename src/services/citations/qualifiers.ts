@@ -1,5 +1,5 @@
 // What stands just before and after a law's name: its country, its version, its brackets.
-import type { Law } from '../../utils/entities';
+import type { Law } from '../../utils/statute/entities';
 import { parseNumeral } from '../../utils/numerals';
 import {
   DOCUMENT,

@@ -1,12 +1,12 @@
-import { splitParts, type ArticlePart } from '../../utils/articleParts';
+import { splitParts, type ArticlePart } from '../../utils/statute/articleParts';
 import type {
   Article,
   ArticleTarget,
   Law,
   Span,
   TocNode,
-} from '../../utils/entities';
-import type { Library } from '../../utils/library';
+} from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 import { parseNumeral } from '../../utils/numerals';
 import {
   HEADING_LEVELS,

@@ -1,4 +1,4 @@
-import type { Article, Law, TocNode } from '../../utils/entities';
+import type { Article, Law, TocNode } from '../../utils/statute/entities';
 
 /** Whose articles a run cites. */
 export type Source =

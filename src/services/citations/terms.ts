@@ -1,5 +1,5 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
-import type { Span } from '../../utils/entities';
+import type { Span } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS } from '../../utils/numerals';
 import { tokenize, type Token, type Unit } from './tokens';
 import { MEASURE } from './vocabulary';

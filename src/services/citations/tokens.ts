@@ -1,4 +1,4 @@
-import type { Span, TocLevel } from '../../utils/entities';
+import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
 
 export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';

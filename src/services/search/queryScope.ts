@@ -1,4 +1,4 @@
-import type { Law } from '../../utils/entities';
+import type { Law } from '../../utils/statute/entities';
 import { normalize } from '../../utils/normalize';
 import { isLatin } from './grams';
 

@@ -1,4 +1,4 @@
-import type { Article, Law } from '../../utils/entities';
+import type { Article, Law } from '../../utils/statute/entities';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
 import { findClues, scoreArticles, TYPED_WEIGHT } from './clues';

@@ -1,4 +1,4 @@
-import type { Article } from '../../utils/entities';
+import type { Article } from '../../utils/statute/entities';
 import type { RelatedHit } from '../../utils/searchTypes';
 import type { Clue } from './clues';
 

@@ -1,4 +1,4 @@
-import type { Library } from '../../utils/library';
+import type { Library } from '../../utils/statute/library';
 import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { SearchRequest, SearchResult } from '../../utils/searchTypes';

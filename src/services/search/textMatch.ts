@@ -1,4 +1,4 @@
-import type { Article } from '../../utils/entities';
+import type { Article } from '../../utils/statute/entities';
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';
 

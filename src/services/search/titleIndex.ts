@@ -1,5 +1,5 @@
-import type { Law, TocNode } from '../../utils/entities';
-import type { Library } from '../../utils/library';
+import type { Law, TocNode } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 import { normalize } from '../../utils/normalize';
 import { namesOf } from './queryScope';
 

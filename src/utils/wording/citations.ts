@@ -1,4 +1,4 @@
-import type { Law } from '../entities';
+import type { Law } from '../statute/entities';
 import { toChineseNumeral } from '../numerals';
 
 const NO_SUCH_ARTICLE = '该法律无此条';

@@ -1,3 +1,10 @@
+import { contentsWords } from './screens/contents';
+import { libraryWords } from './screens/library';
+import { readerWords } from './screens/reader';
+import { recordsWords } from './screens/records';
+import { searchWords } from './screens/search';
+import { shellWords } from './screens/shell';
+
 export const ui = {
   appName: '离线法条',
   back: '返回',
@@ -16,128 +23,10 @@ export const ui = {
     favorites: '收藏',
     recent: '最近',
   },
-  startup: {
-    loading: '正在载入法条…',
-    failed: '法条载入失败',
-    failedHint: '收藏和阅读记录未被改动。请确认设备有剩余空间，然后重试。',
-  },
-  crash: {
-    title: '页面出错了',
-    hint: '收藏和阅读记录不受影响。',
-  },
-  notFound: {
-    title: '未找到该页面',
-    hint: '链接可能有误，或所指的法律、条文未被收录。',
-  },
-  library: {
-    summary: (laws: number, articles: number): string =>
-      `${laws} 部法律 · ${articles} 条 · 全部离线可读`,
-    lawFacts: (articles: number, version: string): string =>
-      `${articles} 条 · ${version}`,
-    continueReading: '继续阅读',
-    footer: '非官方离线快照，不构成法律意见',
-  },
-  disclaimer: {
-    title: '免责声明',
-    accept: '我已了解',
-    paragraphs: [
-      '本应用为非官方工具，不隶属于任何国家机关，不提供法律意见或法律服务。',
-      '所载内容是注明日期的本地快照，可能未反映此后的修订。请以现行权威文本为准，具体问题请咨询具备资质的专业人士。',
-      '本应用无需账号，不收集任何用户数据。收藏和阅读记录只保存在本设备上。',
-    ],
-  },
-  contents: {
-    heading: '目录',
-    about: '关于此版本',
-    jumpLabel: '条号',
-    jumpPlaceholder: (count: number): string => `条号 1–${count}`,
-    jump: '跳转',
-    expandAll: '全部展开',
-    collapseAll: '全部收起',
-    level: (depth: number): string => `第${depth + 1}级`,
-    current: '当前条文',
-  },
-  reader: {
-    breadcrumb: '所在位置',
-    showInContents: (title: string): string => `${title}，在目录中查看`,
-    favorite: '收藏',
-    unfavorite: '取消收藏',
-    copy: '复制',
-    share: '分享',
-    previous: '上一条',
-    next: '下一条',
-    position: (number: number, total: number): string => `${number} / ${total}`,
-    citedBy: '引用本条的条文',
-    citesThis: '引用了本条',
-    citedText: '条文预览',
-    open: '打开',
-    copyArticle: '复制全文',
-    copyCitation: '仅复制出处',
-    copyPart: (pinpoint: string): string => `复制${pinpoint}`,
-  },
-  search: {
-    field: '搜索法条',
-    placeholder: '关键词、条号或问题',
-    clearField: '清除输入',
-    filter: '按法律筛选',
-    all: '全部',
-    spokenCount: (count: number): string => `${count}条结果`,
-    direct: '条号直达',
-    laws: '法律',
-    contents: '目录',
-    articles: '条文',
-    related: '相关条文',
-    relatedCaveat: '以下为近似匹配，仅供参考，不构成法律意见。',
-    via: (term: string): string => `相关说法：${term}`,
-    byStatute: '按条文顺序',
-    byRelevance: '按相关度',
-    orderSwitch: '按相关度排序',
-    shown: (shown: number, total: number): string =>
-      `已显示 ${shown} / ${total} 条`,
-    nothing: '未找到相关条文',
-    onlyTheseLaws: (titles: string[]): string =>
-      `本应用只收录${titles.join('、')}这 ${titles.length} 部法律。可以换个说法再试。`,
-    filtered: (title: string): string =>
-      `当前只在${title}中搜索，可以清除筛选再试。`,
-    clearFilter: '清除筛选',
-    recent: '最近搜索',
-    clearRecent: '清空最近搜索',
-    introTitle: '查条文',
-    intro:
-      '输入关键词（试用期）、条号（民法典1077），或直接写下问题（房东不退押金）。',
-    loading: '正在准备搜索',
-    failed: '搜索暂时无法使用',
-    failedHint: '搜索数据未能载入。仍可在法库中按目录或条号查找。',
-  },
-  favorites: {
-    empty: '暂无收藏',
-    emptyHint: '阅读时点按星标，条文就会保存在这里。',
-    toLibrary: '去法库',
-    savedOn: (date: string): string => `收藏于 ${date}`,
-  },
-  recent: {
-    title: '最近阅读',
-    empty: '暂无阅读记录',
-    emptyHint: '读过的条文会按时间列在这里。',
-    clear: '清空阅读记录',
-    confirm: '清空阅读记录？',
-    confirmHint: '收藏和各部法律的阅读进度会保留。',
-  },
-  lawInfo: {
-    version: '版本',
-    adoptedOn: '本版本通过日期',
-    effectiveOn: '本版本施行日期',
-    articleCount: '条文数',
-    articles: (count: number): string => `${count} 条`,
-    retrievedOn: '获取日期',
-    source: '来源',
-    link: '来源链接',
-    summary: '内容摘要',
-    history: '制定与修改',
-    snapshot: (date: string): string =>
-      `本文本是获取于${date}的离线快照，可能未反映此后的修订，请以官方现行文本为准。`,
-    confirm: '在浏览器中打开来源链接？',
-    confirmHint: '将离开本应用，且需要联网。',
-    open: '打开',
-  },
+  ...contentsWords,
+  ...libraryWords,
+  ...readerWords,
+  ...recordsWords,
+  ...searchWords,
+  ...shellWords,
 } as const;

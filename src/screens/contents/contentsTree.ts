@@ -1,5 +1,5 @@
-import type { Article, TocNode } from './entities';
-import type { Library } from './library';
+import type { Article, TocNode } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
 
 export type TreeRow = {
   key: string;

@@ -1,4 +1,4 @@
-import { library } from '../../testing/statutes';
+import { library } from '../../../testing/statutes';
 import { pinpointLabel, splitParts } from './articleParts';
 
 const labels = text =>

@@ -1,4 +1,4 @@
-import { library } from '../../testing/statutes';
+import { library } from '../../../testing/statutes';
 import { copyChoices } from './copyChoices';
 
 const copied = (text: string) =>

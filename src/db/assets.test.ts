@@ -1,7 +1,7 @@
 import { statutes } from '../../testing/statutes';
-import { loadSearchIndex } from './searchIndex';
+import { bundledAssets } from './assets';
 
 test('loads the index of the bundled statutes', async () => {
-  const { searchTerms } = await loadSearchIndex();
+  const { searchTerms } = await bundledAssets.searchIndex();
   expect(searchTerms).toHaveLength(statutes.articles.length);
 });

@@ -1,6 +1,6 @@
-import { library } from '../../testing/statutes';
+import { library } from '../../../testing/statutes';
 import { treeRows, visibleRows } from './contentsTree';
-import { articleRange } from './format';
+import { articleRange } from '../../utils/format';
 
 describe.each(library.laws.map(law => [law.id, law] as const))(
   '%s',

@@ -1,7 +1,7 @@
-import { pinpointLabel, splitParts } from './articleParts';
-import type { Article, Law } from './entities';
-import { citationOf } from './shareText';
-import { ui } from './wording/ui';
+import { pinpointLabel, splitParts } from '../../utils/statute/articleParts';
+import type { Article, Law } from '../../utils/statute/entities';
+import { citationOf } from '../../utils/shareText';
+import { ui } from '../../utils/wording/ui';
 
 export interface CopyChoice {
   title: string;

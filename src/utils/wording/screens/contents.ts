@@ -1,0 +1,13 @@
+export const contentsWords = {
+  contents: {
+    heading: '目录',
+    about: '关于此版本',
+    jumpLabel: '条号',
+    jumpPlaceholder: (count: number): string => `条号 1–${count}`,
+    jump: '跳转',
+    expandAll: '全部展开',
+    collapseAll: '全部收起',
+    level: (depth: number): string => `第${depth + 1}级`,
+    current: '当前条文',
+  },
+} as const;

@@ -1,0 +1,27 @@
+export const libraryWords = {
+  library: {
+    summary: (laws: number, articles: number): string =>
+      `${laws} 部法律 · ${articles} 条 · 全部离线可读`,
+    lawFacts: (articles: number, version: string): string =>
+      `${articles} 条 · ${version}`,
+    continueReading: '继续阅读',
+    footer: '非官方离线快照，不构成法律意见',
+  },
+  lawInfo: {
+    version: '版本',
+    adoptedOn: '本版本通过日期',
+    effectiveOn: '本版本施行日期',
+    articleCount: '条文数',
+    articles: (count: number): string => `${count} 条`,
+    retrievedOn: '获取日期',
+    source: '来源',
+    link: '来源链接',
+    summary: '内容摘要',
+    history: '制定与修改',
+    snapshot: (date: string): string =>
+      `本文本是获取于${date}的离线快照，可能未反映此后的修订，请以官方现行文本为准。`,
+    confirm: '在浏览器中打开来源链接？',
+    confirmHint: '将离开本应用，且需要联网。',
+    open: '打开',
+  },
+} as const;

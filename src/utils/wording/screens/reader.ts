@@ -1,0 +1,20 @@
+export const readerWords = {
+  reader: {
+    breadcrumb: '所在位置',
+    showInContents: (title: string): string => `${title}，在目录中查看`,
+    favorite: '收藏',
+    unfavorite: '取消收藏',
+    copy: '复制',
+    share: '分享',
+    previous: '上一条',
+    next: '下一条',
+    position: (number: number, total: number): string => `${number} / ${total}`,
+    citedBy: '引用本条的条文',
+    citesThis: '引用了本条',
+    citedText: '条文预览',
+    open: '打开',
+    copyArticle: '复制全文',
+    copyCitation: '仅复制出处',
+    copyPart: (pinpoint: string): string => `复制${pinpoint}`,
+  },
+} as const;

@@ -1,0 +1,16 @@
+export const recordsWords = {
+  favorites: {
+    empty: '暂无收藏',
+    emptyHint: '阅读时点按星标，条文就会保存在这里。',
+    toLibrary: '去法库',
+    savedOn: (date: string): string => `收藏于 ${date}`,
+  },
+  recent: {
+    title: '最近阅读',
+    empty: '暂无阅读记录',
+    emptyHint: '读过的条文会按时间列在这里。',
+    clear: '清空阅读记录',
+    confirm: '清空阅读记录？',
+    confirmHint: '收藏和各部法律的阅读进度会保留。',
+  },
+} as const;
