@@ -31,6 +31,8 @@ export class Outline {
       lawId: this.lawId,
       level: heading.level,
       title: heading.title,
+      number: heading.number,
+      name: heading.name,
       parentId: parent?.id ?? null,
       order,
       firstArticleNo: this.lastArticleNo + 1,

@@ -31,6 +31,7 @@ const WHOLE_TEXT: Heading = {
   kind: 'heading',
   level: 'chapter',
   number: null,
+  name: '正文',
   title: '正文',
 };
 

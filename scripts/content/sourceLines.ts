@@ -7,6 +7,7 @@ export interface Heading {
   level: TocLevel;
   /** Null for a bare 附则. */
   number: number | null;
+  name: string;
   title: string;
 }
 
@@ -56,7 +57,13 @@ function numberOf(numeral: string, at: string): number {
 // The count of # differs between files, so the level comes from the words.
 function classifyHeading(words: string, at: string): LineContent {
   if (words === '附则') {
-    return { kind: 'heading', level: 'part', number: null, title: words };
+    return {
+      kind: 'heading',
+      level: 'part',
+      number: null,
+      name: words,
+      title: words,
+    };
   }
   const [, label, numeral = '', unit = '', name = ''] =
     HEADING.exec(words) ?? [];
@@ -67,7 +74,8 @@ function classifyHeading(words: string, at: string): LineContent {
     kind: 'heading',
     level,
     number,
-    title: `${label} ${plainText(name, at)}`,
+    name: plainText(name, at),
+    title: `${label} ${name}`,
   };
 }
 

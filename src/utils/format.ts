@@ -15,11 +15,6 @@ export function articleRange(node: TocNode): string {
     : `第${node.firstArticleNo}–${node.lastArticleNo}条`;
 }
 
-/** A heading without its number: 第二章 自然人 gives 自然人. */
-export function headingName(node: TocNode): string {
-  return node.title.slice(node.title.indexOf(' ') + 1);
-}
-
 /** The start of a text on one line, cut by count so that large type wraps instead of clipping. */
 export function excerpt(text: string, length: number = 40): string {
   const start = text.slice(0, length).replace(/\n/g, '');

@@ -7,8 +7,6 @@ import { packRows } from './packRows';
 import type { SearchTerms } from './searchTerms';
 import { weighGrams } from './weighGrams';
 
-const HEADING_NUMBER = /^第\S+ /;
-
 export function indexStatutes(
   statutes: Statutes,
   termsById: ReadonlyMap<string, SearchTerms>,
@@ -25,9 +23,7 @@ export function indexStatutes(
 
   const articles = statutes.articles.map(article => {
     const { names = [], situations = [] } = termsById.get(article.id) ?? {};
-    const headings = library
-      .pathTo(article.tocNodeId)
-      .map(node => node.title.replace(HEADING_NUMBER, ''));
+    const headings = library.pathTo(article.tocNodeId).map(node => node.name);
     return {
       text: article.text,
       searchText: article.searchText,

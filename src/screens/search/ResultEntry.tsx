@@ -4,7 +4,7 @@ import { EntryRow } from '../../components/rows/EntryRow';
 import { LawRow } from '../../components/rows/LawRow';
 import { useLibrary } from '../../store';
 import { splitParts } from '../../utils/statute/articleParts';
-import { articleRange, excerpt, headingName } from '../../utils/format';
+import { articleRange, excerpt } from '../../utils/format';
 import { findHighlights, makeSnippet, toSegments } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';
 import type { StackRoute } from '../navigation/addresses';
@@ -73,7 +73,7 @@ export const ResultEntry = memo(function ResultEntry({
           title={article.label}
           context={[
             library.lawOf(article).shortTitle,
-            ...chapter.map(headingName),
+            ...chapter.map(node => node.name),
           ].join(' · ')}
           snippet={makeSnippet(article.text, terms)}
           footnote={via && ui.search.via(via)}

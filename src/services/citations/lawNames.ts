@@ -9,8 +9,7 @@ export type Named =
 
 const STATE_PREFIX = new RegExp(`^${STATE}`);
 const withoutState = (title: string): string => title.replace(STATE_PREFIX, '');
-const headingName = (node: TocNode): string =>
-  normalize(node.title.replace(/^第\S+ /, ''));
+const headingName = (node: TocNode): string => normalize(node.name);
 
 function repealedNames(library: Library, law: Law): [string, Named][] {
   const by = library.articleByNumber(law.id, law.repealingArticleNo ?? 0);

@@ -7,7 +7,6 @@ import type {
   TocNode,
 } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { parseNumeral } from '../../utils/numerals';
 import {
   HEADING_LEVELS,
   type CitedArticles,
@@ -95,22 +94,13 @@ export function toPaths(headings: CitedHeading[]): HeadingPath[] {
   return paths;
 }
 
-const headingNumbers = new WeakMap<TocNode, number>();
-
-/** NaN for a heading without a number, such as 附则. */
-function numberOf(node: TocNode): number {
-  const number =
-    headingNumbers.get(node) ??
-    parseNumeral(/^第(.+?)分?[编章节]/.exec(node.title)?.[1] ?? '') ??
-    NaN;
-  headingNumbers.set(node, number);
-  return number;
-}
-
-function isAt(node: TocNode, { level, first, last }: CitedHeading): boolean {
-  if (node.level !== level) return false;
-  const number = numberOf(node);
-  return number >= first && number <= last;
+function isAt({ level, number }: TocNode, cited: CitedHeading): boolean {
+  return (
+    level === cited.level &&
+    number !== null &&
+    number >= cited.first &&
+    number <= cited.last
+  );
 }
 
 /** Every node that the path fits: the Civil Code has a 第一章 in each part. */

@@ -29,7 +29,11 @@ export interface TocNode {
   id: string;
   lawId: string;
   level: TocLevel;
+  /** Number and name as printed: 第二章 自然人. */
   title: string;
+  /** Null for a heading without one, such as 附则. */
+  number: number | null;
+  name: string;
   parentId: string | null;
   order: number;
   firstArticleNo: number;
