@@ -20,6 +20,7 @@ export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
     totalArticles: content.articles.length,
     isSample,
     variants: buildVariants(statuteCharacters(content)),
+    earlierLaws: [],
   };
   const statutes = addReferences({ meta, ...content });
   // Taken last, so that a phone's stored copy is replaced when anything in it changes.

@@ -98,7 +98,7 @@ function toArticle(
   if (!node) failToPlace(at, label, 'it comes before the first heading');
   const { lawId, id: tocNodeId } = node;
   const id = articleIdOf(lawId, number);
-  return { id, lawId, number, label, tocNodeId, text, searchText };
+  return { id, lawId, number, label, caption: '', tocNodeId, text, searchText };
 }
 
 export function parseLaw({ law, files }: LawSource): ParsedLaw {

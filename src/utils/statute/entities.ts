@@ -1,3 +1,5 @@
+import type { EarlierLaw } from './earlierLaws';
+
 export interface Law {
   id: string;
   title: string;
@@ -56,16 +58,25 @@ export interface ArticleTarget {
 export type Reference = Span &
   ({ targets: ArticleTarget[] } | { nodeId: string });
 
+/** A defined term's first use in an article's text, and where the law defines it. */
+export interface TermUse extends Span {
+  definition: ArticleTarget;
+}
+
 export interface Article {
   id: string;
   lawId: string;
   number: number;
   label: string;
+  /** A model-written aid: no part of the law, and never shared or copied. */
+  caption: string;
   tocNodeId: string;
   text: string;
   searchText: string;
   /** In text order, never overlapping; absent when there are none. */
   references?: Reference[];
+  /** In text order, overlapping neither each other nor a reference; absent when there are none. */
+  terms?: TermUse[];
 }
 
 export interface ContentMeta {
@@ -75,6 +86,7 @@ export interface ContentMeta {
   isSample: boolean;
   /** Two strings of equal length: each traditional character, and its simplified form. */
   variants: { traditional: string; simplified: string };
+  earlierLaws: EarlierLaw[];
 }
 
 /** Laws in order; nodes and articles in law order, then reading order. */
