@@ -40,6 +40,13 @@ function answer(line: string): object {
     const article = library.article(request.article);
     if (!article) throw new Error(`no article has the id "${request.article}"`);
     return {
+      caption: article.caption,
+      terms: Object.fromEntries(
+        (article.terms ?? []).map(({ start, end, definition }) => [
+          article.text.slice(start, end),
+          definition.articleId,
+        ]),
+      ),
       cites: library.cites(article),
       citedBy: idsOf(library.citedBy(article)),
     };
@@ -51,11 +58,17 @@ function answer(line: string): object {
   }
   const result = engine.search({ query, lawId: law, order });
   return {
+    elsewhere: result.elsewhere,
     direct: result.direct.map(hit => hit.articleId),
+    successors: [
+      ...new Set(idsOf(result.earlier.flatMap(hit => hit.successors))),
+    ],
+    best: result.best.map(hit => hit.article.id),
     laws: idsOf(result.laws),
     contents: idsOf(result.contents),
     articles: idsOf(result.articles),
     related: result.related.map(hit => hit.article.id),
+    searchedInstead: result.searchedInstead,
     notices: result.notices.map(notice => notice.message),
   };
 }

@@ -1,3 +1,4 @@
+import type { EarlierCitation } from './statute/earlierLaws';
 import type { Article, ArticleTarget, Law, TocNode } from './statute/entities';
 
 export type ArticleOrder = 'statute' | 'relevance';
@@ -26,8 +27,24 @@ export interface RelatedHit {
   via?: string;
 }
 
+export interface EarlierHit extends EarlierCitation {
+  /** Today's articles that carry its rule. */
+  successors: Article[];
+}
+
+/** A word of the query, and one that sounds the same and means another thing: 订金 and 定金. */
+export interface RelatedWord {
+  typed: string;
+  word: string;
+}
+
 export interface SearchResult {
+  /** Titles of the laws that govern the query and that the library does not hold; two at most. */
+  elsewhere: string[];
   direct: DirectHit[];
+  earlier: EarlierHit[];
+  /** Up to three clear leaders that the other groups would bury. They may be among `articles` too. */
+  best: RelatedHit[];
   laws: Law[];
   contents: TocNode[];
   /** Every text match, unpaged. */
@@ -35,7 +52,17 @@ export interface SearchResult {
   related: RelatedHit[];
   /** The normalized terms that `articles` matched. */
   terms: string[];
-  /** Direct hits and text matches per law id, whatever the filter. */
+  /** What was searched in place of pinyin or a same-sound slip. */
+  searchedInstead?: string;
+  relatedWords: RelatedWord[];
+  /** The cited headings to which the query's other words were confined. */
+  within: TocNode[];
+  /** The query was long enough to be a pasted document, and was searched for citations only. */
+  isDocument: boolean;
+  /**
+   * Direct hits and text matches per law id, whatever the filter. Zero means that the
+   * law's filter shows no row at all; a law with rows of other kinds only has no entry.
+   */
   countByLaw: ReadonlyMap<string, number>;
   notices: SearchNotice[];
 }

@@ -17,12 +17,18 @@ const ENOUGH_MATCHES = 10;
 
 function emptyResult(...messages: string[]): SearchResult {
   return {
+    elsewhere: [],
     direct: [],
+    earlier: [],
+    best: [],
     laws: [],
     contents: [],
     articles: [],
     related: [],
     terms: [],
+    relatedWords: [],
+    within: [],
+    isDocument: false,
     countByLaw: new Map(),
     notices: messages.map(message => ({ message })),
   };
@@ -96,6 +102,7 @@ export class SearchEngine {
       isShown(lawIdAt(at)) && !shown.includes(at);
 
     return {
+      ...emptyResult(),
       direct: reading.direct,
       laws: this.titles
         .findLaws(terms, reading.isCitation ? [] : namedLaws)
