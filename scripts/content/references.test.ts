@@ -1,3 +1,4 @@
+import { parseNumeral } from '../../src/utils/numerals';
 import { splitParts } from '../../src/utils/statute/articleParts';
 import { Library } from '../../src/utils/statute/library';
 import { describeRealText, statutes } from '../../testing/statutes';
@@ -36,6 +37,7 @@ describe('a small statute', () => {
     lawId: 'law',
     level,
     title,
+    number: parseNumeral(title[1]),
     parentId,
   });
   const tocNodes = [

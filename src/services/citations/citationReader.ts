@@ -1,10 +1,11 @@
+import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Law, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer, noticeFor } from './answer';
 import { findCitations, type Citation } from './attribution';
-import { foldTyped } from './fold';
+import { foldQuery } from './fold';
 import { LawNames } from './lawNames';
 import { namedSources } from './mentions';
 import { PRIVATE_DOCUMENT } from './vocabulary';
@@ -18,6 +19,10 @@ export interface CitationReading {
   contents: TocNode[];
   /** Our laws that it names. */
   namedLaws: Law[];
+  /** The cited numbers of earlier laws, each once, in order. */
+  earlier: EarlierCitation[];
+  /** The words outside any citation. */
+  rest: string;
   notices: SearchNotice[];
 }
 
@@ -70,8 +75,12 @@ export class CitationReader {
     return named && 'law' in named && !named.part ? named.law : undefined;
   }
 
-  read(query: string, lawFilter: string | null): CitationReading {
-    const text = foldTyped(query, this.library.meta.variants);
+  read(
+    query: string,
+    lawFilter: string | null,
+    _findText?: (phrase: string) => number[],
+  ): CitationReading {
+    const text = foldQuery(query, this.library.meta.variants);
     const { citations, mentions } = findCitations(text, this.names);
     const answer = new Answer(this.library, lawFilter, citations);
     const sources =
@@ -111,6 +120,8 @@ export class CitationReader {
       hidden,
       contents: [...answer.contents].filter(node => answer.shows(node.lawId)),
       namedLaws,
+      earlier: [],
+      rest: text.slice(citations[citations.length - 1]?.run.end ?? 0).trim(),
       notices: withoutRepeats(notices),
     };
   }
@@ -118,7 +129,7 @@ export class CitationReader {
   /** The one article of this law that the Contents screen's field asks for. */
   jump(typed: string, lawId: string): Jump {
     const law = this.library.law(lawId);
-    const text = foldTyped(typed, this.library.meta.variants).trim();
+    const text = foldQuery(typed, this.library.meta.variants).trim();
     if (text === '') return { error: wording.jump.empty };
     if (!law) return { error: wording.noSuchArticle };
     const citations = findCitations(text, this.names, true).citations.filter(

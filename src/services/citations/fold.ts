@@ -21,7 +21,7 @@ function joinNumeral(spaced: string): string {
 }
 
 /** Typed or pasted text as the grammar reads it: half-width, lower-case and simplified, with its punctuation. */
-export function foldTyped(
+export function foldQuery(
   typed: string,
   variants: ContentMeta['variants'],
 ): string {

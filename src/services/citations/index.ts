@@ -1,1 +1,2 @@
-export { CitationReader } from './citationReader';
+export { CitationReader, type CitationReading } from './citationReader';
+export { foldQuery } from './fold';
