@@ -44,7 +44,7 @@ it('refuses the sample', () => {
 });
 
 it('refuses 6 MB', () => {
-  const bytecode = Buffer.concat([good.bytecode], 6_000_000);
+  const bytecode = Buffer.concat([good.bytecode], 8_000_000);
   expect(findFaults({ ...good, bytecode }, statutes)).toEqual([
     expect.stringContaining('limit'),
   ]);

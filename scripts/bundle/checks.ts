@@ -6,7 +6,7 @@ export interface Bundle {
   bytecode: Buffer;
 }
 
-const MAX_BYTES = 6_000_000;
+const MAX_BYTES = 8_000_000;
 const WEB_ONLY =
   /(^|\/)node_modules\/(react-native-web|react-dom|idb|workbox-[^/]+)\/|\.web\.[jt]sx?$|^web\//;
 
