@@ -10,9 +10,10 @@ import type { ReactElement } from 'react';
 import { TabBar } from '../../components/TabBar';
 import { useTheme } from '../../components/theme/Theme';
 import { useLibrary } from '../../store';
+import { mirrored } from './addressBar';
 import { LIBRARY_STATE, linkingFor, titleOf } from './addresses';
-import type { StackRoute } from './addresses';
 import { TABS } from './routes';
+import type { StackRoute } from './routes';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
@@ -70,7 +71,8 @@ export function Navigation({
       linking={linking}
       initialState={startAtLibrary ? LIBRARY_STATE : undefined}
       documentTitle={{
-        formatter: (_, route) => titleOf(route as StackRoute, library),
+        formatter: (_, route) =>
+          titleOf(route && mirrored(route as StackRoute), library),
       }}
     >
       <Tabs.Navigator

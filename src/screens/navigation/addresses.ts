@@ -7,13 +7,11 @@ import type {
 } from '@react-navigation/native';
 import type { Library } from '../../utils/statute/library';
 import { ui } from '../../utils/wording/ui';
-import { basePath } from './basePath';
+import { basePath, mirrored } from './addressBar';
 import { TABS } from './routes';
-import type { StackParams, Tab } from './routes';
+import type { StackRoute, Tab } from './routes';
 
-export type StackRoute = {
-  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
-}[keyof StackParams];
+export type { StackRoute };
 
 function stateOf(
   tab: Tab,
@@ -61,6 +59,10 @@ function pathOf(route: StackRoute): string {
   }
 }
 
+export function addressOf(route: StackRoute): string {
+  return basePath + pathOf(route);
+}
+
 /** A tab's stack has no state until it has mounted, so the focused route may be the tab itself. */
 function tabOf(routeName: string): Tab | undefined {
   return TABS.find(tab => tab.home === routeName || tab.name === routeName);
@@ -80,7 +82,7 @@ export function linkingFor(library: Library): LinkingOptions<ParamListBase> {
       return tab ? stateOf(tab) : stateOf(TABS[0], ...routesAt(path, library));
     },
     getPathFromState: state =>
-      basePath + pathOf(findFocusedRoute(state) as StackRoute),
+      addressOf(mirrored(findFocusedRoute(state) as StackRoute)),
   };
 }
 

@@ -7,8 +7,13 @@ export type StackParams = {
   Search: undefined;
   Favorites: undefined;
   Recent: undefined;
-  /** With `nodeId`, the tree opens at that node. */
-  Contents: { lawId: string; nodeId?: string };
+  Contents: {
+    lawId: string;
+    /** The tree opens at this node. */
+    nodeId?: string;
+    /** The article whose breadcrumb led here. */
+    articleId?: string;
+  };
   LawInfo: { lawId: string };
   Reader: {
     articleId: string;
@@ -18,8 +23,16 @@ export type StackParams = {
     parts?: number[];
     notice?: string;
   };
+  /** The article's whole law. With `nodeId`, it opens at that heading above the article. */
+  Scroll: { articleId: string; nodeId?: string };
+  ArticleSet: { articleIds: string[] };
+  Comparison: { earlierId: string; articleId?: string };
   NotFound: undefined;
 };
+
+export type StackRoute = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useLibrary } from '../../store';
+import { mirror, mirrored } from './addressBar';
+import { addressOf, titleOf } from './addresses';
+import type { StackRoute } from './routes';
+
+type ReadingRoute = Extract<StackRoute, { name: 'Reader' | 'Scroll' }>;
+
+interface Mirror<Route extends ReadingRoute> {
+  /** Where the view opens. After the browser's Forward, that is where it was left. */
+  start: Route['params'];
+  /** Shows the view's article in the web's address and title. It renders nothing. */
+  onMove(articleId: string): void;
+}
+
+/** A reading view owns its position, since changing the route would redraw every navigator. */
+export function useMirror<Route extends ReadingRoute>(
+  route: Route,
+): Mirror<Route> {
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const [start] = useState(() => mirrored(route).params);
+  const onMove = useCallback(
+    (articleId: string) => {
+      const moved = { name: route.name, params: { articleId } };
+      mirror({
+        from: route.params,
+        to: moved.params,
+        address: addressOf(moved),
+        title: titleOf(moved, library),
+        isShown: navigation.isFocused,
+      });
+    },
+    [library, navigation, route],
+  );
+  return { start, onMove };
+}
