@@ -43,7 +43,7 @@ it('refuses the sample', () => {
   ]);
 });
 
-it('refuses 6 MB', () => {
+it('refuses 8 MB', () => {
   const bytecode = Buffer.concat([good.bytecode], 8_000_000);
   expect(findFaults({ ...good, bytecode }, statutes)).toEqual([
     expect.stringContaining('limit'),
