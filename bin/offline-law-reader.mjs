@@ -4,11 +4,12 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import sirv from 'sirv';
+import serveStatic from 'serve-static';
 
 const APP_DIR = fileURLToPath(new URL('../dist', import.meta.url));
 const HOST = '127.0.0.1';
 const DEFAULT_PORT = '4180';
+const NAMES_A_FILE = /^[^?]*\./;
 const HELP = `Usage: offline-law-reader [--port PORT]
 
 Serves 离线法条, an offline reader for five Chinese laws, to this computer alone.
@@ -49,12 +50,15 @@ function serve(port) {
   if (!existsSync(join(APP_DIR, 'index.html'))) {
     fail('The app is not built. Run "npm run build:web" in the project.');
   }
-  // With `dev` it reads the disk on each request, so an upgrade under a running server is safe.
-  const files = sirv(APP_DIR, { single: true, dev: true });
+  const files = serveStatic(APP_DIR, { redirect: false, acceptRanges: false });
   const server = createServer((request, response) => {
-    // sirv throws on a backwards range, and the app asks for whole files only.
-    delete request.headers.range;
-    files(request, response);
+    const notFound = () => response.writeHead(404).end();
+    files(request, response, () => {
+      if (NAMES_A_FILE.test(request.url)) return notFound();
+      // Any other address is the app's to read.
+      request.url = '/';
+      files(request, response, notFound);
+    });
   });
   server.on('error', ({ code, message }) => {
     const causes = {

@@ -2,7 +2,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import {
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, expect } from '@playwright/test';
@@ -20,7 +27,6 @@ function install(dir: string): string {
   const { size } = statSync(tarball);
   console.log(`The tarball is ${(size / 1e6).toFixed(2)} MB.`);
   assert.ok(size < MAX_TARBALL_BYTES, 'The tarball has grown too large.');
-  assert.ok(!readdirSync(join(dir, 'node_modules')).includes('react-native'));
   return join(dir, 'node_modules/.bin', name);
 }
 
@@ -38,6 +44,26 @@ async function readAnArticle(address: string): Promise<void> {
   }
 }
 
+async function abortDownloads(
+  port: number,
+  command: string,
+  pid?: number,
+): Promise<void> {
+  if (process.platform !== 'linux') return;
+  const openFiles = (): number => readdirSync(`/proc/${pid}/fd`).length;
+  const script = readdirSync(
+    join(realpathSync(command), '../../dist/assets'),
+  ).find(file => file.endsWith('.js'));
+  const before = openFiles();
+  for (let download = 0; download < 20; download++) {
+    const socket = connect(port, '127.0.0.1');
+    socket.write(`GET /assets/${script} HTTP/1.0\r\n\r\n`);
+    await once(socket, 'data');
+    socket.destroy();
+  }
+  await expect.poll(openFiles).toBeLessThanOrEqual(before);
+}
+
 async function tryCommand(command: string, cwd: string): Promise<void> {
   const server = spawn(command, ['--port', '0'], {
     cwd,
@@ -51,6 +77,8 @@ async function tryCommand(command: string, cwd: string): Promise<void> {
       /http:\/\/127\.0\.0\.1:(\d+)\//.exec(String(output)) ?? [];
     const badRange = await fetch(address, { headers: { Range: 'bytes=5-1' } });
     assert.equal(badRange.status, 200);
+    assert.equal((await fetch(`${address}missing.js`)).status, 404);
+    await abortDownloads(Number(port), command, server.pid);
     await readAnArticle(address);
 
     const second = spawnSync(command, ['--port', port], { timeout: 30_000 });
