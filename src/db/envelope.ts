@@ -1,5 +1,3 @@
-export const FORMAT_VERSION = 1;
-
 export type Fields = Record<string, unknown>;
 
 /** The value's fields; none when it is no object. */
@@ -16,8 +14,8 @@ export function parseJson(text: string): unknown {
   }
 }
 
-export function wrap(data: unknown): string {
-  return JSON.stringify({ v: FORMAT_VERSION, data });
+export function wrap(data: unknown, v = 1): string {
+  return JSON.stringify({ v, data });
 }
 
 export function unwrap(raw: string): { v?: unknown; data?: unknown } {

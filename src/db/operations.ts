@@ -38,6 +38,15 @@ export function withFavorite(
   };
 }
 
+/** An article that is a favorite already keeps its date. */
+export function withFavorites(favorites: Favorite[]): Operation<Favorite[]> {
+  return rows => {
+    const added = new Map(favorites.map(row => [row.articleId, row]));
+    rows.forEach(row => added.delete(row.articleId));
+    return added.size === 0 ? rows : newestFirst([...added.values(), ...rows]);
+  };
+}
+
 export function withoutFavorite(articleId: string): Operation<Favorite[]> {
   return rows => {
     const kept = rows.filter(row => row.articleId !== articleId);
@@ -70,7 +79,8 @@ export function withRecentSearch(
 ): Operation<RecentSearch[]> {
   return onTop(
     search,
-    row => foldWidthAndCase(row.query).replace(/\s+/g, ' '),
+    row =>
+      `${row.lawFilter} ${foldWidthAndCase(row.query).replace(/\s+/g, ' ')}`,
     MAX_RECENT_SEARCHES,
   );
 }

@@ -4,6 +4,7 @@ import type {
   ReadingProgress,
   RecentRead,
   RecentSearch,
+  Settings,
 } from '../utils/records';
 import { fieldsOf, type Fields } from './envelope';
 import { newestFirst } from './operations';
@@ -23,20 +24,20 @@ function namesArticle({ articleId, lawId }: Fields): boolean {
 
 function listFormat<Row>(
   key: string,
-  uniqueField: keyof Row & string,
+  identityOf: (row: Row) => string,
   isValid: (row: Fields) => boolean,
   arrange = (rows: Row[]): Row[] => rows,
 ): RecordFormat<Row[]> {
   return {
     key,
     empty: [],
+    migrations: [],
     salvage(data) {
       if (!Array.isArray(data)) return { value: [], intact: false };
       const seen = new Set<unknown>();
       const rows = data.filter(row => {
-        const fields = fieldsOf(row);
-        if (!isValid(fields) || seen.has(fields[uniqueField])) return false;
-        seen.add(fields[uniqueField]);
+        if (!isValid(fieldsOf(row)) || seen.has(identityOf(row))) return false;
+        seen.add(identityOf(row));
         return true;
       });
       return { value: arrange(rows), intact: rows.length === data.length };
@@ -46,26 +47,28 @@ function listFormat<Row>(
 
 export const FAVORITES = listFormat<Favorite>(
   'favorites',
-  'articleId',
+  row => row.articleId,
   row => namesArticle(row) && isTime(row.createdAt),
   newestFirst,
 );
 
 export const PROGRESS = listFormat<ReadingProgress>(
   'progress',
-  'lawId',
+  row => row.lawId,
   row => namesArticle(row) && isTime(row.updatedAt),
 );
 
+export const SCROLL_PLACES = { ...PROGRESS, key: 'scrollPlaces' };
+
 export const RECENT_READS = listFormat<RecentRead>(
   'recentReads',
-  'articleId',
+  row => row.articleId,
   row => namesArticle(row) && isTime(row.openedAt),
 );
 
 export const RECENT_SEARCHES = listFormat<RecentSearch>(
   'recentSearches',
-  'query',
+  row => `${row.lawFilter} ${row.query}`,
   ({ query, lawFilter, searchedAt }) =>
     typeof query === 'string' &&
     (lawFilter === null || typeof lawFilter === 'string') &&
@@ -74,6 +77,7 @@ export const RECENT_SEARCHES = listFormat<RecentSearch>(
 
 export const APP_STATE: RecordFormat<AppState> = {
   key: 'appState',
+  migrations: [],
   empty: {
     disclaimerAccepted: false,
     legacyMigrated: false,
@@ -93,5 +97,17 @@ export const APP_STATE: RecordFormat<AppState> = {
         ([name, value]) => fields[name] === value,
       ),
     };
+  },
+};
+
+export const SETTINGS: RecordFormat<Settings> = {
+  key: 'settings',
+  migrations: [],
+  empty: { textSize: 1 },
+  salvage(data) {
+    const { textSize } = fieldsOf(data);
+    const intact =
+      typeof textSize === 'number' && textSize >= 0.5 && textSize <= 4;
+    return { value: { textSize: intact ? textSize : 1 }, intact };
   },
 };

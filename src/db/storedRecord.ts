@@ -1,10 +1,12 @@
 import { checksum } from './checksum';
-import { FORMAT_VERSION, parseJson, unwrap, wrap } from './envelope';
+import { parseJson, unwrap, wrap } from './envelope';
 import type { Entries, KeyValueStorage } from './storage';
 
 export interface RecordFormat<T> {
   key: string;
   empty: T;
+  /** The first turns format 1 into format 2, and so on. Each may be given damaged data. */
+  migrations: ((data: unknown) => unknown)[];
   /** What is valid in `data`, and whether that is all of it. */
   salvage(data: unknown): { value: T; intact: boolean };
 }
@@ -19,6 +21,10 @@ export interface StoredRecord<T> {
 
 const FLAT_OBJECT = /\{[^{}]*\}/g;
 
+function versionOf({ migrations }: RecordFormat<unknown>): number {
+  return migrations.length + 1;
+}
+
 export function decodeRecord<T>(
   format: RecordFormat<T>,
   raw: string | null = null,
@@ -27,13 +33,17 @@ export function decodeRecord<T>(
   if (raw === null) return { ...blank, condition: 'sound' };
 
   const { v, data } = unwrap(raw);
-  if (typeof v === 'number' && v > FORMAT_VERSION) {
+  if (typeof v === 'number' && v > versionOf(format)) {
     return { ...blank, condition: 'newer' };
   }
   // Rows are flat, so the whole ones can be picked out of cut-off JSON.
-  const isWrapped = v === FORMAT_VERSION;
+  const isWrapped = typeof v === 'number' && Number.isInteger(v) && v >= 1;
   const { value, intact } = format.salvage(
-    isWrapped ? data : raw.match(FLAT_OBJECT)?.map(parseJson),
+    isWrapped
+      ? format.migrations
+          .slice(v - 1)
+          .reduce((older, migrate) => migrate(older), data)
+      : raw.match(FLAT_OBJECT)?.map(parseJson),
   );
   const condition = isWrapped && intact ? 'sound' : 'damaged';
   return { format, raw, value, condition };
@@ -58,7 +68,7 @@ export function replacementOf<T>(
   if (condition === 'newer') {
     throw new Error(`${format.key} was saved in a newer format`);
   }
-  const entries = { [format.key]: wrap(value) };
+  const entries = { [format.key]: wrap(value, versionOf(format)) };
   if (condition === 'damaged' && raw !== null) {
     entries[`backup/${format.key}/${checksum([raw])}`] = raw;
   }

@@ -68,7 +68,7 @@ test('history keeps the last 50 articles, and clearing it keeps progress', async
 
 test('searches are kept once each, 10 at most, and can be cleared', async () => {
   for (let n = 1; n <= 11; n++) app.actions.rememberSearch(`押金 ${n}`, null);
-  app.actions.rememberSearch(' 押金\u3000５\n', 'a');
+  app.actions.rememberSearch(' 押金\u3000５\n', null);
   app.actions.rememberSearch(' \u3000', null);
   app.actions.rememberSearch('长'.repeat(100_000), null);
   expect(await storedField('recentSearches', 'query')).toEqual([

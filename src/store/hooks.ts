@@ -1,7 +1,12 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
-import type { Favorite, RecentRead, RecentSearch } from '../utils/records';
+import type {
+  Favorite,
+  ReadingProgress,
+  RecentRead,
+  RecentSearch,
+} from '../utils/records';
 import type { Observable } from './observable';
 import type { Actions } from './openStore';
 import { useStore, useToasts } from './StoreProvider';
@@ -59,6 +64,11 @@ export function useFavorites(live = true): WithArticle<Favorite>[] {
   return useArticleRows(useStore().records.favorites.shown, live);
 }
 
+export function useFavoriteIds(live = true): ReadonlySet<string> {
+  const rows = useValue(useStore().records.favorites.shown, live);
+  return new Set(rows.map(row => row.articleId));
+}
+
 export function useIsFavorite(articleId: string, live = true): boolean {
   return useSelection(useStore().records.favorites.shown, live, rows =>
     rows.some(row => row.articleId === articleId),
@@ -70,24 +80,42 @@ export function useRecentReads(live = true): WithArticle<RecentRead>[] {
   return useArticleRows(useStore().records.recentReads.shown, live);
 }
 
-function useLastRead(
+/** The latest place in one law, or in any when `lawId` is null. */
+function usePlace(
+  source: Observable<ReadingProgress[]>,
+  lawId: string | null,
   live: boolean,
-  accepts: (article: Article) => boolean,
 ): Article | undefined {
-  const { library, records } = useStore();
-  return useSelection(records.progress.shown, live, rows =>
+  const library = useLibrary();
+  return useSelection(source, live, rows =>
     rows
+      .filter(row => lawId === null || row.lawId === lawId)
       .map(row => library.article(row.articleId))
-      .find(article => article && accepts(article)),
+      .find(article => article !== undefined),
   );
 }
 
 export function useProgress(lawId: string, live = true): Article | undefined {
-  return useLastRead(live, article => article.lawId === lawId);
+  return usePlace(useStore().records.progress.shown, lawId, live);
 }
 
 export function useLatestProgress(live = true): Article | undefined {
-  return useLastRead(live, () => true);
+  return usePlace(useStore().records.progress.shown, null, live);
+}
+
+export function useScrollPlace(
+  lawId: string,
+  live = true,
+): Article | undefined {
+  return usePlace(useStore().records.scrollPlaces.shown, lawId, live);
+}
+
+export function useLatestScrollPlace(live = true): Article | undefined {
+  return usePlace(useStore().records.scrollPlaces.shown, null, live);
+}
+
+export function useTextSize(live = true): number {
+  return useValue(useStore().records.settings.shown, live).textSize;
 }
 
 /** Newest first. A filter whose law no longer exists reads as none. */

@@ -5,6 +5,8 @@ import {
   PROGRESS,
   RECENT_READS,
   RECENT_SEARCHES,
+  SCROLL_PLACES,
+  SETTINGS,
 } from '../db/recordFormats';
 import { loadStatutes } from '../db/statuteCopy';
 import type { RecordFormat } from '../db/storedRecord';
@@ -45,9 +47,11 @@ function createRecords({ storage }: Environment, toasts: Toasts): Records {
   return {
     favorites: record(FAVORITES, recordNames.favorites),
     progress: record(PROGRESS, recordNames.progress),
+    scrollPlaces: record(SCROLL_PLACES, recordNames.scrollPlaces),
     recentReads: record(RECENT_READS, recordNames.recentReads),
     recentSearches: record(RECENT_SEARCHES, recordNames.recentSearches),
     appState: record(APP_STATE, recordNames.appState),
+    settings: record(SETTINGS, recordNames.settings),
   };
 }
 

@@ -1,5 +1,6 @@
 import {
   withFavorite,
+  withFavorites,
   withoutFavorite,
   withProgress,
   withRecentRead,
@@ -13,6 +14,7 @@ import type {
   ReadingProgress,
   RecentRead,
   RecentSearch,
+  Settings,
 } from '../utils/records';
 import { storeWording } from '../utils/wording/store';
 import type { OptimisticRecord } from './optimisticRecord';
@@ -21,26 +23,41 @@ import type { Toasts } from './toasts';
 export type Records = {
   favorites: OptimisticRecord<Favorite[]>;
   progress: OptimisticRecord<ReadingProgress[]>;
+  scrollPlaces: OptimisticRecord<ReadingProgress[]>;
   recentReads: OptimisticRecord<RecentRead[]>;
   recentSearches: OptimisticRecord<RecentSearch[]>;
   appState: OptimisticRecord<AppState>;
+  settings: OptimisticRecord<Settings>;
 };
 
 export interface RecordActions {
   addFavorite(article: Article): void;
+  /** One write, which merges, and a toast that says how it went. */
+  addFavorites(articles: readonly Article[]): void;
   removeFavorite(article: Article, options?: { undoable?: boolean }): void;
   recordReading(article: Article): void;
+  /** Saves the law's 通读 place and its progress, and adds nothing to the history. */
+  recordScrollPlace(article: Article): void;
   clearRecentReads(): void;
   rememberSearch(query: string, lawFilter: string | null): void;
   clearRecentSearches(): void;
   acceptDisclaimer(): void;
+  setTextSize(textSize: number): void;
 }
 
-// A pasted document would outgrow what Android can read back from one row.
-const MAX_REMEMBERED_QUERY = 2000;
+// Anything longer is a pasted document, which may name people.
+const MAX_REMEMBERED_QUERY = 500;
 
 export function createRecordActions(
-  { favorites, progress, recentReads, recentSearches, appState }: Records,
+  {
+    favorites,
+    progress,
+    scrollPlaces,
+    recentReads,
+    recentSearches,
+    appState,
+    settings,
+  }: Records,
   toasts: Toasts,
   now: () => Date,
 ): RecordActions {
@@ -80,6 +97,24 @@ export function createRecordActions(
       saveFavorite({ articleId, lawId, createdAt: now().toISOString() });
     },
 
+    async addFavorites(articles) {
+      const createdAt = now().toISOString();
+      const rows = articles.map(({ id, lawId }) => ({
+        articleId: id,
+        lawId,
+        createdAt,
+      }));
+      if (
+        await save(
+          favorites,
+          withFavorites(rows),
+          storeWording.addFavoriteFailed,
+        )
+      ) {
+        toasts.notify(storeWording.favoritesAdded(rows.length));
+      }
+    },
+
     removeFavorite({ id }, { undoable = false } = {}) {
       const undoToastId = undoable ? offerUndo(id) : undefined;
       const failure = storeWording.removeFavoriteFailed;
@@ -103,6 +138,13 @@ export function createRecordActions(
       );
     },
 
+    recordScrollPlace({ id: articleId, lawId }) {
+      const updatedAt = now().toISOString();
+      const operation = withProgress({ lawId, articleId, updatedAt });
+      save(scrollPlaces, operation, storeWording.recordReadingFailed);
+      save(progress, operation, storeWording.recordReadingFailed);
+    },
+
     clearRecentReads() {
       save(recentReads, () => [], storeWording.clearRecentReadsFailed);
     },
@@ -119,6 +161,14 @@ export function createRecordActions(
 
     clearRecentSearches() {
       save(recentSearches, () => [], storeWording.clearRecentSearchesFailed);
+    },
+
+    setTextSize(textSize) {
+      save(
+        settings,
+        current => ({ ...current, textSize }),
+        storeWording.setTextSizeFailed,
+      );
     },
 
     acceptDisclaimer() {

@@ -29,3 +29,8 @@ export interface AppState {
   legacyMigrated: boolean;
   loadedContentVersion: string;
 }
+
+export interface Settings {
+  /** What the statute text's size is multiplied by, on top of the system's scale. */
+  textSize: number;
+}

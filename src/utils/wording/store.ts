@@ -2,9 +2,11 @@ export const storeWording = {
   recordNames: {
     favorites: '收藏',
     progress: '阅读进度',
+    scrollPlaces: '通读位置',
     recentReads: '阅读记录',
     recentSearches: '搜索记录',
     appState: '应用设置',
+    settings: '字号设置',
   },
   damaged: (name: string): string =>
     `${name}数据有损坏，已恢复可读部分，原始数据仍保留在本机`,
@@ -18,7 +20,9 @@ export const storeWording = {
   rememberSearchFailed: '保存失败，未能记录本次搜索',
   clearRecentSearchesFailed: '保存失败，未能清空搜索记录',
   acceptDisclaimerFailed: '保存失败，下次启动时会再次显示免责声明',
+  setTextSizeFailed: '保存失败，未能调整字号',
 
+  favoritesAdded: (count: number): string => `已收藏 ${count} 条`,
   favoriteRemoved: '已取消收藏',
   undo: '撤销',
 
