@@ -1,0 +1,102 @@
+import {
+  FIRST_CODE,
+  type GoverningData,
+  OUR_LAWS,
+} from '../../utils/governingData';
+import { type Lexicon, type LexiconMatch, wordsAt } from '../../utils/lexicon';
+import type { Span } from '../../utils/statute/entities';
+
+/** A second law is named when it covers this share of what the first does. */
+const MIN_SHARE_OF_FIRST = 0.25;
+/** Below this share of a query, a topic is an aside in a longer story. */
+const MIN_SHARE_OF_QUERY = 0.05;
+
+interface OtherLaws {
+  /** At most two, likeliest first; none unless the query is mainly theirs. */
+  titles: string[];
+  /** The query's words that are topics of those laws. */
+  words: string[];
+}
+
+/** A word of the query that speaks for a law. */
+interface Claim extends Span {
+  law: number;
+}
+
+/** The table's words in the query, in order and longest first, but for those in a word that means nothing. */
+function matchWords(words: Lexicon, query: string): LexiconMatch[] {
+  const matches: LexiconMatch[] = [];
+  for (let at = 0; at < query.length; at++) {
+    const found = wordsAt(words, query, at);
+    const longest = found[0];
+    if (longest?.value === '') at = longest.end - 1;
+    else if (longest) matches.push(...found);
+  }
+  return matches;
+}
+
+/** The words of topics that have both sides, but for those inside a longer one, as 保险 is in 工伤保险. */
+function claimsOf(matches: LexiconMatch[], lawOfTopic: string): Claim[] {
+  const present = [...new Set(matches.map(match => match.value))].join('');
+  const claims: Claim[] = [];
+  let reach = 0;
+  matches.forEach(({ start, end, value }) => {
+    if (end <= reach) return;
+    let previous = -1;
+    for (let at = 0; at < value.length; at++) {
+      const side = value.charCodeAt(at);
+      const law = lawOfTopic.charCodeAt((side - FIRST_CODE) >> 1) - FIRST_CODE;
+      if (law !== previous && present.includes(String.fromCharCode(side ^ 1))) {
+        claims.push({ start, end, law });
+        previous = law;
+        reach = end;
+      }
+    }
+  });
+  return claims;
+}
+
+function coveredLength(claims: Claim[] = []): number {
+  let length = 0;
+  let reach = 0;
+  claims.forEach(({ start, end }) => {
+    length += end - Math.max(start, reach);
+    reach = end;
+  });
+  return length;
+}
+
+/** The one or two other laws whose claims cover most. */
+function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
+  const [first, second] = [...claimsByLaw]
+    .filter(([law]) => law !== OUR_LAWS)
+    .map(([law, claims]) => ({ law, length: coveredLength(claims) }))
+    .sort((a, b) => b.length - a.length || a.law - b.law);
+  if (!first) return [];
+  return second && second.length >= first.length * MIN_SHARE_OF_FIRST
+    ? [first.law, second.law]
+    : [first.law];
+}
+
+/** The laws that the app does not hold, when their topics cover more of a folded query than ours do. */
+export function findOtherLaws(data: GoverningData, query: string): OtherLaws {
+  const claims = claimsOf(matchWords(data.words, query), data.lawOfTopic);
+  const claimsByLaw = new Map<number, Claim[]>();
+  claims.forEach(claim => {
+    if (!claimsByLaw.has(claim.law)) claimsByLaw.set(claim.law, []);
+    claimsByLaw.get(claim.law)?.push(claim);
+  });
+  const named = leaders(claimsByLaw);
+  const theirs = claims.filter(claim => named.includes(claim.law));
+  const bar = Math.max(
+    coveredLength(claimsByLaw.get(OUR_LAWS)),
+    query.length * MIN_SHARE_OF_QUERY,
+  );
+  if (coveredLength(theirs) <= bar) return { titles: [], words: [] };
+  return {
+    titles: named.map(law => data.titles[law] ?? ''),
+    words: [
+      ...new Set(theirs.map(({ start, end }) => query.slice(start, end))),
+    ],
+  };
+}
