@@ -10,7 +10,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { readSampleLaws } from '../scripts/content/lock';
+import { readSampleEarlierLaws, readSampleLaws } from '../scripts/content/lock';
 
 export const CONTENT_DIR = join(__dirname, '../content');
 const SAMPLE_DIR = join(CONTENT_DIR, 'sample');
@@ -39,7 +39,7 @@ export async function serveSample(respond: Responder) {
   const requests: string[] = [];
   const server = createServer((request, response) => {
     requests.push(request.url!);
-    respond(response, readFileSync(join(SAMPLE_DIR, request.url!)));
+    respond(response, readFileSync(join(SAMPLE_DIR, decodeURI(request.url!))));
   });
   await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
   cleanUps.push(() => server.close().closeAllConnections());
@@ -47,7 +47,7 @@ export async function serveSample(respond: Responder) {
   return { address: `http://127.0.0.1:${port}/`, requests };
 }
 
-/** A project whose lock file pins the sample's files as its real text, at `address`. */
+/** A project whose lock files pin the sample's files as its real text, at `address`. */
 export function makeProject(address: string) {
   const root = join(tempDir(), 'project');
   const contentDir = join(root, 'content');
@@ -56,12 +56,17 @@ export function makeProject(address: string) {
   writeFileSync(join(contentDir, 'everyday-words.txt'), '');
   cpSync(SAMPLE_DIR, join(contentDir, 'sample'), { recursive: true });
   cpSync(SAMPLE_DIR, textDir, { recursive: true });
-  const lock = {
-    repository: 'https://example.com/laws',
-    commit: 'a'.repeat(40),
-    downloadFrom: [address],
-    laws: sampleLaws,
+  cpSync(SAMPLE_DIR, contentDir, { recursive: true });
+  const pin = (name: string, readLaws: (path: string) => unknown) => {
+    const lock = {
+      repository: 'https://example.com/laws',
+      commit: 'a'.repeat(40),
+      downloadFrom: [address],
+      laws: readLaws(join(SAMPLE_DIR, name)),
+    };
+    writeFileSync(join(contentDir, name), JSON.stringify(lock));
   };
-  writeFileSync(join(contentDir, 'laws.lock.json'), JSON.stringify(lock));
+  pin('laws.lock.json', readSampleLaws);
+  pin('earlier-laws.lock.json', readSampleEarlierLaws);
   return { root, contentDir, textDir };
 }

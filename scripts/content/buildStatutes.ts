@@ -4,9 +4,11 @@ import type { LibrarySource } from './chooseSource';
 import { sha256 } from './files';
 import { parseLaw } from './parseLaw';
 import { addReferences } from './references';
+import { readEarlierLaws } from './successors';
 import { buildVariants } from './variants';
 
-export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
+export function buildStatutes(source: LibrarySource): Statutes {
+  const { sources, isSample } = source;
   const parsed = sources
     .map(parseLaw)
     .sort((a, b) => a.law.order - b.law.order);
@@ -20,7 +22,7 @@ export function buildStatutes({ sources, isSample }: LibrarySource): Statutes {
     totalArticles: content.articles.length,
     isSample,
     variants: buildVariants(statuteCharacters(content)),
-    earlierLaws: [],
+    earlierLaws: readEarlierLaws(source, content.laws),
   };
   const statutes = addReferences({ meta, ...content });
   // Taken last, so that a phone's stored copy is replaced when anything in it changes.

@@ -1,3 +1,4 @@
+import type { EarlierTexts } from '../../src/utils/statute/earlierLaws';
 import type { Statutes } from '../../src/utils/statute/entities';
 
 type Content = Omit<Statutes, 'meta'>;
@@ -38,6 +39,7 @@ export function statuteCharacters(content: Content): string {
 /** What the app sets in each weight of the serif. */
 export function fontCharacters(
   content: Content,
+  earlierTexts: EarlierTexts,
 ): Record<'regular' | 'bold', string> {
   const titles = titlesOf(content);
   const bold = distinct([
@@ -49,6 +51,7 @@ export function fontCharacters(
   const regular = distinct([
     bold,
     statuteCharacters(content),
+    ...Object.values(earlierTexts).flat(),
     ...content.laws.flatMap(law => [
       law.summary,
       law.versionLabel,

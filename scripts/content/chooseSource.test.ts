@@ -24,6 +24,7 @@ async function setUp(respond = deliver) {
       defaultStatuteDir: absentDir,
       cacheDir,
       allowSample: false,
+      requireEarlierText: false,
       log: message => logged.push(message),
       ...options,
     });
@@ -46,7 +47,7 @@ test('downloads once when the default folder does not exist', async () => {
   const first = await choose({ allowSample: true });
   expect(first.isSample).toBe(false);
   expect(await choose()).toEqual(first);
-  expect(requests).toHaveLength(3);
+  expect(requests).toHaveLength(4);
 });
 
 test('never downloads in place of a folder that the user named', async () => {

@@ -1,5 +1,7 @@
+import type { EarlierTexts } from '../../src/utils/statute/earlierLaws';
 import { buildStatutes } from './buildStatutes';
 import type { LibrarySource } from './chooseSource';
+import { readLaw } from './parseLaw';
 import { buildSearchIndex } from './searchIndex';
 import type { Outputs } from './upToDate';
 
@@ -9,8 +11,15 @@ export function buildDataAssets(
 ): Outputs {
   const statutes = buildStatutes(source);
   const { contentVersion } = statutes.meta;
+  const earlierTexts: EarlierTexts = Object.fromEntries(
+    source.earlierSources.map(earlier => [
+      earlier.law.id,
+      readLaw(earlier).texts,
+    ]),
+  );
   return {
     'statutes.json': JSON.stringify(statutes),
+    'earlier-texts.json': JSON.stringify(earlierTexts),
     'version.json': JSON.stringify({ contentVersion }),
     'search-index.json': JSON.stringify(buildSearchIndex(statutes, contentDir)),
   };

@@ -8,29 +8,36 @@ const positive = z.int().positive();
 const pinnedFileSchema = z.strictObject({
   path: z
     .string()
-    .regex(/^([\w-]+\/)*[\w-]+\.md$/, 'Expected a relative path to a .md file'),
+    .regex(
+      /^([\p{L}\w-]+\/)*[\p{L}\w-]+\.md$/u,
+      'Expected a relative path to a .md file',
+    ),
   sha256: z.hash('sha256').toLowerCase(),
 });
 
-const lockedLawSchema = z
-  .strictObject({
+const pinnedLawSchema = z.strictObject({
+  id: text,
+  title: text,
+  shortTitle: text,
+  versionLabel: text,
+  adoptedOn: z.iso.date(),
+  articleCount: positive,
+  sourceName: text,
+  sourceUrl: z.httpUrl(),
+  retrievedOn: z.iso.date(),
+  files: z.array(pinnedFileSchema).min(1),
+});
+
+const lockedLawSchema = pinnedLawSchema
+  .extend({
     id: z.string().regex(/^[a-z]+(-[a-z]+)*$/),
     order: positive,
-    title: text,
-    shortTitle: text,
     abbreviation: text,
     badge: z.string().length(1),
     aliases: z.array(text),
-    versionLabel: text,
-    adoptedOn: z.iso.date(),
     effectiveOn: z.iso.date(),
-    articleCount: positive,
     repealingArticleNo: positive.optional(),
-    sourceName: text,
-    sourceUrl: z.httpUrl(),
-    retrievedOn: z.iso.date(),
     summary: text,
-    files: z.array(pinnedFileSchema).min(1),
   })
   .refine(law => (law.repealingArticleNo ?? 1) <= law.articleCount, {
     path: ['repealingArticleNo'],
@@ -57,6 +64,20 @@ const lawsSchema = z
       .forEach(claim => context.addIssue(`Two laws have ${claim}`)),
   );
 
+const earlierLawSchema = pinnedLawSchema.extend({
+  // The year keeps its article ids apart from those of today's laws.
+  id: z.string().regex(/^([a-z]+-)+\d{4}$/),
+  replacedBy: text,
+  replacedOn: z.iso.date(),
+});
+
+const earlierLawsSchema = z
+  .array(earlierLawSchema)
+  .refine(
+    laws => new Set(laws.map(law => law.id)).size === laws.length,
+    'Two laws have the same id',
+  );
+
 const lockSchema = z.strictObject({
   repository: z.httpUrl(),
   commit: z.hash('sha1'),
@@ -65,8 +86,12 @@ const lockSchema = z.strictObject({
 });
 
 export type PinnedFile = z.infer<typeof pinnedFileSchema>;
+export type PinnedLaw = z.infer<typeof pinnedLawSchema>;
 export type LockedLaw = z.infer<typeof lockedLawSchema>;
-export type Lock = z.infer<typeof lockSchema>;
+export type LockedEarlierLaw = z.infer<typeof earlierLawSchema>;
+export type Lock<Law> = Omit<z.infer<typeof lockSchema>, 'laws'> & {
+  laws: Law[];
+};
 
 function readJson<T>(path: string, schema: z.ZodType<T>): T {
   try {
@@ -78,11 +103,19 @@ function readJson<T>(path: string, schema: z.ZodType<T>): T {
   }
 }
 
-export function readLock(path: string): Lock {
+export function readLock(path: string): Lock<LockedLaw> {
   return readJson(path, lockSchema);
 }
 
-/** The sample has no upstream, so its lock file is the list of laws alone. */
+export function readEarlierLock(path: string): Lock<LockedEarlierLaw> {
+  return readJson(path, lockSchema.extend({ laws: earlierLawsSchema }));
+}
+
+/** The sample has no upstream, so its lock files are the lists of laws alone. */
 export function readSampleLaws(path: string): LockedLaw[] {
   return readJson(path, lawsSchema);
+}
+
+export function readSampleEarlierLaws(path: string): LockedEarlierLaw[] {
+  return readJson(path, earlierLawsSchema);
 }

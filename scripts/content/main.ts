@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Statutes } from '../../src/utils/statute/entities';
 import { fontCharacters } from './characters';
 import { chooseSource } from './chooseSource';
 import { codeDigest, fileDigest, folderDigest, makeIfStale } from './upToDate';
@@ -13,6 +12,10 @@ const OUTPUT_DIR = 'src/db/generated';
 // Standard output stays empty for `npm run query`, which runs this first.
 const log = console.error;
 
+function readOutput<T>(name: string): T {
+  return JSON.parse(readFileSync(join(OUTPUT_DIR, name), 'utf8'));
+}
+
 async function main(): Promise<void> {
   const { values: flags } = parseArgs({
     options: { 'allow-sample': { type: 'boolean', default: false } },
@@ -23,6 +26,7 @@ async function main(): Promise<void> {
     defaultStatuteDir: '../shared/statutes/text',
     cacheDir: '.cache/statutes',
     allowSample: flags['allow-sample'] && !process.env.CI,
+    requireEarlierText: Boolean(process.env.CI),
     log,
   });
   const packages = fileDigest('package-lock.json');
@@ -39,10 +43,10 @@ async function main(): Promise<void> {
     },
   );
 
-  const statutes: Statutes = JSON.parse(
-    readFileSync(join(OUTPUT_DIR, 'statutes.json'), 'utf8'),
+  const characters = fontCharacters(
+    readOutput('statutes.json'),
+    readOutput('earlier-texts.json'),
   );
-  const characters = fontCharacters(statutes);
   const fontCode = await codeDigest(join(__dirname, 'fonts.ts'));
   await makeIfStale(
     {

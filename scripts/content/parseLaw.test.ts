@@ -49,6 +49,7 @@ test('joins paragraphs and items, without the label', () => {
     lawId: 'sample-kite',
     number: 2,
     label: '第二条',
+    caption: '',
     tocNodeId: 'sample-kite-toc-1',
     text: '纸鸢分为下列两种：\n（一）会唱歌的纸鸢；\n（二）不会唱歌的纸鸢。',
     searchText: '纸鸢分为下列两种一会唱歌的纸鸢二不会唱歌的纸鸢',

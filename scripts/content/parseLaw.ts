@@ -3,6 +3,7 @@ import type { Article, Law, TocNode } from '../../src/utils/statute/entities';
 import { articleIdOf } from '../../src/utils/statute/library';
 import { normalize } from '../../src/utils/normalize';
 import { toChineseNumeral } from '../../src/utils/numerals';
+import type { PinnedLaw } from './lock';
 import { Outline } from './outline';
 import type { LawSource } from './pinnedText';
 import {
@@ -38,11 +39,15 @@ const WHOLE_TEXT: Heading = {
 const isBlockStart = (line: SourceLine): line is Block =>
   line.kind === 'heading' || line.kind === 'article';
 
-function readHistory(preamble: SourceLine[], law: LawSource['law']): string[] {
+function readHistory(
+  preamble: SourceLine[],
+  law: LawSource<PinnedLaw>['law'],
+): string[] {
   const history = preamble.flatMap(line => {
     if (line.kind === 'title' && line.text !== law.title) {
       failToPlace(line.at, line.text, `the lock file's title is ${law.title}`);
     }
+    if (line.kind === 'history') return line.text.split(/\s+/);
     if (line.kind !== 'text') return [];
     return HISTORY_ENTRY.test(line.text)
       ? line.text
@@ -74,7 +79,7 @@ function groupBlocks(lines: SourceLine[]): Block[] {
       blocks.push({ ...line, text: wholeLine(line) });
     } else if (line.kind === 'title') {
       failToPlace(line.at, line.text, 'it is no numbered 编, 分编, 章 or 节');
-    } else if (open?.kind === 'article') {
+    } else if (line.kind === 'text' && open?.kind === 'article') {
       open.text = `${open.text}\n${wholeLine(line)}`.trimStart();
     } else {
       failToPlace(line.at, line.text, 'it is outside any article');
@@ -83,25 +88,24 @@ function groupBlocks(lines: SourceLine[]): Block[] {
   return blocks;
 }
 
-function toArticle(
+function checkArticle(
   { number, label, text, at }: Located<ArticleStart>,
   expectedNumber: number,
-  node: TocNode | undefined,
-): Article {
+): void {
   if (number !== expectedNumber) {
     const fault = number < expectedNumber ? 'repeat' : 'gap';
     const expected = `第${toChineseNumeral(expectedNumber)}条`;
     failAt(at, `${fault} in numbering: found ${label}, expected ${expected}`);
   }
-  const searchText = normalize(text);
-  if (searchText === '') failAt(at, `${label} is empty`);
-  if (!node) failToPlace(at, label, 'it comes before the first heading');
-  const { lawId, id: tocNodeId } = node;
-  const id = articleIdOf(lawId, number);
-  return { id, lawId, number, label, caption: '', tocNodeId, text, searchText };
+  if (normalize(text) === '') failAt(at, `${label} is empty`);
 }
 
-export function parseLaw({ law, files }: LawSource): ParsedLaw {
+/** A law's wording, whole and in order, before any contents are made of its headings. */
+export function readLaw({ law, files }: LawSource<PinnedLaw>): {
+  history: string[];
+  blocks: Block[];
+  texts: string[];
+} {
   const [opening = [], ...laterFiles] = files.map(readLines);
   const first = opening.find(isBlockStart);
   if (!first) failAt(`${files[0]?.path}:1`, 'found no heading and no article');
@@ -112,21 +116,36 @@ export function parseLaw({ law, files }: LawSource): ParsedLaw {
     blocks.unshift({ ...WHOLE_TEXT, at: first.at });
   }
 
-  const outline = new Outline(law.id);
-  const articles: Article[] = [];
-  for (const block of blocks) {
-    if (block.kind === 'heading') {
-      outline.addHeading(block);
-    } else {
-      const node = outline.addArticle(block.number);
-      articles.push(toArticle(block, articles.length + 1, node));
-    }
-  }
+  const articles = blocks.filter(block => block.kind === 'article');
+  articles.forEach((article, index) => checkArticle(article, index + 1));
   if (articles.length !== law.articleCount) {
     failAt(
       (blocks.at(-1) ?? first).at,
       `${law.title} has ${articles.length} articles, but the lock file says ${law.articleCount}`,
     );
+  }
+  return { history, blocks, texts: articles.map(({ text }) => text) };
+}
+
+function toArticle(
+  { number, label, text, at }: Located<ArticleStart>,
+  node: TocNode | undefined,
+): Article {
+  if (!node) failToPlace(at, label, 'it comes before the first heading');
+  const { lawId, id: tocNodeId } = node;
+  const id = articleIdOf(lawId, number);
+  const searchText = normalize(text);
+  return { id, lawId, number, label, caption: '', tocNodeId, text, searchText };
+}
+
+export function parseLaw(source: LawSource): ParsedLaw {
+  const { law } = source;
+  const { history, blocks } = readLaw(source);
+  const outline = new Outline(law.id);
+  const articles: Article[] = [];
+  for (const block of blocks) {
+    if (block.kind === 'heading') outline.addHeading(block);
+    else articles.push(toArticle(block, outline.addArticle(block.number)));
   }
   return { law: { ...law, history }, tocNodes: outline.finish(), articles };
 }

@@ -1,15 +1,15 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { decodeText, sha256 } from './files';
-import type { LockedLaw, PinnedFile } from './lock';
+import type { LockedLaw, PinnedFile, PinnedLaw } from './lock';
 
 export interface SourceFile {
   path: string;
   text: string;
 }
 
-export interface LawSource {
-  law: Omit<LockedLaw, 'files'>;
+export interface LawSource<Law = LockedLaw> {
+  law: Omit<Law, 'files'>;
   files: SourceFile[];
 }
 
@@ -31,7 +31,10 @@ export function verifiedText(
   return text;
 }
 
-export function readSources(laws: LockedLaw[], dir: string): LawSource[] {
+export function readSources<Law extends PinnedLaw>(
+  laws: Law[],
+  dir: string,
+): LawSource<Law>[] {
   const missing: string[] = [];
   // Every file that is there is verified first, so that a missing one hides no mismatch.
   const sources = laws.map(({ files, ...law }) => ({

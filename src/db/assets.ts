@@ -1,11 +1,15 @@
 import type { SearchIndexData } from '../utils/searchIndexData';
+import type { EarlierTexts } from '../utils/statute/earlierLaws';
 
 /** What ships with the app but is read on first need, so that its start neither fetches nor evaluates it. */
 export interface Assets {
   searchIndex(): Promise<SearchIndexData>;
+  earlierTexts(): Promise<EarlierTexts>;
 }
 
 export const bundledAssets: Assets = {
   searchIndex: async () =>
     (await import('./generated/search-index.json')).default,
+  earlierTexts: async () =>
+    (await import('./generated/earlier-texts.json')).default,
 };

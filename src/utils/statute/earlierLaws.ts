@@ -9,6 +9,18 @@ export interface EarlierLaw {
   replacedBy: string;
   replacedOn: string;
   articleCount: number;
+  /** For each article in order, the numbers that carry its rule in today's law, the principal one first. */
+  successors: number[][];
+}
+
+/** Each earlier law's articles in order, by its id. Empty in a build that could not get them. */
+export type EarlierTexts = Record<string, string[]>;
+
+export interface EarlierArticle {
+  /** As today's ids: contract-1999-52. */
+  id: string;
+  law: EarlierLaw;
+  number: number;
 }
 
 /** A cited number of an earlier law, which may be one that the law never had. */

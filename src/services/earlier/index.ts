@@ -1,0 +1,1 @@
+export { predecessorsOf, successorsOf } from './succession';

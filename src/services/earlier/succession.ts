@@ -1,0 +1,37 @@
+import type {
+  EarlierArticle,
+  EarlierLaw,
+} from '../../utils/statute/earlierLaws';
+import type { Article } from '../../utils/statute/entities';
+import { articleIdOf, type Library } from '../../utils/statute/library';
+
+/** The principal one first. Empty for a rule that was dropped, and for a number that the law never had. */
+export function successorsOf(
+  library: Library,
+  law: EarlierLaw,
+  number: number,
+): Article[] {
+  return (law.successors[number - 1] ?? []).flatMap(
+    successor => library.articleByNumber(law.replacedBy, successor) ?? [],
+  );
+}
+
+/** The earlier articles whose rule this one carries: first those of which it is the principal successor. */
+export function predecessorsOf(
+  library: Library,
+  article: Article,
+): EarlierArticle[] {
+  const principal: EarlierArticle[] = [];
+  const others: EarlierArticle[] = [];
+  for (const law of library.meta.earlierLaws) {
+    if (law.replacedBy !== article.lawId) continue;
+    law.successors.forEach((successors, index) => {
+      const rank = successors.indexOf(article.number);
+      if (rank < 0) return;
+      const number = index + 1;
+      const id = articleIdOf(law.id, number);
+      (rank === 0 ? principal : others).push({ id, law, number });
+    });
+  }
+  return [...principal, ...others];
+}
