@@ -1,4 +1,5 @@
 import type { Statutes } from '../../src/utils/statute/entities';
+import { addAids } from './aids';
 import { statuteCharacters } from './characters';
 import type { LibrarySource } from './chooseSource';
 import { sha256 } from './files';
@@ -8,7 +9,7 @@ import { readEarlierLaws } from './successors';
 import { buildVariants } from './variants';
 
 export function buildStatutes(source: LibrarySource): Statutes {
-  const { sources, isSample } = source;
+  const { sources, aidsDir, isSample } = source;
   const parsed = sources
     .map(parseLaw)
     .sort((a, b) => a.law.order - b.law.order);
@@ -24,7 +25,7 @@ export function buildStatutes(source: LibrarySource): Statutes {
     variants: buildVariants(statuteCharacters(content)),
     earlierLaws: readEarlierLaws(source, content.laws),
   };
-  const statutes = addReferences({ meta, ...content });
+  const statutes = addAids(addReferences({ meta, ...content }), aidsDir);
   // Taken last, so that a phone's stored copy is replaced when anything in it changes.
   const contentVersion = sha256(JSON.stringify(statutes)).slice(0, 16);
   return { ...statutes, meta: { ...meta, contentVersion } };
