@@ -25,11 +25,25 @@ const SERIF: TextStyle = { fontFamily: fonts.serif };
 const SERIF_BOLD: TextStyle = { fontFamily: fonts.serifBold };
 const BOLD: TextStyle = { fontWeight: '700' };
 
+const STATUTE_SIZE = 18;
+const STATUTE_LINE = 31.5;
+
+/** What the statute variant needs on top, at the user's own multiple of its size. */
+export function statuteSize(multiple: number): TextStyle | undefined {
+  if (multiple === 1) return undefined;
+  return {
+    fontSize: scaled(STATUTE_SIZE * multiple),
+    lineHeight: scaled(STATUTE_LINE * multiple),
+  };
+}
+
 const VARIANTS = {
   display: typeStyle(30, 42, SERIF_BOLD, BAR_TEXT_SCALE),
   title: typeStyle(24, 36, SERIF_BOLD, 2.75),
-  statute: typeStyle(18, 31.5, SERIF),
+  subtitle: typeStyle(18, 28, SERIF_BOLD, 2.75),
+  statute: typeStyle(STATUTE_SIZE, STATUTE_LINE, SERIF),
   snippet: typeStyle(15, 24, SERIF),
+  rowTitle: typeStyle(15, 23, BOLD),
   rowSnippet: typeStyle(14, 22, SERIF),
   strong: typeStyle(16, 24, BOLD),
   body: typeStyle(16, 24),
@@ -40,6 +54,7 @@ const VARIANTS = {
   crumb: typeStyle(13, 20, {}, 2),
   badge: typeStyle(20, 28, SERIF_BOLD, 1),
   barTitle: typeStyle(18, 26, BOLD, BAR_TEXT_SCALE),
+  barSubtitle: typeStyle(18, 26, SERIF_BOLD, BAR_TEXT_SCALE),
   barLabel: typeStyle(15, 22, {}, BAR_TEXT_SCALE),
   barChip: typeStyle(14, 21, {}, BAR_TEXT_SCALE),
   barCaption: typeStyle(12, 18, {}, BAR_TEXT_SCALE),

@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 import { library } from '../../testing/statutes';
-import { findHighlights, makeSnippet, toSegments } from './highlight';
+import { findHighlights, makeSnippet } from './highlight';
 import { normalize } from './normalize';
+import { runsOf } from './statute/marks';
 
-const marked = segments =>
-  segments.map(s => (s.highlighted ? `[${s.text}]` : s.text)).join('');
+const marked = ({ text, marks }) =>
+  runsOf({ start: 0, end: text.length }, marks)
+    .map(({ start, end, mark }) =>
+      mark ? `[${text.slice(start, end)}]` : text.slice(start, end),
+    )
+    .join('');
 const highlight = (text, terms) =>
-  marked(toSegments(text, findHighlights(text, terms)));
+  marked({ text, marks: findHighlights(text, terms) });
 const filler = length => '某'.repeat(length);
 
 /** An article's text, and one to three terms cut from it. */
@@ -54,11 +59,7 @@ describe('findHighlights', () => {
           expect(terms.some(term => slice.startsWith(term))).toBe(true);
           expect(terms.some(term => slice.endsWith(term))).toBe(true);
         }
-        expect(
-          toSegments(text, spans)
-            .map(s => s.text)
-            .join(''),
-        ).toBe(text);
+        expect(marked({ text, marks: spans }).replace(/[[\]]/g, '')).toBe(text);
       }),
       { seed: 1, numRuns: 500 },
     );
@@ -108,14 +109,14 @@ describe('makeSnippet', () => {
   test('highlights every term and stays short', () => {
     fc.assert(
       fc.property(textWithTerms, ({ text, terms }) => {
-        const segments = makeSnippet(text, terms);
-        const lit = segments
-          .filter(s => s.highlighted)
-          .map(s => normalize(s.text));
+        const snippet = makeSnippet(text, terms);
+        const lit = snippet.marks.map(({ start, end }) =>
+          normalize(snippet.text.slice(start, end)),
+        );
         for (const term of terms) {
           expect(lit.some(part => part.includes(term))).toBe(true);
         }
-        expect(segments.map(s => s.text).join('')).toMatch(/^[^\n]{1,66}$/);
+        expect(snippet.text).toMatch(/^[^\n]{1,66}$/);
       }),
       { seed: 2, numRuns: 500 },
     );

@@ -1,6 +1,6 @@
 import type { Span } from './statute/entities';
 import { normalize } from './normalize';
-import type { Segment } from './searchTypes';
+import type { MarkedText, Tint } from './statute/marks';
 
 const SNIPPET_LENGTH = 44;
 const MIN_CONTEXT = 4;
@@ -90,25 +90,17 @@ function merge(spans: readonly Span[], gap = 0): Span[] {
   return merged;
 }
 
-/** Where normalized terms occur in a text: sorted, merged, in the text's own offsets. */
-export function findHighlights(text: string, terms: readonly string[]): Span[] {
-  return merge(findOccurrences(text, terms).flat());
+function asMatch({ start, end }: Span): Tint {
+  return { kind: 'match', start, end };
 }
 
-export function toSegments(text: string, spans: readonly Span[]): Segment[] {
-  const segments: Segment[] = [];
-  let at = 0;
-  const cutAt = (end: number, highlighted: boolean): void => {
-    if (end <= at) return;
-    segments.push({ text: text.slice(at, end), highlighted });
-    at = end;
-  };
-  spans.forEach(({ start, end }) => {
-    cutAt(start, false);
-    cutAt(end, true);
-  });
-  cutAt(text.length, false);
-  return segments;
+/** Where normalized terms occur in a text: sorted, merged, in the text's own offsets. */
+export function findHighlights(text: string, terms: readonly string[]): Tint[] {
+  return merge(findOccurrences(text, terms).flat()).map(asMatch);
+}
+
+export function toSegments(text: string, marks: Tint[]): MarkedText {
+  return { text, marks };
 }
 
 /** One occurrence of each term: unbroken where it can be, and as close together as they come. */
@@ -152,7 +144,7 @@ export function makeSnippet(
   text: string,
   terms: readonly string[],
   length: number = SNIPPET_LENGTH,
-): Segment[] {
+): MarkedText {
   const byTerm = findOccurrences(text, terms);
   const matches = closestOccurrences(byTerm).map(({ start, end }) => ({
     start,
@@ -180,5 +172,5 @@ export function makeSnippet(
     snippet += text.slice(start, end);
   });
   if (excerpts.every(({ end }) => end < text.length)) snippet += ELLIPSIS;
-  return toSegments(snippet.replace(/\n/g, ' '), spans);
+  return { text: snippet.replace(/\n/g, ' '), marks: spans.map(asMatch) };
 }

@@ -1,86 +1,125 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { spoken } from '../../utils/format';
-import type { Segment } from '../../utils/searchTypes';
+import type { MarkedText } from '../../utils/statute/marks';
+import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
-import { Highlighted } from '../Highlighted';
+import { MarkedWords } from '../article/MarkedWords';
+import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
 import { themedStyles } from '../theme/Theme';
-import { GUTTER } from '../theme/tokens';
+import { fonts, GUTTER } from '../theme/tokens';
 
-interface EntryRowProps {
-  title: Segment[] | string;
+export const SNIPPET_SIZE = 14;
+
+type Words = MarkedText | string;
+
+export interface EntryRowProps {
+  /** Before the title, in the accent colour. */
+  label?: string;
+  title: Words;
   /** Beside the title: where the entry is from. */
   context?: string;
-  snippet?: Segment[] | string;
+  snippet?: Words;
   footnote?: string;
+  /** Spoken last, and not shown. */
+  spokenNote?: string;
+  isFavorite?: boolean;
+  isCurrent?: boolean;
+  /** From the row's edge to its words. */
+  indent?: number;
   onPress(): void;
   /** A control of its own at the far end. */
   accessory?: ReactNode;
 }
 
-function plain(text: Segment[] | string): string {
-  return typeof text === 'string'
-    ? text
-    : text.map(segment => segment.text).join('');
+function plain(words?: Words): string | undefined {
+  return typeof words === 'object' ? words.text : words;
 }
 
-function marked(text: Segment[] | string): ReactNode {
-  return typeof text === 'string' ? text : <Highlighted segments={text} />;
+function marked(words: Words): ReactNode {
+  return typeof words === 'object' ? <MarkedWords {...words} /> : words;
 }
 
-/** A row of the search results, the favorites or the history. */
+/** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
 export function EntryRow({
+  label,
   title,
   context,
   snippet,
   footnote,
+  spokenNote,
+  isFavorite,
+  isCurrent,
+  indent,
   onPress,
   accessory,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      <Tappable
-        label={spoken(
-          plain(title),
-          context,
-          snippet && plain(snippet),
-          footnote,
+  const frame = [styles.frame, isCurrent && styles.current];
+  const entry = (
+    <Tappable
+      label={spoken(
+        label,
+        plain(title),
+        isCurrent && ui.reader.current,
+        isFavorite && ui.reader.isFavorite,
+        context,
+        plain(snippet),
+        footnote,
+        spokenNote,
+      )}
+      onPress={onPress}
+      style={[
+        styles.entry,
+        accessory ? styles.beside : frame,
+        indent !== undefined && { paddingLeft: indent },
+      ]}
+    >
+      <AppText variant="rowTitle">
+        {label !== undefined && <Text style={styles.label}>{`${label} `}</Text>}
+        {marked(title)}
+        {isFavorite && <Text style={styles.aside}> ★</Text>}
+        {context !== undefined && (
+          <Text style={styles.aside}>{`  ${context}`}</Text>
         )}
-        onPress={onPress}
-        style={styles.entry}
-      >
-        <AppText variant="strong">
-          {marked(title)}
-          {context !== undefined && (
-            <AppText variant="caption" tone="muted" style={styles.context}>
-              {`  ${context}`}
-            </AppText>
-          )}
-        </AppText>
         {snippet !== undefined && (
-          <AppText variant="snippet">{marked(snippet)}</AppText>
+          <Text style={styles.snippet}>
+            {'\n'}
+            {marked(snippet)}
+          </Text>
         )}
         {footnote !== undefined && (
-          <AppText variant="caption" tone="muted">
-            {footnote}
-          </AppText>
+          <Text style={styles.aside}>{`\n${footnote}`}</Text>
         )}
-      </Tappable>
+      </AppText>
+    </Tappable>
+  );
+  if (!accessory) return entry;
+  return (
+    <View style={[frame, styles.pair]}>
+      {entry}
       {accessory}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  frame: {
     borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  entry: { flex: 1, gap: 2, paddingHorizontal: GUTTER, paddingVertical: 12 },
-  context: { fontWeight: '400' },
+  current: { backgroundColor: colors.softAccent },
+  entry: { paddingLeft: GUTTER, paddingRight: GUTTER, paddingVertical: 9 },
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1, paddingRight: 0 },
+  label: { color: colors.accent },
+  aside: { color: colors.muted, fontSize: scaled(13), fontWeight: '400' },
+  snippet: {
+    color: colors.muted,
+    fontFamily: fonts.serif,
+    fontSize: scaled(SNIPPET_SIZE),
+    fontWeight: '400',
+  },
 }));

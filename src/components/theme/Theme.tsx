@@ -8,6 +8,10 @@ import type { Colors } from './tokens';
 interface Theme {
   colors: Colors;
   isDark: boolean;
+  /** The width that a screen's content has. */
+  columnWidth: number;
+  /** The system's text size, as a multiple of the usual. */
+  fontScale: number;
   /** Few characters fit on a line, so things that sit side by side must stack. */
   isCramped: boolean;
 }
@@ -17,6 +21,8 @@ const CRAMPED_BELOW = 250;
 const ThemeContext = createContext<Theme>({
   colors: lightColors,
   isDark: false,
+  columnWidth: COLUMN_WIDTH,
+  fontScale: 1,
   isCramped: false,
 });
 
@@ -26,11 +32,17 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const isCramped = width / useFontScale() < CRAMPED_BELOW;
+  const columnWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const fontScale = useFontScale();
   const theme = useMemo(
-    () => ({ colors: isDark ? darkColors : lightColors, isDark, isCramped }),
-    [isDark, isCramped],
+    () => ({
+      colors: isDark ? darkColors : lightColors,
+      isDark,
+      columnWidth,
+      fontScale,
+      isCramped: columnWidth / fontScale < CRAMPED_BELOW,
+    }),
+    [isDark, columnWidth, fontScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

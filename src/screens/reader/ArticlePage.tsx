@@ -1,19 +1,16 @@
-import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
-import { ArticleText } from '../../components/reader/ArticleText';
+import { ArticleView } from '../../components/article/ArticleView';
+import { citedMarks, linksOf } from '../../utils/statute/marks';
+import type { Link } from '../../utils/statute/marks';
 import { Breadcrumb } from '../../components/reader/Breadcrumb';
 import type { Crumb } from '../../components/reader/Breadcrumb';
 import { useSought } from '../../components/reader/useSought';
 import { useLibrary } from '../../store';
-import type {
-  Article,
-  ArticleTarget,
-  Reference,
-} from '../../utils/statute/entities';
+import type { Article, ArticleTarget } from '../../utils/statute/entities';
 import { spoken } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';
@@ -23,7 +20,7 @@ interface ArticlePageProps extends Omit<StackParams['Reader'], 'articleId'> {
   article: Article;
   crumbs: Crumb[];
   onCrumb(nodeId?: string): void;
-  onReference(reference: Reference): void;
+  onReference(link: Link): void;
   onCiting(targets: ArticleTarget[]): void;
 }
 
@@ -38,10 +35,11 @@ export function ArticlePage({
   onCiting,
 }: ArticlePageProps): ReactElement {
   const citing = useLibrary().citedBy(article);
-  const highlights = useMemo(
-    () => terms && findHighlights(article.text, terms),
-    [article, terms],
-  );
+  const marks = [
+    ...linksOf(article),
+    ...(parts ? citedMarks(article.text, parts) : []),
+    ...(terms ? findHighlights(article.text, terms) : []),
+  ];
   const { scrollProps, onSoughtLayout } = useSought(article);
   return (
     <ScrollView
@@ -50,17 +48,17 @@ export function ArticlePage({
       {...scrollProps}
     >
       <Breadcrumb crumbs={crumbs} onPress={onCrumb} />
-      <AppText selectable variant="title" headingLevel={1} style={styles.label}>
-        {article.label}
-      </AppText>
-      {notice !== undefined && <Notice message={notice} />}
-      <ArticleText
-        article={article}
-        highlights={highlights}
-        markedParts={parts}
-        onReference={onReference}
+      <ArticleView
+        look="page"
+        label={article.label}
+        caption={article.caption}
+        text={article.text}
+        marks={marks}
+        onLink={onReference}
         onSoughtLayout={onSoughtLayout}
-      />
+      >
+        {notice !== undefined && <Notice message={notice} />}
+      </ArticleView>
       {citing.length > 0 && (
         <View style={styles.citedBy}>
           <AppText variant="caption" tone="muted" headingLevel={2}>

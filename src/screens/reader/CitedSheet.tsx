@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ArticleText } from '../../components/reader/ArticleText';
+import { ArticleText } from '../../components/article/ArticleText';
+import { citedMarks } from '../../utils/statute/marks';
 import { Sheet } from '../../components/Sheet';
 import { GUTTER } from '../../components/theme/tokens';
 import { useSought } from '../../components/reader/useSought';
@@ -48,8 +49,8 @@ export function CitedSheet({
                 />
               </View>
               <ArticleText
-                article={article}
-                markedParts={target.parts}
+                text={article.text}
+                marks={citedMarks(article.text, target.parts)}
                 onSoughtLayout={index === 0 ? onSoughtLayout : undefined}
               />
             </View>

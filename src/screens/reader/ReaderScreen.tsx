@@ -7,11 +7,8 @@ import { useArrowKeys } from '../../components/platform/keyboard';
 import { PageBar } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
-import type {
-  Article,
-  ArticleTarget,
-  Reference,
-} from '../../utils/statute/entities';
+import type { Article, ArticleTarget } from '../../utils/statute/entities';
+import type { Link } from '../../utils/statute/marks';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import type { ScreenProps } from '../navigation/routes';
@@ -65,8 +62,9 @@ function Reader({
     [navigation, law],
   );
   const follow = useCallback(
-    (reference: Reference) => {
-      if ('targets' in reference) setSheet(reference.targets);
+    (reference: Link) => {
+      if (reference.kind === 'term') setSheet([reference.definition]);
+      else if ('targets' in reference) setSheet(reference.targets);
       else
         navigation.push('Contents', {
           lawId: law.id,

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { library } from '../../../testing/statutes';
 import { findHighlights } from '../../utils/highlight';
-import { ArticleText } from './ArticleText';
+import { linksOf } from '../../utils/statute/marks';
+import { ArticleView } from './ArticleView';
 
 const textOf = (node: ReactTestInstance | string): string =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');
@@ -12,10 +13,14 @@ test('every article is drawn whole, and each of its links resolves', () => {
   for (const article of library.articles) {
     const followed = [];
     render(
-      <ArticleText
-        article={article}
-        highlights={findHighlights(article.text, ['本法第', '的'])}
-        onReference={reference => followed.push(reference)}
+      <ArticleView
+        label={article.label}
+        text={article.text}
+        marks={[
+          ...linksOf(article),
+          ...findHighlights(article.text, ['本法第', '的']),
+        ]}
+        onLink={link => followed.push(link)}
       />,
       { wrapper: View },
     );
@@ -23,14 +28,14 @@ test('every article is drawn whole, and each of its links resolves', () => {
       article.text,
     );
 
-    const references = article.references ?? [];
+    const expected = linksOf(article).sort((a, b) => a.start - b.start);
     const links = screen.queryAllByRole('link');
     links.forEach(link => fireEvent.press(link));
-    expect(followed).toEqual(references);
+    expect(followed).toEqual(expected);
     expect(links.map(textOf)).toEqual(
-      references.map(({ start, end }) => article.text.slice(start, end)),
+      expected.map(({ start, end }) => article.text.slice(start, end)),
     );
-    for (const reference of references) {
+    for (const reference of article.references ?? []) {
       const found =
         'targets' in reference
           ? reference.targets.map(target => library.article(target.articleId))

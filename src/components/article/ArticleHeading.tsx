@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spoken } from '../../utils/format';
+import { ui } from '../../utils/wording/ui';
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+import { TOUCH_TARGET } from '../theme/tokens';
+
+const LOOKS = {
+  page: { level: 1, label: 'title', caption: 'small' },
+  listed: { level: 2, label: 'subtitle', caption: 'caption' },
+  pinned: { level: 2, label: 'barSubtitle', caption: 'barChip' },
+} as const;
+
+export interface ArticleHeadingProps {
+  label: string;
+  caption?: string;
+  /** The one article of a page, one among several, or fixed above scrolling text. */
+  look?: keyof typeof LOOKS;
+  /** Before the label, such as a tick. */
+  leading?: ReactNode;
+  /** At the far end, such as a star. */
+  accessory?: ReactNode;
+  onLabel?(): void;
+}
+
+export function ArticleHeading({
+  label,
+  caption,
+  look = 'listed',
+  leading,
+  accessory,
+  onLabel,
+}: ArticleHeadingProps): ReactElement {
+  const type = LOOKS[look];
+  const words = (
+    <>
+      <AppText
+        variant={type.label}
+        headingLevel={type.level}
+        accessibilityHint={onLabel && ui.reader.opensAlone}
+      >
+        {label}
+      </AppText>
+      {!!caption && (
+        <AppText selectable={false} variant={type.caption} tone="muted">
+          {caption}
+        </AppText>
+      )}
+    </>
+  );
+  return (
+    <View style={styles.heading}>
+      {leading}
+      {onLabel ? (
+        // As one accessible element it would hide the heading from a phone's screen reader.
+        <Tappable
+          accessible={false}
+          role="link"
+          label={spoken(label, caption)}
+          onPress={onLabel}
+          style={styles.words}
+        >
+          {words}
+        </Tappable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    columnGap: 10,
+    minHeight: TOUCH_TARGET,
+  },
+});

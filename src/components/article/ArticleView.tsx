@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ArticleHeading } from './ArticleHeading';
+import type { ArticleHeadingProps } from './ArticleHeading';
+import { ArticleText } from './ArticleText';
+import type { ArticleTextProps } from './ArticleText';
+
+interface ArticleViewProps extends ArticleHeadingProps, ArticleTextProps {
+  /** Between the heading and the text, such as a notice. */
+  children?: ReactNode;
+}
+
+/** An article in full. It has no view of its own, and needs 8 points of its parent's padding at each side. */
+export function ArticleView({
+  label,
+  caption,
+  look,
+  leading,
+  accessory,
+  onLabel,
+  children,
+  ...body
+}: ArticleViewProps): ReactElement {
+  return (
+    <>
+      <ArticleHeading
+        label={label}
+        caption={caption}
+        look={look}
+        leading={leading}
+        accessory={accessory}
+        onLabel={onLabel}
+      />
+      {children}
+      <ArticleText {...body} />
+    </>
+  );
+}

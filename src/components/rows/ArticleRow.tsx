@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { excerpt } from '../../utils/format';
+import { makeSnippet } from '../../utils/highlight';
+import { splitParts } from '../../utils/statute/articleParts';
+import type { Article } from '../../utils/statute/entities';
+import { useTheme } from '../theme/Theme';
+import { GUTTER, TOUCH_TARGET } from '../theme/tokens';
+import { EntryRow, SNIPPET_SIZE } from './EntryRow';
+import type { EntryRowProps } from './EntryRow';
+
+/** Fewer say nothing, so at large sizes a line of the snippet wraps. */
+const FEWEST_PER_LINE = 12;
+
+interface ArticleRowProps extends Omit<
+  EntryRowProps,
+  'label' | 'title' | 'snippet'
+> {
+  article: Article;
+  /** How many lines the snippet fills. */
+  lines?: number;
+  /** The snippet shows and marks these search terms. */
+  terms?: readonly string[];
+  /** The snippet starts at the first of these paragraphs and items. */
+  parts?: readonly number[];
+  /** How much narrower than the screen's column the row is, as in a card. */
+  inset?: number;
+}
+
+export function ArticleRow({
+  article,
+  lines = 2,
+  terms,
+  parts,
+  inset = 0,
+  ...row
+}: ArticleRowProps): ReactElement {
+  const { columnWidth, fontScale } = useTheme();
+  const width =
+    columnWidth -
+    inset -
+    (row.indent ?? GUTTER) -
+    (row.accessory ? TOUCH_TARGET : GUTTER);
+  const perLine = Math.max(
+    FEWEST_PER_LINE,
+    Math.floor(width / (SNIPPET_SIZE * fontScale)),
+  );
+  // Each line leaves room for an ellipsis, or for a character that punctuation pulls down.
+  const length = lines * (perLine - 1);
+  const cited = parts && splitParts(article.text)[parts[0] ?? 0];
+  const text = article.text.slice(cited?.start);
+  return (
+    <EntryRow
+      {...row}
+      label={article.label}
+      title={article.caption}
+      snippet={
+        terms ? makeSnippet(text, terms, length - 1) : excerpt(text, length)
+      }
+    />
+  );
+}

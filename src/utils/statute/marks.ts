@@ -1,0 +1,76 @@
+import { splitParts } from './articleParts';
+import type { Article, Reference, Span, TermUse } from './entities';
+
+/** A mark that can be pressed. Links never overlap each other. */
+export type Link =
+  | (Reference & { kind: 'reference' })
+  | (TermUse & { kind: 'term'; term: string });
+
+/** A mark that changes how words look. Where two overlap, the later in the list shows. */
+export interface Tint extends Span {
+  kind: 'match' | 'currentMatch' | 'citing' | 'added' | 'removed';
+}
+
+/** A range of a text. `cited` marks each whole paragraph or item that it touches. */
+export type Mark = Link | Tint | (Span & { kind: 'cited' });
+
+export interface MarkedText {
+  text: string;
+  marks: readonly Mark[];
+}
+
+export function isLink(mark: Mark): mark is Link {
+  return mark.kind === 'reference' || mark.kind === 'term';
+}
+
+export function isTint(mark: Mark): mark is Tint {
+  return mark.kind !== 'cited' && !isLink(mark);
+}
+
+export function overlaps(a: Span, b: Span): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
+/** An article's references and defined terms. */
+export function linksOf({
+  text,
+  references = [],
+  terms = [],
+}: Article): Link[] {
+  return [
+    ...references.map((reference): Link => ({
+      ...reference,
+      kind: 'reference',
+    })),
+    ...terms.map((use): Link => ({
+      ...use,
+      kind: 'term',
+      term: text.slice(use.start, use.end),
+    })),
+  ];
+}
+
+export function citedMarks(text: string, parts: readonly number[]): Mark[] {
+  return splitParts(text)
+    .filter((_, index) => parts.includes(index))
+    .map(({ start, end }) => ({ kind: 'cited', start, end }));
+}
+
+interface Run<M> extends Span {
+  mark?: M;
+}
+
+/** Cuts a span at the edges of marks, and gives each piece the last mark that covers it. */
+export function runsOf<M extends Mark>(
+  span: Span,
+  marks: readonly M[],
+): Run<M>[] {
+  const inner = marks
+    .flatMap(({ start, end }) => [start, end])
+    .filter(edge => edge > span.start && edge < span.end);
+  const starts = [span.start, ...new Set(inner)].sort((a, b) => a - b);
+  return starts.map((start, index) => {
+    const run = { start, end: starts[index + 1] ?? span.end };
+    return { ...run, mark: marks.filter(mark => overlaps(mark, run)).pop() };
+  });
+}
