@@ -65,6 +65,14 @@ export function expectHeading(name: Name) {
   expect(control(name, 'heading')).toBeOnTheScreen();
 }
 
+/** A node of Contents is open, whichever way the platform says so. */
+export function expectExpanded(name: Name) {
+  const { accessibilityState, accessibilityValue } = control(name).props;
+  expect(
+    accessibilityState.expanded ?? accessibilityValue.text === '已展开',
+  ).toBe(true);
+}
+
 /** All of a list's rows; under Jest only the first dozen are drawn. */
 export function rowsOf(testID: string) {
   return screen.UNSAFE_root.findAll(

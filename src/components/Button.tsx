@@ -17,7 +17,7 @@ export function Button({
   title,
   label = title,
   look = 'solid',
-  variant = look === 'plain' ? 'small' : 'body',
+  variant,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -29,7 +29,7 @@ export function Button({
       {...props}
     >
       <AppText
-        variant={variant}
+        variant={variant ?? (look === 'plain' ? 'small' : 'body')}
         tone={look === 'solid' ? 'surface' : 'accent'}
         style={styles.title}
       >

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
@@ -8,24 +8,58 @@ import { BAR_TEXT_SCALE, RADIUS, TOUCH_TARGET } from './theme/tokens';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
+  value: string;
+  /** Must store the text unchanged and at once: any other `value` replaces what was typed. */
+  onChangeText(text: string): void;
   before?: ReactNode;
   after?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
+/**
+ * The input keeps its own text, since writing typed text back to it can break
+ * off pinyin in mid-composition. Only a `value` that was not typed reaches it.
+ */
 export function TextField({
   label,
+  value,
+  onChangeText,
   before,
   after,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
+
+  // A text starts a new input. Clearing keeps the old one, and with it the keyboard.
+  const [held, setHeld] = useState(value);
+  const [start, setStart] = useState({ key: 0, text: value });
+  if (value !== held) {
+    setHeld(value);
+    if (value !== '') {
+      setStart({ key: start.key + 1, text: value });
+      setFocused(false);
+    }
+  }
+  useLayoutEffect(() => {
+    if (value === '') input.current?.clear();
+  }, [value]);
+
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       {before}
       <TextInput
+        ref={input}
+        key={start.key}
+        defaultValue={start.text}
+        onChangeText={text => {
+          setHeld(text);
+          onChangeText(text);
+        }}
         aria-label={label}
         autoCapitalize="none"
         autoComplete="off"

@@ -5,6 +5,7 @@ import type {
   ParamListBase,
   PartialState,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { Library } from '../../utils/statute/library';
 import { ui } from '../../utils/wording/ui';
 import { basePath, mirrored } from './addressBar';
@@ -72,6 +73,8 @@ function tabOf(routeName: string): Tab | undefined {
 export function linkingFor(library: Library): LinkingOptions<ParamListBase> {
   return {
     prefixes: ['lawreader://'],
+    // The default gives up after 150 ms, which a cold start can outlast.
+    getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(address) {
       const path = (
         address.startsWith(basePath) ? address.slice(basePath.length) : address

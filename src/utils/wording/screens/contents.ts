@@ -7,6 +7,8 @@ export const contentsWords = {
     jump: '跳转',
     expandAll: '全部展开',
     collapseAll: '全部收起',
+    expanded: '已展开',
+    collapsed: '已收起',
     level: (depth: number): string => `第${depth + 1}级`,
     current: '当前条文',
   },
