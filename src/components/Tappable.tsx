@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { pressOnKey } from './platform/keyboard';
 import { notePress } from './platform/sheetFocus';
+import { isStrayTap } from './strayTap';
 import { TOUCH_TARGET } from './theme/tokens';
 
 export interface TappableProps extends Omit<
@@ -28,6 +29,7 @@ export function Tappable({
       role={role}
       aria-label={label}
       onPress={event => {
+        if (isStrayTap(event, label)) return;
         notePress(event);
         onPress();
       }}
