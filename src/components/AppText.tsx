@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
 import { scaled } from './platform/textScale';
-import { themedStyles } from './theme/Theme';
+import { themedStyles, useTheme } from './theme/Theme';
 import { BAR_TEXT_SCALE, fonts } from './theme/tokens';
+
+interface TypeStyle {
+  style: TextStyle;
+  /** The scale at which it stops growing, and its size there. */
+  cap?: { scale: number; style: TextStyle };
+}
 
 function typeStyle(
   size: number,
   lineHeight: number,
   face: TextStyle = {},
   maxScale?: number,
-): { style: TextStyle; maxScale?: number } {
+): TypeStyle {
   const { style } = StyleSheet.create({
     style: {
       ...face,
@@ -18,7 +24,9 @@ function typeStyle(
       lineHeight: scaled(lineHeight, maxScale),
     },
   });
-  return { style, maxScale };
+  if (!maxScale) return { style };
+  const largest = { fontSize: size * maxScale, lineHeight: lineHeight * maxScale };
+  return { style, cap: { scale: maxScale, style: largest } };
 }
 
 const SERIF: TextStyle = { fontFamily: fonts.serif };
@@ -53,6 +61,7 @@ const VARIANTS = {
   // Uncapped, a long path would push every article off the first screen.
   crumb: typeStyle(13, 20, {}, 2),
   badge: typeStyle(20, 28, SERIF_BOLD, 1),
+  barIcon: typeStyle(18, 26, {}, 1),
   barTitle: typeStyle(18, 26, BOLD, BAR_TEXT_SCALE),
   barSubtitle: typeStyle(18, 26, SERIF_BOLD, BAR_TEXT_SCALE),
   barLabel: typeStyle(15, 22, {}, BAR_TEXT_SCALE),
@@ -72,6 +81,7 @@ const useTones = themedStyles(colors => ({
 type Tone = keyof ReturnType<typeof useTones>;
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   tone?: Tone;
   headingLevel?: 1 | 2;
@@ -85,11 +95,18 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const tones = useTones();
+  const { fontScale } = useTheme();
+  const { style: type, cap } = VARIANTS[variant];
+  // Android caps a font's size but not its line height, so there we scale both ourselves.
+  const fixed = Platform.OS === 'android' && cap && fontScale > cap.scale && cap.style;
   return (
     <Text
+      // Phones keep a mounted text's old measurements when the system's size changes.
+      key={fontScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
-      style={[VARIANTS[variant].style, tones[tone], style]}
+      allowFontScaling={!fixed}
+maxFontSizeMultiplier={cap?.scale}
+      style={[type, fixed, tones[tone], style]}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import type { ModalProps } from 'react-native';
@@ -5,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ui } from '../utils/wording/ui';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { IsShown } from './IsShown';
 import { useFocusReturn } from './platform/sheetFocus';
 import { Reveal } from './Reveal';
+import { isStrayTap } from './strayTap';
 import { themedStyles } from './theme/Theme';
 import { column, GUTTER } from './theme/tokens';
 
@@ -25,7 +28,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
-/** A modal panel at the bottom of the screen, open for as long as it is rendered. */
+/** A modal panel at the bottom of the screen, open for as long as it is rendered and its screen is shown. */
 export function Sheet({
   title,
   onClose,
@@ -35,10 +38,12 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShown = use(IsShown);
   useFocusReturn();
   return (
     <Modal
       transparent
+ visible={isShown}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
@@ -58,7 +63,7 @@ export function Sheet({
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={event => { if (!isStrayTap(event)) onClose?.(); }}
         />
         <Reveal
           from="below"

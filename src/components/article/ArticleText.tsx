@@ -1,12 +1,14 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { LayoutChangeEvent, TextProps } from 'react-native';
+import type { LayoutChangeEvent, Text, TextProps } from 'react-native';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 import { overlaps } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
 import { AppText, statuteSize } from '../AppText';
-import { themedStyles, useTheme } from '../theme/Theme';
+import { notePress } from '../platform/sheetFocus';
+import { isCrampedAt, themedStyles, useTheme } from '../theme/Theme';
 import { MarkedWords } from './MarkedWords';
 import { spokenMarks } from './spokenMarks';
 
@@ -30,40 +32,35 @@ const SOUGHT_FIRST: Mark['kind'][] = [
   'match',
 ];
 
-/** Paragraphs and hanging items, as siblings in the parent's layout. */
-export function ArticleText({
-  text,
-  marks = [],
-  textSize = 1,
-  selectable = true,
-  onLink,
-  onSoughtLayout,
-}: ArticleTextProps): ReactElement[] {
-  const styles = useStyles();
-  const { isCramped } = useTheme();
-  const sought =
-    SOUGHT_FIRST.flatMap(kind => marks.filter(mark => mark.kind === kind))[0]
-      ?.start ?? -1;
+interface LineProps extends Omit<ArticleTextProps, 'onSoughtLayout'>, TextProps {
+  span: Span;
+}
 
-  const line = (
-    span: Span,
-    { style, ...props }: TextProps = {},
-    key?: string | number,
-  ): ReactElement => (
-    <AppText
-      key={key}
-      selectable={selectable}
-      variant="statute"
-      style={[statuteSize(textSize), style]}
-      {...props}
-    >
+function Line({ text, span, marks = [], textSize = 1, selectable = true, onLink, style, ...props }: LineProps): ReactElement {
+  const line = useRef<Text>(null);
+  const follow = (link: Link): void => {
+    // On a phone a link is no view, so the screen reader returns to its line.
+    notePress({ currentTarget: line.current });
+    onLink?.(link);
+  };
+  return (
+    <AppText ref={line} selectable={selectable} variant="statute" style={[statuteSize(textSize), style]} {...props}>
       {marks.some(mark => overlaps(mark, span)) ? (
-        <MarkedWords text={text} marks={marks} span={span} onLink={onLink} />
+        <MarkedWords text={text} marks={marks} span={span} onLink={onLink && follow} />
       ) : (
         text.slice(span.start, span.end)
       )}
     </AppText>
   );
+}
+
+/** Paragraphs and hanging items, as siblings in the parent's layout. */
+export function ArticleText({ onSoughtLayout, ...lines }: ArticleTextProps): ReactElement[] {
+  const styles = useStyles();
+  const { columnWidth, fontScale } = useTheme();
+  const { text, marks = [], textSize = 1 } = lines;
+  const isCramped = isCrampedAt(columnWidth, fontScale * textSize);
+  const sought = SOUGHT_FIRST.flatMap(kind => marks.filter(mark => mark.kind === kind))[0]?.start ?? -1;
 
   return splitParts(text).map((part, index) => {
     const { start, end, marker } = part;
@@ -85,11 +82,11 @@ export function ArticleText({
     const body = { start: isCramped ? start : start + marker.length, end };
     const speech = spokenMarks(text, marks, body);
     return body.start === start ? (
-      line(body, { ...block, ...speech, style }, key)
+      <Line key={key} {...lines} {...block} {...speech} span={body} style={style} />
     ) : (
       <View key={key} {...block} style={[style, styles.item]}>
-        {line({ start, end: body.start })}
-        {line(body, { ...speech, style: styles.body })}
+        <Line {...lines} span={{ start, end: body.start }} />
+        <Line {...lines} {...speech} span={body} style={styles.body} />
       </View>
     );
   });

@@ -4,6 +4,7 @@ import type { Span } from '../../utils/statute/entities';
 import { isLink, isTint, runsOf } from '../../utils/statute/marks';
 import type { Link, MarkedText } from '../../utils/statute/marks';
 import { pressOnKey } from '../platform/keyboard';
+import { isStrayTap } from '../strayTap';
 import { themedStyles } from '../theme/Theme';
 
 interface MarkedWordsProps extends MarkedText {
@@ -47,7 +48,7 @@ export function MarkedWords({
       <Text
         key={run.start}
         role="link"
-        onPress={follow}
+        onPress={event => { if (!isStrayTap(event)) follow(); }}
         {...pressOnKey('Enter', follow)}
         style={styles[link.kind]}
       >

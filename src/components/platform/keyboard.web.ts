@@ -15,6 +15,7 @@ export const useArrowKeys: typeof Native.useArrowKeys = (enabled, onArrow) => {
     // With a modifier, arrows select text or move through the browser's history.
     if (event.altKey || event.ctrlKey || event.metaKey || event.shiftKey)
       return;
+    if (document.querySelector('[aria-modal]')) return;
     if (event.key === 'ArrowLeft') onArrow(-1);
     if (event.key === 'ArrowRight') onArrow(1);
   });

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { GestureResponderEvent, HostInstance } from 'react-native';
+import type { HostInstance } from 'react-native';
 
-let lastPressed: HostInstance | undefined;
+let lastPressed: HostInstance | null | undefined;
 
-export function notePress(event?: GestureResponderEvent): void {
+export function notePress(event?: { currentTarget: HostInstance | null }): void {
   lastPressed = event?.currentTarget;
 }
 

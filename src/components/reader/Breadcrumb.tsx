@@ -1,19 +1,14 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Law, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 import { TOUCH_TARGET } from '../theme/tokens';
 
-export interface Crumb {
-  title: string;
-  /** Absent for the law itself. */
-  id?: string;
-}
-
 interface BreadcrumbProps {
-  crumbs: readonly Crumb[];
+ law: Law;
+ nodes: readonly TocNode[];
   onPress(nodeId?: string): void;
 }
 
@@ -21,10 +16,8 @@ interface BreadcrumbProps {
 const LINE_HEIGHT = 32;
 const SLOP = (TOUCH_TARGET - LINE_HEIGHT) / 2;
 
-export const Breadcrumb = memo(function Breadcrumb({
-  crumbs,
-  onPress,
-}: BreadcrumbProps): ReactElement {
+export function Breadcrumb({ law, nodes, onPress }: BreadcrumbProps): ReactElement {
+const crumbs: { title: string; id?: string }[] = [{ title: ui.reader.versioned(law.shortTitle, law.versionLabel) }, ...nodes];
   return (
     <View
       role="navigation"
@@ -47,7 +40,7 @@ export const Breadcrumb = memo(function Breadcrumb({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   path: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,11 +1,13 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
-import { themedStyles, useTheme } from '../theme/Theme';
+import { isCrampedAt, themedStyles, useTheme } from '../theme/Theme';
+
+/** In a short window the bar sits inside the header. */
+const SHARE_OF_HEADER = 0.5;
 
 interface TurnButtonProps {
   step: -1 | 1;
@@ -13,13 +15,14 @@ interface TurnButtonProps {
   onTurn(step: -1 | 1): void;
 }
 
-const TurnButton = memo(function TurnButton({
+function TurnButton({
   step,
   disabled,
   onTurn,
 }: TurnButtonProps): ReactElement {
   const styles = useStyles();
-  const { isCramped } = useTheme();
+  const { columnWidth, fontScale, isShort } = useTheme();
+ const isCramped = isCrampedAt(columnWidth * (isShort ? SHARE_OF_HEADER : 1), fontScale);
   const title = step === 1 ? ui.reader.next : ui.reader.previous;
   return (
     <Tappable
@@ -40,7 +43,7 @@ const TurnButton = memo(function TurnButton({
       )}
     </Tappable>
   );
-});
+}
 
 interface PageBarProps {
   number: number;
@@ -50,8 +53,9 @@ interface PageBarProps {
 
 export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
   const styles = useStyles();
+  const { isShort } = useTheme();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isShort ? styles.inHeader : styles.atFoot]}>
       <TurnButton step={-1} disabled={number === 1} onTurn={onTurn} />
       <AppText testID={`position-${number}`} variant="barCaption" tone="muted">
         {ui.reader.position(number, total)}
@@ -65,9 +69,9 @@ const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+},
+ atFoot: { borderTopWidth: 1, borderColor: colors.line },
+ inHeader: { width: `${SHARE_OF_HEADER * 100}%`, marginRight: 24 },
   button: {
     flex: 1,
     flexDirection: 'row',

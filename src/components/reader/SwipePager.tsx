@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,7 +5,6 @@ import {
   PointerType,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import type { PanGestureConfig } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -36,11 +34,9 @@ export function SwipePager({
   children,
 }: SwipePagerProps): ReactElement {
   const offset = useSharedValue(0);
-  // A new configuration would be sent to the native side on every page turn.
-  const config = useMemo(
-    (): PanGestureConfig => ({
-      activeOffsetX: [-16, 16],
-      failOffsetY: [-14, 14],
+const pan = usePanGesture({
+// No vertical limit: a page that starts to scroll cancels this gesture, so every drag does one or the other.
+activeOffsetX: [-16, 16],
       hitSlop: { horizontal: -EDGE },
       maxPointers: 1,
       onUpdate: ({ translationX, pointerType }) => {
@@ -64,10 +60,7 @@ export function SwipePager({
         }
         offset.set(withTiming(0, { duration: MOTION_MS }));
       },
-    }),
-    [hasNext, hasPrevious, offset, onTurn],
-  );
-  const pan = usePanGesture(config);
+});
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useFontScale } from '../platform/textScale';
@@ -14,9 +14,16 @@ interface Theme {
   fontScale: number;
   /** Few characters fit on a line, so things that sit side by side must stack. */
   isCramped: boolean;
+  /** A phone on its side, where bars must leave the height to the text. */
+  isShort: boolean;
 }
 
 const CRAMPED_BELOW = 250;
+const SHORT_BELOW = 480;
+
+export function isCrampedAt(width: number, textScale: number): boolean {
+  return width / textScale < CRAMPED_BELOW;
+}
 
 const ThemeContext = createContext<Theme>({
   colors: lightColors,
@@ -24,6 +31,7 @@ const ThemeContext = createContext<Theme>({
   columnWidth: COLUMN_WIDTH,
   fontScale: 1,
   isCramped: false,
+ isShort: false,
 });
 
 export function ThemeProvider({
@@ -32,18 +40,10 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const columnWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const fontScale = useFontScale();
-  const theme = useMemo(
-    () => ({
-      colors: isDark ? darkColors : lightColors,
-      isDark,
-      columnWidth,
-      fontScale,
-      isCramped: columnWidth / fontScale < CRAMPED_BELOW,
-    }),
-    [isDark, columnWidth, fontScale],
-  );
+const { width, height } = useWindowDimensions();
+const fontScale = useFontScale();
+const columnWidth = Math.min(width, COLUMN_WIDTH);
+const theme = { colors: isDark ? darkColors : lightColors, isDark, columnWidth, fontScale, isCramped: isCrampedAt(columnWidth, fontScale), isShort: height < Math.min(width, SHORT_BELOW) };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,88 +1,87 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { Notice } from '../../components/Notice';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Breadcrumb } from '../../components/reader/Breadcrumb';
+import { CitedBy } from '../../components/reader/CitedBy';
+import { useKeptPlace } from '../../components/reader/useKeptPlace';
+import { GUTTER } from '../../components/theme/tokens';
+import { useLibrary, useTextSize } from '../../store';
+import { findHighlights } from '../../utils/highlight';
+import type { Article } from '../../utils/statute/entities';
 import { citedMarks, linksOf } from '../../utils/statute/marks';
 import type { Link } from '../../utils/statute/marks';
-import { Breadcrumb } from '../../components/reader/Breadcrumb';
-import type { Crumb } from '../../components/reader/Breadcrumb';
-import { useSought } from '../../components/reader/useSought';
-import { useLibrary } from '../../store';
-import type { Article, ArticleTarget } from '../../utils/statute/entities';
-import { spoken } from '../../utils/format';
-import { findHighlights } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';
-import type { StackParams } from '../navigation/routes';
+import type { Open } from '../navigation/useOpen';
+import { usePosition } from './position';
+import type { Position } from './position';
 
-interface ArticlePageProps extends Omit<StackParams['Reader'], 'articleId'> {
-  article: Article;
-  crumbs: Crumb[];
-  onCrumb(nodeId?: string): void;
-  onReference(link: Link): void;
-  onCiting(targets: ArticleTarget[]): void;
+interface ArticlePageProps {
+  position: Position;
+  open: Open;
+  onLink(link: Link): void;
+  onCiting(citing: Article, cited: Article): void;
 }
 
-export function ArticlePage({
-  article,
-  crumbs,
-  terms,
-  parts,
-  notice,
-  onCrumb,
-  onReference,
+function Path({ position, open }: Pick<ArticlePageProps, 'position' | 'open'>): ReactElement {
+  const library = useLibrary();
+  const law = usePosition(position, page => library.lawOf(page.article));
+  const nodeId = usePosition(position, page => page.article.tocNodeId);
+  return <Breadcrumb law={law} nodes={library.pathTo(nodeId)} onPress={id => open.crumb(position.get().article, id)} />;
+}
+
+function Body({
+  position,
+  open,
+  onLink,
   onCiting,
-}: ArticlePageProps): ReactElement {
-  const citing = useLibrary().citedBy(article);
-  const marks = [
-    ...linksOf(article),
-    ...(parts ? citedMarks(article.text, parts) : []),
-    ...(terms ? findHighlights(article.text, terms) : []),
-  ];
-  const { scrollProps, onSoughtLayout } = useSought(article);
+  onSoughtLayout,
+}: ArticlePageProps & { onSoughtLayout(y: number): void }): ReactElement {
+  const library = useLibrary();
+  const textSize = useTextSize();
+  const { article, terms, parts, notice } = usePosition(position, page => page);
+  const { label, caption, text } = article;
   return (
-    <ScrollView
-      testID="article"
-      contentContainerStyle={styles.content}
-      {...scrollProps}
-    >
-      <Breadcrumb crumbs={crumbs} onPress={onCrumb} />
+    <>
       <ArticleView
         look="page"
-        label={article.label}
-        caption={article.caption}
-        text={article.text}
-        marks={marks}
-        onLink={onReference}
+        label={label}
+        caption={caption}
+        text={text}
+        marks={[...linksOf(article), ...(parts ? citedMarks(text, parts) : []), ...(terms ? findHighlights(text, terms) : [])]}
+        textSize={textSize}
+        onLink={onLink}
         onSoughtLayout={onSoughtLayout}
       >
         {notice !== undefined && <Notice message={notice} />}
       </ArticleView>
-      {citing.length > 0 && (
-        <View style={styles.citedBy}>
-          <AppText variant="caption" tone="muted" headingLevel={2}>
-            {ui.reader.citedBy}
-          </AppText>
-          <View style={styles.chips}>
-            {citing.map(({ id, label }) => (
-              <Chip
-                key={id}
-                title={label}
-                label={spoken(label, ui.reader.citesThis)}
-                onPress={() => onCiting([{ articleId: id, parts: [] }])}
-              />
-            ))}
-          </View>
-        </View>
-      )}
+      <CitedBy articles={library.citedBy(article)} onPress={citing => onCiting(citing, article)} />
+      <Button
+        look="plain"
+        title={`${ui.reader.readOn} ›`}
+        label={ui.reader.readOn}
+        onPress={() => open.scroll({ articleId: position.get().article.id })}
+        style={styles.readOn}
+      />
+    </>
+  );
+}
+
+export function ArticlePage(props: ArticlePageProps): ReactElement {
+  const { position, open } = props;
+  const { scrollProps, onSoughtLayout, toTop } = useKeptPlace();
+  useEffect(() => position.subscribe(toTop), [position, toTop]);
+  return (
+    <ScrollView testID="article" contentContainerStyle={styles.content} {...scrollProps}>
+      <Path position={position} open={open} />
+      <Body {...props} onSoughtLayout={onSoughtLayout} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 20, paddingBottom: 24 },
-  label: { paddingBottom: 4 },
-  citedBy: { paddingTop: 20 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  content: { paddingHorizontal: 20, paddingBottom: 12 },
+  readOn: { alignSelf: 'flex-start', marginTop: 12, marginLeft: -GUTTER },
 });

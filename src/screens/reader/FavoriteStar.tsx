@@ -1,19 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { useActions, useIsFavorite } from '../../store';
+import { spoken } from '../../utils/format';
 import type { Article } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 
-export function FavoriteStar({ article }: { article: Article }): ReactElement {
-  const isFavorite = useIsFavorite(article.id, useIsFocused());
+interface FavoriteStarProps {
+  article: Article;
+  /** Among several stars, each speaks its article's label. */
+  named?: boolean;
+}
+
+export function FavoriteStar({ article, named }: FavoriteStarProps): ReactElement {
+  const isFavorite = useIsFavorite(article.id);
   const { addFavorite, removeFavorite } = useActions();
   return (
     <IconButton
       name="star"
       tone={isFavorite ? 'accent' : 'text'}
       filled={isFavorite}
-      label={isFavorite ? ui.reader.unfavorite : ui.reader.favorite}
+      label={spoken(isFavorite ? ui.reader.unfavorite : ui.reader.favorite, named && article.label)}
       onPress={() => (isFavorite ? removeFavorite : addFavorite)(article)}
     />
   );

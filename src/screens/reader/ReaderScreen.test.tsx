@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   control,
+  expectExpanded,
   expectHeading,
   jumpTo,
   labels,
@@ -90,7 +91,7 @@ describeRealText('the Reader', () => {
     await launch();
     await openArticle('民法典', 108);
     await press(/第三章第一节/, 'link');
-    expect(control(/^第三章 法人/)).toBeExpanded();
+    expectExpanded(/^第三章 法人/);
     await press('返回');
     expectHeading('第一百零八条');
   });
@@ -99,7 +100,7 @@ describeRealText('the Reader', () => {
     await launch();
     await openArticle('劳动合同法', 2);
     await press(/^第一章 总则/, 'link');
-    expect(control(/^第一章/)).toBeExpanded();
+    expectExpanded(/^第一章/);
     expect(labels(/当前条文/)).toEqual([expect.stringMatching(/^第二条/)]);
   });
 

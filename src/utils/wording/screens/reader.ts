@@ -2,6 +2,7 @@ export const readerWords = {
   reader: {
     breadcrumb: '所在位置',
     showInContents: (title: string): string => `${title}，在目录中查看`,
+    versioned: (title: string, version: string): string => `${title}（${version}）`,
     favorite: '收藏',
     unfavorite: '取消收藏',
     copy: '复制',
@@ -12,7 +13,15 @@ export const readerWords = {
     citedBy: '引用本条的条文',
     citesThis: '引用了本条',
     citedText: '条文预览',
+    definitionOf: (term: string): string => `“${term}”的含义`,
     open: '打开',
+    readOn: '从本条起通读',
+    textSize: {
+      title: '字号',
+      smaller: '缩小',
+      larger: '放大',
+      name: (size: number): string => size === 1 ? '跟随系统' : `${Math.round(size * 100)}%`,
+    },
     opensAlone: '单独打开本条',
     current: '当前条文',
     isFavorite: '已收藏',

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ArticleHeading } from '../../components/article/ArticleHeading';
+import { ArticleText } from '../../components/article/ArticleText';
+import { Button } from '../../components/Button';
+import { useKeptPlace } from '../../components/reader/useKeptPlace';
+import { Sheet } from '../../components/Sheet';
+import { themedStyles } from '../../components/theme/Theme';
+import { GUTTER } from '../../components/theme/tokens';
+import { useTextSize } from '../../store';
+import type { ArticleTarget } from '../../utils/statute/entities';
+import { ui } from '../../utils/wording/ui';
+import type { Preview } from './previews';
+
+interface PreviewSheetProps extends Preview {
+  onOpen(target: ArticleTarget): void;
+  onClose(): void;
+}
+
+/** Other articles, shown without leaving the page. Each heading stays in view above its text. */
+export function PreviewSheet({ title, passages, onOpen, onClose }: PreviewSheetProps): ReactElement {
+  const styles = useStyles();
+  const textSize = useTextSize();
+  const { scrollProps, onSoughtLayout } = useKeptPlace();
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      scrollProps={{
+        ...scrollProps,
+        contentContainerStyle: styles.content,
+        stickyHeaderIndices: passages.map((_, index) => 2 * index),
+      }}
+    >
+      {passages.flatMap(({ article, parts, marks }, index) => [
+        <View key={`heading ${article.id}`} style={styles.heading}>
+          <ArticleHeading
+            look="pinned"
+            label={article.label}
+            caption={article.caption}
+            accessory={
+              <Button
+                look="soft"
+                variant="barChip"
+                title={ui.reader.open}
+                label={ui.reader.open + article.label}
+                onPress={() => onOpen({ articleId: article.id, parts })}
+              />
+            }
+          />
+        </View>,
+        <ArticleText
+          key={article.id}
+          text={article.text}
+          marks={marks}
+          textSize={textSize}
+          onSoughtLayout={index === 0 ? onSoughtLayout : undefined}
+        />,
+      ])}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  content: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+  heading: {
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,74 @@
+import { use, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { BackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { IsShown } from '../../components/IsShown';
+import { useArrowKeys } from '../../components/platform/keyboard';
+import { PageBar } from '../../components/reader/PageBar';
+import { SwipePager } from '../../components/reader/SwipePager';
+import { useTheme } from '../../components/theme/Theme';
+import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
+import { ui } from '../../utils/wording/ui';
+import type { Open } from '../navigation/useOpen';
+import { ArticlePage } from './ArticlePage';
+import { useAnnouncing, useRecording } from './arrival';
+import { CopyButton } from './CopyButton';
+import { FavoriteStar } from './FavoriteStar';
+import { Position, usePosition } from './position';
+import type { Page } from './position';
+import { TextSizeButton } from './TextSizeButton';
+import { usePreview } from './usePreview';
+
+function Star({ position }: { position: Position }): ReactElement {
+  const article = usePosition(position, page => page.article);
+  return <FavoriteStar article={article} />;
+}
+
+function Paging({ position }: { position: Position }): ReactElement {
+  const article = usePosition(position, page => page.article);
+  const { articleCount } = useLibrary().lawOf(article);
+  return <PageBar number={article.number} total={articleCount} onTurn={position.turn} />;
+}
+
+interface ReadingViewProps {
+  start: Page;
+  /** False while an article that was looked up from this one is open. */
+  isLatest: boolean;
+  open: Open;
+  onMove(articleId: string): void;
+}
+
+export function ReadingView({ start, isLatest, open, onMove }: ReadingViewProps): ReactElement {
+  const library = useLibrary();
+  const { shareArticle } = useActions();
+  const { isShort } = useTheme();
+  const isShown = use(IsShown);
+  const isAdmitted = useDisclaimerAccepted();
+  const [position] = useState(() => new Position(library, start));
+  const { articleCount } = library.lawOf(start.article);
+  const hasPrevious = usePosition(position, page => page.article.number > 1);
+  const hasNext = usePosition(position, page => page.article.number < articleCount);
+  const { follow, showCiting, sheet } = usePreview(open);
+
+  useRecording(position, isAdmitted && isLatest);
+  useAnnouncing(position, isAdmitted && isShown);
+  useArrowKeys(isShown, position.turn);
+  useEffect(() => position.subscribe(() => onMove(position.get().article.id)), [onMove, position]);
+
+  return (
+    <>
+      <BackHeader onBack={open.back}>
+        {isShort && <Paging position={position} />}
+        <TextSizeButton />
+        <Star position={position} />
+        <CopyButton position={position} />
+        <IconButton name="share" label={ui.reader.share} onPress={() => shareArticle(position.get().article)} />
+      </BackHeader>
+      <SwipePager hasPrevious={hasPrevious} hasNext={hasNext} onTurn={position.turn}>
+        <ArticlePage position={position} open={open} onLink={follow} onCiting={showCiting} />
+      </SwipePager>
+      {!isShort && <Paging position={position} />}
+      {sheet}
+    </>
+  );
+}
