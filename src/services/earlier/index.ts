@@ -1,1 +1,2 @@
+export { compare } from './comparison';
 export { predecessorsOf, successorsOf } from './succession';

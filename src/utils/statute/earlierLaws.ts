@@ -1,3 +1,5 @@
+import type { MarkedText } from './marks';
+
 /** A law or version that one of ours replaced. Its wording is a separate asset. */
 export interface EarlierLaw {
   id: string;
@@ -29,4 +31,26 @@ export interface EarlierCitation {
   number: number;
   /** The citation names no version, so it may as well mean today's law of the same name. */
   isAssumed: boolean;
+}
+
+/** One of today's articles, with the words that it dropped put back in and marked. */
+export interface ComparedText extends MarkedText {
+  /** It differs too much for marks to help, and has none. */
+  isRewritten: boolean;
+}
+
+export interface Comparison {
+  /** Marked only where a whole sentence has no place in today's texts. */
+  earlier: MarkedText;
+  today: ComparedText[];
+}
+
+export function earlierArticleOf(
+  laws: readonly EarlierLaw[],
+  id: string,
+): EarlierArticle | undefined {
+  const [, lawId, digits] = /^(.+)-([1-9]\d*)$/.exec(id) ?? [];
+  const law = laws.find(candidate => candidate.id === lawId);
+  const number = Number(digits);
+  return law && number <= law.articleCount ? { id, law, number } : undefined;
 }

@@ -1,0 +1,63 @@
+import { normalize } from '../../utils/normalize';
+import { splitParts } from '../../utils/statute/articleParts';
+import type { Span } from '../../utils/statute/entities';
+
+/** A sentence of the earlier text. */
+export interface PairedSentence extends Span {
+  /** Which of today's paragraphs it is compared with, if any. */
+  paragraph: number | undefined;
+}
+
+const SENTENCE = /[^。；]*[。；]|.+/g;
+/** The share of a sentence that a paragraph must hold to be its counterpart. */
+const LEAST_FOUND = 0.4;
+
+function pairsOf(text: string): string[] {
+  const words = normalize(text);
+  const pairs: string[] = [];
+  for (let end = 2; end <= words.length; end++) {
+    pairs.push(words.slice(end - 2, end));
+  }
+  return pairs;
+}
+
+function countIn(paragraph: Set<string>, pairs: string[]): number {
+  return pairs.filter(pair => paragraph.has(pair)).length;
+}
+
+/**
+ * Pairs each earlier paragraph with the best of today's. Paragraphs were often split or
+ * merged, so a sentence that is found in another one goes there, and is not seen as removed.
+ */
+export function pairSentences(
+  earlierText: string,
+  paragraphs: string[],
+): PairedSentence[] {
+  const candidates = paragraphs.map(text => new Set(pairsOf(text)));
+  return splitParts(earlierText).flatMap(part => {
+    let end = part.start + part.marker.length;
+    const body = earlierText.slice(end, part.end);
+    const bodyPairs = pairsOf(body);
+    const likeness = candidates.map(
+      candidate =>
+        countIn(candidate, bodyPairs) / (candidate.size + bodyPairs.length),
+    );
+    const sentences = body.match(SENTENCE) ?? [];
+    const homes = sentences.map(sentence => {
+      const pairs = pairsOf(sentence);
+      const scores = candidates.map((candidate, index) => {
+        const found = countIn(candidate, pairs) / pairs.length;
+        return found >= LEAST_FOUND ? found + (likeness[index] ?? 0) : 0;
+      });
+      const best = Math.max(...scores);
+      return best > 0 ? scores.indexOf(best) : undefined;
+    });
+    // A sentence that is found nowhere stays with its neighbour.
+    let paragraph = homes.find(home => home !== undefined);
+    return sentences.map((sentence, index) => {
+      paragraph = homes[index] ?? paragraph;
+      end += sentence.length;
+      return { start: end - sentence.length, end, paragraph };
+    });
+  });
+}
