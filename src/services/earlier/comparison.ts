@@ -1,8 +1,5 @@
 import { splitParts } from '../../utils/statute/articleParts';
-import type {
-  ComparedText,
-  Comparison,
-} from '../../utils/statute/earlierLaws';
+import type { ComparedText, Comparison } from '../../utils/statute/earlierLaws';
 import type { Span } from '../../utils/statute/entities';
 import type { MarkedText, Tint } from '../../utils/statute/marks';
 import { editsBetween, type Edit } from './edits';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ArticleView } from '../../components/article/ArticleView';
+import { useTextSize } from '../../store';
+import type { ComparedText } from '../../utils/statute/earlierLaws';
+import type { Article } from '../../utils/statute/entities';
+import { earlierWords } from '../../utils/wording/screens/earlier';
+import { useOpen } from '../navigation/useOpen';
+import { FavoriteStar } from '../reader/FavoriteStar';
+
+interface SuccessorProps {
+  article: Article;
+  /** Missing while there is no old wording to compare it with. */
+  compared: ComparedText | undefined;
+}
+
+export function Successor({ article, compared }: SuccessorProps): ReactElement {
+  const open = useOpen();
+  const textSize = useTextSize();
+  const { text } = compared ?? article;
+  return (
+    <View testID="successor">
+      <ArticleView
+        label={article.label}
+        caption={article.caption}
+        text={text}
+        marks={compared?.marks}
+        textSize={textSize}
+        // A copy would lose the strokes, and pass repealed words off as today's.
+        selectable={text === article.text}
+        accessory={<FavoriteStar article={article} />}
+        onLabel={() => open.reader({ articleId: article.id })}
+      >
+        {compared?.marks.length === 0 && (
+          <AppText variant="caption" tone="muted">
+            {compared.isRewritten
+              ? earlierWords.rewritten
+              : earlierWords.unchanged}
+          </AppText>
+        )}
+      </ArticleView>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatDate } from '../../format';
+import { toChineseNumeral } from '../../numerals';
+import type { EarlierLaw } from '../../statute/earlierLaws';
+import type { Law } from '../../statute/entities';
+
+export const earlierWords = {
+  title: '新旧对照',
+  compare: '对照新旧条文',
+  read: '查看旧条文',
+  predecessors: '本条的前身',
+  loading: '正在载入旧条文',
+  failed: '旧条文载入失败，暂时只能显示现行条文。',
+  notBundled: '本版本未附旧条文的文字，原文请查阅国家法律法规数据库。',
+  unchanged: '沿用旧条文的文字。',
+  rewritten: '文字改动较大，未逐字标注，请与旧条文对照阅读。',
+  legend: { removed: '删去的文字', added: '新增的文字' },
+  caveat:
+    '新旧对应关系由模型整理，并非官方对照，未经律师审核。新法施行前发生的事，仍可能适用当时的法律。',
+} as const;
+
+export interface SuccessionWords {
+  status: string;
+  replacement: string;
+  ifEarlier: string;
+  inForce: string;
+  noCounterpart: string;
+  article(number: number): string;
+  formerly(number: number): string;
+  neverHad(number: number): string;
+}
+
+/** What is said of an earlier law, which is told from an earlier version of today's by its title. */
+export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
+  const isVersion = law.title === today.title;
+  const nameOf = ({ shortTitle, versionLabel }: EarlierLaw | Law): string =>
+    `《${shortTitle}》${isVersion ? `（${versionLabel}）` : ''}`;
+  const name = nameOf(law);
+  const date = formatDate(law.replacedOn);
+  return {
+    status: isVersion ? '已被修订' : '已废止',
+    replacement: `${date}起由${nameOf(today)}取代`,
+    ifEarlier: `如果引自${date}以前的材料`,
+    inForce: `现行${today.shortTitle}`,
+    noCounterpart: `${nameOf(today)}中没有对应的条文。这条规定可能已被删去，或改由其他法律规定。`,
+    article: number => `${name}第${toChineseNumeral(number)}条`,
+    formerly: number => `原${name}第${number}条`,
+    neverHad: number => `${name}共${law.articleCount}条，没有第${number}条。`,
+  };
+}
