@@ -25,7 +25,10 @@ function typeStyle(
     },
   });
   if (!maxScale) return { style };
-  const largest = { fontSize: size * maxScale, lineHeight: lineHeight * maxScale };
+  const largest = {
+    fontSize: size * maxScale,
+    lineHeight: lineHeight * maxScale,
+  };
   return { style, cap: { scale: maxScale, style: largest } };
 }
 
@@ -98,14 +101,15 @@ export function AppText({
   const { fontScale } = useTheme();
   const { style: type, cap } = VARIANTS[variant];
   // Android caps a font's size but not its line height, so there we scale both ourselves.
-  const fixed = Platform.OS === 'android' && cap && fontScale > cap.scale && cap.style;
+  const fixed =
+    Platform.OS === 'android' && cap && fontScale > cap.scale && cap.style;
   return (
     <Text
       // Phones keep a mounted text's old measurements when the system's size changes.
       key={fontScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       allowFontScaling={!fixed}
-maxFontSizeMultiplier={cap?.scale}
+      maxFontSizeMultiplier={cap?.scale}
       style={[type, fixed, tones[tone], style]}
       {...props}
     />

@@ -17,6 +17,8 @@ interface SheetProps {
   title: string;
   /** Left out, the sheet can be closed only by its own buttons. */
   onClose?(): void;
+  /** Leaves the page undimmed, for a sheet whose effect shows there. */
+  isClear?: boolean;
   footer?: ReactNode;
   scrollProps?: ComponentPropsWithRef<typeof ScrollView>;
   children: ReactNode;
@@ -32,6 +34,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 export function Sheet({
   title,
   onClose,
+  isClear,
   footer,
   scrollProps,
   children,
@@ -43,7 +46,7 @@ export function Sheet({
   return (
     <Modal
       transparent
- visible={isShown}
+      visible={isShown}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
@@ -52,8 +55,7 @@ export function Sheet({
     >
       <View
         style={[
-          styles.scrim,
-          {
+styles.scrim, !isClear && styles.dimmed,          {
             paddingTop: insets.top + 32,
             paddingLeft: insets.left,
             paddingRight: insets.right,
@@ -63,12 +65,14 @@ export function Sheet({
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={event => { if (!isStrayTap(event)) onClose?.(); }}
+          onResponderRelease={event => {
+            if (!isStrayTap(event)) onClose?.();
+          }}
         />
         <Reveal
           from="below"
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom + GUTTER }]}
+          style={[styles.panel, isClear && styles.raised, { paddingBottom: insets.bottom + GUTTER }]}
         >
           {/* Focus starts here, on the title. */}
           <View tabIndex={-1} style={styles.header}>
@@ -90,7 +94,9 @@ export function Sheet({
 }
 
 const useStyles = themedStyles(colors => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'flex-end' },
+ dimmed: { backgroundColor: colors.scrim },
+ raised: { boxShadow: `0 0 16px ${colors.scrim}` },
   panel: {
     ...column,
     flexShrink: 1,

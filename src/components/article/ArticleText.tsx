@@ -32,11 +32,21 @@ const SOUGHT_FIRST: Mark['kind'][] = [
   'match',
 ];
 
-interface LineProps extends Omit<ArticleTextProps, 'onSoughtLayout'>, TextProps {
+interface LineProps
+  extends Omit<ArticleTextProps, 'onSoughtLayout'>, TextProps {
   span: Span;
 }
 
-function Line({ text, span, marks = [], textSize = 1, selectable = true, onLink, style, ...props }: LineProps): ReactElement {
+function Line({
+  text,
+  span,
+  marks = [],
+  textSize = 1,
+  selectable = true,
+  onLink,
+  style,
+  ...props
+}: LineProps): ReactElement {
   const line = useRef<Text>(null);
   const follow = (link: Link): void => {
     // On a phone a link is no view, so the screen reader returns to its line.
@@ -44,9 +54,20 @@ function Line({ text, span, marks = [], textSize = 1, selectable = true, onLink,
     onLink?.(link);
   };
   return (
-    <AppText ref={line} selectable={selectable} variant="statute" style={[statuteSize(textSize), style]} {...props}>
+    <AppText
+      ref={line}
+      selectable={selectable}
+      variant="statute"
+      style={[statuteSize(textSize), style]}
+      {...props}
+    >
       {marks.some(mark => overlaps(mark, span)) ? (
-        <MarkedWords text={text} marks={marks} span={span} onLink={onLink && follow} />
+        <MarkedWords
+          text={text}
+          marks={marks}
+          span={span}
+          onLink={onLink && follow}
+        />
       ) : (
         text.slice(span.start, span.end)
       )}
@@ -55,12 +76,17 @@ function Line({ text, span, marks = [], textSize = 1, selectable = true, onLink,
 }
 
 /** Paragraphs and hanging items, as siblings in the parent's layout. */
-export function ArticleText({ onSoughtLayout, ...lines }: ArticleTextProps): ReactElement[] {
+export function ArticleText({
+  onSoughtLayout,
+  ...lines
+}: ArticleTextProps): ReactElement[] {
   const styles = useStyles();
   const { columnWidth, fontScale } = useTheme();
   const { text, marks = [], textSize = 1 } = lines;
   const isCramped = isCrampedAt(columnWidth, fontScale * textSize);
-  const sought = SOUGHT_FIRST.flatMap(kind => marks.filter(mark => mark.kind === kind))[0]?.start ?? -1;
+  const sought =
+    SOUGHT_FIRST.flatMap(kind => marks.filter(mark => mark.kind === kind))[0]
+      ?.start ?? -1;
 
   return splitParts(text).map((part, index) => {
     const { start, end, marker } = part;
@@ -82,7 +108,14 @@ export function ArticleText({ onSoughtLayout, ...lines }: ArticleTextProps): Rea
     const body = { start: isCramped ? start : start + marker.length, end };
     const speech = spokenMarks(text, marks, body);
     return body.start === start ? (
-      <Line key={key} {...lines} {...block} {...speech} span={body} style={style} />
+      <Line
+        key={key}
+        {...lines}
+        {...block}
+        {...speech}
+        span={body}
+        style={style}
+      />
     ) : (
       <View key={key} {...block} style={[style, styles.item]}>
         <Line {...lines} span={{ start, end: body.start }} />

@@ -48,7 +48,9 @@ export function MarkedWords({
       <Text
         key={run.start}
         role="link"
-        onPress={event => { if (!isStrayTap(event)) follow(); }}
+        onPress={event => {
+          if (!isStrayTap(event)) follow();
+        }}
         {...pressOnKey('Enter', follow)}
         style={styles[link.kind]}
       >

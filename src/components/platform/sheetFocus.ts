@@ -4,7 +4,9 @@ import type { HostInstance } from 'react-native';
 
 let lastPressed: HostInstance | null | undefined;
 
-export function notePress(event?: { currentTarget: HostInstance | null }): void {
+export function notePress(event?: {
+  currentTarget: HostInstance | null;
+}): void {
   lastPressed = event?.currentTarget;
 }
 

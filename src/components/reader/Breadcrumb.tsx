@@ -7,8 +7,8 @@ import { Tappable } from '../Tappable';
 import { TOUCH_TARGET } from '../theme/tokens';
 
 interface BreadcrumbProps {
- law: Law;
- nodes: readonly TocNode[];
+  law: Law;
+  nodes: readonly TocNode[];
   onPress(nodeId?: string): void;
 }
 
@@ -16,8 +16,15 @@ interface BreadcrumbProps {
 const LINE_HEIGHT = 32;
 const SLOP = (TOUCH_TARGET - LINE_HEIGHT) / 2;
 
-export function Breadcrumb({ law, nodes, onPress }: BreadcrumbProps): ReactElement {
-const crumbs: { title: string; id?: string }[] = [{ title: ui.reader.versioned(law.shortTitle, law.versionLabel) }, ...nodes];
+export function Breadcrumb({
+  law,
+  nodes,
+  onPress,
+}: BreadcrumbProps): ReactElement {
+  const crumbs: { title: string; id?: string }[] = [
+    { title: ui.reader.versioned(law.shortTitle, law.versionLabel) },
+    ...nodes,
+  ];
   return (
     <View
       role="navigation"

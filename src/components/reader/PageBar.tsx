@@ -15,14 +15,13 @@ interface TurnButtonProps {
   onTurn(step: -1 | 1): void;
 }
 
-function TurnButton({
-  step,
-  disabled,
-  onTurn,
-}: TurnButtonProps): ReactElement {
+function TurnButton({ step, disabled, onTurn }: TurnButtonProps): ReactElement {
   const styles = useStyles();
   const { columnWidth, fontScale, isShort } = useTheme();
- const isCramped = isCrampedAt(columnWidth * (isShort ? SHARE_OF_HEADER : 1), fontScale);
+  const isCramped = isCrampedAt(
+    columnWidth * (isShort ? SHARE_OF_HEADER : 1),
+    fontScale,
+  );
   const title = step === 1 ? ui.reader.next : ui.reader.previous;
   return (
     <Tappable
@@ -69,9 +68,9 @@ const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-},
- atFoot: { borderTopWidth: 1, borderColor: colors.line },
- inHeader: { width: `${SHARE_OF_HEADER * 100}%`, marginRight: 24 },
+  },
+  atFoot: { borderTopWidth: 1, borderColor: colors.line },
+  inHeader: { width: `${SHARE_OF_HEADER * 100}%`, marginRight: 24 },
   button: {
     flex: 1,
     flexDirection: 'row',

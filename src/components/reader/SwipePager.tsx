@@ -34,33 +34,31 @@ export function SwipePager({
   children,
 }: SwipePagerProps): ReactElement {
   const offset = useSharedValue(0);
-const pan = usePanGesture({
-// No vertical limit: a page that starts to scroll cancels this gesture, so every drag does one or the other.
-activeOffsetX: [-16, 16],
-      hitSlop: { horizontal: -EDGE },
-      maxPointers: 1,
-      onUpdate: ({ translationX, pointerType }) => {
-        'worklet';
-        // A drag with a mouse selects text.
-        if (pointerType === PointerType.MOUSE) return;
-        const canTurn = translationX < 0 ? hasNext : hasPrevious;
-        offset.set(translationX * (canTurn ? 1 : RESISTANCE_AT_END));
-      },
-      onDeactivate: ({ translationX, velocityX, pointerType, canceled }) => {
-        'worklet';
-        const step = translationX < 0 ? 1 : -1;
-        const reach = -step * (translationX + velocityX * FLICK_SECONDS);
-        const isSwipe =
-          !canceled &&
-          pointerType !== PointerType.MOUSE &&
-          reach > TURN_DISTANCE;
-        if (isSwipe && (step === 1 ? hasNext : hasPrevious)) {
-          scheduleOnRN(onTurn, step);
-          offset.set(step * ENTER_FROM);
-        }
-        offset.set(withTiming(0, { duration: MOTION_MS }));
-      },
-});
+  const pan = usePanGesture({
+    // No vertical limit: a page that starts to scroll cancels this gesture, so every drag does one or the other.
+    activeOffsetX: [-16, 16],
+    hitSlop: { horizontal: -EDGE },
+    maxPointers: 1,
+    onUpdate: ({ translationX, pointerType }) => {
+      'worklet';
+      // A drag with a mouse selects text.
+      if (pointerType === PointerType.MOUSE) return;
+      const canTurn = translationX < 0 ? hasNext : hasPrevious;
+      offset.set(translationX * (canTurn ? 1 : RESISTANCE_AT_END));
+    },
+    onDeactivate: ({ translationX, velocityX, pointerType, canceled }) => {
+      'worklet';
+      const step = translationX < 0 ? 1 : -1;
+      const reach = -step * (translationX + velocityX * FLICK_SECONDS);
+      const isSwipe =
+        !canceled && pointerType !== PointerType.MOUSE && reach > TURN_DISTANCE;
+      if (isSwipe && (step === 1 ? hasNext : hasPrevious)) {
+        scheduleOnRN(onTurn, step);
+        offset.set(step * ENTER_FROM);
+      }
+      offset.set(withTiming(0, { duration: MOTION_MS }));
+    },
+  });
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));

@@ -35,11 +35,17 @@ export function useKeptPlace(): KeptPlace {
     view.current?.scrollTo({ y, animated: false });
   };
   const learn = (fact: Layout): void => {
-    const { viewHeight, contentHeight = 0, soughtY } = Object.assign(layout.current, fact);
+    const {
+      viewHeight,
+      contentHeight = 0,
+      soughtY,
+    } = Object.assign(layout.current, fact);
     const { share } = scrolled.current;
     if (share !== undefined) scrollTo(share * contentHeight);
     else if (viewHeight && soughtY !== undefined)
-      scrollTo(soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0);
+      scrollTo(
+        soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0,
+      );
   };
 
   return {
@@ -53,7 +59,9 @@ export function useKeptPlace(): KeptPlace {
       onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
         scrolled.current.y = contentOffset.y;
         // A move that comes with another length is the layout's doing, not the user's.
-        if (Math.abs(contentSize.height - (layout.current.contentHeight ?? 0)) < 2)
+        if (
+          Math.abs(contentSize.height - (layout.current.contentHeight ?? 0)) < 2
+        )
           scrolled.current.share = contentOffset.y / contentSize.height;
       },
     },

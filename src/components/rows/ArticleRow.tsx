@@ -13,7 +13,7 @@ const FEWEST_PER_LINE = 12;
 
 interface ArticleRowProps extends Omit<
   EntryRowProps,
-  'label' | 'title' | 'snippet'
+  'title' | 'snippet'
 > {
   article: Article;
   /** How many lines the snippet fills. */
@@ -50,8 +50,7 @@ export function ArticleRow({
   const text = article.text.slice(cited?.start);
   return (
     <EntryRow
-      {...row}
-      label={article.label}
+label={article.label} {...row}
       title={article.caption}
       snippet={
         terms ? makeSnippet(text, terms, length - 1) : excerpt(text, length)

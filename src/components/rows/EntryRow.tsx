@@ -15,6 +15,8 @@ export const SNIPPET_SIZE = 14;
 type Words = MarkedText | string;
 
 export interface EntryRowProps {
+  /** A small line above the title. */
+  overline?: string;
   /** Before the title, in the accent colour. */
   label?: string;
   title: Words;
@@ -43,7 +45,7 @@ function marked(words: Words): ReactNode {
 
 /** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
 export function EntryRow({
-  label,
+ overline,  label,
   title,
   context,
   snippet,
@@ -60,7 +62,7 @@ export function EntryRow({
   const entry = (
     <Tappable
       label={spoken(
-        label,
+ overline,        label,
         plain(title),
         isCurrent && ui.reader.current,
         isFavorite && ui.reader.isFavorite,
@@ -77,6 +79,7 @@ export function EntryRow({
       ]}
     >
       <AppText variant="rowTitle">
+{overline !== undefined && <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>}
         {label !== undefined && <Text style={styles.label}>{`${label} `}</Text>}
         {marked(title)}
         {isFavorite && <Text style={styles.aside}> ★</Text>}

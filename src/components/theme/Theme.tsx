@@ -31,7 +31,7 @@ const ThemeContext = createContext<Theme>({
   columnWidth: COLUMN_WIDTH,
   fontScale: 1,
   isCramped: false,
- isShort: false,
+  isShort: false,
 });
 
 export function ThemeProvider({
@@ -40,10 +40,17 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-const { width, height } = useWindowDimensions();
-const fontScale = useFontScale();
-const columnWidth = Math.min(width, COLUMN_WIDTH);
-const theme = { colors: isDark ? darkColors : lightColors, isDark, columnWidth, fontScale, isCramped: isCrampedAt(columnWidth, fontScale), isShort: height < Math.min(width, SHORT_BELOW) };
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const columnWidth = Math.min(width, COLUMN_WIDTH);
+  const theme = {
+    colors: isDark ? darkColors : lightColors,
+    isDark,
+    columnWidth,
+    fontScale,
+    isCramped: isCrampedAt(columnWidth, fontScale),
+    isShort: height < Math.min(width, SHORT_BELOW),
+  };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -3,17 +3,20 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { Breadcrumb } from '../../components/reader/Breadcrumb';
-import { CitedBy } from '../../components/reader/CitedBy';
+import { ChipGroup } from '../../components/reader/ChipGroup';
 import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary, useTextSize } from '../../store';
+import { spoken } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
 import { citedMarks, linksOf } from '../../utils/statute/marks';
 import type { Link } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
+import { Predecessors } from '../comparison/Predecessors';
 import type { Open } from '../navigation/useOpen';
 import { usePosition } from './position';
 import type { Position } from './position';
@@ -25,11 +28,20 @@ interface ArticlePageProps {
   onCiting(citing: Article, cited: Article): void;
 }
 
-function Path({ position, open }: Pick<ArticlePageProps, 'position' | 'open'>): ReactElement {
+function Path({
+  position,
+  open,
+}: Pick<ArticlePageProps, 'position' | 'open'>): ReactElement {
   const library = useLibrary();
   const law = usePosition(position, page => library.lawOf(page.article));
   const nodeId = usePosition(position, page => page.article.tocNodeId);
-  return <Breadcrumb law={law} nodes={library.pathTo(nodeId)} onPress={id => open.crumb(position.get().article, id)} />;
+  return (
+    <Breadcrumb
+      law={law}
+      nodes={library.pathTo(nodeId)}
+      onPress={id => open.crumb(position.get().article, id)}
+    />
+  );
 }
 
 function Body({
@@ -50,14 +62,22 @@ function Body({
         label={label}
         caption={caption}
         text={text}
-        marks={[...linksOf(article), ...(parts ? citedMarks(text, parts) : []), ...(terms ? findHighlights(text, terms) : [])]}
+        marks={[
+          ...linksOf(article),
+          ...(parts ? citedMarks(text, parts) : []),
+          ...(terms ? findHighlights(text, terms) : []),
+        ]}
         textSize={textSize}
         onLink={onLink}
         onSoughtLayout={onSoughtLayout}
       >
         {notice !== undefined && <Notice message={notice} />}
       </ArticleView>
-      <CitedBy articles={library.citedBy(article)} onPress={citing => onCiting(citing, article)} />
+<ChipGroup title={ui.reader.citedBy}>
+{library.citedBy(article).map(citing => (
+<Chip key={citing.id} title={`${citing.label} ${citing.caption}`} label={spoken(citing.label, citing.caption, ui.reader.citesThis)} onPress={() => onCiting(citing, article)} />))}
+</ChipGroup>
+<Predecessors article={article} onCompare={open.comparison} />
       <Button
         look="plain"
         title={`${ui.reader.readOn} ›`}
@@ -74,7 +94,11 @@ export function ArticlePage(props: ArticlePageProps): ReactElement {
   const { scrollProps, onSoughtLayout, toTop } = useKeptPlace();
   useEffect(() => position.subscribe(toTop), [position, toTop]);
   return (
-    <ScrollView testID="article" contentContainerStyle={styles.content} {...scrollProps}>
+    <ScrollView
+      testID="article"
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+    >
       <Path position={position} open={open} />
       <Body {...props} onSoughtLayout={onSoughtLayout} />
     </ScrollView>

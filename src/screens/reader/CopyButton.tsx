@@ -17,20 +17,26 @@ export function CopyButton({ position }: { position: Position }): ReactElement {
   const close = (): void => setArticle(undefined);
   return (
     <>
-      <IconButton name="copy" label={ui.reader.copy} onPress={() => setArticle(position.get().article)} />
+      <IconButton
+        name="copy"
+        label={ui.reader.copy}
+        onPress={() => setArticle(position.get().article)}
+      />
       {article && (
         <Sheet title={ui.reader.copy} onClose={close}>
-          {copyChoices(library.lawOf(article), article).map(({ title, preview, text }) => (
-            <EntryRow
-              key={title}
-              title={title}
-              snippet={excerpt(preview)}
-              onPress={() => {
-                copyText(text);
-                close();
-              }}
-            />
-          ))}
+          {copyChoices(library.lawOf(article), article).map(
+            ({ title, preview, text }) => (
+              <EntryRow
+                key={title}
+                title={title}
+                snippet={excerpt(preview)}
+                onPress={() => {
+                  copyText(text);
+                  close();
+                }}
+              />
+            ),
+          )}
         </Sheet>
       )}
     </>

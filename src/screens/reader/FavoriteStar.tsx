@@ -11,7 +11,10 @@ interface FavoriteStarProps {
   named?: boolean;
 }
 
-export function FavoriteStar({ article, named }: FavoriteStarProps): ReactElement {
+export function FavoriteStar({
+  article,
+  named,
+}: FavoriteStarProps): ReactElement {
   const isFavorite = useIsFavorite(article.id);
   const { addFavorite, removeFavorite } = useActions();
   return (
@@ -19,7 +22,10 @@ export function FavoriteStar({ article, named }: FavoriteStarProps): ReactElemen
       name="star"
       tone={isFavorite ? 'accent' : 'text'}
       filled={isFavorite}
-      label={spoken(isFavorite ? ui.reader.unfavorite : ui.reader.favorite, named && article.label)}
+      label={spoken(
+        isFavorite ? ui.reader.unfavorite : ui.reader.favorite,
+        named && article.label,
+      )}
       onPress={() => (isFavorite ? removeFavorite : addFavorite)(article)}
     />
   );

@@ -18,7 +18,13 @@ interface PreviewSheetProps extends Preview {
 }
 
 /** Other articles, shown without leaving the page. Each heading stays in view above its text. */
-export function PreviewSheet({ title, passages, onOpen, onClose }: PreviewSheetProps): ReactElement {
+export function PreviewSheet({
+  title,
+  passages,
+ isHere,
+  onOpen,
+  onClose,
+}: PreviewSheetProps): ReactElement {
   const styles = useStyles();
   const textSize = useTextSize();
   const { scrollProps, onSoughtLayout } = useKeptPlace();
@@ -38,7 +44,7 @@ export function PreviewSheet({ title, passages, onOpen, onClose }: PreviewSheetP
             look="pinned"
             label={article.label}
             caption={article.caption}
-            accessory={
+            accessory={!isHere && 
               <Button
                 look="soft"
                 variant="barChip"
@@ -67,6 +73,7 @@ const useStyles = themedStyles(colors => ({
     marginHorizontal: -GUTTER,
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
+ marginBottom: 4, borderBottomWidth: 1, borderColor: colors.line,
     backgroundColor: colors.surface,
   },
 }));

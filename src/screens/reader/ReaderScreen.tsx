@@ -14,9 +14,19 @@ export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const { start, onMove } = useMirror(route);
   const isFocused = useIsFocused();
   const isLatest = useNavigationState(
-    ({ routes }) => routes.filter(({ name }) => name === route.name).pop()?.key === route.key,
+    ({ routes }) =>
+      routes.filter(({ name }) => name === route.name).pop()?.key === route.key,
   );
   const article = useLibrary().article(start.articleId);
   if (!article) return <NotFoundScreen />;
-  return <IsShown value={isFocused}><ReadingView start={{ ...start, article }} isLatest={isLatest} open={open} onMove={onMove} /></IsShown>;
+  return (
+    <IsShown value={isFocused}>
+      <ReadingView
+        start={{ ...start, article }}
+        isLatest={isLatest}
+        open={open}
+        onMove={onMove}
+      />
+    </IsShown>
+  );
 }

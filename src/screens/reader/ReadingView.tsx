@@ -27,7 +27,13 @@ function Star({ position }: { position: Position }): ReactElement {
 function Paging({ position }: { position: Position }): ReactElement {
   const article = usePosition(position, page => page.article);
   const { articleCount } = useLibrary().lawOf(article);
-  return <PageBar number={article.number} total={articleCount} onTurn={position.turn} />;
+  return (
+    <PageBar
+      number={article.number}
+      total={articleCount}
+      onTurn={position.turn}
+    />
+  );
 }
 
 interface ReadingViewProps {
@@ -38,7 +44,12 @@ interface ReadingViewProps {
   onMove(articleId: string): void;
 }
 
-export function ReadingView({ start, isLatest, open, onMove }: ReadingViewProps): ReactElement {
+export function ReadingView({
+  start,
+  isLatest,
+  open,
+  onMove,
+}: ReadingViewProps): ReactElement {
   const library = useLibrary();
   const { shareArticle } = useActions();
   const { isShort } = useTheme();
@@ -47,13 +58,19 @@ export function ReadingView({ start, isLatest, open, onMove }: ReadingViewProps)
   const [position] = useState(() => new Position(library, start));
   const { articleCount } = library.lawOf(start.article);
   const hasPrevious = usePosition(position, page => page.article.number > 1);
-  const hasNext = usePosition(position, page => page.article.number < articleCount);
+  const hasNext = usePosition(
+    position,
+    page => page.article.number < articleCount,
+  );
   const { follow, showCiting, sheet } = usePreview(open);
 
   useRecording(position, isAdmitted && isLatest);
   useAnnouncing(position, isAdmitted && isShown);
   useArrowKeys(isShown, position.turn);
-  useEffect(() => position.subscribe(() => onMove(position.get().article.id)), [onMove, position]);
+  useEffect(
+    () => position.subscribe(() => onMove(position.get().article.id)),
+    [onMove, position],
+  );
 
   return (
     <>
@@ -62,10 +79,23 @@ export function ReadingView({ start, isLatest, open, onMove }: ReadingViewProps)
         <TextSizeButton />
         <Star position={position} />
         <CopyButton position={position} />
-        <IconButton name="share" label={ui.reader.share} onPress={() => shareArticle(position.get().article)} />
+        <IconButton
+          name="share"
+          label={ui.reader.share}
+          onPress={() => shareArticle(position.get().article)}
+        />
       </BackHeader>
-      <SwipePager hasPrevious={hasPrevious} hasNext={hasNext} onTurn={position.turn}>
-        <ArticlePage position={position} open={open} onLink={follow} onCiting={showCiting} />
+      <SwipePager
+        hasPrevious={hasPrevious}
+        hasNext={hasNext}
+        onTurn={position.turn}
+      >
+        <ArticlePage
+          position={position}
+          open={open}
+          onLink={follow}
+          onCiting={showCiting}
+        />
       </SwipePager>
       {!isShort && <Paging position={position} />}
       {sheet}

@@ -46,11 +46,17 @@ export function TextSizeButton(): ReactElement {
       {isOpen && (
         <Sheet title={words.title} onClose={() => setOpen(false)}>
           <View style={styles.steps}>
-            <Step title={words.smaller} size={SIZES.filter(size => size < textSize).pop()} />
+            <Step
+              title={words.smaller}
+              size={SIZES.filter(size => size < textSize).pop()}
+            />
             <AppText variant="barLabel" style={[styles.size, styles.centred]}>
               {words.name(textSize)}
             </AppText>
-            <Step title={words.larger} size={SIZES.find(size => size > textSize)} />
+            <Step
+              title={words.larger}
+              size={SIZES.find(size => size > textSize)}
+            />
           </View>
         </Sheet>
       )}
@@ -59,8 +65,12 @@ export function TextSizeButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+  },
   step: { width: '30%' },
- size: { flex: 1 },
+  size: { flex: 1 },
   centred: { textAlign: 'center' },
 });

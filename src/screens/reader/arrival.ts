@@ -26,7 +26,9 @@ export function useAnnouncing(position: Position, isOn: boolean): void {
     const say = (): void => {
       const { article } = position.get();
       const path = library.pathTo(article.tocNodeId).map(node => node.title);
-      announce(spoken(library.lawOf(article).shortTitle, ...path, article.label));
+      announce(
+        spoken(library.lawOf(article).shortTitle, ...path, article.label),
+      );
     };
     let timer = setTimeout(say);
     const unsubscribe = position.subscribe(() => {

@@ -30,6 +30,9 @@ export class Position extends Observable<Page> {
   };
 }
 
-export function usePosition<T>(position: Position, select: (page: Page) => T): T {
+export function usePosition<T>(
+  position: Position,
+  select: (page: Page) => T,
+): T {
   return useSyncExternalStore(position.subscribe, () => select(position.get()));
 }

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useLibrary } from '../../store';
 import type { Article } from '../../utils/statute/entities';
 import type { Link } from '../../utils/statute/marks';
-import { ui } from '../../utils/wording/ui';
 import type { Open } from '../navigation/useOpen';
-import { citedPreview, citingPreview } from './previews';
+import { citedPreview, citingPreview, definitionPreview } from './previews';
 import type { Preview } from './previews';
 import { PreviewSheet } from './PreviewSheet';
 
@@ -17,13 +16,15 @@ interface Previewing {
 }
 
 /** What the links in statute text do, on any screen. */
-export function usePreview(open: Pick<Open, 'reader' | 'contents'>): Previewing {
+export function usePreview(
+  open: Pick<Open, 'reader' | 'contents'>,
+): Previewing {
   const library = useLibrary();
   const [preview, setPreview] = useState<Preview>();
   const close = (): void => setPreview(undefined);
   const follow = (link: Link): void => {
     if (link.kind === 'term') {
-      setPreview(citedPreview(library, [link.definition], ui.reader.definitionOf(link.term)));
+setPreview(definitionPreview(library, link));
     } else if ('targets' in link) {
       setPreview(citedPreview(library, link.targets));
     } else {

@@ -2,7 +2,8 @@ export const readerWords = {
   reader: {
     breadcrumb: '所在位置',
     showInContents: (title: string): string => `${title}，在目录中查看`,
-    versioned: (title: string, version: string): string => `${title}（${version}）`,
+    versioned: (title: string, version: string): string =>
+      `${title}（${version}）`,
     favorite: '收藏',
     unfavorite: '取消收藏',
     copy: '复制',
@@ -20,7 +21,8 @@ export const readerWords = {
       title: '字号',
       smaller: '缩小',
       larger: '放大',
-      name: (size: number): string => size === 1 ? '跟随系统' : `${Math.round(size * 100)}%`,
+      name: (size: number): string =>
+        size === 1 ? '跟随系统' : `${Math.round(size * 100)}%`,
     },
     opensAlone: '单独打开本条',
     current: '当前条文',
