@@ -1,28 +1,32 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { normalize } from '../../../src/utils/normalize';
+import { foldWidthAndCase, normalize } from '../../../src/utils/normalize';
 import { readContentLines } from '../searchIndex/contentLines';
 
-/** A query is on a topic when it holds a word from each side. */
-export type Topic = [string[], string[]];
+interface Topics {
+  /** Each is enough alone. */
+  words: string[];
+  /** Each needs a word from both its sides. */
+  pairs: [string[], string[]][];
+}
 
 interface OtherLawTable {
   /** Ours first, then in the table's order. */
-  topicsByTitle: Map<string, Topic[]>;
+  topicsByTitle: Map<string, Topics>;
   /** Words that only happen to hold a topic's word, as 保险箱 does. */
   unrelated: string[];
 }
 
 // These stand in the table where a title would.
 const OURS = '已收录';
-const UNRELATED = '无关';
+export const UNRELATED = '无关';
 
 const FORMAT = 'title | topics';
 
 /** Lines that share a title add up. */
 export function readOtherLaws(contentDir: string): OtherLawTable {
   const dir = join(contentDir, 'other-laws');
-  const table = new Map<string, Topic[]>([[OURS, []]]);
+  const table = new Map<string, Topics>([[OURS, { words: [], pairs: [] }]]);
   const lines = readdirSync(dir)
     .filter(name => name.endsWith('.txt'))
     .sort()
@@ -36,16 +40,21 @@ export function readOtherLaws(contentDir: string): OtherLawTable {
           ? fail(`"${side.trim()}" has an empty or one-letter word`)
           : word;
       });
-    const topics = entries.map((entry): Topic => {
-      const [first = '', second = first, ...more] = entry.split('+');
-      if (more.length > 0) fail(`"${entry}" has more than one +`);
-      return [wordsOf(first), wordsOf(second)];
-    });
     for (const title of titles) {
-      table.set(title, [...(table.get(title) ?? []), ...topics]);
+      const topics = table.get(title) ?? {
+        words: [foldWidthAndCase(title)],
+        pairs: [],
+      };
+      table.set(title, topics);
+      for (const entry of entries) {
+        const [first = [], second, third] = entry.split('+').map(wordsOf);
+        if (third) fail(`"${entry}" has more than one +`);
+        if (second) topics.pairs.push([first, second]);
+        else topics.words.push(...first);
+      }
     }
   }
-  const unrelated = table.get(UNRELATED)?.flat(2) ?? [];
+  const unrelated = table.get(UNRELATED)?.words ?? [];
   table.delete(UNRELATED);
   return { topicsByTitle: table, unrelated };
 }

@@ -1,9 +1,6 @@
-import {
-  FIRST_CODE,
-  type GoverningData,
-  OUR_LAWS,
-} from '../../utils/governingData';
-import { type Lexicon, type LexiconMatch, wordsAt } from '../../utils/lexicon';
+import { type GoverningData, OUR_LAWS } from '../../utils/governingData';
+import { type LexiconMatch, wordsIn } from '../../utils/lexicon';
+import { numberAt, packNumber } from '../../utils/packedNumbers';
 import type { Span } from '../../utils/statute/entities';
 
 /** A second law is named when it covers this share of what the first does. */
@@ -23,18 +20,6 @@ interface Claim extends Span {
   law: number;
 }
 
-/** The table's words in the query, in order and longest first, but for those in a word that means nothing. */
-function matchWords(words: Lexicon, query: string): LexiconMatch[] {
-  const matches: LexiconMatch[] = [];
-  for (let at = 0; at < query.length; at++) {
-    const found = wordsAt(words, query, at);
-    const longest = found[0];
-    if (longest?.value === '') at = longest.end - 1;
-    else if (longest) matches.push(...found);
-  }
-  return matches;
-}
-
 /** The words of topics that have both sides, but for those inside a longer one, as 保险 is in 工伤保险. */
 function claimsOf(matches: LexiconMatch[], lawOfTopic: string): Claim[] {
   const present = [...new Set(matches.map(match => match.value))].join('');
@@ -44,9 +29,9 @@ function claimsOf(matches: LexiconMatch[], lawOfTopic: string): Claim[] {
     if (end <= reach) return;
     let previous = -1;
     for (let at = 0; at < value.length; at++) {
-      const side = value.charCodeAt(at);
-      const law = lawOfTopic.charCodeAt((side - FIRST_CODE) >> 1) - FIRST_CODE;
-      if (law !== previous && present.includes(String.fromCharCode(side ^ 1))) {
+      const side = numberAt(value, at);
+      const law = numberAt(lawOfTopic, side >> 1);
+      if (law !== previous && present.includes(packNumber(side ^ 1))) {
         claims.push({ start, end, law });
         previous = law;
         reach = end;
@@ -80,7 +65,7 @@ function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
 
 /** The laws that the app does not hold, when their topics cover more of a folded query than ours do. */
 export function findOtherLaws(data: GoverningData, query: string): OtherLaws {
-  const claims = claimsOf(matchWords(data.words, query), data.lawOfTopic);
+  const claims = claimsOf(wordsIn(data.words, query), data.lawOfTopic);
   const claimsByLaw = new Map<number, Claim[]>();
   claims.forEach(claim => {
     if (!claimsByLaw.has(claim.law)) claimsByLaw.set(claim.law, []);

@@ -1,0 +1,64 @@
+import { OUR_LAWS } from '../../../src/utils/governingData';
+import { foldWidthAndCase } from '../../../src/utils/normalize';
+import type { Statutes } from '../../../src/utils/statute/entities';
+import { readOtherLaws } from '../governing/otherLaws';
+import { readEverydayWords } from '../searchIndex/everydayWords';
+import { readSearchTerms } from '../searchIndex/searchTerms';
+
+const PHRASE = /[\u4e00-\u9fa5]+|[a-z]{2,}/g;
+/** Nobody spells out a longer title. */
+const SHORT_TITLE = /^[\u4e00-\u9fa5]{2,9}$/;
+
+/** Each list holds runs of ideographs and lower-case Latin words. */
+interface Vocabulary {
+  /** Names of the laws that can be cited, earlier ones too. */
+  ourLaws: string[];
+  otherLaws: string[];
+  /** What people search for as a whole: headings, captions, defined terms, usual names, everyday words and topics. */
+  names: string[];
+  prose: string[];
+}
+
+const phrasesIn = (text: string): string[] =>
+  foldWidthAndCase(text).match(PHRASE) ?? [];
+
+export function gatherVocabulary(
+  { meta, laws, tocNodes, articles }: Statutes,
+  contentDir: string,
+): Vocabulary {
+  // The terms describe the real laws, not the invented sample.
+  const searchTerms = meta.isSample
+    ? []
+    : [...readSearchTerms(contentDir, articles).values()];
+  const { topicsByTitle } = readOtherLaws(contentDir);
+  const topics = [...topicsByTitle.values()];
+  const definedTerms = articles.flatMap(({ text, terms = [] }) =>
+    terms.map(({ start, end }) => text.slice(start, end)),
+  );
+  return {
+    ourLaws: [
+      ...laws.flatMap(law => [
+        law.shortTitle,
+        law.abbreviation,
+        ...law.aliases,
+      ]),
+      ...meta.earlierLaws.map(law => law.shortTitle),
+    ].filter(name => SHORT_TITLE.test(name)),
+    otherLaws: [...topicsByTitle.keys()]
+      .slice(OUR_LAWS + 1)
+      .filter(title => SHORT_TITLE.test(title)),
+    names: [
+      ...tocNodes.map(node => node.name),
+      ...articles.map(article => article.caption),
+      ...searchTerms.flatMap(terms => terms.names),
+      ...new Set(definedTerms),
+      ...new Set([...readEverydayWords(contentDir)].flat(2)),
+      ...new Set(topics.flatMap(({ words }) => words)),
+    ].flatMap(phrasesIn),
+    prose: [
+      ...articles.map(article => article.text),
+      ...searchTerms.flatMap(terms => terms.situations),
+      ...topics.flatMap(({ pairs }) => pairs.flat(2)),
+    ].flatMap(phrasesIn),
+  };
+}

@@ -1,0 +1,2 @@
+export { relatedWordsIn } from './relatedWords';
+export { respell } from './respell';
