@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ui } from '../utils/wording/ui';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { GUTTER } from './theme/tokens';
+import { useTheme } from './theme/Theme';
+import { GUTTER, TOUCH_TARGET } from './theme/tokens';
 
 interface HeaderProps {
   title?: string;
@@ -16,8 +17,9 @@ export function BackHeader({
   onBack,
   children,
 }: HeaderProps & { onBack(): void }): ReactElement {
+  const { isShort } = useTheme();
   return (
-    <View style={styles.backHeader}>
+    <View style={[styles.backHeader, isShort && styles.low]}>
       <IconButton name="left" label={ui.back} onPress={onBack} />
       <View style={styles.title}>
         {title !== undefined && (
@@ -32,9 +34,14 @@ export function BackHeader({
 }
 
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
+  const { isShort } = useTheme();
   return (
-    <View style={styles.tabHeader}>
-      <AppText variant="display" headingLevel={1} style={styles.title}>
+    <View style={[styles.tabHeader, isShort && styles.low]}>
+      <AppText
+        variant={isShort ? 'barTitle' : 'display'}
+        headingLevel={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingLeft: GUTTER,
   },
+  low: { minHeight: TOUCH_TARGET, paddingTop: 0, paddingBottom: 0 },
   title: { flex: 1 },
   sectionHeader: {
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
@@ -6,7 +5,7 @@ import type { IconProps } from './Icon';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 
-export const IconButton = memo(function IconButton({
+export function IconButton({
   name,
   tone,
   size,
@@ -18,6 +17,6 @@ export const IconButton = memo(function IconButton({
       <Icon name={name} tone={tone} size={size} filled={filled} />
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -12,8 +12,6 @@ const keyOf = (row: Row): string => row.key;
 const kindOf = (row: Row): string => row.kind;
 // FlashList would otherwise hold the old first row in view and hide a row that is added above it.
 const TOP_STAYS = { disabled: true };
-// By default the first screenful takes a layout pass for every two rows.
-const WHOLE_SCREENFUL = { initialDrawBatchSize: 50 };
 
 export function List<T extends Row>(
   props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> },
@@ -24,7 +22,6 @@ export function List<T extends Row>(
       getItemType={kindOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={TOP_STAYS}
-      overrideProps={WHOLE_SCREENFUL}
       {...platformListProps}
       {...props}
     />

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,22 +6,27 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { themedStyles } from './theme/Theme';
+import { themedStyles, useTheme } from './theme/Theme';
 import { column } from './theme/tokens';
 
 interface TabBarProps {
   tabs: readonly { title: string; icon: IconName }[];
   selected: number;
+  /** Only the room for the home bar is left. */
+  isHidden: boolean;
   onSelect(index: number): void;
 }
 
-export const TabBar = memo(function TabBar({
+export function TabBar({
   tabs,
   selected,
+  isHidden,
   onSelect,
 }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const { isShort } = useTheme();
+  if (isHidden) return <View style={{ height: bottom }} />;
   return (
     <View
       role="navigation"
@@ -42,7 +46,7 @@ export const TabBar = memo(function TabBar({
               label={title}
               aria-selected={index === selected}
               onPress={() => onSelect(index)}
-              style={styles.tab}
+              style={[styles.tab, isShort && styles.lowTab]}
             >
               <Icon name={icon} tone={tone} />
               <AppText variant="barCaption" tone={tone}>
@@ -54,7 +58,7 @@ export const TabBar = memo(function TabBar({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   bar: {
@@ -64,4 +68,5 @@ const useStyles = themedStyles(colors => ({
   },
   tabs: { ...column, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  lowTab: { flexDirection: 'row', gap: 8 },
 }));

@@ -6,6 +6,7 @@ export const platformListProps: Pick<
   | 'automaticallyAdjustKeyboardInsets'
   | 'CellRendererComponent'
   | 'drawDistance'
+  | 'overrideProps'
 > = {
   keyboardDismissMode: 'on-drag',
   automaticallyAdjustKeyboardInsets: true,

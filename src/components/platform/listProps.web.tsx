@@ -57,4 +57,6 @@ export const platformListProps: typeof Native.platformListProps = {
   CellRendererComponent: OrderedCell,
   // Enough for Tab to find the next row; more only slows each list's first paint.
   drawDistance: 100,
+  // By default the first screenful takes a layout pass for every two rows.
+  overrideProps: { initialDrawBatchSize: 50 },
 };

@@ -3,40 +3,55 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
+  findFocusedRoute,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { TabBar } from '../../components/TabBar';
 import { useTheme } from '../../components/theme/Theme';
 import { useLibrary } from '../../store';
 import { mirrored } from './addressBar';
 import { LIBRARY_STATE, linkingFor, titleOf } from './addresses';
+import { TAB_BACK_BEHAVIOR, visitOf } from './browserBack';
 import { TABS } from './routes';
 import type { StackRoute } from './routes';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
+/** In landscape these screens take the tab bar's height for the law. */
+const READING = new Set<string | undefined>([
+  'Reader',
+  'Scroll',
+  'ArticleSet',
+  'Comparison',
+]);
+
 function NavigatorTabBar({
   state,
   navigation,
 }: BottomTabBarProps): ReactElement {
-  const select = useCallback(
-    (index: number) => {
-      const route = navigation.getState().routes[index];
-      if (!route) return;
-      // The stack listens for this, and returns to its first screen when its tab is pressed again.
-      navigation.emit({
-        type: 'tabPress',
-        target: route.key,
-        canPreventDefault: true,
-      });
-      navigation.navigate(route.name);
-    },
-    [navigation],
+  const { isShort } = useTheme();
+  const select = (index: number): void => {
+    const tabs = navigation.getState();
+    const tab = tabs.routes[index];
+    if (!tab) return;
+    // When the active tab is pressed, its stack returns to the first screen, or that scrolls to its top.
+    navigation.emit({
+      type: 'tabPress',
+      target: tab.key,
+      canPreventDefault: true,
+    });
+    if (index !== tabs.index) navigation.navigate(tab.name, visitOf(tab));
+  };
+  return (
+    <TabBar
+      tabs={TABS}
+      selected={state.index}
+      isHidden={isShort && READING.has(findFocusedRoute(state)?.name)}
+      onSelect={select}
+    />
   );
-  return <TabBar tabs={TABS} selected={state.index} onSelect={select} />;
 }
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => (
@@ -57,18 +72,15 @@ export function Navigation({
 }): ReactElement {
   const library = useLibrary();
   const { colors, isDark } = useTheme();
-  const linking = useMemo(() => linkingFor(library), [library]);
-  const theme = useMemo(() => {
-    const base = isDark ? DarkTheme : DefaultTheme;
-    return {
-      ...base,
-      colors: { ...base.colors, background: colors.background },
-    };
-  }, [colors, isDark]);
+  const base = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, background: colors.background },
+  };
   return (
     <NavigationContainer
       theme={theme}
-      linking={linking}
+      linking={linkingFor(library)}
       initialState={startAtLibrary ? LIBRARY_STATE : undefined}
       documentTitle={{
         formatter: (_, route) =>
@@ -76,7 +88,7 @@ export function Navigation({
       }}
     >
       <Tabs.Navigator
-        backBehavior="history"
+        backBehavior={TAB_BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
         tabBar={renderTabBar}
       >

@@ -4,8 +4,10 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsShown } from '../../components/IsShown';
 import { Scene } from '../../components/platform/Scene';
 import { column } from '../../components/theme/tokens';
+import { ComparisonScreen } from '../comparison/ComparisonScreen';
 import { ContentsScreen } from '../contents/ContentsScreen';
 import { FavoritesScreen } from '../FavoritesScreen';
 import { LawInfoScreen } from '../LawInfoScreen';
@@ -14,7 +16,8 @@ import { NotFoundScreen } from '../NotFoundScreen';
 import { ReaderScreen } from '../reader/ReaderScreen';
 import { RecentScreen } from '../RecentScreen';
 import { SearchScreen } from '../search/SearchScreen';
-import type { StackParams, Tab } from './routes';
+import { useBrowserBack } from './browserBack';
+import type { ScreenProps, StackParams, Tab } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -33,20 +36,22 @@ const OPTIONS: NativeStackNavigationOptions = {
   fullScreenGestureEnabled: false,
 };
 
-function Frame({ children }: { children: ReactNode }): ReactElement {
+type FrameProps = ScreenProps<keyof StackParams> & { children: ReactNode };
+
+function Frame({ children, ...screen }: FrameProps): ReactElement {
   const { left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useBrowserBack(screen);
   return (
-    <Scene isActive={useIsFocused()}>
+    <Scene isActive={isFocused}>
       <View style={[styles.column, { paddingLeft: left, paddingRight: right }]}>
-        {children}
+        <IsShown value={isFocused}>{children}</IsShown>
       </View>
     </Scene>
   );
 }
 
-const framed = ({ children }: { children: ReactNode }): ReactElement => (
-  <Frame>{children}</Frame>
-);
+const framed = (props: FrameProps): ReactElement => <Frame {...props} />;
 
 /** Every tab has its own reading screens, so Back returns to the list that the user came from. */
 export function TabStack({ home }: { home: Tab['home'] }): ReactElement {
@@ -55,6 +60,7 @@ export function TabStack({ home }: { home: Tab['home'] }): ReactElement {
       {HOMES[home]}
       <Stack.Screen name="Contents" component={ContentsScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />
+      <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="LawInfo" component={LawInfoScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>

@@ -6,7 +6,9 @@ import type {
   PartialState,
 } from '@react-navigation/native';
 import { Linking } from 'react-native';
+import { earlierArticleOf } from '../../utils/statute/earlierLaws';
 import type { Library } from '../../utils/statute/library';
+import { earlierWords } from '../../utils/wording/screens/earlier';
 import { ui } from '../../utils/wording/ui';
 import { basePath, mirrored } from './addressBar';
 import { TABS } from './routes';
@@ -27,24 +29,59 @@ function stateOf(
 
 export const LIBRARY_STATE = stateOf(TABS[0]);
 
+const lawPartOf = (id: string): string => id.slice(0, id.lastIndexOf('-') + 1);
+
+/** Ids joined by commas, each without its law where that is the one before's: company-5,6,civil-code-1. */
+function listIds(articleIds: string[]): string {
+  const laws = articleIds.map(lawPartOf);
+  return articleIds
+    .map((id, at) =>
+      laws[at] === laws[at - 1] ? id.slice(laws[at]?.length) : id,
+    )
+    .join(',');
+}
+
+function listedIds(list: string): string[] {
+  let law = '';
+  return list.split(',').map(item => {
+    const id = /^\d+$/.test(item) ? law + item : item;
+    law = lawPartOf(id);
+    return id;
+  });
+}
+
 /** The screens above the Library that an address leads to. Ids are checked here, so screens can trust them. */
 function routesAt(path: string, library: Library): StackRoute[] {
-  const [, lawId = '', about] = /^laws\/([^/]+)(\/about)?$/.exec(path) ?? [];
-  if (library.law(lawId)) {
-    const contents: StackRoute = { name: 'Contents', params: { lawId } };
-    return about
-      ? [contents, { name: 'LawInfo', params: { lawId } }]
-      : [contents];
+  const [kind, id = '', detail] = path.split('/');
+  const article = library.article(id);
+  const routes: StackRoute[] = [];
+  if (kind === 'laws' && library.law(id)) {
+    routes.push({ name: 'Contents', params: { lawId: id } });
+    if (detail) routes.push({ name: 'LawInfo', params: { lawId: id } });
+  } else if (kind === 'sets') {
+    const articleIds = [...new Set(listedIds(id))].filter(listed =>
+      library.article(listed),
+    );
+    if (articleIds.length > 0)
+      routes.push({ name: 'ArticleSet', params: { articleIds } });
+  } else if (article) {
+    const { lawId, tocNodeId: nodeId } = article;
+    routes.push(
+      { name: 'Contents', params: { lawId, nodeId, articleId: id } },
+      {
+        name: kind === 'read' ? 'Scroll' : 'Reader',
+        params: { articleId: id },
+      },
+    );
+  } else if (earlierArticleOf(library.meta.earlierLaws, id)) {
+    const articleId = library.article(detail ?? '')?.id;
+    routes.push({ name: 'Comparison', params: { earlierId: id, articleId } });
   }
-  const article = library.article(/^articles\/(.+)$/.exec(path)?.[1] ?? '');
-  if (!article) return [{ name: 'NotFound', params: undefined }];
-  return [
-    {
-      name: 'Contents',
-      params: { lawId: article.lawId, nodeId: article.tocNodeId },
-    },
-    { name: 'Reader', params: { articleId: article.id } },
-  ];
+  // Whatever was passed over above makes the address differ from the screen's own.
+  const top = routes[routes.length - 1];
+  return top && pathOf(top) === path
+    ? routes
+    : [{ name: 'NotFound', params: undefined }];
 }
 
 function pathOf(route: StackRoute): string {
@@ -55,6 +92,14 @@ function pathOf(route: StackRoute): string {
       return `laws/${route.params.lawId}/about`;
     case 'Reader':
       return `articles/${route.params.articleId}`;
+    case 'Scroll':
+      return `read/${route.params.articleId}`;
+    case 'ArticleSet':
+      return `sets/${listIds(route.params.articleIds)}`;
+    case 'Comparison':
+      return ['earlier', route.params.earlierId, route.params.articleId]
+        .filter(Boolean)
+        .join('/');
     default:
       return tabOf(route.name)?.path ?? 'not-found';
   }
@@ -89,18 +134,27 @@ export function linkingFor(library: Library): LinkingOptions<ParamListBase> {
   };
 }
 
+function pageNameOf(route: StackRoute, library: Library): string | undefined {
+  switch (route.name) {
+    case 'Contents':
+    case 'LawInfo':
+      return library.law(route.params.lawId)?.shortTitle;
+    case 'Reader':
+    case 'Scroll': {
+      const article = library.article(route.params.articleId);
+      return article && library.lawOf(article).shortTitle + article.label;
+    }
+    case 'Comparison':
+      return earlierWords.title;
+    default:
+      return tabOf(route.name)?.title;
+  }
+}
+
 export function titleOf(
   route: StackRoute | undefined,
   library: Library,
 ): string {
-  const params = route?.params ?? {};
-  const article =
-    'articleId' in params
-      ? library.article(String(params.articleId))
-      : undefined;
-  const law = 'lawId' in params ? library.law(String(params.lawId)) : undefined;
-  const page = article
-    ? library.lawOf(article).shortTitle + article.label
-    : (law?.shortTitle ?? tabOf(route?.name ?? '')?.title);
+  const page = route && pageNameOf(route, library);
   return page ? `${page} - ${ui.appName}` : ui.appName;
 }

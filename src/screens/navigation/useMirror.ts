@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useLibrary } from '../../store';
 import { mirror, mirrored } from './addressBar';
 import { addressOf, titleOf } from './addresses';
@@ -21,18 +21,15 @@ export function useMirror<Route extends ReadingRoute>(
   const navigation = useNavigation();
   const library = useLibrary();
   const [start] = useState(() => mirrored(route).params);
-  const onMove = useCallback(
-    (articleId: string) => {
-      const moved = { name: route.name, params: { articleId } };
-      mirror({
-        from: route.params,
-        to: moved.params,
-        address: addressOf(moved),
-        title: titleOf(moved, library),
-        isShown: navigation.isFocused,
-      });
-    },
-    [library, navigation, route],
-  );
+  const onMove = (articleId: string): void => {
+    const moved = { name: route.name, params: { articleId } };
+    mirror({
+      from: route.params,
+      to: moved.params,
+      address: addressOf(moved),
+      title: titleOf(moved, library),
+      isShown: navigation.isFocused,
+    });
+  };
   return { start, onMove };
 }
