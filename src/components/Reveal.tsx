@@ -5,17 +5,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MotionView, startingFrom } from './platform/motion';
 import { MOTION_MS } from './theme/tokens';
 
-function entering(translateY: number): object {
+function entering(translateY: number, opacity: number): object {
   return {
-    ...startingFrom({ opacity: 0, transform: [{ translateY }] }),
+    ...startingFrom({ opacity, transform: [{ translateY }] }),
     animationDuration: `${MOTION_MS}ms`,
     animationTimingFunction: 'ease-out',
   };
 }
 
 const ENTERING = StyleSheet.create({
-  above: entering(-12),
-  below: entering(32),
+  // Rows can be read from their first frame.
+  above: entering(-12, 1),
+  below: entering(32, 0),
 });
 
 interface RevealProps extends ViewProps {

@@ -12,6 +12,7 @@ import { useActions, useLibrary } from '../store';
 import { formatDate, spoken } from '../utils/format';
 import { ui } from '../utils/wording/ui';
 import type { ScreenProps } from './navigation/routes';
+import { useOpen } from './navigation/useOpen';
 import { NotFoundScreen } from './NotFoundScreen';
 
 const words = ui.lawInfo;
@@ -38,18 +39,16 @@ function Field({
   );
 }
 
-export function LawInfoScreen({
-  navigation,
-  route,
-}: ScreenProps<'LawInfo'>): ReactElement {
+export function LawInfoScreen({ route }: ScreenProps<'LawInfo'>): ReactElement {
   const styles = useStyles();
+  const open = useOpen();
   const law = useLibrary().law(route.params.lawId);
   const { openLink } = useActions();
   const [isConfirming, setConfirming] = useState(false);
   if (!law) return <NotFoundScreen />;
   return (
     <>
-      <BackHeader title={ui.contents.about} onBack={navigation.goBack} />
+      <BackHeader title={ui.contents.about} onBack={open.back} />
       <ScrollView contentContainerStyle={styles.content}>
         <AppText variant="title" headingLevel={2}>
           {law.title}
@@ -87,6 +86,7 @@ export function LawInfoScreen({
             </AppText>
           ))}
         </Field>
+        <Field name={words.aids}>{words.aidsNote}</Field>
       </ScrollView>
       {isConfirming && (
         <TextSheet

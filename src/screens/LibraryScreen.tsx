@@ -1,75 +1,74 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { TabHeader } from '../components/Headers';
+import { ArticleRow } from '../components/rows/ArticleRow';
 import { LawRow } from '../components/rows/LawRow';
-import { Tappable } from '../components/Tappable';
 import { themedStyles } from '../components/theme/Theme';
 import { GUTTER, RADIUS } from '../components/theme/tokens';
-import { useLatestProgress, useLibrary } from '../store';
-import { excerpt, spoken } from '../utils/format';
+import { useLatestProgress, useLatestScrollPlace, useLibrary } from '../store';
 import { ui } from '../utils/wording/ui';
 import { DisclaimerSheet } from './DisclaimerSheet';
-import type { ScreenProps } from './navigation/routes';
+import { useOpen } from './navigation/useOpen';
+import { useResumptions } from './useResumptions';
 
-function ContinueCard({
-  onOpen,
-}: {
-  onOpen(articleId: string): void;
-}): ReactElement | null {
+/** A card's margins and borders. */
+const CARD_INSET = 2 * (GUTTER + 1);
+
+function ContinueCard(): ReactElement | null {
   const styles = useStyles();
   const library = useLibrary();
-  const article = useLatestProgress(useIsFocused());
-  if (!article) return null;
-  const title = `${library.lawOf(article).shortTitle} · ${article.label}`;
-  const snippet = excerpt(article.text);
+  const isFocused = useIsFocused();
+  const resumptions = useResumptions(
+    useLatestProgress(isFocused),
+    useLatestScrollPlace(isFocused),
+  );
+  if (resumptions.length === 0) return null;
   return (
-    <Tappable
-      label={spoken(ui.library.continueReading, title, snippet)}
-      onPress={() => onOpen(article.id)}
-      style={[styles.card, styles.continueCard]}
-    >
-      <AppText variant="caption" tone="accent">
-        {ui.library.continueReading}
-      </AppText>
-      <AppText variant="strong">{title}</AppText>
-      <AppText variant="snippet" tone="muted">
-        {snippet}
-      </AppText>
-    </Tappable>
+    <View style={styles.card}>
+      <View style={styles.rows}>
+        {resumptions.map(({ title, article, resume }) => (
+          <ArticleRow
+            key={title}
+            article={article}
+            overline={title}
+            label={`${library.lawOf(article).shortTitle} · ${article.label}`}
+            inset={CARD_INSET}
+            onPress={resume}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
-export function LibraryScreen({
-  navigation,
-}: ScreenProps<'Library'>): ReactElement {
+export function LibraryScreen(): ReactElement {
+  const open = useOpen();
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const styles = useStyles();
   const { laws, meta } = useLibrary();
   const [showsDisclaimer, setShowsDisclaimer] = useState(false);
   const closeDisclaimer = (): void => setShowsDisclaimer(false);
   return (
     <>
-      <ScrollView>
+      <ScrollView ref={page}>
         <TabHeader title={ui.tabs.library} />
         <View style={styles.content}>
           <AppText tone="muted">
             {ui.library.summary(laws.length, meta.totalArticles)}
           </AppText>
-          <ContinueCard
-            onOpen={articleId => navigation.navigate('Reader', { articleId })}
-          />
+          <ContinueCard />
           <View style={styles.card}>
             {laws.map((law, index) => (
               <LawRow
                 key={law.id}
                 law={law}
                 isFirst={index === 0}
-                onPress={() =>
-                  navigation.navigate('Contents', { lawId: law.id })
-                }
+                onPress={() => open.contents({ lawId: law.id })}
               />
             ))}
           </View>
@@ -101,7 +100,8 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  continueCard: { gap: 2, padding: GUTTER },
+  // The card's border stands in for the first row's.
+  rows: { marginTop: -1 },
   footer: { alignItems: 'center', paddingVertical: 8 },
   footnote: { textAlign: 'center' },
 }));

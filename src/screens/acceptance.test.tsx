@@ -3,6 +3,7 @@ import { Dimensions, useColorScheme } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {
   control,
+  expectExpanded,
   expectHeading,
   jumpTo,
   labels,
@@ -194,7 +195,7 @@ describeRealText('the specification', () => {
     await press(/^劳动合同法/);
     check('劳动合同法');
     await press(/^第一章 总则，第1–6条，第1级/);
-    expect(control(/^第一章/)).toBeExpanded();
+    expectExpanded(/^第一章/);
     await press(/^第二条/);
     check('第二条');
     expect(environment.platform.announced).toContain(

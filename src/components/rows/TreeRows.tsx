@@ -1,62 +1,61 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { articleRange, spoken } from '../../utils/format';
 import type { Article, TocNode } from '../../utils/statute/entities';
-import { articleRange, excerpt, spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { MotionView } from '../platform/motion';
-import { Reveal } from '../Reveal';
+import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { GUTTER, MOTION_MS } from '../theme/tokens';
+import { ArticleRow } from './ArticleRow';
 
-const SNIPPET_LENGTH = 18;
+/** On a narrower screen, a range beside the title would leave the title a few characters a line. */
+const RANGE_BESIDE_FROM = 350;
 const TURNING: object = {
   transitionProperty: 'transform',
   transitionDuration: `${MOTION_MS}ms`,
 };
 
-function useIndent(depth: number): { paddingLeft: number } {
-  return { paddingLeft: 12 + depth * (useTheme().isCramped ? 6 : GUTTER) };
+function useIndent(depth: number): number {
+  return 12 + depth * (useTheme().isCramped ? 6 : 12);
 }
 
-interface RowProps {
-  depth: number;
-  /** Its parent has just been expanded. */
-  isEntering: boolean;
-}
-
-interface NodeRowProps extends RowProps {
+interface NodeRowProps {
   node: TocNode;
+  depth: number;
   isExpanded: boolean;
   /** It is the node that the user came here for. */
   isSought: boolean;
   /** Only the row just pressed turns its arrow, or recycled rows would while scrolling. */
   isAnimated: boolean;
-  onToggle(node: TocNode): void;
+  /** `opening` is the row's view, unless the press closes it. */
+  onToggle(node: TocNode, opening: View | null): void;
+  onRead(node: TocNode): void;
 }
 
 export const NodeRow = memo(function NodeRow({
   node,
   depth,
-  isEntering,
   isExpanded,
   isSought,
   isAnimated,
   onToggle,
+  onRead,
 }: NodeRowProps): ReactElement {
   const styles = useStyles();
-  const { isCramped } = useTheme();
-  const isStill = useReducedMotion() || !isAnimated;
+  const { isCramped, columnWidth, fontScale } = useTheme();
+  const row = useRef<View>(null);
+  const isStacked = columnWidth / fontScale < RANGE_BESIDE_FROM;
   const range = articleRange(node);
   const words = (
     <>
       <AppText
         variant={depth === 0 ? 'strong' : 'body'}
         tone={isSought ? 'accent' : 'text'}
-        style={!isCramped && styles.words}
+        style={!isStacked && styles.words}
       >
         {node.title}
       </AppText>
@@ -66,77 +65,84 @@ export const NodeRow = memo(function NodeRow({
     </>
   );
   return (
-    <Reveal from={isEntering ? 'above' : undefined}>
+    <View ref={row} style={[styles.row, !isCramped && styles.sideBySide]}>
       <Tappable
         label={spoken(node.title, range, ui.contents.level(depth))}
-        aria-expanded={isExpanded}
-        onPress={() => onToggle(node)}
-        style={[styles.row, styles.node, useIndent(depth)]}
+        {...expandedState(isExpanded)}
+        onPress={() => onToggle(node, isExpanded ? null : row.current)}
+        style={[
+          styles.node,
+          !isCramped && styles.words,
+          { paddingLeft: useIndent(depth) },
+        ]}
       >
         <MotionView
           style={[
             styles.arrow,
             isCramped && styles.largeArrow,
             isExpanded && styles.turned,
-            !isStill && styles.turning,
+            isAnimated && styles.turning,
           ]}
         />
-        {isCramped ? <View style={styles.words}>{words}</View> : words}
+        {isStacked ? <View style={styles.words}>{words}</View> : words}
       </Tappable>
-    </Reveal>
+      <Tappable
+        label={spoken(ui.contents.read, node.title)}
+        onPress={() => onRead(node)}
+        style={[styles.read, isCramped && styles.readBelow]}
+      >
+        <AppText variant="small" tone="accent">
+          {ui.contents.read}
+        </AppText>
+      </Tappable>
+    </View>
   );
 });
 
-interface ArticleRowProps extends RowProps {
+interface LeafRowProps {
   article: Article;
+  depth: number;
   isCurrent: boolean;
+  isFavorite: boolean;
   onOpen(page: { articleId: string }): void;
 }
 
-export const ArticleRow = memo(function ArticleRow({
-  article,
+export const LeafRow = memo(function LeafRow({
   depth,
-  isEntering,
-  isCurrent,
   onOpen,
-}: ArticleRowProps): ReactElement {
-  const styles = useStyles();
-  const snippet = excerpt(article.text, SNIPPET_LENGTH);
+  ...row
+}: LeafRowProps): ReactElement {
   return (
-    <Reveal from={isEntering ? 'above' : undefined}>
-      <Tappable
-        label={spoken(
-          article.label,
-          isCurrent && ui.contents.current,
-          snippet,
-          ui.contents.level(depth),
-        )}
-        onPress={() => onOpen({ articleId: article.id })}
-        style={[
-          styles.row,
-          isCurrent && styles.current,
-          useIndent(depth + 0.625),
-        ]}
-      >
-        <AppText variant="label" tone="accent">
-          {article.label}
-        </AppText>
-        <AppText variant="rowSnippet" tone="muted">
-          {snippet}
-        </AppText>
-      </Tappable>
-    </Reveal>
+    <ArticleRow
+      {...row}
+      lines={1}
+      indent={useIndent(depth + 1)}
+      spokenNote={ui.contents.level(depth)}
+      onPress={() => onOpen({ articleId: row.article.id })}
+    />
   );
 });
 
+/** Lies over the list's top edge, and names the chapter and section at the end of `path`. */
+export function PinnedHeading({ path }: { path: TocNode[] }): ReactElement {
+  const styles = useStyles();
+  const titles = path
+    .slice(path.findIndex(node => node.level === 'chapter'))
+    .map(node => node.title);
+  return (
+    <AppText testID="pinned-heading" variant="barChip" style={styles.pinned}>
+      {titles.join(' › ')}
+    </AppText>
+  );
+}
+
 const useStyles = themedStyles(colors => ({
   row: {
-    paddingRight: GUTTER,
-    paddingVertical: 9,
     borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  sideBySide: { flexDirection: 'row' },
   node: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -157,6 +163,18 @@ const useStyles = themedStyles(colors => ({
   largeArrow: { width: 14, height: 14 },
   turned: { transform: [{ rotate: '45deg' }] },
   turning: TURNING,
-  current: { backgroundColor: colors.softAccent },
   words: { flex: 1 },
+  read: { paddingLeft: 12, paddingRight: GUTTER },
+  readBelow: { alignSelf: 'flex-end' },
+  pinned: {
+    position: 'absolute',
+    zIndex: 1,
+    width: '100%',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 7,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+    fontWeight: '700',
+  },
 }));

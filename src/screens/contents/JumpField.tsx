@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { GUTTER } from '../../components/theme/tokens';
 import { useActions } from '../../store';
 import { useJump } from '../../store/searchJump';
 import type { Law } from '../../utils/statute/entities';
@@ -34,7 +35,7 @@ export function JumpField({ law, onJump }: JumpFieldProps): ReactElement {
   };
 
   return (
-    <View>
+    <>
       <View style={styles.row}>
         <TextField
           label={ui.contents.jumpLabel}
@@ -59,11 +60,16 @@ export function JumpField({ law, onJump }: JumpFieldProps): ReactElement {
           {error}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  error: { paddingTop: 6, paddingHorizontal: 4 },
+  row: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+  },
+  error: { paddingTop: 6, paddingHorizontal: GUTTER + 4 },
 });

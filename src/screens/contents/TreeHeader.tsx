@@ -1,42 +1,52 @@
-import { memo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
 import { GUTTER } from '../../components/theme/tokens';
-import type { Article, Law } from '../../utils/statute/entities';
+import { useProgress, useScrollPlace } from '../../store';
+import type { Law } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
-import type { StackParams } from '../navigation/routes';
+import { useOpen } from '../navigation/useOpen';
+import { useResumptions } from '../useResumptions';
 import { JumpField } from './JumpField';
 
 interface TreeHeaderProps {
   law: Law;
-  current?: Article;
   isAllExpanded: boolean;
-  onOpen(page: StackParams['Reader']): void;
   onToggleAll(): void;
 }
 
 /** The controls that scroll away above the tree. */
-export const TreeHeader = memo(function TreeHeader({
+export function TreeHeader({
   law,
-  current,
   isAllExpanded,
-  onOpen,
   onToggleAll,
 }: TreeHeaderProps): ReactElement {
+  const open = useOpen();
+  const isFocused = useIsFocused();
+  const resumptions = useResumptions(
+    useProgress(law.id, isFocused),
+    useScrollPlace(law.id, isFocused),
+  );
   return (
     <>
-      <View style={styles.controls}>
-        <JumpField law={law} onJump={onOpen} />
-        {current && (
-          <Button
-            look="soft"
-            title={`${ui.library.continueReading} ${current.label}`}
-            onPress={() => onOpen({ articleId: current.id })}
-          />
-        )}
-      </View>
+      <JumpField law={law} onJump={open.reader} />
+      {resumptions.length > 0 && (
+        <View style={styles.resumptions}>
+          {resumptions.map(({ title, article, resume }) => (
+            <Button
+              key={title}
+              look="soft"
+              variant="small"
+              title={ui.contents.resumeAt(title, article.number)}
+              label={`${title} ${article.label}`}
+              onPress={resume}
+              style={styles.resumption}
+            />
+          ))}
+        </View>
+      )}
       <SectionHeader title={ui.contents.heading}>
         <Button
           look="plain"
@@ -48,8 +58,15 @@ export const TreeHeader = memo(function TreeHeader({
       </SectionHeader>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
+  resumptions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+  },
+  resumption: { flexGrow: 1, paddingHorizontal: 8 },
 });

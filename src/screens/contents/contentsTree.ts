@@ -7,42 +7,32 @@ export type TreeRow = {
   parentId: string | null;
 } & ({ kind: 'node'; node: TocNode } | { kind: 'article'; article: Article });
 
-/** A law's whole tree, flattened in reading order. */
-export function treeRows(library: Library, lawId: string): TreeRow[] {
-  const articlesByNode = new Map<string, Article[]>();
-  for (const article of library.articles) {
-    if (article.lawId !== lawId) continue;
-    const siblings = articlesByNode.get(article.tocNodeId);
-    if (siblings) siblings.push(article);
-    else articlesByNode.set(article.tocNodeId, [article]);
-  }
-  return library.tocNodes
-    .filter(node => node.lawId === lawId)
-    .flatMap((node): TreeRow[] => {
-      const { id, parentId } = node;
-      const depth = library.pathTo(parentId).length;
-      return [
-        { kind: 'node', key: id, depth, parentId, node },
-        ...(articlesByNode.get(id) ?? []).map((article): TreeRow => ({
-          kind: 'article',
-          key: article.id,
-          depth: depth + 1,
-          parentId: id,
-          article,
-        })),
-      ];
-    });
-}
-
-/** The rows whose every ancestor is expanded. */
+/** The rows of one law's nodes whose every ancestor is expanded, in reading order. */
 export function visibleRows(
-  rows: readonly TreeRow[],
+  library: Library,
+  nodes: readonly TocNode[],
   expanded: ReadonlySet<string>,
 ): TreeRow[] {
-  const showsChildren = new Set<string | null>([null]);
-  return rows.filter(row => {
-    if (!showsChildren.has(row.parentId)) return false;
-    if (expanded.has(row.key)) showsChildren.add(row.key);
-    return true;
-  });
+  const rows: TreeRow[] = [];
+  const depthUnder = new Map<string | null, number>([[null, 0]]);
+  for (const node of nodes) {
+    const { id, lawId, parentId } = node;
+    const depth = depthUnder.get(parentId);
+    if (depth === undefined) continue;
+    rows.push({ kind: 'node', key: id, depth, parentId, node });
+    if (!expanded.has(id)) continue;
+    depthUnder.set(id, depth + 1);
+    let article = library.articleByNumber(lawId, node.firstArticleNo);
+    while (article?.tocNodeId === id) {
+      rows.push({
+        kind: 'article',
+        key: article.id,
+        depth: depth + 1,
+        parentId: id,
+        article,
+      });
+      article = library.articleByNumber(lawId, article.number + 1);
+    }
+  }
+  return rows;
 }

@@ -1,77 +1,61 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useLibrary } from '../../store';
-import { treeRows, visibleRows } from './contentsTree';
-import type { TreeRow } from './contentsTree';
-import type { Article, TocNode } from '../../utils/statute/entities';
+import type { Article } from '../../utils/statute/entities';
 import type { StackParams } from '../navigation/routes';
+import { visibleRows } from './contentsTree';
+import type { TreeRow } from './contentsTree';
 
-type Arrival = StackParams['Contents'];
+export type Arrival = StackParams['Contents'];
 
 interface TreeState {
   arrival: Arrival;
+  /** How many times the user has been led here. */
+  arrivals: number;
   expanded: ReadonlySet<string>;
   /** The node that the user last pressed; it and its children animate. */
   toggledId?: string;
 }
 
-interface Tree {
+export interface Tree extends TreeState {
   rows: TreeRow[];
-  expanded: ReadonlySet<string>;
-  toggledId?: string;
   isAllExpanded: boolean;
-  toggle(node: TocNode): void;
+  toggle(nodeId: string): void;
   toggleAll(): void;
 }
 
-/** Each arrival, a new `params` object, opens the way to its node and to the current article. */
-export function useTree(arrival: Arrival, current: Article | undefined): Tree {
+/** Each arrival, a new `params` object, opens the way to its node and to the marked article. */
+export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
   const library = useLibrary();
-  const allRows = useMemo(
-    () => treeRows(library, arrival.lawId),
-    [library, arrival.lawId],
-  );
-  const nodeIds = useMemo(
-    () => allRows.filter(row => row.kind === 'node').map(row => row.key),
-    [allRows],
-  );
+  const nodes = library.tocNodes.filter(node => node.lawId === arrival.lawId);
 
-  const arrive = (expanded: Iterable<string>): TreeState => {
-    const sought = [arrival.nodeId, current?.tocNodeId].flatMap(id =>
-      library.pathTo(id ?? null),
-    );
+  const arrive = (before?: TreeState): TreeState => {
+    const sought = [arrival.nodeId, marked?.tocNodeId]
+      .flatMap(id => library.pathTo(id ?? null))
+      .map(node => node.id);
     return {
       arrival,
-      expanded: new Set([...expanded, ...sought.map(node => node.id)]),
+      arrivals: (before?.arrivals ?? 0) + 1,
+      expanded: new Set([...(before?.expanded ?? []), ...sought]),
     };
   };
-  const [stored, setState] = useState(() => arrive([]));
-  const state = stored.arrival === arrival ? stored : arrive(stored.expanded);
-  if (state !== stored) setState(state);
-  const { expanded, toggledId } = state;
+  const [state, setState] = useState<TreeState>(arrive);
+  if (state.arrival !== arrival) setState(arrive(state));
 
-  const toggle = useCallback(
-    ({ id }: TocNode) =>
-      setState(before => {
-        const after = new Set(before.expanded);
-        if (!after.delete(id)) after.add(id);
-        return { ...before, expanded: after, toggledId: id };
-      }),
-    [],
-  );
+  const toggle = (nodeId: string): void =>
+    setState(before => {
+      const expanded = new Set(before.expanded);
+      if (!expanded.delete(nodeId)) expanded.add(nodeId);
+      return { ...before, expanded, toggledId: nodeId };
+    });
 
-  const isAllExpanded = nodeIds.every(id => expanded.has(id));
-  const toggleAll = useCallback(
-    () =>
-      setState({ arrival, expanded: new Set(isAllExpanded ? [] : nodeIds) }),
-    [arrival, isAllExpanded, nodeIds],
-  );
+  const isAllExpanded = nodes.every(node => state.expanded.has(node.id));
+  const toggleAll = (): void =>
+    setState(before => ({
+      ...before,
+      expanded: new Set(isAllExpanded ? [] : nodes.map(node => node.id)),
+      toggledId: undefined,
+    }));
 
-  return {
-    rows: useMemo(() => visibleRows(allRows, expanded), [allRows, expanded]),
-    expanded,
-    toggledId,
-    isAllExpanded,
-    toggle,
-    toggleAll,
-  };
+  const rows = visibleRows(library, nodes, state.expanded);
+  return { ...state, rows, isAllExpanded, toggle, toggleAll };
 }

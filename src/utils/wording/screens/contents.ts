@@ -10,6 +10,7 @@ export const contentsWords = {
     expanded: '已展开',
     collapsed: '已收起',
     level: (depth: number): string => `第${depth + 1}级`,
-    current: '当前条文',
+    read: '通读',
+    resumeAt: (way: string, number: number): string => `${way} · 第${number}条`,
   },
 } as const;

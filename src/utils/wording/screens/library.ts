@@ -5,6 +5,7 @@ export const libraryWords = {
     lawFacts: (articles: number, version: string): string =>
       `${articles} 条 · ${version}`,
     continueReading: '继续阅读',
+    continueScroll: '接着通读',
     footer: '非官方离线快照，不构成法律意见',
   },
   lawInfo: {
@@ -18,6 +19,9 @@ export const libraryWords = {
     link: '来源链接',
     summary: '内容摘要',
     history: '制定与修改',
+    aids: '阅读辅助',
+    aidsNote:
+      '条号后的小标题、指向定义的链接、新旧条号的对应和指向其他法律的提示，均由模型编写，仅供参考，不是法律的组成部分。',
     snapshot: (date: string): string =>
       `本文本是获取于${date}的离线快照，可能未反映此后的修订，请以官方现行文本为准。`,
     confirm: '在浏览器中打开来源链接？',
