@@ -6,6 +6,7 @@ import {
   makeProject,
   notFound,
   serveSample,
+  type Responder,
 } from '../../testing/contentFixtures';
 import { chooseSource, type SourceOptions } from './chooseSource';
 
@@ -90,4 +91,43 @@ test('the cache is verified too', async () => {
   const { path } = (await choose()).sources[0]!.files[0]!;
   editFile(path, text => text.slice(0, 100));
   await expect(choose()).rejects.toThrow(`${path} is not the pinned text`);
+});
+
+describe("a folder without the earlier laws' files", () => {
+  async function setUpWithout(respond: Responder) {
+    const { choose, textDir, ...rest } = await setUp(respond);
+    rmSync(join(textDir, 'candle.md'));
+    const chooseFolder = (requireEarlierText = false) =>
+      choose({ statuteDir: textDir, requireEarlierText });
+    return { ...rest, chooseFolder };
+  }
+
+  test('is completed by download', async () => {
+    const { chooseFolder, requests } = await setUpWithout(deliver);
+    expect((await chooseFolder()).earlierSources).toHaveLength(1);
+    expect(requests).toEqual(['/candle.md']);
+  });
+
+  test.each<[string, Responder]>([
+    ['No address delivered candle.md', notFound],
+    ['candle.md is not the pinned text', response => response.end('登录页')],
+  ])('builds unless they are required: %s', async (reason, respond) => {
+    const { chooseFolder, logged } = await setUpWithout(respond);
+    expect(await chooseFolder()).toMatchObject({
+      isSample: false,
+      earlierLaws: [{ id: 'sample-candle-1995' }],
+      earlierSources: [],
+    });
+    expect(logged.at(-1)).toContain(reason);
+    expect(logged.at(-1)).toContain('not the old wording');
+    await expect(chooseFolder(true)).rejects.toThrow(reason);
+  });
+});
+
+test("a changed character in the folder's earlier law is an error", async () => {
+  const { choose, textDir } = await setUp();
+  editFile(join(textDir, 'candle.md'), text => text.replace('火柴', '火石'));
+  await expect(choose({ statuteDir: textDir })).rejects.toThrow(
+    'candle.md is not the pinned text',
+  );
 });

@@ -1,6 +1,6 @@
 import type { Font } from 'fontkit';
 import { join } from 'node:path';
-import { statutes } from '../../testing/statutes';
+import { earlierTexts, statutes } from '../../testing/statutes';
 
 // fontkit is an ES module. Node's own require loads it at once; Jest would transpile it first.
 const nodeRequire = process
@@ -17,6 +17,7 @@ const titles = [
   Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index)),
 ];
 const body = [
+  Object.values(earlierTexts).join().split('\n'),
   articles.map(article => article.text.split('\n')),
   laws.map(law => [law.summary, law.history]),
   '…“”·–—›',

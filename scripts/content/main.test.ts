@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   editFile,
@@ -63,4 +63,24 @@ test('overlapping runs agree, the next does nothing, and a change in content/ is
   editFile(join(contentDir, 'everyday-words.txt'), () => '风筝 | 纸鸢\n');
   expect((await build()).stderr).not.toContain('fonts');
   expect(JSON.stringify(output('search-index.json'))).toContain('风筝');
+});
+
+test("today's laws build to the same bytes without the earlier text, but not in CI", async () => {
+  const { run, output, textDir } = await setUp();
+  await run([], { STATUTE_DIR: textDir });
+  const whole = output('statutes.json');
+  expect(output('earlier-texts.json')['sample-candle-1995']).toHaveLength(5);
+
+  rmSync(join(textDir, 'candle.md'));
+  const stderr = expect.stringContaining('earlier laws is not available');
+  expect(await run([], { STATUTE_DIR: textDir })).toMatchObject({
+    code: 0,
+    stderr,
+  });
+  expect(output('statutes.json')).toEqual(whole);
+  expect(output('earlier-texts.json')).toEqual({});
+  expect(await run([], { STATUTE_DIR: textDir, CI: 'true' })).toMatchObject({
+    code: 1,
+    stderr,
+  });
 });

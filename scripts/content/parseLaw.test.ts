@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { CONTENT_DIR } from '../../testing/contentFixtures';
 import { readSample } from './chooseSource';
 import { decodeText } from './files';
-import { parseLaw } from './parseLaw';
+import { parseLaw, readLaw } from './parseLaw';
 
-const { sources } = readSample(CONTENT_DIR);
+const { sources, earlierSources } = readSample(CONTENT_DIR);
 const [lantern, kite] = sources.map(parseLaw);
 
 function parseLines(lines: string[], articleCount = 2) {
@@ -12,6 +12,11 @@ function parseLines(lines: string[], articleCount = 2) {
     law: { ...sources[1]!.law, articleCount },
     files: [{ path: 'law.md', text: lines.join('\n') }],
   });
+}
+
+function wordingOf(source: Parameters<typeof readLaw>[0]) {
+  const { history, blocks } = readLaw(source);
+  return [history, blocks.map(block => ({ ...block, at: '' }))];
 }
 
 const CHAPTER = '## 第一章　总则';
@@ -98,7 +103,7 @@ test('line ends, a byte-order mark, blank lines and outer spaces change nothing'
     .map(parts => parts.join(''));
   fc.assert(
     fc.property(
-      fc.constantFrom(...sources),
+      fc.constantFrom(...sources, ...earlierSources),
       fc.constantFrom('', '\uFEFF', '\n'),
       fc.infiniteStream(lineBreak),
       (source, start, breaks) => {
@@ -106,7 +111,7 @@ test('line ends, a byte-order mark, blank lines and outer spaces change nothing'
           const saved = start + text.replace(/\n+/g, () => breaks.next().value);
           return { path, text: decodeText(Buffer.from(saved)) };
         });
-        expect(parseLaw({ ...source, files })).toEqual(parseLaw(source));
+        expect(wordingOf({ ...source, files })).toEqual(wordingOf(source));
       },
     ),
     { seed: 1, numRuns: 50 },
@@ -150,7 +155,10 @@ test.each([
   '## 附件',
   '第二章　没有井号',
   '第二条　没有星号。',
-  '**第一条之一**　丙。',
+  '- 没有项号的列表。',
+  '**加粗的一行**',
+  '> （2001年1月1日通过）',
+  '在逗号后折断，',
   '参见[别处](x)。',
   '<!-- 注释 -->',
   '---',
@@ -169,4 +177,53 @@ test('an article does not run on into the next file', () => {
   expect(() => parseLaw({ law, files: [...files, next] })).toThrow(
     'next.md:1: cannot place',
   );
+});
+
+test.each([
+  '**第一条之一**　丙。',
+  '- **第一条之一**　　丙。',
+  '**第一条**之一　丙。',
+  '第一条之一　丙。',
+])('%s is refused for its number', line => {
+  expect(() => parseLines([CHAPTER, FIRST, line, SECOND])).toThrow(
+    /^law.md:3: .*第…条之一 is not supported/,
+  );
+});
+
+describe('a file written as lists', () => {
+  test('gives articles without bullets, and the history in entries', () => {
+    const { texts, history } = readLaw(earlierSources[0]!);
+    expect(texts[1]).toBe(
+      '点烛人应当随身携带下列物品：\n（一）一架梯子；\n（二）一盒火柴；\n（三）两块软布。\n点烛人未携带梯子的，可以请长颈鹿帮忙。',
+    );
+    expect(history).toEqual([
+      '1990年1月1日云上镇虚构议事会第一次会议通过',
+      expect.stringMatching(/^根据1995年5月5日.*修正$/),
+    ]);
+  });
+
+  test('reads as the other shape does', () => {
+    const contents = ['## 目　　录', '- 第一章　　总　　则', '---'];
+    expect(
+      parseLines([
+        '**示例云上镇纸鸢法**',
+        ...contents,
+        CHAPTER,
+        `- ${FIRST}`,
+        '  - （一）丙。',
+        `- ${SECOND}`,
+      ]),
+    ).toEqual(parseLines([CHAPTER, FIRST, '（一）丙。', SECOND]));
+  });
+
+  test('loses no article that follows 目录 at once', () => {
+    const lines = ['## 目录', '- 第一章　总则', `- ${FIRST}`, `- ${SECOND}`];
+    expect(parseLines(lines).articles).toHaveLength(2);
+  });
+
+  test("is refused under another law's title", () => {
+    expect(() => parseLines(['**别的法**', CHAPTER, FIRST, SECOND])).toThrow(
+      "the lock file's title is 示例云上镇纸鸢法",
+    );
+  });
 });

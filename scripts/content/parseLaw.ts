@@ -26,7 +26,7 @@ export interface ParsedLaw {
 type Block = Located<Heading | ArticleStart>;
 
 const HISTORY_ENTRY = /^(根据)?\d{4}年\d{1,2}月\d{1,2}日/;
-const ENDS_IN_PUNCTUATION = /\p{P}$/u;
+const CLOSING_PUNCTUATION = /[。；：？！.;:?!\p{Pe}\p{Pf}]$/u;
 /** Every article needs a node, and short laws have no headings. */
 const WHOLE_TEXT: Heading = {
   kind: 'heading',
@@ -59,12 +59,12 @@ function readHistory(
 }
 
 function wholeLine({ text, at }: Located<{ text: string }>): string {
-  return text === '' || ENDS_IN_PUNCTUATION.test(text)
+  return text === '' || CLOSING_PUNCTUATION.test(text)
     ? text
     : failToPlace(
         at,
         text,
-        'it ends without punctuation, as if cut or wrapped',
+        'it ends without closing punctuation, as if cut or wrapped',
       );
 }
 

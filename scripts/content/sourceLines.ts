@@ -40,9 +40,9 @@ const NUMERAL = '[零〇一二三四五六七八九十百千]+';
 const HEADING = new RegExp(`^(第(${NUMERAL})(分编|编|章|节))(.+)$`);
 const ARTICLE = new RegExp(`^\\*\\*(第(${NUMERAL})条)\\*\\*\\s*(.*)$`);
 const INSERTED_ARTICLE = new RegExp(
-  `^\\*\\*第${NUMERAL}条(\\*\\*)?之${NUMERAL}`,
+  `^[*]*第${NUMERAL}条[*\\s]*之${NUMERAL}([*\\s]|$)`,
 );
-const BULLET = new RegExp(`^- +(?=\\*\\*第|（${NUMERAL}）)`);
+const BULLET = new RegExp(`^-\\s+(?=\\*\\*第|（${NUMERAL}）)`);
 const BOLD_TITLE = /^\*\*([^第*][^*]*)\*\*$/;
 const BRACKETED_HISTORY = /^(?:> *)?（(.{4}年.{1,2}月.{1,3}日.*通过.*)）$/;
 const CONTENTS_HEADING = /^#+\s*目\s*录$/;
