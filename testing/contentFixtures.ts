@@ -9,7 +9,7 @@ import {
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { readSampleEarlierLaws, readSampleLaws } from '../scripts/content/lock';
 
 export const CONTENT_DIR = join(__dirname, '../content');
@@ -39,7 +39,7 @@ export async function serveSample(respond: Responder) {
   const requests: string[] = [];
   const server = createServer((request, response) => {
     requests.push(request.url!);
-    respond(response, readFileSync(join(SAMPLE_DIR, decodeURI(request.url!))));
+    respond(response, readFileSync(join(SAMPLE_DIR, basename(request.url!))));
   });
   await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
   cleanUps.push(() => server.close().closeAllConnections());

@@ -26,8 +26,8 @@ async function setUp(responders: Responder[], timeLimitMs = 4000) {
   const cacheDir = tempDir();
   const logged: string[] = [];
   const log = (message: string) => logged.push(message);
-  const download = () =>
-    downloadMissing(sampleFiles, { addresses, cacheDir, timeLimitMs, log });
+  const download = (files = sampleFiles) =>
+    downloadMissing(files, { addresses, cacheDir, timeLimitMs, log });
   return { servers, cacheDir, logged, download };
 }
 
@@ -85,4 +85,11 @@ test('wrong bytes are an error that names the file, whatever another address hol
   );
   await expect(attempt).rejects.not.toThrow(TextUnavailableError);
   expect(readdirSync(cacheDir)).toEqual([]);
+});
+
+test('escapes Chinese in an address, and not in the cache', async () => {
+  const { servers, cacheDir, download } = await setUp([deliver]);
+  await download([{ ...sampleFiles.at(-1)!, path: '法/kite.md' }]);
+  expect(servers[0]!.requests).toEqual(['/%E6%B3%95/kite.md']);
+  expect(readdirSync(cacheDir)).toEqual(['法']);
 });

@@ -6,6 +6,7 @@ import { EarlierFrame } from '../../components/earlier/EarlierFrame';
 import { Legend } from '../../components/earlier/Legend';
 import { BackHeader, SectionHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
+import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { Spinner } from '../../components/Spinner';
 import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary, useTextSize } from '../../store';
@@ -40,6 +41,7 @@ function ComparisonPage({
 }: ComparisonPageProps): ReactElement {
   const open = useOpen();
   const textSize = useTextSize();
+  const { scrollProps } = useKeptPlace();
   const words = useSuccessionWords(earlier.law);
   const { status, retry, successors, comparison } = useComparison(
     earlier,
@@ -49,7 +51,7 @@ function ComparisonPage({
   return (
     <>
       <BackHeader title={earlierWords.title} onBack={open.back} />
-      <ScrollView testID="comparison" tabIndex={0}>
+      <ScrollView testID="comparison" tabIndex={0} {...scrollProps}>
         <EarlierFrame
           title={words.article(earlier.number)}
           status={words.status}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/reader/ChipGroup';
 import { useLibrary } from '../../store';
 import { usePredecessors } from '../../store/earlierLaws';
 import { spoken } from '../../utils/format';
@@ -21,35 +20,23 @@ interface PredecessorsProps {
 export function Predecessors({
   article,
   onCompare,
-}: PredecessorsProps): ReactElement | null {
+}: PredecessorsProps): ReactElement {
   const today = useLibrary().lawOf(article);
   const predecessors = usePredecessors(article);
-  if (predecessors.length === 0) return null;
   return (
-    <View style={styles.section}>
-      <AppText variant="caption" tone="muted" headingLevel={2}>
-        {earlierWords.predecessors}
-      </AppText>
-      <View style={styles.chips}>
-        {predecessors.map(({ id, law, number }) => {
-          const title = successionWords(law, today).formerly(number);
-          return (
-            <Chip
-              key={id}
-              title={title}
-              label={spoken(title, earlierWords.compare)}
-              onPress={() =>
-                onCompare({ earlierId: id, articleId: article.id })
-              }
-            />
-          );
-        })}
-      </View>
-    </View>
+    <ChipGroup title={earlierWords.predecessors}>
+      {predecessors.map(({ id, law, number }, index) => {
+        const title = successionWords(law, today).formerly(number);
+        return (
+          <Chip
+            // By position, so that a page turn reuses the views.
+            key={index}
+            title={title}
+            label={spoken(title, earlierWords.compare)}
+            onPress={() => onCompare({ earlierId: id, articleId: article.id })}
+          />
+        );
+      })}
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingTop: 20 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});
