@@ -55,7 +55,9 @@ export function Sheet({
     >
       <View
         style={[
-styles.scrim, !isClear && styles.dimmed,          {
+          styles.scrim,
+          !isClear && styles.dimmed,
+          {
             paddingTop: insets.top + 32,
             paddingLeft: insets.left,
             paddingRight: insets.right,
@@ -72,7 +74,11 @@ styles.scrim, !isClear && styles.dimmed,          {
         <Reveal
           from="below"
           onAccessibilityEscape={onClose}
-          style={[styles.panel, isClear && styles.raised, { paddingBottom: insets.bottom + GUTTER }]}
+          style={[
+            styles.panel,
+            isClear && styles.raised,
+            { paddingBottom: insets.bottom + GUTTER },
+          ]}
         >
           {/* Focus starts here, on the title. */}
           <View tabIndex={-1} style={styles.header}>
@@ -95,8 +101,8 @@ styles.scrim, !isClear && styles.dimmed,          {
 
 const useStyles = themedStyles(colors => ({
   scrim: { flex: 1, justifyContent: 'flex-end' },
- dimmed: { backgroundColor: colors.scrim },
- raised: { boxShadow: `0 0 16px ${colors.scrim}` },
+  dimmed: { backgroundColor: colors.scrim },
+  raised: { boxShadow: `0 0 16px ${colors.scrim}` },
   panel: {
     ...column,
     flexShrink: 1,

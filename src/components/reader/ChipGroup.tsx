@@ -8,11 +8,19 @@ interface ChipGroupProps {
 }
 
 /** Chips under a heading, or nothing where there are none. */
-export function ChipGroup({ title, children }: ChipGroupProps): ReactElement | null {
+export function ChipGroup({
+  title,
+  children,
+}: ChipGroupProps): ReactElement | null {
   if (children.length === 0) return null;
   return (
     <>
-      <AppText variant="caption" tone="muted" headingLevel={2} style={styles.heading}>
+      <AppText
+        variant="caption"
+        tone="muted"
+        headingLevel={2}
+        style={styles.heading}
+      >
         {title}
       </AppText>
       <View style={styles.chips}>{children}</View>

@@ -1,16 +1,18 @@
-import { useRef } from 'react';
-import type { ComponentPropsWithRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { useLayoutEffect, useRef } from 'react';
+import type { ComponentPropsWithRef, RefObject } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { useTheme } from '../theme/Theme';
 
 /** A place this far down the view needs no scrolling. */
 const IN_VIEW = 0.75;
 /** Low enough to clear a pinned heading. */
 const LANDS_AT = 0.4;
 
-interface Layout {
+interface Place {
   viewHeight?: number;
-  contentHeight?: number;
   soughtY?: number;
+  /** How much of the content lies above the view, once it has scrolled. */
+  share?: number;
 }
 
 interface KeptPlace {
@@ -19,57 +21,43 @@ interface KeptPlace {
   toTop(): void;
 }
 
-/**
- * Keeps a scroll view of statute text at its place through every new layout: at the sought words
- * until it has scrolled, and then at the same share of its length. No layout counts as the last,
- * since they come in any order and an Android sheet first has no size.
- */
-export function useKeptPlace(): KeptPlace {
+/** Brings the sought words into a scroll view, and keeps its place when the text's size or width changes. */
+export function useKeptPlace(textSize = 1): KeptPlace {
+  const { columnWidth, fontScale } = useTheme();
   const view = useRef<ScrollView>(null);
-  const layout = useRef<Layout>({});
-  const scrolled = useRef<{ y: number; share?: number }>({ y: 0 });
+  const content = useRef<View>(null);
+  const place = useRef<Place>({});
 
-  const scrollTo = (y: number): void => {
-    if (Math.abs(y - scrolled.current.y) < 1) return;
-    scrolled.current.y = y;
+  useLayoutEffect(() => {
+    const { share } = place.current;
+    if (!share) return;
+    content.current?.measure((_x, _y, _width, height) => view.current?.scrollTo({ y: share * height, animated: false }));
+  }, [columnWidth, fontScale, textSize]);
+
+  // No layout counts as the last: they come in any order, and an Android sheet first has no size.
+  const learn = (fact: Place): void => {
+    const { viewHeight, soughtY, share } = Object.assign(place.current, fact);
+    if (!viewHeight || soughtY === undefined || share !== undefined) return;
+    const y = soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0;
     view.current?.scrollTo({ y, animated: false });
-  };
-  const learn = (fact: Layout): void => {
-    const {
-      viewHeight,
-      contentHeight = 0,
-      soughtY,
-    } = Object.assign(layout.current, fact);
-    const { share } = scrolled.current;
-    if (share !== undefined) scrollTo(share * contentHeight);
-    else if (viewHeight && soughtY !== undefined)
-      scrollTo(
-        soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0,
-      );
   };
 
   return {
     scrollProps: {
       ref: view,
+      innerViewRef: content as RefObject<View>,
       // Android would scroll to partly visible selectable text when it is touched.
       scrollsChildToFocus: false,
       scrollEventThrottle: 16,
       onLayout: event => learn({ viewHeight: event.nativeEvent.layout.height }),
-      onContentSizeChange: (_, contentHeight) => learn({ contentHeight }),
       onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
-        scrolled.current.y = contentOffset.y;
-        // A move that comes with another length is the layout's doing, not the user's.
-        if (
-          Math.abs(contentSize.height - (layout.current.contentHeight ?? 0)) < 2
-        )
-          scrolled.current.share = contentOffset.y / contentSize.height;
+        place.current.share = contentOffset.y / contentSize.height;
       },
     },
     onSoughtLayout: soughtY => learn({ soughtY }),
     toTop: () => {
-      layout.current.soughtY = undefined;
-      scrolled.current.share = undefined;
-      scrollTo(0);
+      if (place.current.share) view.current?.scrollTo({ y: 0, animated: false });
+      place.current.share = 0;
     },
   };
 }

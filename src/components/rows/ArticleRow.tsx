@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { excerpt } from '../../utils/format';
-import { makeSnippet } from '../../utils/highlight';
+import { findHighlights, makeSnippet } from '../../utils/highlight';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Article } from '../../utils/statute/entities';
 import { useTheme } from '../theme/Theme';
@@ -11,10 +11,7 @@ import type { EntryRowProps } from './EntryRow';
 /** Fewer say nothing, so at large sizes a line of the snippet wraps. */
 const FEWEST_PER_LINE = 12;
 
-interface ArticleRowProps extends Omit<
-  EntryRowProps,
-  'title' | 'snippet'
-> {
+interface ArticleRowProps extends Omit<EntryRowProps, 'title' | 'snippet'> {
   article: Article;
   /** How many lines the snippet fills. */
   lines?: number;
@@ -46,12 +43,14 @@ export function ArticleRow({
   );
   // Each line leaves room for an ellipsis, or for a character that punctuation pulls down.
   const length = lines * (perLine - 1);
+  const { caption } = article;
   const cited = parts && splitParts(article.text)[parts[0] ?? 0];
   const text = article.text.slice(cited?.start);
   return (
     <EntryRow
-label={article.label} {...row}
-      title={article.caption}
+      label={article.label}
+      {...row}
+      title={terms ? { text: caption, marks: findHighlights(caption, terms) } : caption}
       snippet={
         terms ? makeSnippet(text, terms, length - 1) : excerpt(text, length)
       }

@@ -45,7 +45,8 @@ function marked(words: Words): ReactNode {
 
 /** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
 export function EntryRow({
- overline,  label,
+  overline,
+  label,
   title,
   context,
   snippet,
@@ -62,7 +63,8 @@ export function EntryRow({
   const entry = (
     <Tappable
       label={spoken(
- overline,        label,
+        overline,
+        label,
         plain(title),
         isCurrent && ui.reader.current,
         isFavorite && ui.reader.isFavorite,
@@ -79,7 +81,9 @@ export function EntryRow({
       ]}
     >
       <AppText variant="rowTitle">
-{overline !== undefined && <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>}
+        {overline !== undefined && (
+          <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>
+        )}
         {label !== undefined && <Text style={styles.label}>{`${label} `}</Text>}
         {marked(title)}
         {isFavorite && <Text style={styles.aside}> ★</Text>}

@@ -73,11 +73,17 @@ function Body({
       >
         {notice !== undefined && <Notice message={notice} />}
       </ArticleView>
-<ChipGroup title={ui.reader.citedBy}>
-{library.citedBy(article).map(citing => (
-<Chip key={citing.id} title={`${citing.label} ${citing.caption}`} label={spoken(citing.label, citing.caption, ui.reader.citesThis)} onPress={() => onCiting(citing, article)} />))}
-</ChipGroup>
-<Predecessors article={article} onCompare={open.comparison} />
+      <ChipGroup title={ui.reader.citedBy}>
+        {library.citedBy(article).map((citing, index) => (
+          <Chip
+            key={index}
+            title={`${citing.label} ${citing.caption}`}
+            label={spoken(citing.label, citing.caption, ui.reader.citesThis)}
+            onPress={() => onCiting(citing, article)}
+          />
+        ))}
+      </ChipGroup>
+      <Predecessors article={article} onCompare={open.comparison} />
       <Button
         look="plain"
         title={`${ui.reader.readOn} ›`}
@@ -91,7 +97,7 @@ function Body({
 
 export function ArticlePage(props: ArticlePageProps): ReactElement {
   const { position, open } = props;
-  const { scrollProps, onSoughtLayout, toTop } = useKeptPlace();
+  const { scrollProps, onSoughtLayout, toTop } = useKeptPlace(useTextSize());
   useEffect(() => position.subscribe(toTop), [position, toTop]);
   return (
     <ScrollView

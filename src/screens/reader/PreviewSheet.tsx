@@ -21,13 +21,13 @@ interface PreviewSheetProps extends Preview {
 export function PreviewSheet({
   title,
   passages,
- isHere,
+  isHere,
   onOpen,
   onClose,
 }: PreviewSheetProps): ReactElement {
   const styles = useStyles();
   const textSize = useTextSize();
-  const { scrollProps, onSoughtLayout } = useKeptPlace();
+  const { scrollProps, onSoughtLayout } = useKeptPlace(textSize);
   return (
     <Sheet
       title={title}
@@ -44,14 +44,16 @@ export function PreviewSheet({
             look="pinned"
             label={article.label}
             caption={article.caption}
-            accessory={!isHere && 
-              <Button
-                look="soft"
-                variant="barChip"
-                title={ui.reader.open}
-                label={ui.reader.open + article.label}
-                onPress={() => onOpen({ articleId: article.id, parts })}
-              />
+            accessory={
+              !isHere && (
+                <Button
+                  look="soft"
+                  variant="barChip"
+                  title={ui.reader.open}
+                  label={ui.reader.open + article.label}
+                  onPress={() => onOpen({ articleId: article.id, parts })}
+                />
+              )
             }
           />
         </View>,
@@ -73,7 +75,9 @@ const useStyles = themedStyles(colors => ({
     marginHorizontal: -GUTTER,
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
- marginBottom: 4, borderBottomWidth: 1, borderColor: colors.line,
+    marginBottom: 4,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.surface,
   },
 }));

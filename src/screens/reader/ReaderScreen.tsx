@@ -1,6 +1,5 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { IsShown } from '../../components/IsShown';
 import { useLibrary } from '../../store';
 import type { ScreenProps } from '../navigation/routes';
 import { useMirror } from '../navigation/useMirror';
@@ -12,7 +11,6 @@ import { ReadingView } from './ReadingView';
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const open = useOpen();
   const { start, onMove } = useMirror(route);
-  const isFocused = useIsFocused();
   const isLatest = useNavigationState(
     ({ routes }) =>
       routes.filter(({ name }) => name === route.name).pop()?.key === route.key,
@@ -20,13 +18,13 @@ export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const article = useLibrary().article(start.articleId);
   if (!article) return <NotFoundScreen />;
   return (
-    <IsShown value={isFocused}>
+    
       <ReadingView
         start={{ ...start, article }}
         isLatest={isLatest}
         open={open}
         onMove={onMove}
       />
-    </IsShown>
+    
   );
 }

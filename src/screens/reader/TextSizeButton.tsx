@@ -44,7 +44,7 @@ export function TextSizeButton(): ReactElement {
         </AppText>
       </Tappable>
       {isOpen && (
-        <Sheet title={words.title} onClose={() => setOpen(false)}>
+        <Sheet isClear title={words.title} onClose={() => setOpen(false)}>
           <View style={styles.steps}>
             <Step
               title={words.smaller}

@@ -17,7 +17,7 @@ export function useRecording(position: Position, isOn: boolean): void {
   }, [isOn, position, recordReading]);
 }
 
-/** Says where the user is, once the turning pauses. */
+/** Says where the user is. Of a quick run of turns it says the first and the last. */
 export function useAnnouncing(position: Position, isOn: boolean): void {
   const library = useLibrary();
   const { announce } = useActions();
@@ -30,11 +30,15 @@ export function useAnnouncing(position: Position, isOn: boolean): void {
         spoken(library.lawOf(article).shortTitle, ...path, article.label),
       );
     };
-    let timer = setTimeout(say);
-    const unsubscribe = position.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(say, PAUSE_MS);
-    });
+say();
+let turnedAt = -Infinity;
+let timer: ReturnType<typeof setTimeout> | undefined;
+const unsubscribe = position.subscribe(() => {
+ clearTimeout(timer);
+ if (Date.now() - turnedAt > PAUSE_MS) say();
+ else timer = setTimeout(say, PAUSE_MS);
+ turnedAt = Date.now();
+});
     return () => {
       clearTimeout(timer);
       unsubscribe();

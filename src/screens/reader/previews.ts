@@ -31,8 +31,15 @@ export function citedPreview(
   return { title: ui.reader.citedText, passages };
 }
 
-export function definitionPreview(library: Library, { term, definition, isDefinedHere }: Extract<Link, { kind: 'term' }>): Preview {
-  return { ...citedPreview(library, [definition]), title: ui.reader.definitionOf(term), isHere: isDefinedHere };
+export function definitionPreview(
+  library: Library,
+  { term, definition, isDefinedHere }: Extract<Link, { kind: 'term' }>,
+): Preview {
+  return {
+    ...citedPreview(library, [definition]),
+    title: ui.reader.definitionOf(term),
+    isHere: isDefinedHere,
+  };
 }
 
 export function citingPreview(article: Article, cited: Article): Preview {

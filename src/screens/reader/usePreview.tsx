@@ -24,7 +24,7 @@ export function usePreview(
   const close = (): void => setPreview(undefined);
   const follow = (link: Link): void => {
     if (link.kind === 'term') {
-setPreview(definitionPreview(library, link));
+      setPreview(definitionPreview(library, link));
     } else if ('targets' in link) {
       setPreview(citedPreview(library, link.targets));
     } else {

@@ -33,7 +33,8 @@ export function overlaps(a: Span, b: Span): boolean {
 
 /** An article's references and defined terms. */
 export function linksOf({
- id,  text,
+  id,
+  text,
   references = [],
   terms = [],
 }: Article): Link[] {
@@ -46,7 +47,7 @@ export function linksOf({
       ...use,
       kind: 'term',
       term: text.slice(use.start, use.end),
- isDefinedHere: use.definition.articleId === id,
+      isDefinedHere: use.definition.articleId === id,
     })),
   ];
 }
