@@ -13,7 +13,7 @@ const unlinked = {
 };
 
 /** Each link as `its words → where it leads`. */
-function links(library, { text, references = [] }) {
+function links(library, { lawId, text, references = [] }) {
   return references.map(({ start, end, nodeId, targets }) => {
     const to = nodeId
       ? library
@@ -23,7 +23,7 @@ function links(library, { text, references = [] }) {
       : targets
           .map(
             ({ articleId, parts }) =>
-              library.article(articleId).number +
+              articleId.replace(`${lawId}-`, '') +
               parts.map(part => `#${part}`).join(''),
           )
           .join(' ');
@@ -64,9 +64,24 @@ describe('a small statute', () => {
     }));
     const library = new Library(
       addReferences({
-        laws: [{ id: 'law', articleCount: 4 }],
+        laws: [
+          { id: 'law', shortTitle: '甲法', adoptedOn: '2001-01-01' },
+          { id: 'older', shortTitle: '乙法', adoptedOn: '2000-01-01' },
+          { id: 'newer', shortTitle: '丙法', adoptedOn: '2002-01-01' },
+        ],
         tocNodes,
-        articles,
+        articles: [
+          ...articles,
+          ...['older', 'newer'].flatMap(lawId =>
+            articles
+              .slice(0, 3)
+              .map(article => ({
+                ...article,
+                lawId,
+                id: `${lawId}-${article.number}`,
+              })),
+          ),
+        ],
       }),
     );
     return links(library, library.article('law-4'));
@@ -89,6 +104,18 @@ describe('a small statute', () => {
       '适用本编第一章、本章第一节',
       ['第一章 → 第二编第一章', '第一节 → 第二编第一章第一节'],
     ],
+    [
+      '第二条第一项规定的甲或者第二项规定的乙',
+      ['第二条第一项规定的甲或者第二项 → 2#2#3'],
+    ],
+    ['第三条第一款规定的甲和前款第二项规定的乙', ['第三条第一款 → 3#0']],
+    ['依照《别的法》第九条、第十条规定的甲和第一条', []],
+    ['依照别的法第九条和本法第一条', ['第一条 → 1']],
+    [
+      '依照《乙法》第三条第二款。适用第一条',
+      ['第三条第二款 → older-3#1', '第一条 → 1'],
+    ],
+    ['依照《丙法》第一条', []],
     ['见第一条\n（一）甲', ['第一条 → 1']],
     ['第三人具备三条件，前款和本条第一款，第一顺序，提前条件', []],
   ])('links %j', (text, expected) => expect(linksOf(text)).toEqual(expected));
@@ -102,7 +129,7 @@ describe('a small statute', () => {
     '本法第三编',
     '本法第一章',
     '本分编第一章',
-    '《别的法》第一条',
+    '《乙法》第九条',
   ])('fails on %s, naming the article', text => {
     expect(() => linksOf(text)).toThrow(/^law-4: .* does not resolve$/);
   });
@@ -170,6 +197,10 @@ describeRealText('the five laws', () => {
 
   test.each([
     ['civil-code-108', ['第三章第一节 → 第一编第三章第一节']],
+    [
+      'civil-code-402',
+      ['第三百九十五条第一款第一项至第三项规定的财产或者第五项 → 395#1#2#3#5'],
+    ],
     ['civil-code-424', ['第一节 → 第二编第四分编第十七章第一节']],
     ['civil-code-439', ['第十七章第二节 → 第二编第四分编第十七章第二节']],
     [

@@ -3,13 +3,15 @@ import {
   type CitedArticles,
   type Run,
 } from '../../src/services/citations/grammar';
+import { Page } from '../../src/services/citations/page';
 import {
-  resolveArticles,
   resolvePath,
+  resolvePinpoints,
   toPaths,
 } from '../../src/services/citations/resolve';
 import type {
   Article,
+  Law,
   Reference,
   Span,
   Statutes,
@@ -23,11 +25,14 @@ const SCOPES: [string, TocLevel][] = [
   ['本分编', 'subpart'],
   ['本章', 'chapter'],
 ];
-const ANOTHER_DOCUMENT = /(?:》|[^本]法|条例)$/;
+/** The name that ends the words before a number, perhaps with a part's: 《民法典》合同编. */
+const DOCUMENT = /^(.*(?:》|[^本]法典?|条例))(?:[^本]{2,4}编)?$/;
+const BACK_TO_OWN_LAW = /[。；\n]|本(?:法|分?编|章)/;
 
-/** The text as the grammar reads it, offset for offset. No citation runs over a line's end. */
-function foldInPlace(text: string): string {
-  return text.replace(/[！-～]/g, foldWidthAndCase).replace(/\n/g, '。');
+/** The text as the grammar reads it, offset for offset: whatever a page would drop as layout becomes a stop. */
+function foldInPlace(text: string): Page {
+  const folded = text.replace(/[（），；：０-９]/g, foldWidthAndCase);
+  return new Page(folded.replace(/[\s[【〔页]/g, '。'));
 }
 
 function unresolved(article: Article, { start, end }: Span): Error {
@@ -40,20 +45,27 @@ function unresolved(article: Article, { start, end }: Span): Error {
 function linkArticles(
   library: Library,
   article: Article,
+  law: Law,
   cited: CitedArticles,
 ): Reference {
-  const found = resolveArticles(library, library.lawOf(article), cited);
-  const isWhole = found.length === cited.last - cited.first + 1;
-  if (!isWhole || found.some(({ missing }) => missing.length > 0)) {
-    throw unresolved(article, cited);
-  }
-  const targets = found.map(({ articleId, parts }) => ({ articleId, parts }));
-  return { start: cited.start, end: cited.end, targets };
+  const { start, end, first, last, pinpoints, isInserted } = cited;
+  const targets = Array.from({ length: last - first + 1 }, (_, index) => {
+    const target = library.articleByNumber(law.id, first + index);
+    if (!target || isInserted) throw unresolved(article, cited);
+    const { parts, missing } = resolvePinpoints(
+      target,
+      target.number === last ? pinpoints : [],
+    );
+    if (missing.length > 0) throw unresolved(article, cited);
+    return { articleId: target.id, parts };
+  });
+  return { start, end, targets };
 }
 
 function linkHeadings(
   library: Library,
   article: Article,
+  law: Law,
   run: Run,
 ): Reference[] {
   const level = SCOPES.find(([word]) =>
@@ -63,39 +75,65 @@ function linkHeadings(
     .pathTo(article.tocNodeId)
     .find(node => node.level === level);
   return toPaths(run.headings).map(path => {
-    const [node, another] = resolvePath(
-      library,
-      library.lawOf(article),
-      path,
-      scope,
-    );
+    const [node, another] = resolvePath(library, [law], path, scope);
     if (!node || another || (level && !scope)) throw unresolved(article, path);
     return { start: path.start, end: path.end, nodeId: node.id };
   });
 }
 
-function linkRun(library: Library, article: Article, run: Run): Reference[] {
-  if (run.form === 'loose' || run.form === 'counted') return [];
-  if (ANOTHER_DOCUMENT.test(article.text.slice(0, run.start))) {
-    throw unresolved(article, run);
-  }
+function linkRun(
+  library: Library,
+  article: Article,
+  law: Law,
+  run: Run,
+): Reference[] {
   const previous = { first: article.number - 1, last: article.number - 1 };
   const articles = run.articles.map((cited, index) =>
     run.form === 'previous' && index === 0 ? { ...cited, ...previous } : cited,
   );
   return [
-    ...articles.map(cited => linkArticles(library, article, cited)),
-    ...linkHeadings(library, article, run),
+    ...articles.map(cited => linkArticles(library, article, law, cited)),
+    ...linkHeadings(library, article, law, run),
   ];
 }
 
-/** Links every mention of an article or heading by number. Throws when one does not resolve. */
+/** The law of ours that some words end by naming. A version adopted after the citing law may be numbered otherwise, and is not it. */
+function lawEnding(
+  library: Library,
+  words: string,
+  citing: Law,
+): Law | undefined {
+  return library.laws.find(
+    ({ title, shortTitle, adoptedOn }) =>
+      adoptedOn <= citing.adoptedOn &&
+      [`《${title}》`, `《${shortTitle}》`, shortTitle].some(name =>
+        words.endsWith(name),
+      ),
+  );
+}
+
+/** A number is of the article's own law, unless its sentence cited another last. */
+function referencesOf(library: Library, article: Article): Reference[] {
+  const own = library.lawOf(article);
+  let law: Law | undefined = own;
+  let from = 0;
+  return findRuns(foldInPlace(article.text))
+    .filter(({ form }) => form === 'explicit' || form === 'previous')
+    .flatMap(run => {
+      const before = article.text.slice(from, run.start).split(BACK_TO_OWN_LAW);
+      const name = DOCUMENT.exec(before[before.length - 1] ?? '')?.[1];
+      if (name) law = lawEnding(library, name, own);
+      else if (before.length > 1 || run.form === 'previous') law = own;
+      from = run.end;
+      return law ? linkRun(library, article, law, run) : [];
+    });
+}
+
+/** Links every mention by number of an article or heading that we hold. Throws when one does not resolve. */
 export function addReferences(statutes: Statutes): Statutes {
   const library = new Library(statutes);
   const articles = statutes.articles.map(article => {
-    const references = findRuns(foldInPlace(article.text)).flatMap(run =>
-      linkRun(library, article, run),
-    );
+    const references = referencesOf(library, article);
     return references.length > 0 ? { ...article, references } : article;
   });
   return { ...statutes, articles };

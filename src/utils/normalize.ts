@@ -20,12 +20,26 @@ export function normalize(text: string): string {
   return foldWidthAndCase(text).replace(NOT_LETTER_OR_DIGIT, '');
 }
 
-export function simplify(
-  text: string,
-  { traditional, simplified }: ContentMeta['variants'],
-): string {
+type Variants = ContentMeta['variants'];
+
+const tables = new WeakMap<Variants, Map<string, string>>();
+
+function tableOf(variants: Variants): Map<string, string> {
+  const table = tables.get(variants) ?? new Map<string, string>();
+  if (!tables.has(variants)) {
+    const { traditional, simplified } = variants;
+    traditional
+      .split('')
+      .forEach((char, at) => table.set(char, simplified.charAt(at)));
+    tables.set(variants, table);
+  }
+  return table;
+}
+
+export function simplify(text: string, variants: Variants): string {
+  const table = tableOf(variants);
   return text
     .split('')
-    .map(char => simplified[traditional.indexOf(char)] ?? char)
+    .map(char => table.get(char) ?? char)
     .join('');
 }

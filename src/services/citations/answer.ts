@@ -1,181 +1,213 @@
-// Turns attributed citations into hits, headings and notices.
-import type { Law, TocNode } from '../../utils/statute/entities';
-import type { Library } from '../../utils/statute/library';
-import type { DirectHit, SearchNotice } from '../../utils/searchTypes';
+// Turns attributed citations into hits, headings, earlier articles and notices.
+import type {
+  EarlierCitation,
+  EarlierLaw,
+} from '../../utils/statute/earlierLaws';
+import type { Article, Law, TocNode } from '../../utils/statute/entities';
+import { articleIdOf, type Library } from '../../utils/statute/library';
+import type { DirectHit } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import type { Citation } from './attribution';
-import type { CitedArticles, CitedHeading } from './grammar';
+import type { CitedArticles, Pinpoint } from './grammar';
+import { Notices } from './notices';
+import { lettersOf, type Page } from './page';
+import { Ranges, resolvePath, resolvePinpoints, toPaths } from './resolve';
 import {
-  resolveArticles,
-  resolvePath,
-  toPaths,
-  type ResolvedArticle,
-} from './resolve';
-import type { Source } from './source';
-import { PRIVATE_DOCUMENT } from './vocabulary';
-
-type Held = Extract<Source, { kind: 'held' }>;
-
-export function noticeFor(
-  library: Library,
-  source: Exclude<Source, Held>,
-): SearchNotice {
-  if (source.kind === 'unheld') {
-    const { name } = source;
-    return {
-      message: PRIVATE_DOCUMENT.test(name)
-        ? wording.privateDocument
-        : wording.notHeld(name),
-    };
-  }
-  if (source.kind === 'otherVersion')
-    return { message: wording.otherVersion(source.law) };
-  const { name, by } = source;
-  return {
-    message: wording.repealed(name, library.lawOf(by), by.label),
-    action: { kind: 'openArticle', articleId: by.id },
-  };
-}
+  amendedSince,
+  earlierLaw,
+  heldLaw,
+  type KnownSource,
+  type Source,
+} from './source';
+import { trueAuthorOf, type FindText } from './wording';
 
 /** What the citations of one text come to, within a law filter. */
 export class Answer {
   readonly contents = new Set<TocNode>();
-  readonly notices: SearchNotice[] = [];
-  private readonly found = new Map<string, ResolvedArticle>();
-  private readonly absent: {
-    law: Law | null;
-    cited: CitedArticles;
-    isElsewhere: boolean;
-  }[] = [];
-  private readonly passed = new Map<Law, Set<number>>();
+  readonly earlier = new Map<string, EarlierCitation>();
+  readonly notices: Notices;
+  private readonly found = new Map<
+    Article,
+    { pinpoints: Pinpoint[]; notice?: string }
+  >();
+  private readonly ranges = new Ranges();
 
   constructor(
     private readonly library: Library,
+    private readonly page: Page,
     private readonly lawFilter: string | null,
-    citations: Citation[],
+    private readonly findText?: FindText,
   ) {
-    let headings: CitedHeading[] = [];
-    citations.forEach(({ source, run }, index) => {
-      if (source.kind !== 'held') {
-        this.notices.push(noticeFor(library, source));
-        return;
-      }
-      run.articles.forEach(cited => this.addArticles(source, cited));
-      headings.push(...run.headings);
-      const next = citations[index + 1];
-      const goesOn = next?.source === source;
-      if (goesOn && next.run.headings.length > 0) return;
-      // Headings before an article only say where it stands.
-      if (!goesOn && headings.length > 0) this.addHeadings(source, headings);
-      headings = [];
-    });
+    this.notices = new Notices(library);
+  }
+
+  add(citation: Citation): void {
+    const { source, run } = citation;
+    const laws = this.lawsOf(source);
+    const earlier =
+      source.kind === 'known' && run.articles.length > 0 && earlierLaw(source);
+    if (earlier)
+      run.articles.forEach(cited => this.addEarlier(earlier, source, cited));
+    if (laws.length > 0) {
+      run.articles.forEach(cited => this.addArticles(laws, source, cited));
+      this.addHeadings(laws, citation);
+    } else if (!earlier)
+      this.notices.addUnheld(source, this.page.after(run.start, run.end));
+    this.addQuoted(citation);
   }
 
   hits(isShown: boolean): DirectHit[] {
-    return [...this.found.values()]
-      .filter(({ article }) => this.shows(article.lawId) === isShown)
-      .map(({ article, articleId, parts, missing }) => {
-        if (missing.length === 0) return { articleId, parts };
-        const law = this.library.lawOf(article);
-        return {
-          articleId,
-          parts,
-          notice: wording.noSuchPart(law, article.label, missing),
-        };
+    return [...this.found]
+      .filter(([article]) => this.shows(article.lawId) === isShown)
+      .map(([article, hit]) => {
+        const { parts, missing } = resolvePinpoints(article, hit.pinpoints);
+        const notice =
+          missing.length > 0
+            ? wording.noSuchPart(
+                this.library.lawOf(article),
+                article.label,
+                missing,
+              )
+            : hit.notice;
+        return notice
+          ? { articleId: article.id, parts, notice }
+          : { articleId: article.id, parts };
       });
-  }
-
-  /** One notice for each cited number that no shown law has. Among hits, it says which. */
-  absences(text: string): SearchNotice[] {
-    const isAmongHits = [...this.found.values()].some(({ article }) =>
-      this.shows(article.lawId),
-    );
-    return this.absent.map(({ law, cited, isElsewhere }) => ({
-      message: isAmongHits
-        ? wording.noSuchArticleAmongOthers(
-            text.slice(cited.start, cited.end),
-            law,
-          )
-        : wording.noSuchArticle,
-      ...(isElsewhere && { action: { kind: 'clearFilter' } }),
-    }));
   }
 
   shows(lawId: string): boolean {
     return this.lawFilter === null || this.lawFilter === lawId;
   }
 
-  private passedIn(law: Law): Set<number> {
-    const numbers = this.passed.get(law) ?? new Set();
-    this.passed.set(law, numbers);
-    return numbers;
+  private lawsOf(source: Source): readonly Law[] {
+    if (source.kind === 'any') return source.laws ?? this.library.laws;
+    const law = heldLaw(source);
+    return law ? [law] : [];
   }
 
-  private lawsOf({ law }: Held): readonly Law[] {
-    return law ? [law] : this.library.laws;
-  }
-
-  /** Unknown words are a topic if the article or one of its headings speaks of it. */
-  private isAbout({ article }: ResolvedArticle, words: string): boolean {
-    const topic = words.slice(-3);
-    const { shortTitle } = this.library.lawOf(article);
-    const titles = this.library
-      .pathTo(article.tocNodeId)
-      .map(node => node.title);
-    const subject = [article.text, ...titles].join();
-    // 有限责任 before 公司法 makes a longer name, as the text's own 责任公司 shows.
-    return (
-      topic.length > 1 &&
-      subject.includes(topic) &&
-      !subject.includes(topic + shortTitle.slice(0, 2))
+  private addArticles(
+    laws: readonly Law[],
+    source: Source,
+    cited: CitedArticles,
+  ): void {
+    const having = laws.filter(
+      law =>
+        !cited.isInserted && cited.last > 0 && cited.first <= law.articleCount,
     );
-  }
-
-  private addArticles(source: Held, cited: CitedArticles): void {
-    const { law, doubt } = source;
-    const found = this.lawsOf(source)
-      .flatMap(each =>
-        resolveArticles(
-          this.library,
-          each,
-          cited,
-          doubt ? undefined : this.passedIn(each),
-        ),
-      )
-      .filter(hit => !doubt || this.isAbout(hit, doubt.words));
-    for (const hit of found) {
-      const earlier = this.found.get(hit.articleId);
-      if (earlier) {
-        hit.parts = [...new Set([...earlier.parts, ...hit.parts])].sort(
-          (a, b) => a - b,
-        );
-        hit.missing.unshift(...earlier.missing);
+    for (const law of having) {
+      for (const number of this.ranges.unseen(
+        law.id,
+        cited,
+        law.articleCount,
+      )) {
+        const article = this.library.articleByNumber(law.id, number);
+        if (article) this.found.set(article, { pinpoints: [] });
       }
-      this.found.set(hit.articleId, hit);
+      const last = this.library.articleByNumber(law.id, cited.last);
+      const hit = last && this.found.get(last);
+      cited.pinpoints.forEach(pinpoint => hit?.pinpoints.push(pinpoint));
     }
-    const isElsewhere = found.length > 0;
-    if (doubt && !isElsewhere)
-      this.notices.push({ message: wording.unclearLaw(doubt.name) });
-    else if (!found.some(({ article }) => law || this.shows(article.lawId))) {
-      this.absent.push({ law, cited, isElsewhere });
+    const named = heldLaw(source);
+    if (!having.some(law => named || this.shows(law.id))) {
+      const written =
+        (named?.shortTitle ?? '') + this.page.after(cited.start, cited.end);
+      this.notices.addAbsent(written, having.length > 0);
     }
   }
 
-  private addHeadings(source: Held, headings: CitedHeading[]): void {
-    const { law, part, doubt } = source;
-    if (doubt) {
-      this.notices.push({ message: wording.unclearLaw(doubt.name) });
-      return;
+  private addEarlier(
+    law: EarlierLaw,
+    source: KnownSource,
+    cited: CitedArticles,
+  ): void {
+    const isAssumed = !!heldLaw(source);
+    if (cited.isInserted)
+      return isAssumed
+        ? undefined
+        : this.notices.addAbsent(
+            law.shortTitle + this.page.after(cited.start, cited.end),
+            false,
+          );
+    const numbers = this.ranges.unseen(
+      `${law.id} ${isAssumed}`,
+      cited,
+      law.articleCount,
+    );
+    // The card says that the law never had such a number.
+    if (!isAssumed && (cited.first > law.articleCount || cited.last === 0))
+      numbers.push(cited.first);
+    for (const number of numbers) {
+      const id = articleIdOf(law.id, number);
+      if (!isAssumed || !this.earlier.has(id))
+        this.earlier.set(id, { law, number, isAssumed });
     }
-    for (const path of toPaths(headings)) {
-      const scope = path.steps[0]?.level === 'part' ? undefined : part;
-      const nodes = this.lawsOf(source).flatMap(each =>
-        resolvePath(this.library, each, path, scope),
+    amendedSince(law, source.version)
+      .filter(number => cited.first <= number && number <= cited.last)
+      .forEach(number => this.notices.add(wording.amendedSince(law, number)));
+  }
+
+  private addHeadings(laws: readonly Law[], citation: Citation): void {
+    const { source, run } = citation;
+    const part = source.kind === 'known' ? source.part : undefined;
+    for (const path of toPaths(run.headings)) {
+      const nodes = resolvePath(
+        this.library,
+        laws,
+        path,
+        path.steps[0]?.level === 'part' ? undefined : part,
       );
-      nodes.forEach(node => this.contents.add(node));
-      if (!nodes.some(node => law || this.shows(node.lawId))) {
-        this.notices.push({ message: wording.noSuchHeading });
-      }
+      // 第一节 夫妻关系 is the one section of that name.
+      const named = nodes.filter(node => this.endOfName(node, path.end));
+      (named.length > 0 ? named : nodes).forEach(node =>
+        this.contents.add(node),
+      );
+      if (named[0])
+        citation.end = Math.max(
+          citation.end,
+          this.endOfName(named[0], path.end),
+        );
+      if (
+        !nodes.some(node => source.kind === 'known' || this.shows(node.lawId))
+      )
+        this.notices.add(wording.noSuchHeading);
     }
+  }
+
+  /** Where a heading's name ends, if it stands whole at this offset; else 0. */
+  private endOfName({ name }: TocNode, at: number): number {
+    const { page } = this;
+    const end = at + name.length;
+    if (!page.text.startsWith(name, at)) return 0;
+    return page.hasGap(end) || lettersOf(page.text.charAt(end)) === ''
+      ? end
+      : 0;
+  }
+
+  /** Adds the article that a citation quotes, where that is another than it cites. An earlier law's card does this better. */
+  private addQuoted({ source, run, quotation }: Citation): void {
+    const { library, findText } = this;
+    const law = heldLaw(source);
+    const last = run.articles[run.articles.length - 1];
+    if (
+      !findText ||
+      !last ||
+      source.kind === 'paper' ||
+      (source.kind === 'known' && !law)
+    )
+      return;
+    const cited = law && library.articleByNumber(law.id, last.last);
+    const author = trueAuthorOf(quotation, cited, library, findText);
+    if (!author || this.found.has(author)) return;
+    const name = law
+      ? `《${law.shortTitle}》`
+      : source.kind === 'other'
+        ? source.name
+        : '';
+    const notice = wording.quoted(
+      name + this.page.after(last.start, last.end),
+      library.lawOf(author),
+      author.label,
+    );
+    this.found.set(author, { pinpoints: [], notice });
   }
 }

@@ -1,17 +1,16 @@
 import fc from 'fast-check';
+import { read, reader } from '../../../testing/citations';
 import { describeRealText, library } from '../../../testing/statutes';
 import { splitParts } from '../../utils/statute/articleParts';
 import { toChineseNumeral } from '../../utils/numerals';
-import { CitationReader } from '.';
 
-const reader = new CitationReader(library);
 const ids = hits => hits.map(hit => hit.articleId);
 const messages = (query, filter = null) =>
-  reader.read(query, filter).notices.map(notice => notice.message);
+  read(query, filter).notices.map(notice => notice.message);
 
 /** The marked parts as `paragraph` or `paragraph.item`. */
 function marked(query) {
-  const [hit] = reader.read(query, null).direct;
+  const [hit] = read(query).direct;
   const parts = splitParts(library.article(hit.articleId).text);
   return hit.parts
     .map(index =>
@@ -25,12 +24,8 @@ describe('any library', () => {
     for (const article of library.articles) {
       const { title, shortTitle, id } = library.lawOf(article);
       const hit = { articleId: article.id, parts: [] };
-      expect(reader.read(`《${title}》${article.label}`, null).direct).toEqual([
-        hit,
-      ]);
-      expect(
-        reader.read(`${shortTitle}${article.number}`, null).direct,
-      ).toEqual([hit]);
+      expect(read(`《${title}》${article.label}`).direct).toEqual([hit]);
+      expect(read(`${shortTitle}${article.number}`).direct).toEqual([hit]);
       expect(reader.jump(toChineseNumeral(article.number), id)).toEqual({
         target: hit,
       });
@@ -45,10 +40,8 @@ describe('any library', () => {
         law.abbreviation,
         ...law.aliases,
       ]) {
-        expect(ids(reader.read(`${name} §2`, null).direct)).toEqual([
-          `${law.id}-2`,
-        ]);
-        expect(reader.read(name, null)).toMatchObject({
+        expect(ids(read(`${name} §2`).direct)).toEqual([`${law.id}-2`]);
+        expect(read(name)).toMatchObject({
           isCitation: false,
           namedLaws: [law],
           notices: [],
@@ -76,7 +69,7 @@ describe('any library', () => {
 
   test('no text throws, and every hit is an article with such parts, given once', () => {
     const property = fc.property(texts, text => {
-      const { direct } = reader.read(text, null);
+      const { direct } = read(text);
       const isSound = ({ articleId, parts }) =>
         parts.every(
           index => index < splitParts(library.article(articleId).text).length,
@@ -96,9 +89,9 @@ describe('any library', () => {
       texts,
       fc.constantFrom(...library.laws),
       (text, law) => {
-        const all = reader.read(text, null).direct;
+        const all = read(text).direct;
         const isShown = hit => library.article(hit.articleId).lawId === law.id;
-        expect(reader.read(text, law.id)).toMatchObject({
+        expect(read(text, law.id)).toMatchObject({
           direct: all.filter(isShown),
           hidden: all.filter(hit => !isShown(hit)),
         });
@@ -107,7 +100,7 @@ describe('any library', () => {
     fc.assert(property, { seed: 74, numRuns: 500 });
   });
 
-  test('no unknown word glued before a law makes a hit of it', () => {
+  test('an unknown word beside a law’s name makes another title only within 《》', () => {
     const words = fc.string({
       unit: fc.constantFrom(...'瓦嘎塔玛咖鲸星雾'),
       minLength: 1,
@@ -117,15 +110,13 @@ describe('any library', () => {
       words,
       fc.constantFrom(...library.laws),
       (word, law) => {
-        expect(
-          reader.read(`${word}${law.shortTitle}第1条`, null).direct,
-        ).toEqual([]);
-        expect(
-          reader.read(`${law.shortTitle}${word}第1条`, null).direct,
-        ).toEqual([]);
-        expect(messages(`${word}法第1条`)).toEqual([
-          `本应用未收录《${word}法》`,
-        ]);
+        for (const name of [word + law.shortTitle, law.shortTitle + word]) {
+          expect(ids(read(`${name}第1条`).direct)).toEqual([`${law.id}-1`]);
+          expect(messages(`《${name}》第1条`)).toEqual([
+            `本应用未收录《${name}》`,
+          ]);
+        }
+        expect(messages(`${word}法第1条`)).toEqual([`本应用未收录“${word}法”`]);
       },
     );
     fc.assert(property, { seed: 41, numRuns: 200 });
@@ -145,7 +136,7 @@ describeRealText('a number without a law', () => {
     '七十四',
     '§74',
   ])('%s hits every law that has it, in law order', query => {
-    expect(ids(reader.read(query, null).direct)).toEqual([
+    expect(ids(read(query).direct)).toEqual([
       'civil-code-74',
       'personal-information-74',
       'labor-contract-74',
@@ -163,7 +154,7 @@ describeRealText('a number without a law', () => {
     '9'.repeat(400),
     '第74条之一',
   ])('%s is out of every range', query => {
-    expect(reader.read(query, null)).toMatchObject({
+    expect(read(query)).toMatchObject({
       isCitation: true,
       direct: [],
       notices: [{ message: '该法律无此条' }],
@@ -171,18 +162,18 @@ describeRealText('a number without a law', () => {
   });
 
   test('第1、2条 is two articles, not 12, and 第十十条 is none', () => {
-    expect(ids(reader.read('第1、2条', 'company').direct)).toEqual([
+    expect(ids(read('第1、2条', 'company').direct)).toEqual([
       'company-1',
       'company-2',
     ]);
-    expect(reader.read('第十十条', null).isCitation).toBe(false);
+    expect(read('第十十条').isCitation).toBe(false);
   });
 
   test('offers to clear a filter only when another law has the number', () => {
-    expect(reader.read('74', 'consumer-rights').notices).toEqual([
+    expect(read('74', 'consumer-rights').notices).toEqual([
       { message: '该法律无此条', action: { kind: 'clearFilter' } },
     ]);
-    expect(reader.read('1261', 'civil-code').notices).toEqual([
+    expect(read('1261', 'civil-code').notices).toEqual([
       { message: '该法律无此条' },
     ]);
   });
@@ -215,7 +206,7 @@ describeRealText('pinpoints', () => {
 
   test('one that does not exist keeps the hit and the others, with a notice', () => {
     const notice = '《劳动合同法》第三十九条没有第九项，请核对全条';
-    expect(reader.read('劳动合同法第39条第2、9项', null)).toMatchObject({
+    expect(read('劳动合同法第39条第2、9项')).toMatchObject({
       direct: [{ articleId: 'labor-contract-39', parts: [2], notice }],
       notices: [{ message: notice }],
     });
@@ -224,7 +215,7 @@ describeRealText('pinpoints', () => {
 
 describeRealText('headings', () => {
   const paths = (query, filter = null) =>
-    reader.read(query, filter).contents.map(node =>
+    read(query, filter).contents.map(node =>
       library
         .pathTo(node.id)
         .map(({ title }) => title.split(' ')[0])
@@ -245,8 +236,8 @@ describeRealText('headings', () => {
     ['民法典第三编第二章第469条', []],
   ])('%s', (query, expected) => expect(paths(query)).toEqual(expected));
 
-  test('a bare heading is of the laws in the filter', () => {
-    expect(paths('第三章', 'company')).toEqual(['第三章']);
+  test('a bare heading is of every law, whatever the filter', () => {
+    expect(paths('第十五章', 'company')).toHaveLength(3);
     expect(messages('民法典第九编')).toEqual(['该法律无此编、章或节']);
   });
 });
@@ -255,7 +246,7 @@ describeRealText('notices', () => {
   test.each([
     ['《劳动法》第41条', '本应用未收录《劳动法》'],
     ['根据工伤保险条例第14条', '本应用未收录《工伤保险条例》'],
-    ['民法典第157条和本解释第7条', '本应用未收录《本解释》'],
+    ['民法典第157条和本解释第7条', '本应用未收录“本解释”'],
     ['German Civil Code §823', '本应用未收录《GERMAN CIVIL CODE》'],
     ['民法典第1条、第5000条', '该法律无此条：民法典第5000条'],
     ['民法典第1261条', '该法律无此条'],
@@ -265,13 +256,12 @@ describeRealText('notices', () => {
     ['劳动法', '未收录《劳动法》'],
     ['劳动法加班费', '未收录《劳动法》'],
     ['劳动法 996', '未收录《劳动法》'],
-    ['公司法司法解释三', '未收录《公司法司法解释》'],
+    ['公司法司法解释三', '未收录《公司法司法解释三》'],
     ['德国民法典', '未收录《德国民法典》'],
     ['旧公司法', '只收录《公司法》2023年修订'],
     ['消法315', '该法律无此条'],
-    ['我的合同第一条写的试用期合法吗', '未收录合同'],
   ])('%s has its notice but is no citation', (query, message) => {
-    expect(reader.read(query, null)).toMatchObject({
+    expect(read(query)).toMatchObject({
       isCitation: false,
       notices: [{ message: expect.stringContaining(message) }],
     });
@@ -282,12 +272,8 @@ describeRealText('notices', () => {
       ' ',
     ),
   )('%s links the article that repealed it', name => {
-    for (const query of [
-      name,
-      `${name}第3条`,
-      `根据原《中华人民共和国${name}》第三条`,
-    ]) {
-      expect(reader.read(query, null).notices).toEqual([
+    for (const query of [name, `1950年${name}第3条`, `${name}第二章`]) {
+      expect(read(query).notices).toEqual([
         {
           message: expect.stringContaining(`《${name}》已被《民法典》`),
           action: { kind: 'openArticle', articleId: 'civil-code-1260' },
@@ -299,9 +285,8 @@ describeRealText('notices', () => {
   test.each(['消法55', '消法 退货', '消法第二章'])(
     '%s says that the filter hides its law',
     query => {
-      expect(reader.read(query, 'company')).toMatchObject({
+      expect(read(query, 'company')).toMatchObject({
         direct: [],
-        contents: [],
         notices: [
           {
             message: '当前筛选隐藏了《消费者权益保护法》',
@@ -319,11 +304,11 @@ describeRealText('pasted text and names', () => {
     '民法\n典第一千\n零七十七条',
     '\ufeff民法典\u00a0第\u30001077条',
   ])('reads %j', query =>
-    expect(ids(reader.read(query, null).direct)).toEqual(['civil-code-1077']),
+    expect(ids(read(query).direct)).toEqual(['civil-code-1077']),
   );
 
   test('cuts a huge range to the law', () => {
-    expect(reader.read('消法第1-99999999999条', null).direct).toHaveLength(63);
+    expect(read('消法第1-99999999999条').direct).toHaveLength(63);
   });
 
   test('lawNamed takes whole names of the laws we hold', () => {

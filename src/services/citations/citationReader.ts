@@ -1,65 +1,85 @@
 import type { EarlierCitation } from '../../utils/statute/earlierLaws';
-import type { Law, TocNode } from '../../utils/statute/entities';
+import type { Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
-import { Answer, noticeFor } from './answer';
+import { Answer } from './answer';
 import { findCitations, type Citation } from './attribution';
 import { foldQuery } from './fold';
 import { LawNames } from './lawNames';
-import { namedSources } from './mentions';
-import { PRIVATE_DOCUMENT } from './vocabulary';
+import { lawEnding } from './lead';
+import { findMentions, type Mention } from './mentions';
+import { Page } from './page';
+import { heldLaw, type Source } from './source';
+import { LAW_ENDING, ONLY_CITING } from './vocabulary';
+import type { FindText } from './wording';
 
 export interface CitationReading {
   /** It cites some article or heading, ours or not. */
   isCitation: boolean;
+  /** Each article once, in order of first mention. */
   direct: DirectHit[];
   /** The hits that the filter hides. */
   hidden: DirectHit[];
+  /** The cited headings, whatever the filter. */
   contents: TocNode[];
   /** Our laws that it names. */
   namedLaws: Law[];
-  /** The cited numbers of earlier laws, each once, in order. */
+  /** The cited numbers of earlier laws, each once and in order, whatever the filter. */
   earlier: EarlierCitation[];
-  /** The words outside any citation. */
+  /** The words outside any citation, but for those that only cite or ask. */
   rest: string;
   notices: SearchNotice[];
 }
 
-function withoutRepeats(notices: SearchNotice[]): SearchNotice[] {
-  return [...new Map(notices.map(notice => [notice.message, notice])).values()];
+/** 劳动法 996 and 消法315 are questions more than citations: they earn their notice, but stay open to a search by meaning. */
+function isIncidental(page: Page, { source, run }: Citation): boolean {
+  if (run.form !== 'loose' || source.kind === 'any') return false;
+  if (source.kind !== 'known') return page.hasGap(run.start);
+  const { articleCount } = heldLaw(source) ?? source.earlier ?? source.law;
+  return run.articles.every(({ first }) => first > articleCount);
 }
 
-/** Words enough after a citation to be a question of their own. */
-const QUESTION = /[\u4e00-\u9fff]{6}/;
+function wordsOutside(page: Page, spans: Span[]): string {
+  const { length } = page.text;
+  let from = 0;
+  return [...spans, { start: length, end: length }]
+    .sort((a, b) => a.start - b.start)
+    .map(({ start, end }) => {
+      const words = page.spaced(from, start);
+      from = Math.max(from, end);
+      return words;
+    })
+    .filter(words => !ONLY_CITING.test(words))
+    .join(' ');
+}
 
-/**
- * 劳动法 996, 消法315 and 合同第3条写的试用期合法吗 are questions more than citations:
- * they earn their notice, but stay open to a search by meaning.
- */
-function isIncidental(text: string, { source, run }: Citation): boolean {
-  if (source.kind === 'held') {
-    const length = source.law?.articleCount ?? Infinity;
-    return (
-      run.form === 'loose' && run.articles.every(({ first }) => first > length)
-    );
-  }
-  if (run.form === 'loose') return text[run.start - 1] === ' ';
-  return (
-    source.kind === 'unheld' &&
-    PRIVATE_DOCUMENT.test(source.name) &&
-    QUESTION.test(text.slice(run.end))
+/** The laws of a text that cites nothing. 《三体》 is none. */
+function lawsNamed(page: Page, mentions: Mention[]): Source[] {
+  const sources = mentions.map(({ source }) => source);
+  if (sources.length === 0) return [lawEnding(page.text) ?? []].flat();
+  return sources.filter(
+    source =>
+      source.kind === 'known' ||
+      (source.kind === 'other' &&
+        LAW_ENDING.test(
+          source.name.replace(/(?:[(（].*|[一二三四五六])?》$/, ''),
+        )),
   );
 }
 
 const readers = new WeakMap<Library, CitationReader>();
 
-/** Reads citations as people type them. */
+/** Reads citations as people type them and as documents write them. */
 export class CitationReader {
   private readonly names: LawNames;
+  private readonly highestArticle: number;
 
   constructor(private readonly library: Library) {
     this.names = new LawNames(library);
+    this.highestArticle = Math.max(
+      ...library.laws.map(law => law.articleCount),
+    );
   }
 
   /** The library's one reader, since compiling its names takes longer than most searches. */
@@ -71,83 +91,94 @@ export class CitationReader {
 
   /** The law of which a normalized, simplified term is wholly a name or alias. */
   lawNamed(term: string): Law | undefined {
-    const named = this.names.get(term);
-    return named && 'law' in named && !named.part ? named.law : undefined;
+    const source = this.names.get(term);
+    return source && !source.part ? heldLaw(source) : undefined;
   }
 
+  /** Reads a text from `foldQuery`. With `findText`, it also finds an article that is quoted under another's number. */
   read(
-    query: string,
+    folded: string,
     lawFilter: string | null,
-    _findText?: (phrase: string) => number[],
+    findText?: FindText,
   ): CitationReading {
-    const text = foldQuery(query, this.library.meta.variants);
-    const { citations, mentions } = findCitations(text, this.names);
-    const answer = new Answer(this.library, lawFilter, citations);
-    const sources =
-      citations.length > 0
-        ? citations.map(({ source }) => source)
-        : namedSources(text, mentions);
-    const held = sources.flatMap(source =>
-      source.kind === 'held' ? [source] : [],
+    const { library, names } = this;
+    const page = new Page(
+      foldQuery(folded, library.meta.variants),
+      this.highestArticle,
     );
+    const mentions = findMentions(page, names);
+    const citations = findCitations(page, mentions, library, names, false);
+    const answer = new Answer(library, page, lawFilter, findText);
+    const { notices } = answer;
+    citations.forEach(citation => answer.add(citation));
+    const uncited = citations.length > 0 ? [] : lawsNamed(page, mentions);
+    for (const source of uncited) {
+      if (!heldLaw(source)) notices.addUnheld(source);
+      else if (source.kind === 'known' && source.part)
+        answer.contents.add(source.part);
+    }
+
     const direct = answer.hits(true);
-    const hidden = answer.hits(false);
-    const namedLaws = this.library.laws.filter(law =>
-      held.some(
-        ({ law: named, doubt }) =>
-          named === law && (!doubt || direct.length + hidden.length > 0),
-      ),
+    direct.forEach(({ notice }) => notice && notices.add(notice));
+    const earlier = [...answer.earlier.values()];
+    const named = new Set(
+      [...uncited, ...citations.map(({ source }) => source)].map(heldLaw),
     );
-    const notices = [...answer.notices, ...answer.absences(text)];
-    direct.forEach(({ notice }) => notice && notices.push({ message: notice }));
-    if (citations.length === 0) {
-      for (const source of sources) {
-        if (source.kind !== 'held')
-          notices.push(noticeFor(this.library, source));
-        else if (source.part) answer.contents.add(source.part);
-      }
-    }
-    const hiddenLaws = namedLaws.filter(law => !answer.shows(law.id));
-    if (hiddenLaws.length > 0) {
-      notices.push({
-        message: wording.hiddenByFilter(hiddenLaws),
-        action: { kind: 'clearFilter' },
-      });
-    }
+    const hiddenLaws = library.laws.filter(
+      law =>
+        !answer.shows(law.id) &&
+        (named.has(law) ||
+          earlier.some(cited => cited.law.replacedBy === law.id)),
+    );
+    if (hiddenLaws.length > 0)
+      notices.add(wording.hiddenByFilter(hiddenLaws), { kind: 'clearFilter' });
+    const meant = citations.filter(citation => !isIncidental(page, citation));
     return {
-      isCitation: !citations.every(citation => isIncidental(text, citation)),
+      isCitation: meant.length > 0,
       direct,
-      hidden,
-      contents: [...answer.contents].filter(node => answer.shows(node.lawId)),
-      namedLaws,
-      earlier: [],
-      rest: text.slice(citations[citations.length - 1]?.run.end ?? 0).trim(),
-      notices: withoutRepeats(notices),
+      hidden: answer.hits(false),
+      contents: [...answer.contents],
+      namedLaws: library.laws.filter(law => named.has(law)),
+      earlier,
+      rest:
+        meant.length > 0 ? wordsOutside(page, [...mentions, ...meant]) : folded,
+      notices: notices.all(direct.length > 0),
     };
   }
 
   /** The one article of this law that the Contents screen's field asks for. */
   jump(typed: string, lawId: string): Jump {
-    const law = this.library.law(lawId);
-    const text = foldQuery(typed, this.library.meta.variants).trim();
-    if (text === '') return { error: wording.jump.empty };
-    if (!law) return { error: wording.noSuchArticle };
-    const citations = findCitations(text, this.names, true).citations.filter(
-      ({ run }) => run.articles.length > 0,
+    const { library, names } = this;
+    const law = library.law(lawId);
+    const page = new Page(
+      foldQuery(typed, library.meta.variants),
+      this.highestArticle,
     );
+    if (page.text === '') return { error: wording.jump.empty };
+    if (!law) return { error: wording.noSuchArticle };
+    const citations = findCitations(
+      page,
+      findMentions(page, names),
+      library,
+      names,
+      true,
+    ).filter(({ run }) => run.articles.length > 0);
     if (citations.length === 0) return { error: wording.jump.noNumber };
-    const isElsewhere = ({ source }: Citation): boolean =>
-      source.kind !== 'held' || (source.law ?? law) !== law;
-    if (citations.some(isElsewhere))
+    if (
+      citations.some(
+        ({ source }) => source.kind !== 'any' && heldLaw(source) !== law,
+      )
+    )
       return { error: wording.jump.otherLaw(law) };
     const numbers = citations
       .flatMap(({ run }) => run.articles)
       .flatMap(({ first, last }) => [first, last]);
     if (new Set(numbers).size > 1) return { error: wording.jump.several };
-    const answer = new Answer(this.library, lawId, citations);
+    const answer = new Answer(library, page, lawId);
+    citations.forEach(citation =>
+      answer.add({ ...citation, source: { kind: 'known', law } }),
+    );
     const [target] = answer.hits(true);
-    return target
-      ? { target }
-      : { error: answer.notices[0]?.message ?? wording.noSuchArticle };
+    return target ? { target } : { error: wording.noSuchArticle };
   }
 }

@@ -3,8 +3,8 @@
 // article  := term(条) (term(款) | term(项))*
 // headings := term(编 | 分编 | 章 | 节)+
 import type { Span, TocLevel } from '../../utils/statute/entities';
-import { readTerms, type Term } from './terms';
-import type { Unit } from './tokens';
+import type { Page } from './page';
+import { readTerms, type Term, type Unit } from './terms';
 
 export interface Pinpoint {
   paragraph: number | null;
@@ -48,6 +48,8 @@ const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
 const unitOf = (term: Term): Unit | null => term.unit ?? term.sharedUnit;
 const levelOf = (term: Term): TocLevel | undefined =>
   HEADING_LEVELS.find(level => level === unitOf(term));
+const isPinpoint = ({ unit }: Term): boolean =>
+  unit !== null && PINPOINT_UNITS.includes(unit);
 
 function isYear({ value, opening, unit, joiner }: Term): boolean {
   return value > 1900 && value < 2100 && !opening && !unit && joiner !== 'to';
@@ -138,6 +140,9 @@ function extend(run: Run, term: Term, before: Term): boolean {
   if (term.joiner === 'break') return false;
   const level = levelOf(term);
   const article = lastOf(run.articles);
+  // Only a list of pinpoints goes on after words: 第一项规定的财产或者第五项.
+  if (term.joiner === 'resumed' && !(isPinpoint(before) && isPinpoint(term)))
+    return false;
   if (!article) {
     if (level) addHeading(run.headings, term, level);
     return !!level;
@@ -161,9 +166,8 @@ function formOf(term: Term): Run['form'] {
 }
 
 function startRun(term: Term): Run | null {
-  const isPinpoint = term.unit && PINPOINT_UNITS.includes(term.unit);
   const isNote = term.isBracketed && !term.unit && term.value <= MAX_PINPOINT;
-  if (isPinpoint || isNote || term.isQuantity) return null;
+  if (isPinpoint(term) || isNote || term.isQuantity) return null;
   const { start, end } = term;
   const run: Run = {
     start,
@@ -178,13 +182,13 @@ function startRun(term: Term): Run | null {
   return run;
 }
 
-/** Finds what may be citations in half-width, lower-case text, without asking which law they are of. */
-export function findRuns(text: string): Run[] {
+/** Finds what may be citations, without asking which law they are of. */
+export function findRuns(page: Page): Run[] {
   const runs: Run[] = [];
   let before: Term | null = null;
-  for (const term of readTerms(text)) {
+  for (const term of readTerms(page)) {
     const open = lastOf(runs);
-    if (isYear(term) && text.trim().length > term.end - term.start) {
+    if (isYear(term) && page.text.length > term.end - term.start) {
       before = null;
     } else if (open && before && extend(open, term, before)) {
       open.end = term.end;

@@ -1,81 +1,86 @@
-import type { Article, Law, TocNode } from '../../utils/statute/entities';
+import type { Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { foldWidthAndCase, normalize } from '../../utils/normalize';
-import { DOCUMENT, NOT_AFTER_A_NAME, STATE } from './vocabulary';
+import type { KnownSource } from './source';
+import { OTHER_LAW, STATE } from './vocabulary';
 
-/** What a known name stands for. A part's name, such as 合同编, stands for its law too. */
-export type Named =
-  { law: Law; part?: TocNode } | { repealed: string; by: Article };
+type Entry = [name: string, source: KnownSource];
 
 const STATE_PREFIX = new RegExp(`^${STATE}`);
-const withoutState = (title: string): string => title.replace(STATE_PREFIX, '');
-const headingName = (node: TocNode): string => normalize(node.name);
+const TITLE = '《((?:[^《》。]|《[^《》。]{1,40}》){1,80})》';
 
-function repealedNames(library: Library, law: Law): [string, Named][] {
-  const by = library.articleByNumber(law.id, law.repealingArticleNo ?? 0);
-  if (!by) return [];
-  return (by.text.match(/《[^》]+》/g) ?? []).map(title => {
-    const repealed = withoutState(title.slice(1, -1));
-    return [repealed, { repealed, by }];
-  });
-}
+export const withoutState = (title: string): string =>
+  title.replace(STATE_PREFIX, '');
 
-/** 侵权责任编, and 侵权编 for short. */
-function partNames(library: Library, law: Law): [string, Named][] {
-  return library.tocNodes
-    .filter(node => node.lawId === law.id && node.level === 'part')
-    .flatMap(part => {
-      const name = headingName(part);
-      return [name, name.slice(0, 2)].flatMap(stem =>
-        [...'编篇'].map((unit): [string, Named] => [
-          stem + unit,
-          { law, part },
-        ]),
-      );
-    });
+/** A law's own names, those of its parts (侵权责任编, and 侵权编 for short), and those of the laws that it repealed. */
+function entriesOf(library: Library, law: Law): Entry[] {
+  const earlierNamed = (name: string): KnownSource['earlier'] =>
+    library.meta.earlierLaws.find(({ shortTitle }) => shortTitle === name);
+  const { title, shortTitle, abbreviation, aliases } = law;
+  const own: KnownSource = {
+    kind: 'known',
+    law,
+    earlier: earlierNamed(shortTitle),
+  };
+  const repealing = library.articleByNumber(
+    law.id,
+    law.repealingArticleNo ?? 0,
+  );
+  return [
+    ...[withoutState(title), title, shortTitle, abbreviation, ...aliases].map(
+      (name): Entry => [name, own],
+    ),
+    ...library.tocNodes
+      .filter(node => node.lawId === law.id && node.level === 'part')
+      .flatMap(part =>
+        [normalize(part.name), normalize(part.name).slice(0, 2)].flatMap(stem =>
+          [...'编篇'].map((unit): Entry => [stem + unit, { ...own, part }]),
+        ),
+      ),
+    ...(repealing?.text.match(/《[^》]+》/g) ?? []).map((quoted): Entry => {
+      const repealed = withoutState(quoted.slice(1, -1));
+      return [repealed, { ...own, repealed, earlier: earlierNamed(repealed) }];
+    }),
+  ];
 }
 
 function patternOf(name: string): string {
-  const words = foldWidthAndCase(name).split(/[^\p{L}\p{N}]+/u);
+  const words = foldWidthAndCase(name).split(/[^a-z\d\u4e00-\u9fff]+/);
   return /^[a-z]/i.test(name)
     ? `\\b${words.join('[^a-z0-9]{0,3}')}(?![a-z])`
-    : [...words.join('')].join('\\s?') + NOT_AFTER_A_NAME;
+    : words.join('');
 }
 
-/** The names that the library's data gives: its laws, their parts, and the laws they repealed. */
+/** The names that the library's data gives. */
 export class LawNames {
-  /** Matches a known name (group 1), or else a word that ends some document's name. */
-  readonly pattern: RegExp;
-  private readonly byName: Map<string, Named>;
+  /** Matches a known name. */
+  readonly known: RegExp;
+  /** Matches a title in 《》 (group 1), a known name (group 2), or another law's. */
+  readonly any: RegExp;
+  private readonly byName: Map<string, KnownSource>;
   private headings?: Set<string>;
 
   constructor(private readonly library: Library) {
-    const entries = library.laws.flatMap(law => [
-      ...[
-        withoutState(law.title),
-        law.title,
-        law.shortTitle,
-        law.abbreviation,
-        ...law.aliases,
-      ].map((name): [string, Named] => [name, { law }]),
-      ...partNames(library, law),
-      ...repealedNames(library, law),
-    ]);
+    const entries = library.laws.flatMap(law => entriesOf(library, law));
     this.byName = new Map(
-      entries.map(([name, named]) => [normalize(name), named]),
+      entries.map(([name, source]) => [normalize(name), source]),
     );
     const longestFirst = [...new Set(entries.map(([name]) => name))]
       .sort((a, b) => b.length - a.length)
-      .map(patternOf);
-    this.pattern = new RegExp(`(${longestFirst.join('|')})|${DOCUMENT}`, 'g');
+      .map(patternOf)
+      .join('|');
+    this.known = new RegExp(longestFirst, 'g');
+    this.any = new RegExp(`${TITLE}|(${longestFirst})|${OTHER_LAW}`, 'g');
   }
 
-  get(normalized: string): Named | undefined {
+  get(normalized: string): KnownSource | undefined {
     return this.byName.get(normalized);
   }
 
   isHeading(normalized: string): boolean {
-    this.headings ??= new Set(this.library.tocNodes.map(headingName));
+    this.headings ??= new Set(
+      this.library.tocNodes.map(({ name }) => normalize(name)),
+    );
     return this.headings.has(normalized);
   }
 }

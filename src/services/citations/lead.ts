@@ -1,120 +1,89 @@
-// Judges a run by the words around it: whether it cites at all, and whether they change its law.
-import { normalize } from '../../utils/normalize';
-import type { Run } from './grammar';
+// Reads the words between a number and the name or number before it.
 import type { LawNames } from './lawNames';
-import { isOtherVersion, readTrailingNote } from './qualifiers';
+import { lettersOf } from './page';
 import type { Source } from './source';
+import { qualifiersEnding, versionOf, type Version } from './versions';
 import {
   CITING_VERB,
-  COUNTED_POINTS,
-  DOCUMENT_BEFORE_NUMBER,
-  ENGLISH_LEAD_IN,
-  LEAD_IN,
+  LAW_ENDING,
+  NOT_A_LAW,
+  OFFICIAL_ENDING,
+  PAPER_ENDING,
 } from './vocabulary';
-import { endsInPlace, lastWord, nameEnding } from './words';
 
-/** The words between a run and the name or citation before it. */
-interface Lead {
-  text: string;
-  /** Without the marks and particles at its end. */
+export interface Lead {
+  /** The words of the number's own clause, without the particles and notes that end them. */
   words: string;
-  /** Nothing but those, or a heading's title, parts the run from a name. */
-  followsName: boolean;
+  /** 该法 and 本法 point back at a law. */
+  pointer?: 'named' | 'inForce';
+  /** 原第71条, 新法第15条 */
+  version?: Version;
+  /** The words end as a title does. Unless it is a law's ending, a topic may end so too. */
+  title?: { source: Source; length: number; isLaw: boolean };
 }
 
-const FILLER =
-  /(?:[^a-z0-9\u4e00-\u9fff]|[的中里之内]|当中|里面|条文|法条|全文|原文)+$/;
-/** What describes the citation before it: 第500条（缔约过失）, or 第39条过失性辞退 and a space. */
-const CAPTION = /^\s*\([^()]*\)|^(?![和及与或])[\u4e00-\u9fff]+\s/;
-const SERIAL = /(?:\([一二三四五1-5]|[一二三四五1-5])$/;
-const AFTER_A_COUNTED_ARTICLE =
-  /^(?:$|[^\u4e00-\u9fff]|规定|[的是说讲和与及]|内容|原文|怎|如何|什么)/;
-const NOW = /(?:现[为是行在]?|新)$/;
+const FILLER = /(?:\([^()]*\)|当中|里面|,其中?|[的中里之内在于 》〉>”"*(【])*$/;
+const CLAUSE = /[^,;:。!?、“”"()【】]*$/;
+const SERIAL = /[一二三四五六1-6]$/;
+const POINTER =
+  /(?:([该此]|(?:^|[^合])同|[上前]述|这部)|(?:^|[^基根日成资文版])本)法典?$/;
+/** What a law is said to do before its number comes: 种子法关于赔偿的第73条, 种子法规定，第73条. */
+const PREDICATE =
+  /(法|条例|解释)(?:中?(?:关于|有关|对)[^,;。]*|的?规定[,:]?|:)$/;
+/** Everything up to the last word that is no part of a title. */
+const BEFORE_A_TITLE = new RegExp(
+  `^(?:.*${CITING_VERB}(?=..))?(?:以及|或者|[了的和及与或在是即但而])*(?=..)`,
+);
+const LONGEST_TITLE = 24;
+const BETWEEN_NAME_AND_NUMBER =
+  /当中|里面|条文|法条|全文|原文|部分|如下|(?:有关|相关|明确)?规定|[的中里之内在于其]/g;
 
-export function leadOf(
-  between: string,
-  after: 'name' | 'article' | null,
-  names: LawNames,
-): Lead {
-  const text = after === 'article' ? between.replace(CAPTION, '') : between;
-  const words = text.replace(FILLER, '');
-  const key = normalize(words).replace(/^[的中之在]+/, '');
-  const isFiller = key === '' || key === '规定' || names.isHeading(key);
-  return { text, words, followsName: after === 'name' && isFiller };
+function titleEnding(words: string): Lead['title'] {
+  const ending = words.replace(SERIAL, '').slice(-6);
+  const isLaw = LAW_ENDING.test(ending) && !NOT_A_LAW.test(ending);
+  const isPaper = PAPER_ENDING.test(ending);
+  if (!isLaw && !isPaper && !OFFICIAL_ENDING.test(ending)) return undefined;
+  // Where the title starts is a guess, so a notice quotes the words and gives them no 《》.
+  const name = words.replace(BEFORE_A_TITLE, '');
+  const shown =
+    name.length > LONGEST_TITLE ? `…${name.slice(-LONGEST_TITLE)}` : name;
+  const source: Source = isPaper
+    ? { kind: 'paper' }
+    : { kind: 'other', name: `“${shown}”` };
+  return { source, length: name.length, isLaw };
 }
 
-/** The whole text is a number: 74, 74条, 七十四. But 三十 and 第三 are words, and 12.5 is an amount. */
-export function standsAlone(run: Run, text: string): boolean {
-  const around = text.slice(0, run.start) + text.slice(run.end);
-  if (/[^\s"'“”「」()《》。.,、?!#]/.test(around)) return false;
-  const written = text.slice(run.start, run.end);
-  return run.form === 'counted'
-    ? written.includes('条')
-    : /^第?\s*\d+(?:\s*、\s*\d+)*$|^第?[^\d第]{3,}$/.test(written);
+/** The law that some words name, to go by how they end. */
+export function lawEnding(words: string): Source | undefined {
+  const title = titleEnding(words);
+  return title?.isLaw && !/解释$/.test(words) ? title.source : undefined;
 }
 
-export function isCitation(run: Run, lead: Lead, text: string): boolean {
-  const { form, articles, start, end } = run;
-  const after = text.slice(end, end + 2);
-  if (form === 'explicit') return true;
-  if (form === 'loose') {
-    // The 三 of 解释三 numbers a document.
-    const isSerial = /^[^\d]$/.test(text.slice(start, end));
-    return lead.followsName && !isSerial && !lead.words.endsWith('规定');
-  }
-  if (COUNTED_POINTS.test(after)) return false;
-  if (lead.followsName) return true;
-  const isIntroduced =
-    lastWord(lead.text) === '' ||
-    CITING_VERB.test(lead.text) ||
-    /[和与及]$/.test(lead.text);
-  const isSmallCount = (articles[0]?.last ?? 0) < 10;
-  return isIntroduced && !isSmallCount && AFTER_A_COUNTED_ARTICLE.test(after);
+export function lastClause(text: string): string {
+  return text.slice(text.search(CLAUSE));
 }
 
-/** 公司法第71条（现第84条） gives the new number for an old one. */
-export function isRenumbering(betweenRuns: string): boolean {
-  return /^\s*\((?:现|新(?!增)|.{0,5}修[订正]后)[^()]*$|^[\s,]*现[为是行]?$/.test(
-    betweenRuns,
+export function readLead(between: string): Lead {
+  const words = lastClause(
+    between.replace(PREDICATE, '$1').replace(FILLER, ''),
   );
-}
-
-/** The words right before a run can overrule the law named earlier: 民法典第5条和合同第3条. */
-export function overrule(
-  source: Source,
-  { text, words, followsName }: Lead,
-  upToRun: string,
-): Source {
-  const word = lastWord(words);
-  const isNewClause = /[,;。!?、\n]\s*$/.test(text);
-  if (followsName || word === '' || isNewClause) return source;
-  const name = nameEnding(upToRun.replace(FILLER, ''));
-  if (
-    DOCUMENT_BEFORE_NUMBER.test(words.replace(SERIAL, '')) ||
-    endsInPlace(words)
-  ) {
-    return { kind: 'unheld', name };
-  }
-  if (source.kind === 'otherVersion' && NOW.test(word))
-    return { kind: 'held', law: source.law };
-  if (source.kind !== 'held') return source;
-  if (/[旧原]$/.test(word) && source.law)
-    return { kind: 'otherVersion', law: source.law };
-  const isPlain = [LEAD_IN, ENGLISH_LEAD_IN, NOW, /^\d+$/].some(pattern =>
-    pattern.test(word),
+  const pointer = POINTER.exec(words.slice(-5));
+  if (pointer) return { words, pointer: pointer[1] ? 'named' : 'inForce' };
+  const version = versionOf(
+    qualifiersEnding(words.replace(/(?:法|条文|[改变]?[为是])$/, '')),
   );
-  return isPlain
-    ? source
-    : { ...source, doubt: { words: nameEnding(word), name } };
+  if (!version) return { words, title: titleEnding(words) };
+  return {
+    words,
+    version,
+    pointer: words.endsWith('法') ? 'named' : undefined,
+  };
 }
 
-/** A note after a run may date it or place it abroad: 第16条（2018年修正）. */
-export function applyNote(source: Source, after: string): Source {
-  if (source.kind !== 'held') return source;
-  const note = readTrailingNote(after);
-  const { law } = source;
-  if (law && isOtherVersion(law, note)) return { kind: 'otherVersion', law };
-  return note.foreign && endsInPlace(note.foreign)
-    ? { kind: 'unheld', name: note.foreign + (law?.shortTitle ?? '法律') }
-    : source;
+/** Nothing but particles, or a heading's name, parts a number from the name before it. */
+export function isFiller(between: string, names: LawNames): boolean {
+  if (/[。;、]/.test(between.slice(-1))) return false;
+  const letters = lettersOf(between);
+  const rest = letters.replace(BETWEEN_NAME_AND_NUMBER, '');
+  return rest === '' || names.isHeading(rest) || names.isHeading(letters);
 }

@@ -1,11 +1,5 @@
 import { splitParts, type ArticlePart } from '../../utils/statute/articleParts';
-import type {
-  Article,
-  ArticleTarget,
-  Law,
-  Span,
-  TocNode,
-} from '../../utils/statute/entities';
+import type { Article, Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import {
   HEADING_LEVELS,
@@ -14,8 +8,9 @@ import {
   type Pinpoint,
 } from './grammar';
 
-export interface ResolvedArticle extends ArticleTarget {
-  article: Article;
+interface CitedParts {
+  /** Indexes into `splitParts(article.text)`. */
+  parts: number[];
   /** Cited paragraphs and items that the article lacks. */
   missing: Pinpoint[];
 }
@@ -31,43 +26,17 @@ function partsAt(parts: ArticlePart[], pinpoint: Pinpoint): ArticlePart[] {
   return isVague ? partsAt(parts, { paragraph: item, item: null }) : [];
 }
 
-function resolvePinpoints(
-  article: Article,
+export function resolvePinpoints(
+  { text }: Article,
   pinpoints: Pinpoint[],
-): ResolvedArticle {
-  const all = pinpoints.length > 0 ? splitParts(article.text) : [];
+): CitedParts {
+  if (pinpoints.length === 0) return { parts: [], missing: [] };
+  const all = splitParts(text);
   const cited = new Set(pinpoints.flatMap(pinpoint => partsAt(all, pinpoint)));
   return {
-    article,
-    articleId: article.id,
     parts: all.flatMap((part, index) => (cited.has(part) ? [index] : [])),
     missing: pinpoints.filter(pinpoint => partsAt(all, pinpoint).length === 0),
   };
-}
-
-/**
- * The cited articles that the law has. A range is cut to the law's length. It leaves out the inner
- * numbers already in `passed` and adds its own, so that overlapping ranges do not multiply the work.
- */
-export function resolveArticles(
-  library: Library,
-  law: Law,
-  { first, last, pinpoints, isInserted }: CitedArticles,
-  passed = new Set<number>(),
-): ResolvedArticle[] {
-  const resolved: ResolvedArticle[] = [];
-  const end = isInserted ? -1 : Math.min(last, law.articleCount);
-  for (let number = first; number <= end; number += 1) {
-    if (passed.has(number) && number !== first && number !== last) continue;
-    passed.add(number);
-    const article = library.articleByNumber(law.id, number);
-    if (article) {
-      resolved.push(
-        resolvePinpoints(article, number === last ? pinpoints : []),
-      );
-    }
-  }
-  return resolved;
 }
 
 /** Headings from the outermost down, spanning those that the text spells out for it. */
@@ -106,17 +75,43 @@ function isAt({ level, number }: TocNode, cited: CitedHeading): boolean {
 /** Every node that the path fits: the Civil Code has a 第一章 in each part. */
 export function resolvePath(
   library: Library,
-  law: Law,
+  laws: readonly Law[],
   { steps }: HeadingPath,
   scope?: TocNode,
 ): TocNode[] {
   const target = steps[steps.length - 1];
   return library.tocNodes.filter(node => {
-    if (node.lawId !== law.id || !target || !isAt(node, target)) return false;
+    if (!target || !isAt(node, target)) return false;
     const path = library.pathTo(node.id);
     return (
+      laws.includes(library.lawOf(node)) &&
       (!scope || path.includes(scope)) &&
       steps.every(step => path.some(outer => isAt(outer, step)))
     );
   });
+}
+
+/** Gives each number of a law once, in time that overlapping ranges do not multiply. */
+export class Ranges {
+  /** By law, then by a number already given: where to go on. */
+  private readonly skips = new Map<string, Map<number, number>>();
+
+  /** The range's numbers that were not given before, cut to the law's length. */
+  unseen(
+    key: string,
+    { first, last }: CitedArticles,
+    length: number,
+  ): number[] {
+    const skips = this.skips.get(key) ?? new Map<number, number>();
+    this.skips.set(key, skips);
+    const numbers: number[] = [];
+    const end = Math.min(last, length) + 1;
+    for (let number = Math.max(first, 1); number < end;) {
+      const next = skips.get(number);
+      if (!next) numbers.push(number);
+      skips.set(number, Math.max(next ?? 0, end));
+      number = next ?? number + 1;
+    }
+    return numbers;
+  }
 }

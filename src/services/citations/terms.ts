@@ -1,12 +1,22 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
-import type { Span } from '../../utils/statute/entities';
-import { CHINESE_NUMERAL_CHARS } from '../../utils/numerals';
-import { tokenize, type Token, type Unit } from './tokens';
-import { MEASURE } from './vocabulary';
+import type { Span, TocLevel } from '../../utils/statute/entities';
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
+import type { Page } from './page';
+import { GLUED_MEASURE, MEASURE } from './vocabulary';
 
-/** What stands between a term and the one before it; `break` is other words. */
-export type Joiner =
-  'none' | 'space' | 'and' | 'comma' | 'to' | 'dot' | 'within' | 'break';
+export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';
+
+/** What stands between a term and the one before it. `resumed` is words that end in "and"; `break` is any other words. */
+type Joiner =
+  | 'none'
+  | 'space'
+  | 'and'
+  | 'comma'
+  | 'to'
+  | 'dot'
+  | 'within'
+  | 'resumed'
+  | 'break';
 
 /** One number with its marks, such as 第三十九条, §584 or （二）. */
 export interface Term extends Span {
@@ -24,62 +34,102 @@ export interface Term extends Span {
   isQuantity: boolean;
 }
 
-const JOINERS: readonly string[] = ['and', 'comma', 'to', 'dot', 'within'];
-const SHARING_JOINERS: readonly Joiner[] = ['and', 'comma', 'to', 'dot'];
-const MAY_HOLD_A_TERM = new RegExp(`[\\d${CHINESE_NUMERAL_CHARS}条]`);
-const MAX_MEASURE_LENGTH = 8;
+/** The Chinese words follow their number, and the others precede it. */
+const UNIT_WORDS: [Unit, string][] = [
+  ['part', '编 篇 book'],
+  ['subpart', '分编'],
+  ['chapter', '章 chapter chapters ch'],
+  ['section', '节 section sections sec'],
+  ['article', '条 § §§ art arts article articles'],
+  ['paragraph', '款 ¶ para paras paragraph paragraphs'],
+  ['item', '项 item items subparagraph'],
+  ['subitem', '目 句'],
+];
+const UNITS = new Map(
+  UNIT_WORDS.flatMap(([unit, words]) =>
+    words.split(' ').map(word => [word, unit] as const),
+  ),
+);
+const LATIN_UNITS = [...UNITS.keys()].filter(word => /[a-z]/.test(word));
 
-function joinerOf(between: Token[], isSpaced: boolean): Joiner {
-  const kinds = between.map(({ kind }) => (kind === 'open' ? 'within' : kind));
-  if (kinds.some(kind => !JOINERS.includes(kind))) return 'break';
-  if (kinds.includes('within')) return 'within';
-  return (kinds.pop() as Joiner | undefined) ?? (isSpaced ? 'space' : 'none');
+const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
+const NUMBER = `1,\\d{3}(?![\\d,])|\\d+|${NUMERAL}+`;
+const DATE = '(?:19|20)\\d\\d(?:[-./]\\d\\d?){1,2}(?!\\d)';
+const FRACTION = '\\d/\\d(?!\\d{0,3}[条款项/])|\\d\\.\\d+(?![\\d条])';
+const NOT_A_UNIT = '条件|章程|节[课日假约]|编[号辑]|篇[文论]|项目|目[的前标录]';
+const TERM = new RegExp(
+  // Hermes tries every alternative at every character, unless the first is checked ahead.
+  `(?=[第弟前§¶a-z([【〔\\d${CHINESE_NUMERAL_CHARS}])(?:${DATE}|${FRACTION}|(前条)(?![件款例])|` +
+    `(?:([第弟])|(§§?|¶|\\b(?:${LATIN_UNITS.join('|')}))\\.? ?)?` +
+    `(?:[([【〔](${NUMBER})[)\\]】〕]|(${NUMBER}))` +
+    // A doubled 条 is a slip of the pen, and 条款 is one word.
+    `(?:(?!${NOT_A_UNIT})(分编|[编篇章节条款项目句])(?:[条款](?![件项]))?)?` +
+    `(之(?:${NUMERAL}|\\d)(?!${NUMERAL}|[\\d款项般]))?)`,
+  'g',
+);
+
+const AND = '[、/\\\\&+和及与或跟]|以及|或者|还有|and|or';
+const TO = '[至到‐–—―−─~〜-]|to|through';
+const ONLY_JOINERS = new RegExp(`^(?:${AND}|${TO}|[,;. 的中之里([【〔]){1,6}$`);
+const RESUMED = new RegExp(
+  `^[的之]?(?:规定|所[列称])[^,;:。《法条]{0,20}(?:${AND})$`,
+);
+const JOINERS: [Joiner, RegExp][] = [
+  ['within', /[的中之里([【〔]/],
+  ['and', new RegExp(`(?:${AND}) ?$`)],
+  ['to', new RegExp(`(?:${TO}) ?$`)],
+  ['comma', /[,;] ?$/],
+  ['dot', /\. ?$/],
+];
+const SHARING_JOINERS: readonly Joiner[] = ['and', 'comma', 'to', 'dot'];
+
+function joinerOf(page: Page, start: number, end: number): Joiner {
+  const between = page.text.slice(start, end);
+  if (between === '') return page.hasGap(end) ? 'space' : 'none';
+  if (!ONLY_JOINERS.test(between))
+    return RESUMED.test(between) ? 'resumed' : 'break';
+  return JOINERS.find(([, pattern]) => pattern.test(between))?.[0] ?? 'space';
 }
 
-/** The term that starts at a token, and the index of the token after it. */
-function readTerm(tokens: Token[], from: number): [Term, number] | null {
-  const first = tokens[from];
-  if (!first) return null;
-  let at = from;
-  const take = (kind: Token['kind']): Token | undefined =>
-    tokens[at]?.kind === kind ? tokens[at++] : undefined;
+function isQuantity(term: Term, page: Page): boolean {
+  if (term.unit || term.isBracketed) return false;
+  const after = page.after(term.end);
+  // A digit may number a document (解释三第13条) or a line of a list (1. 离婚).
+  const isSerial =
+    /^[.、)]?第[^款项]{1,7}条/.test(after) ||
+    (page.hasGap(term.start) && /^[.、)]\D/.test(after));
+  if (MEASURE.test(after) || (isSerial && term.value < 10 && !term.opening))
+    return true;
+  if (page.hasGap(term.end)) return false;
+  return term.isArabic
+    ? GLUED_MEASURE.test(after)
+    : /^(?![和及与或至到第的])[\u4e00-\u9fff]/.test(after);
+}
 
-  const opener = take('previous') ?? take('label') ?? take('ordinal');
-  const isPrevious = first.kind === 'previous';
-  const isBracketed =
-    !isPrevious && tokens[at + 2]?.kind === 'close' && !!take('open');
-  const number = isPrevious ? undefined : take('number');
-  if (!isPrevious && !number) return null;
-  if (isBracketed) take('close');
-  const marker = first.kind === 'label' ? first : take('unit');
-  // A doubled 条 is a slip of the pen, and 条款 is one word.
-  if (marker?.kind === 'unit') take('unit');
-  const unit = marker && 'unit' in marker ? marker.unit : null;
-  const isInserted = unit === 'article' && !!take('inserted');
-
-  const term: Term = {
-    start: first.start,
-    end: tokens[at - 1]?.end ?? first.end,
-    value: number?.kind === 'number' ? number.value : 0,
-    unit: isPrevious ? 'article' : unit,
+function termOf(match: RegExpExecArray): Term | null {
+  const [written, previous, ordinal, label, bracketed, plain, unit, inserted] =
+    match;
+  const numeral = bracketed ?? plain ?? '';
+  const value = previous ? 0 : parseNumeral(numeral.replace(',', ''));
+  // 两条 counts two things; it never names the second.
+  if (value === null || (numeral === '两' && !ordinal)) return null;
+  return {
+    start: match.index,
+    end: match.index + written.length,
+    value,
+    unit: previous ? 'article' : (UNITS.get(label ?? unit ?? '') ?? null),
     sharedUnit: null,
-    opening: (opener?.kind ?? null) as Term['opening'],
+    opening:
+      (previous && 'previous') ||
+      (ordinal && 'ordinal') ||
+      (label && 'label') ||
+      null,
     joiner: 'break',
-    isArabic: number?.kind === 'number' && number.isArabic,
-    isBracketed,
-    isInserted,
+    isArabic: /^\d/.test(numeral),
+    isBracketed: !!bracketed,
+    isInserted: !!inserted,
     isQuantity: false,
   };
-  return [term, at];
-}
-
-function isQuantity(term: Term, text: string): boolean {
-  if (term.unit || term.isBracketed) return false;
-  const after = text.slice(term.end, term.end + MAX_MEASURE_LENGTH);
-  const isGlued = /^(?![和及与或至到第的])[\u4e00-\u9fff]/.test(after);
-  // The 三 of 解释三第13条 numbers a document.
-  const isSerial = term.value < 10 && /^第[^款项]{1,7}条/.test(after);
-  return isSerial || MEASURE.test(after) || (isGlued && !term.isArabic);
 }
 
 /** A list's last term says what all of them are: 第36、37条, or 3-5年. */
@@ -96,27 +146,18 @@ function shareBackwards(terms: Term[]): void {
   }, null);
 }
 
-export function readTerms(text: string): Term[] {
-  if (!MAY_HOLD_A_TERM.test(text)) return [];
-  const tokens = tokenize(text);
+export function readTerms(page: Page): Term[] {
   const terms: Term[] = [];
-  let gapStart = 0;
-  for (let at = 0; at < tokens.length;) {
-    const [term, next] = readTerm(tokens, at) ?? [null, at + 1];
-    if (term) {
-      const last = terms[terms.length - 1];
-      if (last) {
-        const between = tokens.slice(gapStart, at);
-        term.joiner = joinerOf(between, last.end < term.start);
-      }
-      // In English a section is an article, unless it is a chapter's.
-      const isSection = term.opening === 'label' && term.unit === 'section';
-      if (isSection && last?.unit !== 'chapter') term.unit = 'article';
-      term.isQuantity = isQuantity(term, text);
-      terms.push(term);
-      gapStart = next;
-    }
-    at = next;
+  for (let match; (match = TERM.exec(page.text));) {
+    const term = termOf(match);
+    if (!term) continue;
+    const last = terms[terms.length - 1];
+    if (last) term.joiner = joinerOf(page, last.end, term.start);
+    // In English a section is an article, unless it is a chapter's.
+    const isSection = term.opening === 'label' && term.unit === 'section';
+    if (isSection && last?.unit !== 'chapter') term.unit = 'article';
+    term.isQuantity = isQuantity(term, page);
+    terms.push(term);
   }
   shareBackwards(terms);
   return terms;

@@ -1,12 +1,15 @@
+import type { EarlierLaw } from '../statute/earlierLaws';
 import type { Law } from '../statute/entities';
 import { toChineseNumeral } from '../numerals';
 
 const NO_SUCH_ARTICLE = '该法律无此条';
+const PAPERS = '合同、章程等文件，其中的条号不是法律的条号';
+const MAX_LISTED = 12;
 
 export const citationWording = {
   noSuchArticle: NO_SUCH_ARTICLE,
-  noSuchArticleAmongOthers: (cited: string, law: Law | null): string =>
-    `${NO_SUCH_ARTICLE}：${law?.shortTitle ?? ''}${cited}`,
+  noSuchArticles: (cited: string[]): string =>
+    `${NO_SUCH_ARTICLE}：${listed(cited, '、')}`,
   noSuchHeading: '该法律无此编、章或节',
   noSuchPart: (
     law: Law,
@@ -16,16 +19,21 @@ export const citationWording = {
     const names = parts.map(
       ({ paragraph, item }) => ordinal(paragraph, '款') + ordinal(item, '项'),
     );
-    return `《${law.shortTitle}》${label}没有${names.join('、')}，请核对全条`;
+    return `《${law.shortTitle}》${label}没有${listed(names, '、')}，请核对全条`;
   },
-  notHeld: (name: string): string => `本应用未收录《${name}》`,
-  privateDocument: '本应用未收录合同、章程等文件，其中的条号不是法律的条号',
-  unclearLaw: (words: string): string =>
-    `本应用未收录“${words}”。如要查已收录的法律，请只输入法律名称和条号`,
+  /** The names come with their 《》 or “”. */
+  notHeld: (names: string[], hasPapers: boolean): string =>
+    `本应用未收录${[listed(names, ''), hasPapers ? PAPERS : ''].filter(Boolean).join('，也未收录')}`,
+  unknownLaw: (cited: string[]): string =>
+    `无法确定${listed(cited, '、')}出自哪部法律。如要查找，请在条号前加上法律名称`,
+  quoted: (cited: string, law: Law, label: string): string =>
+    `${cited}之后的引文与《${law.shortTitle}》${label}相近，已一并列出，请核对`,
+  amendedSince: (law: EarlierLaw, number: number): string =>
+    `《${law.shortTitle}》${ordinal(number, '条')}在${law.versionLabel}时有改动，这里对照的是改动后的文本`,
   otherVersion: (law: Law): string =>
     `本应用只收录《${law.shortTitle}》${law.versionLabel}的文本，未收录其他版本，条号和内容可能不同`,
-  repealed: (name: string, by: Law, label: string): string =>
-    `《${name}》已被《${by.shortTitle}》${label}废止，本应用未收录`,
+  repealed: (name: string, by: Law, label: string, held?: EarlierLaw): string =>
+    `《${name}》已被《${by.shortTitle}》${label}废止，${held ? `可按其${held.versionLabel}文本的条号查找对应的现行条文` : '本应用未收录'}`,
   hiddenByFilter: (laws: Law[]): string =>
     `当前筛选隐藏了${laws.map(law => `《${law.shortTitle}》`).join('')}`,
   jump: {
@@ -40,4 +48,10 @@ export const citationWording = {
 function ordinal(number: number | null, unit: string): string {
   if (number === null) return '';
   return `第${number < 100 ? toChineseNumeral(number) : number}${unit}`;
+}
+
+function listed(names: string[], separator: string): string {
+  const distinct = [...new Set(names)];
+  const more = distinct.length > MAX_LISTED ? '等' : '';
+  return distinct.slice(0, MAX_LISTED).join(separator) + more;
 }

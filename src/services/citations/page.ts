@@ -1,0 +1,83 @@
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
+
+/** How far words reach to bear on a name or a number. The bound keeps reading linear. */
+const REACH = 60;
+
+const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
+/** Footnote marks, page numbers and bullets. */
+const FURNITURE =
+  /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】|[第共] ?\d{1,4} ?页|\n ?[-—] ?\d{1,3} ?[-—](?= ?[\r\n])|\n {0,8}[-+] /g;
+const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
+const SPLIT_NUMERAL = new RegExp(`${NUMERAL}{1,7}(?: ${NUMERAL}{1,7})+`, 'g');
+const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
+
+function joinNumeral(split: string): string {
+  const joined = split.replace(/ /g, '');
+  return /[十百千〇]/.test(joined) && parseNumeral(joined) ? joined : split;
+}
+
+/** 第3 9条 is one number and 第36 37条 is two, since no law has an article 3637. */
+function joinNumbers(text: string, highest: number): string {
+  return text
+    .replace(SPLIT_NUMERAL, joinNumeral)
+    .replace(SPLIT_DIGITS, (split, ordinal, digits, unit) => {
+      const number = digits.replace(/ /g, '');
+      const isOne =
+        ordinal || unit?.endsWith('条')
+          ? Number(number) <= highest
+          : unit && /^(?:19|20)\d\d$/.test(number);
+      return isOne ? split.replace(/ /g, '') : split;
+    });
+}
+
+/** A folded text without its layout, so that no pattern has to allow for a space, a line break or a footnote. */
+export class Page {
+  /** Spaces remain only between Latin words and between numbers. */
+  readonly text: string;
+  private readonly gaps = new Set<number>();
+
+  constructor(folded: string, highestArticle = Infinity) {
+    const spaced = folded.replace(FURNITURE, ' ').replace(/[\s\x85]+/g, ' ');
+    let length = 0;
+    let before = '';
+    this.text = joinNumbers(spaced.trim(), highestArticle)
+      .split(' ')
+      .map(word => {
+        const space = NEEDS_SPACE.test(before + word.charAt(0)) ? ' ' : '';
+        if (before) this.gaps.add(length).add(length + space.length);
+        length += space.length + word.length;
+        before = word.slice(-1);
+        return space + word;
+      })
+      .join('');
+  }
+
+  /** Whether white space stood at this offset. */
+  hasGap(at: number): boolean {
+    return this.gaps.has(at);
+  }
+
+  before(at: number, floor = 0): string {
+    return this.text.slice(Math.max(floor, at - REACH), at);
+  }
+
+  after(at: number, ceiling = Infinity): string {
+    return this.text.slice(at, Math.min(ceiling, at + REACH));
+  }
+
+  /** A stretch of the text with its gaps put back. */
+  spaced(start: number, end: number): string {
+    const words: string[] = [];
+    for (let from = start, at = start + 1; at <= end; at += 1) {
+      if (at < end && !this.gaps.has(at)) continue;
+      words.push(this.text.slice(from, at).trim());
+      from = at;
+    }
+    return words.filter(Boolean).join(' ');
+  }
+}
+
+/** A page's words as articles' `searchText` has them. */
+export function lettersOf(text: string): string {
+  return text.replace(/[^a-z\d\u4e00-\u9fff]+/g, '');
+}
