@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
+import { predecessorsOf } from '../src/services/earlier';
 import { SearchEngine } from '../src/services/search';
 import { Library } from '../src/utils/statute/library';
 
@@ -47,6 +48,7 @@ function answer(line: string): object {
           definition.articleId,
         ]),
       ),
+      predecessors: idsOf(predecessorsOf(library, article)),
       cites: library.cites(article),
       citedBy: idsOf(library.citedBy(article)),
     };

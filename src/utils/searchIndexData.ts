@@ -1,14 +1,31 @@
-/**
- * What the build prepares for search. It is nearly all packed strings, which
- * Hermes reads in place from the bytecode, so loading it costs next to nothing.
- */
-export interface SearchIndexData {
+import type { GoverningData } from './governingData';
+import type { Lexicon } from './lexicon';
+import type { SpellingData } from './spellingData';
+
+/** An article that states a general rule, and those that apply it, by their positions in the library. */
+export interface GeneralRule {
+  general: number;
+  particulars: number[];
+}
+
+/** What text matching and ranking read. */
+export interface ArticleIndexData {
   /** Every indexed ideograph and Latin word, commonest first, joined by spaces. */
   units: string;
   /** Per unit, the posting lists of the grams that start with it. See services/search/packing.ts. */
   rows: string[];
-  /** Per article, one search term a line: as written, then after a tab as compared, if that differs. */
+  /** Per article, each search term between line breaks: as written, then after a tab as compared, if that differs. */
   searchTerms: string[];
-  /** One everyday word a line, longest first, followed by its statutory words, joined by spaces. */
-  everydayWords: string;
+  /** From an everyday word to its statutory words, joined by spaces. */
+  everydayWords: Lexicon;
+  generalRules: GeneralRule[];
+}
+
+/**
+ * What the build prepares for search. It is nearly all packed strings, which
+ * Hermes reads in place from the bytecode, so loading it costs next to nothing.
+ */
+export interface SearchIndexData extends ArticleIndexData {
+  governing: GoverningData;
+  spelling: SpellingData;
 }

@@ -21,9 +21,9 @@ export interface DirectHit extends ArticleTarget {
 
 export interface RelatedHit {
   article: Article;
-  /** Normalized words to highlight in the article's text. */
+  /** Normalized words to highlight in the article's caption and text. */
   terms: string[];
-  /** The everyday term that led here, when the text alone does not show why. */
+  /** The everyday term that led here, when those alone do not show why. */
   via?: string;
 }
 
@@ -57,7 +57,7 @@ export interface SearchResult {
   relatedWords: RelatedWord[];
   /** The cited headings to which the query's other words were confined. */
   within: TocNode[];
-  /** The query was long enough to be a pasted document, and was searched for citations only. */
+  /** The query is long enough to be a pasted document, which is searched for citations at most. */
   isDocument: boolean;
   /**
    * Direct hits and text matches per law id, whatever the filter. Zero means that the
@@ -69,9 +69,3 @@ export interface SearchResult {
 
 /** What the Contents screen's jump field makes of its text. */
 export type Jump = { target: DirectHit } | { error: string };
-
-/** A run of text, highlighted or not. */
-export interface Segment {
-  text: string;
-  highlighted: boolean;
-}

@@ -1,5 +1,7 @@
 import type { Statutes } from '../../../src/utils/statute/entities';
 import type { SearchIndexData } from '../../../src/utils/searchIndexData';
+import { buildGoverning } from '../governing';
+import { buildSpelling } from '../spelling';
 import { readEverydayWords } from './everydayWords';
 import { indexStatutes } from './indexStatutes';
 import { readSearchTerms } from './searchTerms';
@@ -12,5 +14,9 @@ export function buildSearchIndex(
   const termsById = statutes.meta.isSample
     ? new Map()
     : readSearchTerms(contentDir, statutes.articles);
-  return indexStatutes(statutes, termsById, readEverydayWords(contentDir));
+  return {
+    ...indexStatutes(statutes, termsById, readEverydayWords(contentDir)),
+    governing: buildGoverning(contentDir),
+    spelling: buildSpelling(statutes, contentDir),
+  };
 }

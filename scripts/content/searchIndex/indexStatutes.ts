@@ -1,8 +1,10 @@
 import { phrasesOf } from '../../../src/services/search/phrases';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { Library } from '../../../src/utils/statute/library';
+import { packLexicon } from '../../../src/utils/lexicon';
 import { simplify } from '../../../src/utils/normalize';
-import type { SearchIndexData } from '../../../src/utils/searchIndexData';
+import type { ArticleIndexData } from '../../../src/utils/searchIndexData';
+import { definedTerms } from './definedTerms';
 import { packRows } from './packRows';
 import type { SearchTerms } from './searchTerms';
 import { weighGrams } from './weighGrams';
@@ -11,7 +13,7 @@ export function indexStatutes(
   statutes: Statutes,
   termsById: ReadonlyMap<string, SearchTerms>,
   everydayWords: ReadonlyMap<string, string[]>,
-): SearchIndexData {
+): ArticleIndexData {
   const library = new Library(statutes);
   // Queries are simplified, so what they are compared with must be too.
   const asQueried = (text: string): string =>
@@ -21,25 +23,43 @@ export function indexStatutes(
     return compared === term ? term : `${term}\t${compared}`;
   };
 
+  const definedById = definedTerms(statutes.articles);
+  const ids = statutes.articles.map(article => article.id);
+
   const articles = statutes.articles.map(article => {
-    const { names = [], situations = [] } = termsById.get(article.id) ?? {};
-    const headings = library.pathTo(article.tocNodeId).map(node => node.name);
+    const { id, caption, text, searchText, tocNodeId } = article;
+    const { names = [], situations = [], need = 0 } = termsById.get(id) ?? {};
+    const defined = [...(definedById.get(id) ?? [])];
+    const headings = library.pathTo(tocNodeId).map(node => node.name);
+    const titles = [
+      caption,
+      ...defined.filter(term => !caption.includes(term)),
+    ];
+    const lines = [...new Set([...defined, ...names, ...situations])];
     return {
-      text: article.text,
-      searchText: article.searchText,
+      text,
+      searchText,
       headings: headings.join('\n'),
+      titles: titles.join('\n'),
       names: asQueried(names.join('\n')),
       situations: asQueried(situations.join('\n')),
-      termCount: names.length + situations.length,
-      termLines: [...names, ...situations].map(termLine).join('\n'),
+      need,
+      termLines: ['', ...lines.map(termLine), ''].join('\n'),
     };
   });
-  const wordLines = [...everydayWords]
-    .sort(([a], [b]) => b.length - a.length)
-    .map(line => line.flat().join(' '));
+  const words = [...everydayWords].map(
+    ([word, statutory]) =>
+      [asQueried(word), asQueried(statutory.join(' '))] as const,
+  );
   return {
     ...packRows(weighGrams(articles)),
     searchTerms: articles.map(article => article.termLines),
-    everydayWords: asQueried(wordLines.join('\n')),
+    everydayWords: packLexicon(new Map(words)),
+    generalRules: [...termsById]
+      .filter(([, { particulars }]) => particulars.length > 0)
+      .map(([id, { particulars }]) => ({
+        general: ids.indexOf(id),
+        particulars: particulars.map(particular => ids.indexOf(particular)),
+      })),
   };
 }

@@ -3,14 +3,14 @@ import {
   pairKey,
   type Posting,
 } from '../../../src/services/search/packing';
-import type { SearchIndexData } from '../../../src/utils/searchIndexData';
+import type { ArticleIndexData } from '../../../src/utils/searchIndexData';
 
 /** Posting lists by first unit, then by second unit (empty for the unit alone). */
 export type PostingTable = Map<string, Map<string, Posting[]>>;
 
 export function packRows(
   table: PostingTable,
-): Pick<SearchIndexData, 'units' | 'rows'> {
+): Pick<ArticleIndexData, 'units' | 'rows'> {
   // The commonest units get the shortest ids, and their pairs are found first.
   const count = (unit: string): number => table.get(unit)?.get('')?.length ?? 0;
   const units = [...table.keys()].sort((a, b) => count(b) - count(a));

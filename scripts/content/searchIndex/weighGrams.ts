@@ -7,15 +7,17 @@ const SATURATION = 2;
 const FIELDS = [
   { name: 'text', weight: 0.6, lengthDamping: 0.75 },
   { name: 'headings', weight: 0.5, lengthDamping: 0 },
-  { name: 'names', weight: 2, lengthDamping: 0.3 },
+  // The caption, and the terms that the article defines.
+  { name: 'titles', weight: 2, lengthDamping: 0.3 },
+  { name: 'names', weight: 1.4, lengthDamping: 0 },
   { name: 'situations', weight: 1, lengthDamping: 0 },
 ] as const;
-/** Articles that the public meets often have more search terms, and win close calls. */
-const POPULARITY_POWER = 0.12;
+/** By level of need: the articles that people need most win close calls. */
+const NEED_WEIGHTS = [0.82, 0.88, 0.94, 1];
 
 export type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
   searchText: string;
-  termCount: number;
+  need: number;
 };
 
 /** Gives each gram of each article its BM25 term weight, and marks those of the normalized text. */
@@ -28,11 +30,8 @@ export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
       articles.length,
   }));
 
-  const mostTerms = Math.max(...articles.map(article => article.termCount));
-
   articles.forEach((article, position) => {
-    const popularity =
-      ((article.termCount + 1) / (mostTerms + 1)) ** POPULARITY_POWER;
+    const popularity = NEED_WEIGHTS[article.need] ?? 1;
     const frequencies = new Map<string, number>();
     const keysOf = (normalized: string): string[] =>
       gramsOf(normalized).map(({ first, second }) => `${first} ${second}`);

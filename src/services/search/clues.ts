@@ -3,12 +3,16 @@ import { gramsOf, isLatin } from './grams';
 
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
 const POSTING_BUDGET = 3;
+/** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
+const PARTICLE = /[把了]|被$|(?:^|[^标目])的/;
 
 /** The weight of a phrase that the user typed; any other weighs less. */
 export const TYPED_WEIGHT = 1;
 
-interface WeightedPhrase {
+export interface WeightedPhrase {
   phrase: string;
+  /** The stretches of it that name a subject, joined by spaces. */
+  subject: string;
   weight: number;
 }
 
@@ -17,12 +21,19 @@ export interface Clue {
   text: string;
   /** The phrase that it was cut from. */
   phrase: string;
-  /** It can stand as a reason for a match, as one ideograph cut from a longer phrase cannot. */
-  isWord: boolean;
+  /** It is a word of the query's subject, as one ideograph cut from a longer phrase is not. */
+  isSubject: boolean;
   isTyped: boolean;
   /** Its phrase's weight times its inverse document frequency. */
   weight: number;
   list: PostingList;
+}
+
+/** BM25 scores, by the articles' positions in the library. */
+export interface Scores {
+  total: Float64Array;
+  /** The part that words of the subject earn. */
+  subject: Float64Array;
 }
 
 /** The phrases' grams, heaviest first. A gram keeps the weight of the first phrase that has it. */
@@ -32,17 +43,18 @@ export function findClues(
 ): Clue[] {
   const seen = new Set<string>();
   const clues: Clue[] = [];
-  phrases.forEach(({ phrase, weight }) =>
+  phrases.forEach(({ phrase, subject, weight }) =>
     gramsOf(phrase).forEach(gram => {
       const text = gram.first + gram.second;
       if (seen.has(text)) return;
       seen.add(text);
       const list = index.list(gram);
       if (!list) return;
+      const isWord = text.length > 1 || (text === phrase && !isLatin(text));
       clues.push({
         text,
         phrase,
-        isWord: text.length > 1 || (text === phrase && !isLatin(text)),
+        isSubject: isWord && subject.includes(text) && !PARTICLE.test(text),
         weight:
           weight * Math.log((index.articleCount + 1) / (list.count + 0.5)),
         isTyped: weight === TYPED_WEIGHT,
@@ -53,17 +65,18 @@ export function findClues(
   return clues.sort((a, b) => b.weight - a.weight);
 }
 
-/** Each article's BM25 score, by its position in the library. */
 export function scoreArticles(
   index: GramIndex,
   clues: readonly Clue[],
-): Float64Array {
-  const scores = new Float64Array(index.articleCount);
+): Scores {
   let budget = POSTING_BUDGET * index.articleCount;
-  for (const { list, weight } of clues) {
-    budget -= list.count;
-    if (budget < 0) break;
-    list.addWeightsTo(scores, weight);
-  }
-  return scores;
+  const read = clues.filter(({ list }) => (budget -= list.count) >= 0);
+  const add = (scores: Float64Array, ofSubject: boolean): Float64Array => {
+    read.forEach(({ isSubject, list, weight }) => {
+      if (isSubject === ofSubject) list.addWeightsTo(scores, weight);
+    });
+    return scores;
+  };
+  const subject = add(new Float64Array(index.articleCount), true);
+  return { subject, total: add(subject.slice(), false) };
 }

@@ -27,7 +27,6 @@ test('posting lists read back as they were packed', () => {
         units: '甲 乙',
         rows: [row],
         searchTerms: Array(SIZE),
-        everydayWords: '',
       });
       expect(row).toMatch(/^[ -~]+$/);
       expect(index.list({ first: '甲', second: '甲' })).toBeUndefined();

@@ -1,4 +1,4 @@
-import type { SearchIndexData } from '../../utils/searchIndexData';
+import type { ArticleIndexData } from '../../utils/searchIndexData';
 import type { Gram } from './grams';
 import {
   COUNT_WIDTH,
@@ -62,7 +62,7 @@ export class GramIndex {
   private readonly rows: string[];
   private readonly unitIds = new Map<string, number>();
 
-  constructor({ units, rows, searchTerms }: SearchIndexData) {
+  constructor({ units, rows, searchTerms }: ArticleIndexData) {
     this.articleCount = searchTerms.length;
     this.rows = rows;
     units.split(' ').forEach((unit, id) => this.unitIds.set(unit, id));

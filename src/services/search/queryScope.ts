@@ -1,4 +1,4 @@
-import type { Law } from '../../utils/statute/entities';
+import type { Law, TocNode } from '../../utils/statute/entities';
 import { normalize } from '../../utils/normalize';
 import { isLatin } from './grams';
 
@@ -7,6 +7,8 @@ export interface QueryScope {
   terms: string[];
   /** The laws named beside those terms; empty when the terms apply to every law. */
   laws: Law[];
+  /** Likewise the headings cited beside them. */
+  headings: TocNode[];
   /** The query without the terms that are laws' names, punctuation kept. */
   wording: string;
 }
@@ -35,8 +37,26 @@ export function scopeOf(
   return {
     terms: [...new Set((isNarrowed ? others : words).map(({ term }) => term))],
     laws: isNarrowed ? [...new Set(words.flatMap(({ law }) => law ?? []))] : [],
+    headings: [],
     wording: others.map(({ typed }) => typed).join(' '),
   };
+}
+
+/** Whether the scope takes in a law's articles from `first` to `last`. */
+export function covers(
+  { laws, headings }: QueryScope,
+  lawId: string,
+  first: number,
+  last: number = first,
+): boolean {
+  return headings.length > 0
+    ? headings.some(
+        node =>
+          node.lawId === lawId &&
+          node.firstArticleNo <= first &&
+          last <= node.lastArticleNo,
+      )
+    : laws.length === 0 || laws.some(law => law.id === lawId);
 }
 
 /** A query of one Latin letter or one digit is too little to search text for. */

@@ -14,12 +14,15 @@ export const QUESTION_WORD = anyOf(`
   了吗 吗 呢 啊 呀 嘛 我们 我
 `);
 
-/** Marks of fields of law that the library does not hold: crime, tax, traffic, entry and exit, the state, benefits. */
-export const OTHER_FIELD_WORD = anyOf(`
-  [^犯]罪 刑 判几年 判多久 拘留 逮捕 立案标准 治安 取保 自首 假释 案底 毒品 贩毒 吸毒
-  税 海关 报关
-  驾照 驾驶证 违章 扣几分 扣分 年检 限行
-  签证 护照 移民 绿卡 国籍 落户 居住证
-  宪法 人大代表 行政复议 行政诉讼 公务员 兵役 国际法 公约 许可证
-  公积金 报销比例 低保 失业保险 商标注册 注册商标
+const NUMBER = '[0-9零一二两三四五六七八九十百千万几半]+多?';
+
+/**
+ * Amounts, and what can be asked of any subject: how long, how much, on what terms and at what penalty.
+ * They choose among the articles on a subject, and are no subject themselves.
+ */
+export const ASPECT_WORD = anyOf(`
+  ${NUMBER}(?:块钱|[元块万千年天日号]|个?月)
+  多少钱 多少天 多少年 多少 多长时间 多久 最长 最多 最高 最低 时间 期限 上限
+  处罚 罚款 后果 违法 犯法 合法 法律 规定 标准 条件 流程 手续 办理 申请 计算 区别 意思
+  可以 应该 需要 要求 情况 问题 处理 认定
 `);

@@ -1,105 +1,97 @@
-import type { Article, Law } from '../../utils/statute/entities';
-import type { SearchIndexData } from '../../utils/searchIndexData';
+import type { Law } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
+import type { ArticleIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
-import { findClues, scoreArticles, TYPED_WEIGHT } from './clues';
+import { scoreArticles } from './clues';
 import type { GramIndex } from './gramIndex';
-import { phrasesOf } from './phrases';
 import { namesOf } from './queryScope';
-import { readQuestion } from './question';
+import { readQuestion, subjectWordsOf } from './question';
 import { explain, reasonsAmong } from './reasons';
+import { bestFirst, nearTheBest } from './scores';
 import { isOnTopic } from './topicGate';
-import { WordTable } from './wordTable';
 
-const MAX_RELATED = 20;
 /** An article is related only when it scores this share of the best score in the whole library. */
 const MIN_SHARE_OF_BEST = 0.35;
 const NAMED_LAW_BOOST = 1.5;
-/** Scores become whole ranks at this precision, and stay far below the range. */
-const RANK_PRECISION = 1e5;
-const RANK_RANGE = 1e9;
+/** An article whose caption, defined term or usual name is the whole query leads the best other by so much. */
+const NAMESAKE_LEAD = 1.1;
+/** Its own score then counts just enough to order several such articles. */
+const NAMESAKE_OWN_SHARE = 0.05;
+/** An article that scores this answers much of a long question, whichever law the question points to. */
+const STRONG_SCORE = 10;
+/** A general rule makes up this much of its gap to the best particular rule that rests on it. */
+const GENERAL_RULE_PULL = 0.6;
 
-function highest(scores: Float64Array): number {
-  const [position = 0] = topPositions(scores, 0, () => true, 1);
-  return scores[position] ?? 0;
+/** What ranking makes of one query, whatever the filter. Articles are given by their positions in the library. */
+export interface Ranking {
+  scores: Float64Array;
+  /** The articles on the query's subject, best first; none when it is off topic. */
+  candidates: number[];
+  /** The article with the reason why it matches, or nothing when it has none to show. */
+  explain(position: number): RelatedHit[];
 }
 
-/** Positions of the highest scores above `floor`, best first and in statute order among equals. */
-function topPositions(
-  scores: Float64Array,
-  floor: number,
-  isWanted: (position: number) => boolean,
-  limit: number,
-): number[] {
-  const top: number[] = [];
-  let bar = floor;
-  for (let at = 0, end = scores.length; at < end; at++) {
-    const score = scores[at] ?? 0;
-    if (score <= bar || !isWanted(at)) continue;
-    let place = top.length;
-    while (place > 0 && (scores[top[place - 1] ?? 0] ?? 0) < score) place -= 1;
-    top.splice(place, 0, at);
-    if (top.length > limit) bar = scores[top.pop() ?? 0] ?? 0;
-  }
-  return top;
-}
-
-/** BM25 ranking, for the relevance order and for related articles. */
+/** BM25 ranking, for the best articles, the related ones and the relevance order. */
 export class Ranker {
-  private readonly words: WordTable;
-
   constructor(
-    private readonly articles: readonly Article[],
+    private readonly library: Library,
     private readonly grams: GramIndex,
-    private readonly data: SearchIndexData,
-  ) {
-    this.words = new WordTable(data.everydayWords);
-  }
+    private readonly data: ArticleIndexData,
+  ) {}
 
-  /** Text matches, best first; those that match only across punctuation come last. */
-  byRelevance(positions: number[], terms: readonly string[]): number[] {
-    if (positions.length < 2) return positions;
-    const phrases = terms
-      .flatMap(phrasesOf)
-      .map(phrase => ({ phrase, weight: TYPED_WEIGHT }));
-    const scores = scoreArticles(this.grams, findClues(this.grams, phrases));
-    const size = this.articles.length;
-    // Sorting numbers that hold rank and position needs no comparator, which is slow on Hermes.
-    const keys = Float64Array.from(positions, at => {
-      const text = this.articles[at]?.text ?? '';
-      const isUnbroken = terms.every(term => text.includes(term));
-      const rank =
-        (isUnbroken ? 1 : 2) * RANK_RANGE -
-        Math.round((scores[at] ?? 0) * RANK_PRECISION);
-      return rank * size + at;
-    });
-    return Array.from(keys.sort(), key => key % size);
-  }
-
-  /** The wanted articles that best answer a query in everyday words; none when it is off topic. */
-  related(
+  /** `otherTopics` are the query's words that point to a law that the library does not hold. */
+  rank(
     query: string,
     namedLaws: readonly Law[],
-    isWanted: (position: number) => boolean,
-  ): RelatedHit[] {
+    otherTopics: readonly string[],
+  ): Ranking {
+    const { articles } = this.library;
+    const { everydayWords, searchTerms, generalRules } = this.data;
     const lawNames = namedLaws
       .flatMap(namesOf)
       .sort((a, b) => b.length - a.length);
-    const question = readQuestion(query, lawNames, this.grams, this.words);
-    const scores = scoreArticles(this.grams, question.clues);
-    const best = highest(scores);
-    if (!isOnTopic(question, best)) return [];
-
-    namedLaws.forEach(law =>
-      this.articles.forEach(({ lawId }, at) => {
-        if (lawId === law.id) scores[at] = (scores[at] ?? 0) * NAMED_LAW_BOOST;
-      }),
+    const question = readQuestion(query, lawNames, this.grams, everydayWords);
+    const { total: scores, subject } = scoreArticles(
+      this.grams,
+      question.clues,
     );
-    const words = reasonsAmong(question.clues);
-    const floor = best * MIN_SHARE_OF_BEST;
-    return topPositions(scores, floor, isWanted, MAX_RELATED).flatMap(at => {
-      const article = this.articles[at];
-      const searchTerms = this.data.searchTerms[at] ?? '';
-      return (article && explain(article, searchTerms, words)) ?? [];
+    const scoreAt = (at: number): number => scores[at] ?? 0;
+
+    generalRules.forEach(({ general, particulars }) => {
+      const gap = Math.max(...particulars.map(scoreAt)) - scoreAt(general);
+      scores[general] = scoreAt(general) + GENERAL_RULE_PULL * Math.max(0, gap);
     });
+    const { best, positions } = nearTheBest(scores, subject, MIN_SHARE_OF_BEST);
+    const required = otherTopics.flatMap(subjectWordsOf);
+    const holds = (at: number, word: string): boolean =>
+      [articles[at]?.text, searchTerms[at]].some(text => text?.includes(word));
+    const candidates = (isOnTopic(question, best) ? positions : []).filter(
+      at =>
+        scoreAt(at) >= STRONG_SCORE || required.every(word => holds(at, word)),
+    );
+
+    const name = question.phrases.join('');
+    const nameLine = `\n${name}\n`;
+    const namedIds = namedLaws.map(law => law.id);
+    candidates.forEach(at => {
+      const { caption, lawId = '' } = articles[at] ?? {};
+      const isNamesake =
+        caption === name || searchTerms[at]?.includes(nameLine);
+      if (isNamesake) {
+        scores[at] = best * NAMESAKE_LEAD + scoreAt(at) * NAMESAKE_OWN_SHARE;
+      }
+      if (namedIds.includes(lawId)) scores[at] = scoreAt(at) * NAMED_LAW_BOOST;
+    });
+
+    const reasons = reasonsAmong(question.clues);
+    return {
+      scores,
+      candidates: bestFirst(candidates, scores),
+      explain: at => {
+        const article = articles[at];
+        const hit = article && explain(article, searchTerms[at] ?? '', reasons);
+        return hit ? [hit] : [];
+      },
+    };
   }
 }

@@ -4,13 +4,11 @@ import type { Clue } from './clues';
 
 const MAX_HIGHLIGHTED_WORDS = 3;
 const MAX_REASONS = 32;
-/** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
-const PARTICLE = /[的被把了]/;
 
 /** The heaviest clues that can explain a match. A statutory word from the table does so only when whole. */
 export function reasonsAmong(clues: readonly Clue[]): Clue[] {
   return clues
-    .filter(({ isWord, text }) => isWord && !PARTICLE.test(text))
+    .filter(clue => clue.isSubject)
     .slice(0, MAX_REASONS)
     .map(clue => (clue.isTyped ? clue : { ...clue, text: clue.phrase }));
 }
@@ -61,7 +59,7 @@ export function explain(
   searchTerms: string,
   clues: readonly Clue[],
 ): RelatedHit | undefined {
-  const { text } = article;
+  const text = `${article.caption}\n${article.text}`;
   const lead = clues.find(
     clue => text.includes(clue.text) || searchTerms.includes(clue.text),
   );

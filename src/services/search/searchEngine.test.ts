@@ -6,8 +6,15 @@ import { CitationReader } from '../citations';
 
 const citations = new CitationReader(library);
 const messagesOf = result => result.notices.map(notice => notice.message);
-const rowCount = ({ direct, laws, contents, articles, related }) =>
-  [direct, laws, contents, articles, related].flat().length;
+const rowCount = ({
+  direct,
+  earlier,
+  best,
+  laws,
+  contents,
+  articles,
+  related,
+}) => [direct, earlier, best, laws, contents, articles, related].flat().length;
 
 // The specification's rule, written without the app's normalizer or index.
 const strip = text =>
@@ -80,10 +87,12 @@ describe('the Articles group', () => {
           scan(query, lawId).sort(),
         );
         for (const { id } of library.laws) {
-          const { direct, articles } = search(query, id);
-          expect(result.countByLaw.get(id)).toBe(
-            direct.length + articles.length,
+          const filtered = search(query, id);
+          const count = result.countByLaw.get(id);
+          expect(count ?? 0).toBe(
+            filtered.direct.length + filtered.articles.length,
           );
+          expect(count === 0 && rowCount(filtered) > 0).toBe(false);
         }
       }),
       { seed: 5, numRuns: 150 },
@@ -99,18 +108,22 @@ describe('input that cannot be searched', () => {
     ['Ａ？', [searchWording.tooShort]],
     ['，。！', [searchWording.noWords]],
     ['😀 .*(?:[', [searchWording.noWords]],
-    ['法'.repeat(501), [searchWording.tooLong(500)]],
-    ['法'.repeat(1e6), [searchWording.tooLong(500)]],
+    ['法'.repeat(50001), [searchWording.tooLong(50000)]],
+    ['法'.repeat(1e6), [searchWording.tooLong(50000)]],
   ])('case %# shows no row and says why', (query, messages) => {
     const result = search(query);
     expect(rowCount(result)).toBe(0);
     expect(messagesOf(result)).toEqual(messages);
   });
 
-  test.each(['法', '𠮷'])('500 of %s are accepted', char => {
-    expect(messagesOf(search(char.repeat(500)))).not.toContain(
-      searchWording.tooLong(500),
-    );
+  test.each(['甲', '𠮷'])('the limits count %s as one character', char => {
+    expect(search(char.repeat(500)).isDocument).toBe(false);
+    for (const length of [501, 50000]) {
+      expect(search(char.repeat(length))).toMatchObject({
+        isDocument: true,
+        notices: [{ message: searchWording.citationsOnly(500) }],
+      });
+    }
   });
 
   test('1 is a number, and too short to be text', () => {

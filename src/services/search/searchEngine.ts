@@ -1,19 +1,31 @@
+import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { foldWidthAndCase, simplify } from '../../utils/normalize';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
-import { CitationReader } from '../citations';
-import type { CitationReading } from '../citations/citationReader';
+import { CitationReader, type CitationReading, foldQuery } from '../citations';
+import { successorsOf } from '../earlier';
+import { findOtherLaws } from '../governing';
+import { relatedWordsIn, respell } from '../spelling';
 import { GramIndex } from './gramIndex';
-import { isTooShort, type QueryScope, scopeOf } from './queryScope';
+import { countByLaw } from './lawCounts';
+import { covers, isTooShort, type QueryScope, scopeOf } from './queryScope';
+import { rankedGroups } from './rankedGroups';
 import { Ranker } from './ranker';
-import { matchText } from './textMatch';
+import { byRelevance, matchText } from './textMatch';
 import { TitleIndex } from './titleIndex';
 
-const MAX_QUERY_LENGTH = 500;
-/** With this many text matches, related articles would only be noise. */
-const ENOUGH_MATCHES = 10;
+/** A longer query is a pasted document, and is searched for citations only. */
+const MAX_QUESTION_LENGTH = 500;
+const MAX_DOCUMENT_LENGTH = 50_000;
+const COURT = '最高人民法院';
+
+/** A folded query, with what it cites and what it matches in the whole library. */
+interface ReadQuery {
+  reading: CitationReading;
+  scope: QueryScope;
+  matches: number[];
+}
 
 function emptyResult(...messages: string[]): SearchResult {
   return {
@@ -34,10 +46,16 @@ function emptyResult(...messages: string[]): SearchResult {
   };
 }
 
-function isTooLong(query: string): boolean {
-  // A character takes at most two UTF-16 units, so a huge paste is not read through.
-  const head = query.slice(0, 2 * MAX_QUERY_LENGTH + 1);
-  return Array.from(head).length > MAX_QUERY_LENGTH;
+function isLongerThan(text: string, limit: number): boolean {
+  // A character takes one or two UTF-16 units, so a huge paste is not read through.
+  if (text.length <= limit || text.length > 2 * limit) {
+    return text.length > limit;
+  }
+  return text.replace(/[\udc00-\udfff]/g, '').length > limit;
+}
+
+function passes(filter: string | null): (lawId: string) => boolean {
+  return lawId => filter === null || lawId === filter;
 }
 
 /** Answers a query with every group of the Search screen. */
@@ -49,88 +67,165 @@ export class SearchEngine {
 
   constructor(
     private readonly library: Library,
-    index: SearchIndexData,
+    private readonly index: SearchIndexData,
   ) {
     this.citations = CitationReader.of(library);
     this.grams = new GramIndex(index);
     this.titles = new TitleIndex(library);
-    this.ranker = new Ranker(library.articles, this.grams, index);
+    this.ranker = new Ranker(library, this.grams, index);
   }
 
   search(request: SearchRequest): SearchResult {
     const typed = request.query.trim();
     if (typed === '') return emptyResult();
-    if (isTooLong(typed)) {
-      return emptyResult(searchWording.tooLong(MAX_QUERY_LENGTH));
+    if (isLongerThan(typed, MAX_DOCUMENT_LENGTH)) {
+      const refusal = searchWording.tooLong(MAX_DOCUMENT_LENGTH);
+      return { ...emptyResult(refusal), isDocument: true };
     }
-    const scope = scopeOf(
-      simplify(foldWidthAndCase(typed), this.library.meta.variants),
-      term => this.citations.lawNamed(term),
-    );
-    if (scope.terms.length === 0) return emptyResult(searchWording.noWords);
+    const text = foldQuery(typed, this.library.meta.variants);
+    if (isLongerThan(typed, MAX_QUESTION_LENGTH)) {
+      return this.searchDocument(text, request.lawId);
+    }
 
-    const reading = this.citations.read(typed, request.lawId);
-    if (!isTooShort(scope)) return this.gather(request, scope, reading);
-    return reading.isCitation
-      ? this.gather(request, { ...scope, terms: [] }, reading)
-      : emptyResult(searchWording.tooShort);
+    const query = this.read(text, request.lawId);
+    const { reading, scope } = query;
+    if (scope.terms.length === 0) return emptyResult(searchWording.noWords);
+    if (isTooShort(scope)) {
+      return reading.isCitation
+        ? this.cited(reading, request.lawId)
+        : emptyResult(searchWording.tooShort);
+    }
+    const searchedInstead = respell(this.index.spelling, text);
+    if (!searchedInstead || this.hasExactMatch(query)) {
+      return this.gather(query, request);
+    }
+    const respelled = this.read(searchedInstead, request.lawId);
+    return { ...this.gather(respelled, request), searchedInstead };
   }
 
-  private gather(
-    { lawId, order }: SearchRequest,
-    scope: QueryScope,
-    reading: CitationReading,
-  ): SearchResult {
-    const { articles } = this.library;
-    const { terms } = scope;
-    const lawIdAt = (position: number): string =>
-      articles[position]?.lawId ?? '';
-    const inScope = (id: string): boolean =>
-      scope.laws.length === 0 || scope.laws.some(law => law.id === id);
-    const isShown = (id: string): boolean =>
-      (lawId === null || id === lawId) && inScope(id);
-    const namedLaws = [...new Set([...scope.laws, ...reading.namedLaws])];
-
-    const matches = matchText(this.grams, articles, terms).filter(at =>
-      inScope(lawIdAt(at)),
+  private hasExactMatch({ scope, matches }: ReadQuery): boolean {
+    return (
+      matches.length > 0 ||
+      this.titles.findLaws(scope, []).length > 0 ||
+      this.titles.findHeadings(scope, []).length > 0
     );
-    const shown = matches.filter(at => lawId === null || lawIdAt(at) === lawId);
-    const ordered =
-      order === 'relevance' ? this.ranker.byRelevance(shown, terms) : shown;
-    const wantsRelated = !reading.isCitation && shown.length < ENOUGH_MATCHES;
-    const isFurther = (at: number): boolean =>
-      isShown(lawIdAt(at)) && !shown.includes(at);
+  }
 
+  private searchDocument(text: string, lawId: string | null): SearchResult {
+    const result = this.cited(this.readCitations(text, lawId), lawId);
+    const message = searchWording.citationsOnly(MAX_QUESTION_LENGTH);
+    const notices = [{ message }, ...result.notices];
+    return { ...result, isDocument: true, notices };
+  }
+
+  private readCitations(text: string, lawId: string | null): CitationReading {
+    return this.citations.read(text, lawId, phrase =>
+      matchText(this.grams, this.library.articles, [phrase]),
+    );
+  }
+
+  private scopeOf(text: string): QueryScope {
+    return scopeOf(text, term => this.citations.lawNamed(term));
+  }
+
+  /** Words beside a cited heading are sought within it, unless some article holds the query as it stands. */
+  private read(text: string, lawId: string | null): ReadQuery {
+    const { articles } = this.library;
+    const reading = this.readCitations(text, lawId);
+    const match = (scope: QueryScope): ReadQuery => {
+      const matches = matchText(this.grams, articles, scope.terms);
+      return { reading, scope, matches: this.keepWithin(scope, matches) };
+    };
+    const { contents: headings, rest } = reading;
+    const scope = this.scopeOf(text);
+    const beside = rest === text ? scope : this.scopeOf(rest);
+    const whole = match({ ...scope, wording: beside.wording });
+    return whole.matches.length === 0 && headings.length > 0 && beside.wording
+      ? match({ ...beside, headings })
+      : whole;
+  }
+
+  private keepWithin(scope: QueryScope, positions: number[]): number[] {
+    if (scope.laws.length + scope.headings.length === 0) return positions;
+    return positions.filter(at => {
+      const { lawId, number } = this.articleAt(at);
+      return covers(scope, lawId, number);
+    });
+  }
+
+  private articleAt(position: number): Article {
+    return this.library.articles[position] as Article;
+  }
+
+  /** The result of the citations alone. */
+  private cited(reading: CitationReading, lawId: string | null): SearchResult {
+    const isShown = passes(lawId);
     return {
       ...emptyResult(),
       direct: reading.direct,
-      laws: this.titles
-        .findLaws(terms, reading.isCitation ? [] : namedLaws)
-        .filter(law => isShown(law.id)),
-      contents: this.titles.findHeadings(terms, isShown, reading.contents),
-      articles: ordered.flatMap(at => articles[at] ?? []),
-      related: wantsRelated
-        ? this.ranker.related(scope.wording, namedLaws, isFurther)
-        : [],
-      terms,
-      countByLaw: this.countByLaw(reading, matches),
+      earlier: reading.earlier
+        .filter(({ law }) => isShown(law.replacedBy))
+        .map(citation => ({
+          ...citation,
+          successors: successorsOf(this.library, citation.law, citation.number),
+        })),
+      contents: reading.contents.filter(node => isShown(node.lawId)),
+      countByLaw: countByLaw(this.library, reading),
       notices: reading.notices,
     };
   }
 
-  private countByLaw(
-    { direct, hidden }: CitationReading,
-    matches: readonly number[],
-  ): Map<string, number> {
-    const { library } = this;
-    const counts = new Map(library.laws.map(law => [law.id, 0]));
-    [...direct, ...hidden]
-      .map(hit => library.article(hit.articleId))
-      .concat(matches.map(at => library.articles[at]))
-      .forEach(article => {
-        if (!article) return;
-        counts.set(article.lawId, (counts.get(article.lawId) ?? 0) + 1);
-      });
-    return counts;
+  private gather(
+    { reading, scope, matches }: ReadQuery,
+    { lawId, order }: SearchRequest,
+  ): SearchResult {
+    const { terms } = scope;
+    const isShown = passes(lawId);
+    const lawIdAt = (at: number): string => this.articleAt(at).lawId;
+
+    const namedLaws = [...new Set([...scope.laws, ...reading.namedLaws])];
+    const other = findOtherLaws(
+      this.index.governing,
+      reading.isCitation ? '' : reading.rest,
+    );
+    // An interpretation only fills in our laws, whose articles still answer the query.
+    const isOurs = other.titles.every(title => title.startsWith(COURT));
+    const ranking = this.ranker.rank(
+      scope.wording,
+      namedLaws,
+      isOurs ? [] : other.words,
+    );
+    const candidates = this.keepWithin(scope, ranking.candidates);
+    const citedIds = new Set(reading.direct.map(hit => hit.articleId));
+    const ranked = candidates.filter(
+      at => isShown(lawIdAt(at)) && !citedIds.has(this.articleAt(at).id),
+    );
+    const shown = matches.filter(at => isShown(lawIdAt(at)));
+    const ordered =
+      order === 'relevance'
+        ? byRelevance(shown, this.library.articles, terms, ranking.scores)
+        : shown;
+    const laws = this.titles.findLaws(
+      scope,
+      reading.isCitation ? [] : namedLaws,
+    );
+    const headings = this.titles.findHeadings(scope, reading.contents);
+
+    return {
+      ...this.cited(reading, lawId),
+      ...rankedGroups(ranked, shown, ranking),
+      elsewhere: other.titles,
+      laws: laws.filter(law => isShown(law.id)),
+      contents: headings.filter(node => isShown(node.lawId)),
+      articles: ordered.map(at => this.articleAt(at)),
+      terms,
+      relatedWords: relatedWordsIn(this.index.spelling, scope.wording),
+      within: scope.headings,
+      countByLaw: countByLaw(this.library, reading, matches.map(lawIdAt), [
+        ...candidates.map(lawIdAt),
+        ...laws.map(law => law.id),
+        ...headings.map(node => node.lawId),
+      ]),
+    };
   }
 }

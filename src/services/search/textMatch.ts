@@ -1,6 +1,7 @@
 import type { Article } from '../../utils/statute/entities';
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';
+import { bestFirst } from './scores';
 
 /** Checking this many articles costs less than looking for a rarer gram. */
 const FEW_CANDIDATES = 12;
@@ -60,4 +61,20 @@ export function matchText(
         (left, term) => keepHolding(articles, left, term),
         candidates,
       );
+}
+
+/** Text matches, best first; those that match only across punctuation come last. */
+export function byRelevance(
+  positions: readonly number[],
+  articles: readonly Article[],
+  terms: readonly string[],
+  scores: Float64Array,
+): number[] {
+  const unbroken: number[] = [];
+  const broken: number[] = [];
+  bestFirst(positions, scores).forEach(at => {
+    const text = articles[at]?.text ?? '';
+    (terms.every(term => text.includes(term)) ? unbroken : broken).push(at);
+  });
+  return unbroken.concat(broken);
 }

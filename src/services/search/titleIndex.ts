@@ -1,7 +1,7 @@
 import type { Law, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { normalize } from '../../utils/normalize';
-import { namesOf } from './queryScope';
+import { covers, namesOf, type QueryScope } from './queryScope';
 
 function holdsAll(text: string, terms: readonly string[]): boolean {
   return terms.length > 0 && terms.every(term => text.includes(term));
@@ -21,26 +21,26 @@ export class TitleIndex {
   }
 
   /** In law order: the named laws, and those with a name that holds every term. */
-  findLaws(terms: readonly string[], named: readonly Law[]): Law[] {
+  findLaws(scope: QueryScope, named: readonly Law[]): Law[] {
     return this.laws
       .filter(
         ({ law, names }) =>
-          named.includes(law) || names.some(name => holdsAll(name, terms)),
+          named.includes(law) ||
+          names.some(name => holdsAll(name, scope.terms)),
       )
-      .map(({ law }) => law);
+      .map(({ law }) => law)
+      .filter(law => covers(scope, law.id, 1, law.articleCount));
   }
 
-  /** The cited nodes, then the shown laws' other headings that hold every term. */
-  findHeadings(
-    terms: readonly string[],
-    isShown: (lawId: string) => boolean,
-    cited: readonly TocNode[],
-  ): TocNode[] {
+  /** The cited nodes, led by those that hold every term; then the other headings that do. */
+  findHeadings(scope: QueryScope, cited: readonly TocNode[]): TocNode[] {
     const matches = this.headings
-      .filter(
-        ({ node, title }) => holdsAll(title, terms) && isShown(node.lawId),
-      )
-      .map(({ node }) => node);
-    return [...new Set([...cited, ...matches])];
+      .filter(({ title }) => holdsAll(title, scope.terms))
+      .map(({ node }) => node)
+      .filter(node =>
+        covers(scope, node.lawId, node.firstArticleNo, node.lastArticleNo),
+      );
+    const both = matches.filter(node => cited.includes(node));
+    return [...new Set([...both, ...cited, ...matches])];
   }
 }

@@ -1,12 +1,18 @@
-import { WordTable } from './wordTable';
+import { packLexicon } from '../../utils/lexicon';
+import { translate } from './wordTable';
 
-const table = new WordTable(
-  '二房东 转租\napp 应用程序\n房东 出租人\n东家 用人单位 雇主',
+const table = packLexicon(
+  new Map([
+    ['二房东', '转租'],
+    ['app', '应用程序'],
+    ['房东', '出租人'],
+    ['东家', '用人单位 雇主'],
+  ]),
 );
-const found = phrase => table.translate(phrase).map(word => word.everyday);
+const found = phrase => translate(table, phrase).map(word => word.everyday);
 
 test('gives every statutory word of an everyday word', () => {
-  expect(table.translate('找东家')).toEqual([
+  expect(translate(table, '找东家')).toEqual([
     { everyday: '东家', statutory: ['用人单位', '雇主'] },
   ]);
 });
