@@ -1,7 +1,10 @@
 import type { Lexicon } from './lexicon';
 
-/** The place in `titles` of the laws that the app holds. */
+// The first two places in `titles` are no laws' titles.
+/** Topics of the laws that the app holds. */
 export const OUR_LAWS = 0;
+/** Topics that ours do not weigh against, such as a sentence or a tax. */
+export const DECISIVE = 1;
 
 /** The table in content/other-laws. */
 export interface GoverningData {

@@ -11,7 +11,7 @@ interface Topics {
 }
 
 interface OtherLawTable {
-  /** Ours first, then in the table's order. */
+  /** Ours and the decisive ones first, then in the table's order. */
   topicsByTitle: Map<string, Topics>;
   /** Words that only happen to hold a topic's word, as 保险箱 does. */
   unrelated: string[];
@@ -19,6 +19,7 @@ interface OtherLawTable {
 
 // These stand in the table where a title would.
 const OURS = '已收录';
+const DECISIVE = '优先';
 export const UNRELATED = '无关';
 
 const FORMAT = 'title | topics';
@@ -26,7 +27,9 @@ const FORMAT = 'title | topics';
 /** Lines that share a title add up. */
 export function readOtherLaws(contentDir: string): OtherLawTable {
   const dir = join(contentDir, 'other-laws');
-  const table = new Map<string, Topics>([[OURS, { words: [], pairs: [] }]]);
+  const table = new Map<string, Topics>(
+    [OURS, DECISIVE, UNRELATED].map(mark => [mark, { words: [], pairs: [] }]),
+  );
   const lines = readdirSync(dir)
     .filter(name => name.endsWith('.txt'))
     .sort()

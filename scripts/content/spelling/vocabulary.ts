@@ -1,4 +1,4 @@
-import { OUR_LAWS } from '../../../src/utils/governingData';
+import { DECISIVE } from '../../../src/utils/governingData';
 import { foldWidthAndCase } from '../../../src/utils/normalize';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { readOtherLaws } from '../governing/otherLaws';
@@ -45,7 +45,7 @@ export function gatherVocabulary(
       ...meta.earlierLaws.map(law => law.shortTitle),
     ].filter(name => SHORT_TITLE.test(name)),
     otherLaws: [...topicsByTitle.keys()]
-      .slice(OUR_LAWS + 1)
+      .slice(DECISIVE + 1)
       .filter(title => SHORT_TITLE.test(title)),
     names: [
       ...tocNodes.map(node => node.name),

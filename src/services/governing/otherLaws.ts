@@ -1,4 +1,8 @@
-import { type GoverningData, OUR_LAWS } from '../../utils/governingData';
+import {
+  DECISIVE,
+  type GoverningData,
+  OUR_LAWS,
+} from '../../utils/governingData';
 import { type LexiconMatch, wordsIn } from '../../utils/lexicon';
 import { numberAt, packNumber } from '../../utils/packedNumbers';
 import type { Span } from '../../utils/statute/entities';
@@ -6,7 +10,9 @@ import type { Span } from '../../utils/statute/entities';
 /** A second law is named when it covers this share of what the first does. */
 const MIN_SHARE_OF_FIRST = 0.25;
 /** Below this share of a query, a topic is an aside in a longer story. */
-const MIN_SHARE_OF_QUERY = 0.05;
+const MIN_SHARE_OF_QUERY = 0.06;
+/** These do not bind the next character: 被扣分 holds 扣分 as much as 被扣. */
+const STANDS_ALONE = '被不没未会能要的';
 
 interface OtherLaws {
   /** At most two, likeliest first; none unless the query is mainly theirs. */
@@ -18,6 +24,21 @@ interface OtherLaws {
 /** A word of the query that speaks for a law. */
 interface Claim extends Span {
   law: number;
+}
+
+/** Drops two characters of which the first ends an earlier word, as 让行 does in 转让行为. */
+function withoutAccidents(
+  matches: LexiconMatch[],
+  query: string,
+): LexiconMatch[] {
+  const endsOfWords = new Set<number>();
+  return matches.filter(({ start, end }) => {
+    if (end - start === 2 && endsOfWords.has(start + 1)) return false;
+    if (end - start > 1 && !STANDS_ALONE.includes(query.charAt(start))) {
+      endsOfWords.add(end);
+    }
+    return true;
+  });
 }
 
 /** The words of topics that have both sides, but for those inside a longer one, as 保险 is in 工伤保险. */
@@ -54,7 +75,7 @@ function coveredLength(claims: Claim[] = []): number {
 /** The one or two other laws whose claims cover most. */
 function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
   const [first, second] = [...claimsByLaw]
-    .filter(([law]) => law !== OUR_LAWS)
+    .filter(([law]) => law !== OUR_LAWS && law !== DECISIVE)
     .map(([law, claims]) => ({ law, length: coveredLength(claims) }))
     .sort((a, b) => b.length - a.length || a.law - b.law);
   if (!first) return [];
@@ -65,7 +86,8 @@ function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
 
 /** The laws that the app does not hold, when their topics cover more of a folded query than ours do. */
 export function findOtherLaws(data: GoverningData, query: string): OtherLaws {
-  const claims = claimsOf(wordsIn(data.words, query), data.lawOfTopic);
+  const matches = withoutAccidents(wordsIn(data.words, query), query);
+  const claims = claimsOf(matches, data.lawOfTopic);
   const claimsByLaw = new Map<number, Claim[]>();
   claims.forEach(claim => {
     if (!claimsByLaw.has(claim.law)) claimsByLaw.set(claim.law, []);
@@ -74,7 +96,7 @@ export function findOtherLaws(data: GoverningData, query: string): OtherLaws {
   const named = leaders(claimsByLaw);
   const theirs = claims.filter(claim => named.includes(claim.law));
   const bar = Math.max(
-    coveredLength(claimsByLaw.get(OUR_LAWS)),
+    claimsByLaw.has(DECISIVE) ? 0 : coveredLength(claimsByLaw.get(OUR_LAWS)),
     query.length * MIN_SHARE_OF_QUERY,
   );
   if (coveredLength(theirs) <= bar) return { titles: [], words: [] };
