@@ -41,7 +41,7 @@ function ComparisonPage({
 }: ComparisonPageProps): ReactElement {
   const open = useOpen();
   const textSize = useTextSize();
-  const { scrollProps } = useKeptPlace();
+  const { scrollProps } = useKeptPlace(textSize);
   const words = useSuccessionWords(earlier.law);
   const { status, retry, successors, comparison } = useComparison(
     earlier,

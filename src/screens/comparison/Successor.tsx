@@ -29,7 +29,7 @@ export function Successor({ article, compared }: SuccessorProps): ReactElement {
         textSize={textSize}
         // A copy would lose the strokes, and pass repealed words off as today's.
         selectable={text === article.text}
-        accessory={<FavoriteStar article={article} />}
+        accessory={<FavoriteStar article={article} named />}
         onLabel={() => open.reader({ articleId: article.id })}
       >
         {compared?.marks.length === 0 && (
