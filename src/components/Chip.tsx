@@ -1,28 +1,42 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import type { TextVariant } from './AppText';
+import { choiceState } from './spokenState';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './Tappable';
 import { themedStyles } from './theme/Theme';
 
 interface ChipProps extends Omit<TappableProps, 'style'> {
   title: string;
+  /** After the title, muted. */
+  note?: string;
   variant?: TextVariant;
+  /** Given, the chip is one of a set of choices. */
+  isChosen?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Chip({
   title,
+  note,
   variant = 'small',
+  isChosen,
   ...props
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const isChosen = props['aria-checked'] === true;
   return (
-    <Tappable style={styles.target} {...props}>
+    <Tappable
+      style={styles.target}
+      {...(isChosen !== undefined && choiceState('radio', isChosen))}
+      {...props}
+    >
       <View style={[styles.pill, isChosen && styles.chosen]}>
         <AppText variant={variant} tone={isChosen ? 'surface' : 'text'}>
           {title}
+          {note !== undefined && (
+            <AppText variant="caption" tone="muted">{`  ${note}`}</AppText>
+          )}
         </AppText>
       </View>
     </Tappable>

@@ -7,14 +7,20 @@ import { themedStyles } from './theme/Theme';
 import { GUTTER, RADIUS } from './theme/tokens';
 
 interface NoticeProps {
+  title?: string;
   message: string;
   action?: Action;
 }
 
-export function Notice({ message, action }: NoticeProps): ReactElement {
+export function Notice({ title, message, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
+      {title !== undefined && (
+        <AppText variant="label" headingLevel={2} style={styles.title}>
+          {title}
+        </AppText>
+      )}
       <AppText variant="small" style={styles.message}>
         {message}
       </AppText>
@@ -36,6 +42,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS,
     backgroundColor: colors.softAccent,
   },
+  title: { paddingHorizontal: GUTTER, paddingTop: 12, marginBottom: -8 },
   message: { paddingHorizontal: GUTTER, paddingVertical: 12 },
   action: { alignSelf: 'flex-start', marginTop: -12 },
 }));

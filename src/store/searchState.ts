@@ -1,90 +1,59 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-} from 'react';
-import { SearchEngine } from '../services/search';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type {
   ArticleOrder,
   DirectHit,
   SearchResult,
 } from '../utils/searchTypes';
-import { useActions, useLibrary } from './hooks';
-import { useAssets } from './StoreProvider';
+import { useActions } from './hooks';
+import { useSearchEngine, type EngineState } from './searchEngine';
 
 const DEBOUNCE_MS = 250;
-const PAGE_SIZE = 50;
 
-interface Search {
+interface Search extends Omit<EngineState, 'engine'> {
   /** The field's text, as typed. */
   query: string;
+  /** The text that `result` answers. */
+  searched: string;
   lawId: string | null;
   order: ArticleOrder;
   /** Null while the searched text is blank or the index is loading. */
   result: SearchResult | null;
-  /** How many of the result's articles are paged in. */
-  shownCount: number;
   /** A search is waiting for the index. */
   isWaiting: boolean;
-  hasFailed: boolean;
-  setQuery(query: string): void;
+  type(query: string): void;
+  /** Searches without waiting for the debounce. */
+  show(query: string, lawId: string | null): void;
+  /** As `show`, and remembers the search and opens an answer that needs no reading. */
+  submit(query: string, lawId: string | null): void;
   setLawId(lawId: string | null): void;
   setOrder(order: ArticleOrder): void;
-  showMore(): void;
-  /** Searches without waiting for the debounce, and remembers the search. */
-  submit(query: string, lawId: string | null): void;
   /** Remembers the search whose result is shown. */
   remember(): void;
-  retry(): void;
 }
 
-function useEngine(): {
-  engine?: SearchEngine;
-  hasFailed: boolean;
-  retry(): void;
-} {
-  const library = useLibrary();
-  const assets = useAssets();
-  const [engine, setEngine] = useState<SearchEngine>();
-  const [hasFailed, setFailed] = useState(false);
-  useEffect(() => {
-    if (hasFailed) return;
-    assets
-      .searchIndex()
-      .then(index => {
-        const loaded = new SearchEngine(library, index);
-        // Patterns compile on first use, and the user is still typing.
-        loaded.search({ query: '合同 第一条', lawId: null, order: 'statute' });
-        setEngine(loaded);
-      })
-      .catch(() => setFailed(true));
-  }, [assets, library, hasFailed]);
-  return { engine, hasFailed, retry: () => setFailed(false) };
+/** The one direct hit, unless the screen has something to say about it. */
+function plainAnswer(result: SearchResult): DirectHit | undefined {
+  const { direct, notices, earlier, elsewhere, searchedInstead } = result;
+  const remarks = notices.length + earlier.length + elsewhere.length;
+  const isPlain = direct.length === 1 && remarks === 0 && !searchedInstead;
+  return isPlain ? direct[0] : undefined;
 }
 
-/**
- * The result is derived from the latest request, so an old one can never replace it.
- * `onOnlyHit` is called when a submitted query has exactly one direct hit.
- */
-export function useSearch(onOnlyHit: (hit: DirectHit) => void): Search {
+/** The result is derived from the latest request, so an old one can never replace it. */
+export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   const { rememberSearch } = useActions();
-  const { engine, hasFailed, retry } = useEngine();
+  const { engine, failure, retry } = useSearchEngine();
   const [query, setQuery] = useState('');
   const [searched, setSearched] = useState('');
   const [lawId, setLawId] = useState<string | null>(null);
   const [order, setOrder] = useState<ArticleOrder>('statute');
-  const [paging, setPaging] = useState<{
-    of: SearchResult | null;
-    count: number;
-  }>();
 
   useEffect(() => {
     const timer = setTimeout(() => setSearched(query), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [query]);
 
+  // Paging and the announcement go by the result's identity.
   const result = useMemo(
     () =>
       engine && searched.trim()
@@ -92,51 +61,47 @@ export function useSearch(onOnlyHit: (hit: DirectHit) => void): Search {
         : null,
     [engine, searched, lawId, order],
   );
-  const shownCount = paging?.of === result ? paging.count : PAGE_SIZE;
 
   // A submit may come before the index has loaded, so it waits here for its result.
   const [submission, setSubmission] = useState<object | null>(null);
   const answerSubmission = useEffectEvent(() => {
-    const [hit, another] = result?.direct ?? [];
-    if (hit && !another) onOnlyHit(hit);
+    const hit = result && plainAnswer(result);
+    if (hit) onPlainAnswer(hit);
   });
   useEffect(() => {
     if (submission && engine) answerSubmission();
   }, [submission, engine]);
 
-  const showMore = useCallback(() => {
-    if (result && shownCount < result.articles.length) {
-      setPaging({ of: result, count: shownCount + PAGE_SIZE });
-    }
-  }, [result, shownCount]);
-  const remember = useCallback(
-    () => rememberSearch(searched, lawId),
-    [rememberSearch, searched, lawId],
-  );
+  const type = (text: string): void => {
+    setQuery(text);
+    setSubmission(null);
+    if (text === '') setSearched('');
+  };
+  const show: Search['show'] = (text, filter) => {
+    type(text);
+    setSearched(text);
+    setLawId(filter);
+  };
+  const submit: Search['submit'] = (text, filter) => {
+    show(text, filter);
+    rememberSearch(text, filter);
+    setSubmission({});
+  };
+  const remember = (): void => rememberSearch(searched, lawId);
 
   return {
     query,
+    searched,
     lawId,
     order,
     result,
-    shownCount,
     isWaiting: !engine && searched.trim() !== '',
-    hasFailed,
-    setQuery(text) {
-      setQuery(text);
-      setSubmission(null);
-      if (text === '') setSearched('');
-    },
+    failure,
+    type,
+    show,
+    submit,
     setLawId,
     setOrder,
-    showMore,
-    submit(text, filter) {
-      setQuery(text);
-      setSearched(text);
-      setLawId(filter);
-      rememberSearch(text, filter);
-      setSubmission({});
-    },
     remember,
     retry,
   };

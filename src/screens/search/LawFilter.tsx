@@ -1,7 +1,8 @@
-import { memo, useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { useTheme } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary } from '../../store';
 import { spoken } from '../../utils/format';
@@ -13,66 +14,86 @@ interface LawFilterProps {
   onChange(lawId: string | null): void;
 }
 
-/** How much of the chips before the chosen one stays in view. */
-const LEAD = 120;
+const ALL = {
+  id: null,
+  abbreviation: ui.search.all,
+  shortTitle: ui.search.all,
+};
 
-export const LawFilter = memo(function LawFilter({
+export function LawFilter({
   lawId,
   counts,
   onChange,
 }: LawFilterProps): ReactElement {
   const { laws } = useLibrary();
-  const row = useRef<ScrollView>(null);
-  const chipStarts = useRef(new Map<string | null, number>());
-  // A recent search can choose a chip that is scrolled out of view.
-  useEffect(() => {
-    const start = chipStarts.current.get(lawId) ?? 0;
-    row.current?.scrollTo({ x: Math.max(0, start - LEAD), animated: false });
-  }, [lawId]);
+  const { columnWidth, fontScale } = useTheme();
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const chosen = useRef<View>(null);
+  const offset = useRef(0);
 
-  // A row of zeros above approximate or heading matches would read as "no results".
+  // A recent search can choose a chip that is out of view, and counts can push one out.
+  useLayoutEffect(() => {
+    if (!row.current || (lawId === null && offset.current === 0)) return;
+    chosen.current?.measureLayout(row.current, (left, _top, width) => {
+      const least = left + width + GUTTER - columnWidth;
+      const x = Math.min(Math.max(offset.current, least), left - GUTTER);
+      scroller.current?.scrollTo({ x, animated: false });
+    });
+  }, [lawId, counts, columnWidth, fontScale]);
+
   const total = [...(counts?.values() ?? [])].reduce(
     (sum, count) => sum + count,
     0,
   );
-  const choices = [
-    { id: null, abbreviation: ui.search.all, shortTitle: ui.search.all },
-    ...laws,
-  ];
   return (
-    <View role="radiogroup" aria-label={ui.search.filter}>
-      <ScrollView
+    <ScrollView
+      ref={scroller}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.x;
+      }}
+      scrollEventThrottle={50}
+      style={styles.scroller}
+    >
+      <View
         ref={row}
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
+        role="radiogroup"
+        aria-label={ui.search.filter}
+        style={styles.chips}
       >
-        {choices.map(({ id, abbreviation, shortTitle }) => {
-          const count = id === null ? total : (counts?.get(id) ?? 0);
+        {[ALL, ...laws].map(({ id, abbreviation, shortTitle }) => {
+          const count = id === null ? total : counts?.get(id);
+          // A row of zeros above approximate or heading matches would read as "no results".
+          const isCounted = total > 0 && count !== undefined;
           return (
             <Chip
               key={id}
-              role="radio"
+              ref={id === lawId ? chosen : undefined}
               variant="barChip"
-              aria-checked={id === lawId}
-              title={total > 0 ? `${abbreviation} ${count}` : abbreviation}
+              isChosen={id === lawId}
+              title={isCounted ? `${abbreviation} ${count}` : abbreviation}
               label={spoken(
                 shortTitle,
-                total > 0 && ui.search.spokenCount(count),
+                isCounted && ui.search.spokenCount(count),
               )}
-              onLayout={event =>
-                chipStarts.current.set(id, event.nativeEvent.layout.x)
-              }
               onPress={() => onChange(id)}
             />
           );
         })}
-      </ScrollView>
-    </View>
+      </View>
+    </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  chips: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 6,
+  },
 });

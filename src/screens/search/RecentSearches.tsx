@@ -1,33 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/Headers';
-import { MessagePage } from '../../components/Message';
-import { EntryRow } from '../../components/rows/EntryRow';
 import { useActions, useLibrary, useRecentSearches } from '../../store';
-import { excerpt } from '../../utils/format';
+import { excerpt, spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
+import { ChipRows } from './ChipRows';
+
+const SHOWN_LENGTH = 16;
 
 interface RecentSearchesProps {
   onPick(query: string, lawId: string | null): void;
 }
 
-export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement {
+export function RecentSearches({
+  onPick,
+}: RecentSearchesProps): ReactElement | null {
   const library = useLibrary();
   const searches = useRecentSearches(useIsFocused());
   const { clearRecentSearches } = useActions();
-  if (searches.length === 0) {
-    return (
-      <MessagePage
-        icon="search"
-        title={ui.search.introTitle}
-        hint={ui.search.intro}
-      />
-    );
-  }
+  if (searches.length === 0) return null;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <>
       <SectionHeader title={ui.search.recent}>
         <Button
           look="plain"
@@ -36,14 +31,20 @@ export function RecentSearches({ onPick }: RecentSearchesProps): ReactElement {
           onPress={clearRecentSearches}
         />
       </SectionHeader>
-      {searches.map(({ query, lawFilter }) => (
-        <EntryRow
-          key={`${lawFilter} ${query}`}
-          title={excerpt(query)}
-          context={library.law(lawFilter ?? '')?.shortTitle}
-          onPress={() => onPick(query, lawFilter)}
-        />
-      ))}
-    </ScrollView>
+      <ChipRows>
+        {searches.map(({ query, lawFilter }, index) => {
+          const law = library.law(lawFilter ?? '');
+          return (
+            <Chip
+              key={index}
+              title={excerpt(query, SHOWN_LENGTH)}
+              note={law?.abbreviation}
+              label={spoken(excerpt(query), law?.shortTitle)}
+              onPress={() => onPick(query, lawFilter)}
+            />
+          );
+        })}
+      </ChipRows>
+    </>
   );
 }

@@ -1,24 +1,27 @@
-import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { ArticleRow } from '../../components/rows/ArticleRow';
 import { EntryRow } from '../../components/rows/EntryRow';
 import { LawRow } from '../../components/rows/LawRow';
 import { useLibrary } from '../../store';
-import { splitParts } from '../../utils/statute/articleParts';
-import { articleRange, excerpt } from '../../utils/format';
-import { findHighlights, makeSnippet, toSegments } from '../../utils/highlight';
+import { articleRange } from '../../utils/format';
+import { findHighlights } from '../../utils/highlight';
 import { ui } from '../../utils/wording/ui';
-import type { StackRoute } from '../navigation/addresses';
-import type { ResultRow } from './resultRows';
+import { EarlierCard } from '../comparison/EarlierCard';
+import type { Open } from '../navigation/useOpen';
+import type { Entry } from './resultRows';
+
+/** Ends the search, and gives the ways on. */
+export type Leave = () => Open;
 
 interface ResultEntryProps {
-  row: Extract<ResultRow, { kind: 'direct' | 'law' | 'heading' | 'article' }>;
-  onOpen(route: StackRoute): void;
+  row: Entry;
+  leave: Leave;
 }
 
-/** A result that can be opened. Snippets are cut here, so only for rows on screen. */
-export const ResultEntry = memo(function ResultEntry({
+/** Snippets are cut here, so only for rows on screen. */
+export function ResultEntry({
   row,
-  onOpen,
+  leave,
 }: ResultEntryProps): ReactElement | null {
   const library = useLibrary();
   switch (row.kind) {
@@ -26,9 +29,7 @@ export const ResultEntry = memo(function ResultEntry({
       return (
         <LawRow
           law={row.law}
-          onPress={() =>
-            onOpen({ name: 'Contents', params: { lawId: row.law.id } })
-          }
+          onPress={() => leave().contents({ lawId: row.law.id })}
         />
       );
     case 'heading': {
@@ -36,14 +37,11 @@ export const ResultEntry = memo(function ResultEntry({
       const above = library.pathTo(node.parentId).map(({ title }) => title);
       return (
         <EntryRow
-          title={toSegments(node.title, findHighlights(node.title, terms))}
+          title={{ text: node.title, marks: findHighlights(node.title, terms) }}
           context={articleRange(node)}
           footnote={[library.lawOf(node).shortTitle, ...above].join(' › ')}
           onPress={() =>
-            onOpen({
-              name: 'Contents',
-              params: { lawId: node.lawId, nodeId: node.id },
-            })
+            leave().contents({ lawId: node.lawId, nodeId: node.id })
           }
         />
       );
@@ -52,36 +50,36 @@ export const ResultEntry = memo(function ResultEntry({
       const article = library.article(row.hit.articleId);
       if (!article) return null;
       const law = library.lawOf(article);
-      const cited = splitParts(article.text)[row.hit.parts[0] ?? 0];
       return (
-        <EntryRow
-          title={article.label}
+        <ArticleRow
+          article={article}
+          parts={row.hit.parts}
           context={`${law.shortTitle} · ${law.versionLabel}`}
-          snippet={excerpt(article.text.slice(cited?.start))}
-          onPress={() => onOpen({ name: 'Reader', params: row.hit })}
+          onPress={() => leave().reader(row.hit)}
         />
       );
     }
+    case 'earlier':
+      return (
+        <EarlierCard
+          hit={row.hit}
+          onOpen={({ id }) => leave().reader({ articleId: id })}
+          onCompare={pair => leave().comparison(pair)}
+        />
+      );
     case 'article': {
       const { article, terms, via } = row;
-      const chapter = library
-        .pathTo(article.tocNodeId)
-        .filter(node => node.level !== 'section')
-        .slice(-1);
       return (
-        <EntryRow
-          title={article.label}
-          context={[
-            library.lawOf(article).shortTitle,
-            ...chapter.map(node => node.name),
-          ].join(' · ')}
-          snippet={makeSnippet(article.text, terms)}
-          footnote={via && ui.search.via(via)}
-          onPress={() =>
-            onOpen({ name: 'Reader', params: { articleId: article.id, terms } })
+        <ArticleRow
+          article={article}
+          terms={terms}
+          context={library.lawOf(article).shortTitle}
+          footnote={
+            via && via !== article.caption ? ui.search.via(via) : undefined
           }
+          onPress={() => leave().reader({ articleId: article.id, terms })}
         />
       );
     }
   }
-});
+}

@@ -1,149 +1,108 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { SectionHeader } from '../../components/Headers';
-import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import type { Action } from '../../components/Message';
-import { Notice } from '../../components/Notice';
-import { Tappable } from '../../components/Tappable';
-import { GUTTER } from '../../components/theme/tokens';
 import { useActions, useLibrary } from '../../store';
 import { spoken } from '../../utils/format';
-import type {
-  ArticleOrder,
-  SearchNotice,
-  SearchResult,
-} from '../../utils/searchTypes';
+import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { ui } from '../../utils/wording/ui';
-import type { StackRoute } from '../navigation/addresses';
+import { useTabList } from '../navigation/useTabList';
+import { DirectActions } from './DirectActions';
+import { OrderSwitch } from './OrderSwitch';
+import type { OrderSwitchProps } from './OrderSwitch';
 import { ResultEntry } from './ResultEntry';
-import { countOf, resultRows } from './resultRows';
+import type { Leave } from './ResultEntry';
+import { ResultRemark } from './ResultRemark';
+import { countOf, remarksOn, resultRows } from './resultRows';
 import type { ResultRow } from './resultRows';
 
+const PAGE_SIZE = 50;
 const words = ui.search;
 
-interface OrderSwitchProps {
-  order: ArticleOrder;
-  onOrder(order: ArticleOrder): void;
+interface ResultsProps extends SearchRequest, OrderSwitchProps {
+  result: SearchResult;
+  onSearch(query: string, lawId: string | null): void;
+  leave: Leave;
 }
 
-function OrderSwitch({ order, onOrder }: OrderSwitchProps): ReactElement {
-  const isByRelevance = order === 'relevance';
-  return (
-    <Tappable
-      role="switch"
-      label={words.orderSwitch}
-      aria-checked={isByRelevance}
-      onPress={() => onOrder(isByRelevance ? 'statute' : 'relevance')}
-      style={styles.orderSwitch}
-    >
-      <Icon name="order" tone="accent" size={14} />
-      <AppText variant="small" tone="accent" style={styles.orderName}>
-        {isByRelevance ? words.byRelevance : words.byStatute}
-      </AppText>
-    </Tappable>
+function summaryOf(result: SearchResult): string {
+  const count = countOf(result);
+  return spoken(
+    ...remarksOn(result).map(remark =>
+      spoken(remark.kind === 'elsewhere' && remark.title, remark.message),
+    ),
+    count > 0 ? words.spokenCount(count) : words.nothing,
   );
 }
 
-interface ResultsProps extends OrderSwitchProps {
-  result: SearchResult;
-  shownCount: number;
-  lawId: string | null;
-  onFilter(lawId: string | null): void;
-  onMore(): void;
-  onOpen(route: StackRoute): void;
-}
-
-export const Results = memo(function Results({
+export function Results({
   result,
-  shownCount,
+  query,
   lawId,
   order,
-  onFilter,
+  onSearch,
   onOrder,
-  onMore,
-  onOpen,
+  leave,
 }: ResultsProps): ReactElement {
   const library = useLibrary();
   const { announce } = useActions();
-  const rows = useMemo(
-    () => resultRows(result, shownCount),
-    [result, shownCount],
-  );
-  const list = useRef<FlashListRef<ResultRow>>(null);
+  const list = useTabList<ResultRow>();
+  const [paged, setPaged] = useState<{ of: SearchResult; count: number }>();
+  const shownCount = paged?.of === result ? paged.count : PAGE_SIZE;
+  const showMore = (): void => {
+    if (shownCount >= result.articles.length) return;
+    setPaged({ of: result, count: shownCount + PAGE_SIZE });
+  };
 
-  useLayoutEffect(() => list.current?.scrollToTop(), [result]);
-  useEffect(() => {
-    const count = countOf(result);
-    const notices = result.notices.map(notice => notice.message);
-    announce(
-      spoken(...notices, count > 0 ? words.spokenCount(count) : words.nothing),
-    );
-  }, [announce, result]);
+  // Not for a new order, so that its switch stays under the finger.
+  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
+  useEffect(() => announce(summaryOf(result)), [announce, result]);
 
   const clearFilter: Action = {
     title: words.clearFilter,
-    onPress: () => onFilter(null),
-  };
-  const actionOf = ({ action }: SearchNotice): Action | undefined => {
-    if (action?.kind !== 'openArticle') return action && clearFilter;
-    const article = library.article(action.articleId);
-    return (
-      article && {
-        title:
-          ui.reader.open + library.lawOf(article).shortTitle + article.label,
-        onPress: () =>
-          onOpen({ name: 'Reader', params: { articleId: article.id } }),
-      }
-    );
+    onPress: () => onSearch(query, null),
   };
 
   const renderItem = ({ item }: { item: ResultRow }): ReactElement => {
-    switch (item.kind) {
-      case 'notice':
-        return (
-          <View style={styles.notice}>
-            <Notice
-              message={item.notice.message}
-              action={actionOf(item.notice)}
-            />
-          </View>
-        );
-      case 'group':
-        return (
-          <SectionHeader title={item.title}>
-            {item.hasOrderSwitch && (
-              <OrderSwitch order={order} onOrder={onOrder} />
-            )}
-          </SectionHeader>
-        );
-      case 'note':
-        return (
-          <AppText variant="caption" tone="muted" style={styles.note}>
-            {item.text}
-          </AppText>
-        );
-      case 'nothing': {
-        const law = library.law(lawId ?? '');
-        const titles = library.laws.map(({ shortTitle }) => shortTitle);
-        return (
-          <Message
-            icon="search"
-            title={words.nothing}
-            hint={
-              law ? words.filtered(law.shortTitle) : words.onlyTheseLaws(titles)
-            }
-            action={law && clearFilter}
-          />
-        );
-      }
-      default:
-        return <ResultEntry row={item} onOpen={onOpen} />;
+    if (item.kind === 'group') {
+      return (
+        <SectionHeader title={item.title}>
+          {item.control === 'order' && (
+            <OrderSwitch order={order} onOrder={onOrder} />
+          )}
+          {item.control === 'together' && (
+            <DirectActions hits={result.direct} leave={leave} />
+          )}
+        </SectionHeader>
+      );
     }
+    if (item.kind === 'nothing') {
+      // A notice offers to clear the filter itself, where that would help.
+      const law = item.isExplained ? undefined : library.law(lawId ?? '');
+      const titles = library.laws.map(({ shortTitle }) => shortTitle);
+      return (
+        <Message
+          icon="search"
+          title={words.nothing}
+          hint={
+            law ? words.filtered(law.shortTitle) : words.onlyTheseLaws(titles)
+          }
+          action={law && clearFilter}
+        />
+      );
+    }
+    return 'message' in item ? (
+      <ResultRemark
+        row={item}
+        clearFilter={clearFilter}
+        onWord={word => onSearch(word, lawId)}
+        leave={leave}
+      />
+    ) : (
+      <ResultEntry row={item} leave={leave} />
+    );
   };
 
   return (
@@ -152,22 +111,9 @@ export const Results = memo(function Results({
       testID="results"
       // A keyboard must be able to scroll a long notice, which holds no control.
       tabIndex={0}
-      data={rows}
+      data={resultRows(result, shownCount)}
       renderItem={renderItem}
-      onEndReached={onMore}
+      onEndReached={showMore}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: GUTTER },
-  note: { paddingHorizontal: GUTTER, paddingBottom: 10 },
-  orderSwitch: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: GUTTER,
-  },
-  orderName: { flexShrink: 1 },
-});
+}

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   control,
+  expectExpanded,
   expectHeading,
   labels,
   launch,
@@ -11,7 +12,13 @@ import {
   type,
 } from '../../../testing/app';
 import type { TestEnvironment } from '../../../testing/environment';
+import { search } from '../../../testing/search';
 import { describeRealText } from '../../../testing/statutes';
+import { ui } from '../../utils/wording/ui';
+import { countOf } from './resultRows';
+
+const chip = (name: RegExp) =>
+  within(screen.getByLabelText('按法律筛选')).getByRole('button', { name });
 
 describeRealText('the Search screen', () => {
   let environment: TestEnvironment;
@@ -29,7 +36,7 @@ describeRealText('the Search screen', () => {
     expect(screen.queryByTestId('results')).toBeNull();
     await settle(1);
     expectHeading('条文 · 11');
-    expect(labels(/条结果/, 'radio').slice(0, 4)).toEqual([
+    expect(labels(/条结果/).slice(0, 4)).toEqual([
       '全部，11条结果',
       '民法典，3条结果',
       '个人信息保护法，0条结果',
@@ -42,15 +49,15 @@ describeRealText('the Search screen', () => {
     await submit('消法55');
     expect(screen.getByText('55 / 63')).toBeOnTheScreen();
     await press('返回');
-    await press(/^消费者权益保护法/, 'radio');
+    await press(/^消费者权益保护法，/);
     expectHeading('条号直达 · 1');
-    await press(/^全部/, 'radio');
+    await press(/^全部，/);
     await submit('74');
     expectHeading('条号直达 · 4');
   });
 
   test('a result opens with its terms highlighted, and the search can be repeated and cleared', async () => {
-    await press('劳动合同法', 'radio');
+    await press('劳动合同法');
     await type('試用期　录用');
     await press(/^第三十九条/);
     expect(
@@ -58,16 +65,16 @@ describeRealText('the Search screen', () => {
     ).toEqual(['试用期', '录用']);
     await press('返回');
     await press('清除输入');
-    await press('全部', 'radio');
+    await press('全部');
     await press(/^試用期/);
-    expect(control(/^劳动合同法/, 'radio')).toBeChecked();
+    expect(chip(/^劳动合同法/)).toBeSelected();
     await press('清除输入');
     await press('清空最近搜索');
     expect(labels(/^試用期/)).toEqual([]);
   });
 
   test('no result suggests clearing the filter', async () => {
-    await press('公司法', 'radio');
+    await press('公司法');
     await type('离婚');
     expectHeading('未找到相关条文');
     await press('清除筛选');
@@ -75,12 +82,12 @@ describeRealText('the Search screen', () => {
   });
 
   test('says when the filter hides the cited law, and when a law is repealed', async () => {
-    await press('公司法', 'radio');
+    await press('公司法');
     await type('民法典1077');
     expect(screen.getByText(/筛选隐藏了《民法典》/)).toBeOnTheScreen();
     await press('清除筛选');
     expectHeading('条号直达 · 1');
-    await type('婚姻法第四条');
+    await type('婚姻法');
     await press('打开民法典第一千二百六十条');
     expect(screen.getByText('1260 / 1260')).toBeOnTheScreen();
   });
@@ -89,37 +96,133 @@ describeRealText('the Search screen', () => {
     await type('一般规定');
     expectHeading('目录 · 16');
     await press(/民法典 › 第一编 总则 › 第三章 法人/);
-    expect(control(/^第三章 法人/)).toBeExpanded();
+    expectExpanded(/^第三章 法人/);
   });
 
   test('everyday words lead to related articles that say why', async () => {
-    await type('离婚冷静期');
+    await type('砍头息');
     expectHeading(/^相关条文/);
     expect(screen.getByText(/近似匹配.*不构成法律意见/)).toBeOnTheScreen();
-    expect(labels(/^第.+条，/)[0]).toMatch(
-      /^第一千零七十七条.*相关说法：.*冷静期/,
-    );
+    expect(labels(/^第.+条，/)[0]).toMatch(/^第六百七十条.*相关说法：砍头息/);
   });
 
-  test('the switch reorders the articles', async () => {
+  test('the switch reorders the articles and nothing above them', async () => {
+    const listed = () =>
+      rowsOf('results').map(row => row.article?.id ?? row.title);
     await type('试用期');
-    expect(labels(/^第.+条，/)[0]).toMatch(/，民法典/);
-    const before = labels(/^第.+条，/);
+    const before = listed();
+    const start = before.indexOf('条文 · 11') + 1;
+    expect(before[0]).toMatch(/^最相关/);
+    expect(before[start]).toMatch(/^civil-code/);
     await press('按相关度排序', 'switch');
     expect(control('按相关度排序', 'switch')).toBeChecked();
-    const data = rowsOf('results');
-    expect(before[0]).not.toContain(
-      data.find(row => row.kind === 'article').article.label,
-    );
+    expect(listed().slice(0, start)).toEqual(before.slice(0, start));
+    expect(listed()[start]).toMatch(/^labor-contract/);
+  });
+
+  test.each([
+    ['民法典第577条、民事诉讼法第64条', /未收录《民事诉讼法》/],
+    ['公司法第71条', /如果引自2024年7月1日以前/],
+    ['mfd1077', /已按“民法典1077”搜索/],
+  ])(
+    'the search key leaves %s on screen, with what is said of it',
+    async (query, remark) => {
+      await submit(query);
+      expectHeading('条号直达 · 1');
+      expect(screen.getByText(remark)).toBeOnTheScreen();
+      expect(screen.getByLabelText('搜索法条')).toHaveDisplayValue(query);
+    },
+  );
+
+  test('an earlier law leads to today’s article and to the comparison', async () => {
+    await submit('合同法第107条');
+    expect(labels(/^条号直达/, 'heading')).toEqual([]);
+    expect(labels(/^第.+条，/)).toEqual([
+      expect.stringMatching(/^第五百七十七条/),
+    ]);
+    expect(screen.getAllByText(/仍可能适用当时的法律/)).toHaveLength(1);
+    await press(/^对照新旧条文/);
+    expectHeading('新旧对照');
+  });
+
+  test('a pasted document is searched for citations only, and never stored', async () => {
+    await submit(`${'原告张某诉称被告拖欠货款。'.repeat(50)}依照民法典第577条`);
+    expect(screen.getByText(/只查找其中引用的条文/)).toBeOnTheScreen();
+    await press(/^第五百七十七条/);
+    expect(screen.getByText('577 / 1260')).toBeOnTheScreen();
+    expect(environment.storage.dataOf('recentSearches')).toBeUndefined();
+  });
+
+  test('names the law that governs, above every row, and announces it', async () => {
+    await type('加班费怎么算');
+    expect(rowsOf('results')[0].title).toMatch(/^这个问题主要见《劳动法》/);
+    expect(screen.getByText(/本应用未收录/)).toBeOnTheScreen();
+    expect(labels(/^第三十一条，.*劳动合同法/)).toHaveLength(1);
+    expect(environment.platform.announced.at(-1)).toContain('《劳动法》');
+  });
+
+  test('offers a look-alike word as another search', async () => {
+    await type('订金');
+    expect(screen.queryByText(/已按/)).toBeNull();
+    expect(screen.getByText(/含义不同/)).toBeOnTheScreen();
+    await press('搜索“定金”');
+    expectHeading(/^条文 · /);
+  });
+
+  test('several direct hits become favorites in one tap', async () => {
+    await type('劳动合同法39-48、87');
+    await press('全部收藏');
+    expect(environment.storage.dataOf('favorites')).toHaveLength(11);
+  });
+
+  test('a number that no law has does not advise clearing the filter', async () => {
+    await press('民法典');
+    await type('1261');
+    expect(screen.getByText('该法律无此条')).toBeOnTheScreen();
+    expect(screen.queryByText(/清除筛选/)).toBeNull();
+  });
+
+  test('a chip does not say 0 for a law that has rows', async () => {
+    await type('怀孕');
+    expect(chip(/^劳动合同法/)).toHaveTextContent('劳动合同法');
+    fireEvent.press(chip(/^劳动合同法/));
+    await settle();
+    expect(labels(/^第四十二条/)).toHaveLength(1);
+  });
+
+  test('examples stay beside recent searches, where each filter counts apart', async () => {
+    await submit('试用期');
+    await press(/^民法典，/);
+    await submit('试用期');
+    await press('清除输入');
+    expect(labels(/试用期/)).toEqual([
+      '试用期，民法典',
+      '试用期',
+      '搜索“试用期”，关键词',
+    ]);
+    await press(/^搜索“竞业限制”/);
+    expect(control(/^全部，/)).toBeSelected();
+    expectHeading(/^条文 · /);
   });
 
   test.each([
     ['a', /至少输入/],
-    ['法'.repeat(501), /不能超过 500/],
+    ['法'.repeat(50_001), /不能超过 50000/],
     ['.*', /标点和符号/],
   ])('gives a hint instead of an empty result (%#)', async (query, hint) => {
     await type(query);
     expect(screen.getByText(hint)).toBeOnTheScreen();
     expect(screen.queryByText('未找到相关条文')).toBeNull();
+  });
+});
+
+describeRealText('the empty tab', () => {
+  test.each([
+    ...ui.search.examples.map(([query]) => query),
+    ...ui.search.topics,
+  ])('offers %s, which our laws answer', query => {
+    const result = search(query);
+    expect(countOf(result)).toBeGreaterThan(0);
+    expect([...result.elsewhere, ...result.notices]).toEqual([]);
   });
 });

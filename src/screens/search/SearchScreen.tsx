@@ -1,5 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
@@ -12,27 +11,40 @@ import { TextField } from '../../components/TextField';
 import { GUTTER } from '../../components/theme/tokens';
 import { useSearch } from '../../store/searchState';
 import { ui } from '../../utils/wording/ui';
-import type { StackRoute } from '../navigation/addresses';
-import type { ScreenProps } from '../navigation/routes';
+import { useOpen } from '../navigation/useOpen';
 import { LawFilter } from './LawFilter';
-import { RecentSearches } from './RecentSearches';
+import type { Leave } from './ResultEntry';
 import { Results } from './Results';
+import { Suggestions } from './Suggestions';
 
-export function SearchScreen({
-  navigation,
-}: ScreenProps<'Search'>): ReactElement {
-  const search = useSearch(hit => navigation.navigate('Reader', hit));
-  const { query, lawId, result, remember } = search;
+/** Far past what search accepts, so that no default of the system cuts a paste in silence. */
+const FIELD_LENGTH = 200_000;
+
+export function SearchScreen(): ReactElement {
+  const open = useOpen();
+  const {
+    query,
+    searched,
+    lawId,
+    order,
+    result,
+    isWaiting,
+    failure,
+    type,
+    show,
+    submit,
+    setLawId,
+    setOrder,
+    remember,
+    retry,
+  } = useSearch(open.reader);
   const field = useRef<TextInput>(null);
 
-  const open = useCallback(
-    ({ name, params }: StackRoute) => {
-      Keyboard.dismiss();
-      remember();
-      navigation.dispatch(CommonActions.navigate(name, params));
-    },
-    [navigation, remember],
-  );
+  const leave: Leave = () => {
+    Keyboard.dismiss();
+    remember();
+    return open;
+  };
 
   const clearButton = query !== '' && (
     <IconButton
@@ -41,38 +53,37 @@ export function SearchScreen({
       size={18}
       label={ui.search.clearField}
       onPress={() => {
-        search.setQuery('');
+        type('');
         field.current?.focus();
       }}
     />
   );
 
-  const body = (): ReactElement => {
-    if (search.hasFailed) {
-      return (
-        <MessagePage
-          icon="alert"
-          title={ui.search.failed}
-          hint={ui.search.failedHint}
-          action={{ title: ui.retry, onPress: search.retry }}
-        />
-      );
-    }
-    if (search.isWaiting) return <Spinner label={ui.search.loading} />;
-    if (!result) return <RecentSearches onPick={search.submit} />;
-    return (
-      <Results
-        result={result}
-        shownCount={search.shownCount}
-        lawId={lawId}
-        order={search.order}
-        onFilter={search.setLawId}
-        onOrder={search.setOrder}
-        onMore={search.showMore}
-        onOpen={open}
+  let body = <Suggestions onRepeat={submit} onTry={show} />;
+  if (failure !== undefined) {
+    body = (
+      <MessagePage
+        icon="alert"
+        title={ui.search.failed}
+        hint={ui.search.failedHint}
+        action={{ title: ui.retry, onPress: retry }}
       />
     );
-  };
+  } else if (isWaiting) {
+    body = <Spinner label={ui.search.loading} />;
+  } else if (result) {
+    body = (
+      <Results
+        result={result}
+        query={searched}
+        lawId={lawId}
+        order={order}
+        onSearch={show}
+        onOrder={setOrder}
+        leave={leave}
+      />
+    );
+  }
 
   return (
     <>
@@ -86,9 +97,10 @@ export function SearchScreen({
           label={ui.search.field}
           placeholder={ui.search.placeholder}
           enterKeyHint="search"
+          maxLength={FIELD_LENGTH}
           value={query}
-          onChangeText={search.setQuery}
-          onSubmitEditing={() => search.submit(query, lawId)}
+          onChangeText={type}
+          onSubmitEditing={() => submit(query, lawId)}
           before={<Icon name="search" tone="muted" size={20} />}
           after={clearButton}
         />
@@ -96,9 +108,9 @@ export function SearchScreen({
       <LawFilter
         lawId={lawId}
         counts={result?.countByLaw}
-        onChange={search.setLawId}
+        onChange={setLawId}
       />
-      {body()}
+      {body}
     </>
   );
 }

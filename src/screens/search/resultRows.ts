@@ -1,122 +1,153 @@
-import type { Article, Law, TocNode } from '../../utils/statute/entities';
 import { counted } from '../../utils/format';
 import type {
   DirectHit,
+  EarlierHit,
+  RelatedHit,
+  RelatedWord,
   SearchNotice,
   SearchResult,
 } from '../../utils/searchTypes';
+import type { Law, TocNode } from '../../utils/statute/entities';
+import { earlierWords } from '../../utils/wording/screens/earlier';
 import { ui } from '../../utils/wording/ui';
 
-export type ResultRow = { key: string } & (
-  | { kind: 'notice'; notice: SearchNotice }
-  | { kind: 'group'; title: string; hasOrderSwitch?: boolean }
-  | { kind: 'note'; text: string }
+/** What can be opened. */
+export type Entry =
   | { kind: 'direct'; hit: DirectHit }
+  | { kind: 'earlier'; hit: EarlierHit }
   | { kind: 'law'; law: Law }
   | { kind: 'heading'; node: TocNode; terms: string[] }
-  | { kind: 'article'; article: Article; terms: string[]; via?: string }
-  | { kind: 'nothing' }
+  | ({ kind: 'article' } & RelatedHit);
+
+/** What is said about the query or its answer. */
+export type Remark = { message: string } & (
+  | { kind: 'elsewhere'; title: string }
+  | { kind: 'notice'; action?: SearchNotice['action'] }
+  | { kind: 'relatedWord'; word: string }
+  | { kind: 'note' }
+);
+
+export type ResultRow = { key: string } & (
+  | Entry
+  | Remark
+  | { kind: 'group'; title: string; control?: 'order' | 'together' }
+  | { kind: 'nothing'; isExplained: boolean }
 );
 
 const words = ui.search;
 
-export function countOf({
-  direct,
-  laws,
-  contents,
-  articles,
-  related,
-}: SearchResult): number {
-  return (
-    direct.length +
-    laws.length +
-    contents.length +
-    articles.length +
-    related.length
+export function countOf(result: SearchResult): number {
+  const { direct, earlier, best, laws, contents, articles, related } = result;
+  const unlisted = best.filter(({ article }) => !articles.includes(article));
+  return [direct, earlier, unlisted, laws, contents, articles, related].reduce(
+    (sum, rows) => sum + rows.length,
+    0,
   );
 }
 
-/** A query that was refused, or whose notice leads on, needs no "nothing found" as well. */
-function isUnexplainedMiss(result: SearchResult): boolean {
-  return (
-    countOf(result) === 0 &&
-    result.terms.length > 0 &&
-    !result.notices.some(notice => notice.action)
-  );
+const note = (message: string): Remark => ({ kind: 'note', message });
+
+function elsewhereCard(result: SearchResult): Remark[] {
+  const names = result.elsewhere;
+  if (names.length === 0) return [];
+  const title = words.elsewhere(names);
+  const message = words.notHeld(countOf(result) > 0);
+  return [{ kind: 'elsewhere', title, message }];
 }
 
-function group(name: string, count: number, rows: ResultRow[]): ResultRow[] {
-  const hasOrderSwitch = name === words.articles && count > 1;
-  return count === 0
-    ? []
-    : [
-        {
-          kind: 'group',
-          key: name,
-          title: counted(name, count),
-          hasOrderSwitch,
-        },
-        ...rows,
-      ];
+function relatedWordRemark({ typed, word }: RelatedWord): Remark {
+  return { kind: 'relatedWord', message: words.relatedWord(typed, word), word };
 }
 
-function note(text: string): ResultRow {
-  return { kind: 'note', key: text, text };
+/** All that stands above the first group. */
+export function remarksOn(result: SearchResult): Remark[] {
+  const { searchedInstead, within, notices, relatedWords } = result;
+  const titles = within.map(node => node.title);
+  return [
+    ...(searchedInstead ? [note(words.searchedInstead(searchedInstead))] : []),
+    ...elsewhereCard(result),
+    ...notices.map((notice): Remark => ({ kind: 'notice', ...notice })),
+    ...relatedWords.map(relatedWordRemark),
+    ...(titles.length > 0 ? [note(words.within(titles))] : []),
+  ];
 }
+
+const keyed = (name: string, rows: (Entry | Remark)[]): ResultRow[] =>
+  rows.map((row, index) => ({ ...row, key: `${name} ${index}` }));
+
+function group(
+  name: string,
+  count: number,
+  rows: (Entry | Remark)[],
+  controlForSeveral?: 'order' | 'together',
+): ResultRow[] {
+  if (count === 0) return [];
+  const control = count > 1 ? controlForSeveral : undefined;
+  return [
+    { kind: 'group', key: name, title: counted(name, count), control },
+    ...keyed(name, rows),
+  ];
+}
+
+/** A query that was refused, or whose remark leads on, needs no "nothing found" as well. */
+function miss(result: SearchResult): ResultRow[] {
+  const { countByLaw, notices, elsewhere } = result;
+  const wasSearched = countByLaw.size > 0;
+  const leadsOn = elsewhere.length > 0 || notices.some(({ action }) => action);
+  return countOf(result) === 0 && wasSearched && !leadsOn
+    ? [{ kind: 'nothing', key: 'nothing', isExplained: notices.length > 0 }]
+    : [];
+}
+
+const articleEntry = (hit: RelatedHit): Entry => ({ kind: 'article', ...hit });
 
 /** A result as the rows of one list, with `shownCount` of its articles paged in. */
 export function resultRows(
   result: SearchResult,
   shownCount: number,
 ): ResultRow[] {
-  const { notices, direct, laws, contents, articles, related, terms } = result;
-  const nothing: ResultRow[] = isUnexplainedMiss(result)
-    ? [{ kind: 'nothing', key: 'nothing' }]
-    : [];
+  const { direct, earlier, best, laws, contents, articles, related, terms } =
+    result;
   return [
-    ...notices.map((notice): ResultRow => ({
-      kind: 'notice',
-      key: notice.message,
-      notice,
-    })),
+    ...keyed('remark', remarksOn(result)),
     ...group(
       words.direct,
       direct.length,
-      direct.map(hit => ({
-        kind: 'direct',
-        key: `direct ${hit.articleId}`,
-        hit,
-      })),
+      direct.map(hit => ({ kind: 'direct', hit })),
+      'together',
     ),
+    ...keyed('earlier', [
+      ...earlier.map((hit): Entry => ({ kind: 'earlier', hit })),
+      ...(earlier.length > 0 ? [note(earlierWords.caveat)] : []),
+    ]),
+    ...group(words.best, best.length, best.map(articleEntry)),
     ...group(
       words.laws,
       laws.length,
-      laws.map(law => ({ kind: 'law', key: law.id, law })),
+      laws.map(law => ({ kind: 'law', law })),
     ),
     ...group(
       words.contents,
       contents.length,
-      contents.map(node => ({ kind: 'heading', key: node.id, node, terms })),
+      contents.map(node => ({ kind: 'heading', node, terms })),
     ),
-    ...group(words.articles, articles.length, [
-      ...articles.slice(0, shownCount).map((article): ResultRow => ({
-        kind: 'article',
-        key: article.id,
-        article,
-        terms,
-      })),
-      ...(shownCount < articles.length
-        ? [note(words.shown(shownCount, articles.length))]
-        : []),
-    ]),
+    ...group(
+      words.articles,
+      articles.length,
+      [
+        ...articles
+          .slice(0, shownCount)
+          .map(article => articleEntry({ article, terms })),
+        ...(shownCount < articles.length
+          ? [note(words.shown(shownCount, articles.length))]
+          : []),
+      ],
+      'order',
+    ),
     ...group(words.related, related.length, [
       note(words.relatedCaveat),
-      ...related.map((hit): ResultRow => ({
-        kind: 'article',
-        key: hit.article.id,
-        ...hit,
-      })),
+      ...related.map(articleEntry),
     ]),
-    ...nothing,
+    ...miss(result),
   ];
 }

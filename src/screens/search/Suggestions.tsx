@@ -1,0 +1,66 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ReactElement } from 'react';
+import { Platform, ScrollView } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { SectionHeader } from '../../components/Headers';
+import { GUTTER } from '../../components/theme/tokens';
+import { spoken } from '../../utils/format';
+import { ui } from '../../utils/wording/ui';
+import { ChipRows } from './ChipRows';
+import { RecentSearches } from './RecentSearches';
+
+const words = ui.search;
+
+interface SuggestionsProps {
+  onRepeat(query: string, lawId: string | null): void;
+  onTry(query: string, lawId: null): void;
+}
+
+/** What the empty tab offers. */
+export function Suggestions({
+  onRepeat,
+  onTry,
+}: SuggestionsProps): ReactElement {
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
+  return (
+    <ScrollView
+      ref={page}
+      testID="suggestions"
+      keyboardShouldPersistTaps="handled"
+      // The web would take any scroll for a drag, and leave the field.
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+      automaticallyAdjustKeyboardInsets
+    >
+      <RecentSearches onPick={onRepeat} />
+      <SectionHeader title={words.examplesTitle} />
+      <ChipRows>
+        {words.examples.map(([query, kind]) => (
+          <Chip
+            key={query}
+            title={query}
+            note={kind}
+            label={spoken(words.tryOut(query), kind)}
+            onPress={() => onTry(query, null)}
+          />
+        ))}
+      </ChipRows>
+      <SectionHeader title={words.topicsTitle} />
+      <ChipRows>
+        {words.topics.map(topic => (
+          <Chip
+            key={topic}
+            title={topic}
+            label={words.tryOut(topic)}
+            onPress={() => onTry(topic, null)}
+          />
+        ))}
+      </ChipRows>
+      <AppText variant="caption" tone="muted" style={{ padding: GUTTER }}>
+        {words.pasteHint}
+      </AppText>
+    </ScrollView>
+  );
+}
