@@ -5,10 +5,7 @@ import { useLibrary } from '../../store';
 import { usePredecessors } from '../../store/earlierLaws';
 import { spoken } from '../../utils/format';
 import type { Article } from '../../utils/statute/entities';
-import {
-  earlierWords,
-  successionWords,
-} from '../../utils/wording/screens/earlier';
+import { earlierWords, formerly } from '../../utils/wording/screens/earlier';
 import type { StackParams } from '../navigation/routes';
 
 interface PredecessorsProps {
@@ -25,15 +22,17 @@ export function Predecessors({
   const predecessors = usePredecessors(article);
   return (
     <ChipGroup title={earlierWords.predecessors}>
-      {predecessors.map(({ id, law, number }, index) => {
-        const title = successionWords(law, today).formerly(number);
+      {predecessors.map((earlier, index) => {
+        const title = formerly(earlier, today);
         return (
           <Chip
             // By position, so that a page turn reuses the views.
             key={index}
             title={title}
             label={spoken(title, earlierWords.compare)}
-            onPress={() => onCompare({ earlierId: id, articleId: article.id })}
+            onPress={() =>
+              onCompare({ earlierId: earlier.id, articleId: article.id })
+            }
           />
         );
       })}

@@ -1,6 +1,6 @@
 import { formatDate } from '../../format';
 import { toChineseNumeral } from '../../numerals';
-import type { EarlierLaw } from '../../statute/earlierLaws';
+import type { EarlierArticle, EarlierLaw } from '../../statute/earlierLaws';
 import type { Law } from '../../statute/entities';
 
 export const earlierWords = {
@@ -25,25 +25,30 @@ export interface SuccessionWords {
   inForce: string;
   noCounterpart: string;
   article(number: number): string;
-  formerly(number: number): string;
   neverHad(number: number): string;
 }
 
-/** What is said of an earlier law, which is told from an earlier version of today's by its title. */
+/** Two versions of one law are told apart by their years. */
+function nameOf(law: EarlierLaw | Law, beside: EarlierLaw | Law): string {
+  const version = law.title === beside.title ? `（${law.versionLabel}）` : '';
+  return `《${law.shortTitle}》${version}`;
+}
+
+export function formerly({ law, number }: EarlierArticle, today: Law): string {
+  return `原${nameOf(law, today)}第${number}条`;
+}
+
 export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
-  const isVersion = law.title === today.title;
-  const nameOf = ({ shortTitle, versionLabel }: EarlierLaw | Law): string =>
-    `《${shortTitle}》${isVersion ? `（${versionLabel}）` : ''}`;
-  const name = nameOf(law);
+  const name = nameOf(law, today);
+  const todayName = nameOf(today, law);
   const date = formatDate(law.replacedOn);
   return {
-    status: isVersion ? '已被修订' : '已废止',
-    replacement: `${date}起由${nameOf(today)}取代`,
+    status: law.title === today.title ? '已被修订' : '已废止',
+    replacement: `${date}起由${todayName}取代`,
     ifEarlier: `如果引自${date}以前的材料`,
     inForce: `现行${today.shortTitle}`,
-    noCounterpart: `${nameOf(today)}中没有对应的条文。这条规定可能已被删去，或改由其他法律规定。`,
+    noCounterpart: `${todayName}中没有对应的条文。这条规定可能已被删去，或改由其他法律规定。`,
     article: number => `${name}第${toChineseNumeral(number)}条`,
-    formerly: number => `原${name}第${number}条`,
     neverHad: number => `${name}共${law.articleCount}条，没有第${number}条。`,
   };
 }
