@@ -88,14 +88,15 @@ test('Tab walks the tree row by row, in both directions', async ({
     }
     return seen;
   };
-  const down = await walk('Tab', 43);
-  expect([down[0], down[28], down[29], down[42]]).toEqual([
+  const down = await walk('Tab', 45);
+  expect([0, 1, 29, 30, 44].map(step => down[step])).toEqual([
     '第一章 总则',
+    '通读',
     '第二十八条',
     '第二章 公司登记',
     '第四十一条',
   ]);
-  expect(await walk('Shift+Tab', 42)).toEqual(down.slice(0, -1).reverse());
+  expect(await walk('Shift+Tab', 44)).toEqual(down.slice(0, -1).reverse());
 });
 
 test('a row animates open, unless motion is reduced', async ({ app, page }) => {
@@ -141,7 +142,7 @@ for (const tab of ['法库', '搜索', '收藏', '最近']) {
       await app.press('继续阅读 第六百九十条');
     }
     await app.press(/^第一节/, 'link');
-    await expect(app.control(/^第六百九十条，当前条文/)).toBeInViewport();
+    await expect(app.control(/^第六百九十条，.*当前条文/)).toBeInViewport();
     await expect(page).toHaveURL('/laws/civil-code');
   });
 }

@@ -12,15 +12,26 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+interface BackHeaderProps extends HeaderProps {
+  /** Makes the button a cross with this label, which ends a mode and stays on the screen. */
+  closeLabel?: string;
+  onBack(): void;
+}
+
 export function BackHeader({
   title,
+  closeLabel,
   onBack,
   children,
-}: HeaderProps & { onBack(): void }): ReactElement {
+}: BackHeaderProps): ReactElement {
   const { isShort } = useTheme();
   return (
     <View style={[styles.backHeader, isShort && styles.low]}>
-      <IconButton name="left" label={ui.back} onPress={onBack} />
+      <IconButton
+        name={closeLabel ? 'close' : 'left'}
+        label={closeLabel ?? ui.back}
+        onPress={onBack}
+      />
       <View style={styles.title}>
         {title !== undefined && (
           <AppText variant="barTitle" headingLevel={1}>

@@ -55,7 +55,7 @@ export function LibraryScreen(): ReactElement {
   const closeDisclaimer = (): void => setShowsDisclaimer(false);
   return (
     <>
-      <ScrollView ref={page}>
+      <ScrollView ref={page} testID="library">
         <TabHeader title={ui.tabs.library} />
         <View style={styles.content}>
           <AppText tone="muted">

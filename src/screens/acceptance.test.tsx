@@ -55,7 +55,7 @@ describeRealText('the specification', () => {
   test('acceptance 4: a filtered search shows highlighted articles of that law only', async () => {
     await launch();
     await press('搜索', 'tab');
-    await press('劳动合同法', 'radio');
+    await press('劳动合同法');
     await type('试用期');
     expectHeading('条文 · 8');
     const results = labels(/^第.+条，/);

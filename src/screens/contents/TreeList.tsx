@@ -17,9 +17,8 @@ import { articleIdOf } from '../../utils/statute/library';
 import type { Article, TocNode } from '../../utils/statute/entities';
 import { useOpen } from '../navigation/useOpen';
 import type { TreeRow } from './contentsTree';
-import { END, makeRoomUnder, nodeScrolledPast } from './treeScrolling';
+import { END, land, makeRoomUnder, nodeScrolledPast } from './treeScrolling';
 import type { ListedRow } from './treeScrolling';
-import { useLanding } from './useLanding';
 import type { Tree } from './useTree';
 
 /** About as many rows as a phone shows at the usual text size. */
@@ -66,7 +65,7 @@ export function TreeList({
   const animated = !useReducedMotion();
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<ListedRow>>(null);
-  const landing = useLanding(rows, arrival);
+  const isFromTop = arrival.nodeId === undefined;
   const [pinnedId, setPinnedId] = useState<string | null>(null);
 
   const onToggle = (node: TocNode, opening: View | null): void => {
@@ -101,7 +100,7 @@ export function TreeList({
     );
 
   // FlashList lays its rows out in several passes. Seen from the top, the first screenful needs only one, as plain views.
-  const plainCount = landing ? 0 : Math.ceil(SCREENFUL / fontScale);
+  const plainCount = isFromTop ? Math.ceil(SCREENFUL / fontScale) : 0;
   const plain = rows.slice(0, plainCount);
 
   return (
@@ -124,10 +123,9 @@ export function TreeList({
             </Reveal>
           )
         }
-        initialScrollIndex={landing?.index}
-        initialScrollIndexParams={landing && { viewOffset: -landing.gap }}
+        onLoad={() => list.current && land(list.current, arrival, fontScale)}
         // Only after a landing are there rows above whose height is a guess.
-        maintainVisibleContentPosition={{ disabled: !landing }}
+        maintainVisibleContentPosition={{ disabled: isFromTop }}
         onScroll={() =>
           setPinnedId(list.current && nodeScrolledPast(list.current))
         }

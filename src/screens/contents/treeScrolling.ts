@@ -2,11 +2,43 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { View } from 'react-native';
 import { TOUCH_TARGET } from '../../components/theme/tokens';
 import type { TreeRow } from './contentsTree';
+import type { Arrival } from './useTree';
 
 /** Keeps the list from being empty: when its first row comes, FlashList takes itself to be at the top. */
 export const END = { kind: 'end', key: 'end' } as const;
 
 export type ListedRow = TreeRow | typeof END;
+
+/** An article's row with its caption wrapped. Larger text makes lines both higher and more. */
+const TALL_ROW = 86;
+
+/**
+ * Brings the node sought to the top. Where that might leave out of view the
+ * node's own article that the user came from, it shows that article instead.
+ */
+export function land(
+  list: FlashListRef<ListedRow>,
+  { nodeId, articleId }: Arrival,
+  fontScale: number,
+): void {
+  const rows = list.props.data ?? [];
+  const node = rows.findIndex(row => row.key === nodeId);
+  if (node < 0) return;
+  const article = rows.findIndex(
+    row =>
+      row.kind === 'article' &&
+      row.key === articleId &&
+      row.parentId === nodeId,
+  );
+  const { height } = list.getWindowSize();
+  const bothFit = (article - node + 1) * TALL_ROW * fontScale ** 2 <= height;
+  // An animation would pass over rows whose measuring moves its goal.
+  list.scrollToIndex({
+    index: bothFit ? node : article,
+    viewOffset: bothFit ? 0 : -height / 3,
+    animated: false,
+  });
+}
 
 /** Scrolls until a quarter of the list's frame lies under the row. */
 export function makeRoomUnder(

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
+  createNavigationContainerRef,
   DarkTheme,
   DefaultTheme,
   findFocusedRoute,
@@ -18,6 +19,7 @@ import type { StackRoute } from './routes';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
+const container = createNavigationContainerRef();
 
 /** In landscape these screens take the tab bar's height for the law. */
 const READING = new Set<string | undefined>([
@@ -33,8 +35,9 @@ function NavigatorTabBar({
 }: BottomTabBarProps): ReactElement {
   const { isShort } = useTheme();
   const select = (index: number): void => {
-    const tabs = navigation.getState();
-    const tab = tabs.routes[index];
+    // Only the root's state has keys for the screens that a link opened.
+    const tabs = container.getRootState();
+    const tab = tabs?.routes[index];
     if (!tab) return;
     // When the active tab is pressed, its stack returns to the first screen, or that scrolls to its top.
     navigation.emit({
@@ -79,6 +82,7 @@ export function Navigation({
   };
   return (
     <NavigationContainer
+      ref={container}
       theme={theme}
       linking={linkingFor(library)}
       initialState={startAtLibrary ? LIBRARY_STATE : undefined}
