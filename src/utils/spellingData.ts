@@ -14,7 +14,7 @@ export interface SpellingData {
   words: Lexicon;
   /** Ordinary words that sound like a known one, such as 公式 beside 公示, joined by spaces. */
   homophones: string;
-  /** From a word to the statutes' word that it is easily taken for. */
+  /** Words that are never corrected, each with the statutes' word that it is easily taken for, if any. */
   lookAlikes: Lexicon;
 }
 

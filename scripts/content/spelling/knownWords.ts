@@ -3,8 +3,8 @@ const MAX_NAME_LENGTH = 5;
 /** The segmenter splits 违约金 and 试用期, so neighbours that often stand together count as a word too. */
 const MAX_COMPOUND_LENGTH = 4;
 const MIN_COMPOUND_COUNT = 16;
-/** People search for a name more often than the texts use it. */
-const NAME_BONUS = 5;
+/** People search for a name more often than the texts use it, and most for a short one. */
+const nameBonus = (name: string): number => 48 / name.length ** 2;
 /** What a use inside a longer word counts for, as 工商 in 工商户. */
 const INNER_USE = 0.2;
 const PARTICLES = [...'的了吗和与或及等之其'];
@@ -49,7 +49,7 @@ export function countWords(
   const phrases = [...names, ...prose].map(segmentsOf);
   const compounds = new Set([...shortNames, ...frequentCompounds(phrases)]);
   const counts = new Map<string, number>();
-  shortNames.forEach(name => addTo(counts, name, NAME_BONUS));
+  shortNames.forEach(name => addTo(counts, name, nameBonus(name)));
   for (const segments of phrases) {
     let reach = 0;
     segments.forEach((segment, at) => {

@@ -13,6 +13,7 @@ const SHORT_TITLE = /^[\u4e00-\u9fa5]{2,9}$/;
 interface Vocabulary {
   /** Names of the laws that can be cited, earlier ones too. */
   ourLaws: string[];
+  /** Two initials are too few to mean one of these. */
   otherLaws: string[];
   /** What people search for as a whole: headings, captions, defined terms, usual names, everyday words and topics. */
   names: string[];
@@ -46,7 +47,7 @@ export function gatherVocabulary(
     ].filter(name => SHORT_TITLE.test(name)),
     otherLaws: [...topicsByTitle.keys()]
       .slice(DECISIVE + 1)
-      .filter(title => SHORT_TITLE.test(title)),
+      .filter(title => title.length > 2 && SHORT_TITLE.test(title)),
     names: [
       ...tocNodes.map(node => node.name),
       ...articles.map(article => article.caption),

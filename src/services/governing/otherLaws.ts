@@ -26,17 +26,16 @@ interface Claim extends Span {
   law: number;
 }
 
-/** Drops two characters of which the first ends an earlier word, as 让行 does in 转让行为. */
+/** Of two-character words that overlap, drops the second: 转让行为 holds 转让, and no 让行. */
 function withoutAccidents(
   matches: LexiconMatch[],
   query: string,
 ): LexiconMatch[] {
-  const endsOfWords = new Set<number>();
+  let takenTo = 0;
   return matches.filter(({ start, end }) => {
-    if (end - start === 2 && endsOfWords.has(start + 1)) return false;
-    if (end - start > 1 && !STANDS_ALONE.includes(query.charAt(start))) {
-      endsOfWords.add(end);
-    }
+    if (end - start !== 2) return true;
+    if (start < takenTo) return false;
+    if (!STANDS_ALONE.includes(query.charAt(start))) takenTo = end;
     return true;
   });
 }

@@ -1,2 +1,2 @@
-export { relatedWordsIn } from './relatedWords';
+export { relatedWordsIn } from './lookAlikes';
 export { respell } from './respell';

@@ -4,16 +4,16 @@ import {
   type SpellingData,
   unpackWords,
 } from '../../utils/spellingData';
-import { relatedWordsIn } from './relatedWords';
+import { changesLookAlike } from './lookAlikes';
 import { type Key, soundOut } from './sounds';
 
 /** About 30 characters. A longer question has words enough to be found despite a slip. */
 const MAX_SOUND_LENGTH = 100;
 /** Costs are negative logs of frequencies. This is that of a character in no known word. */
-const UNKNOWN_COST = 13;
-const SLIP_COST = 3;
+const UNKNOWN_COST = 12;
+const SLIP_COST = 2;
 /** Each further character is another chance for two innocent neighbours to sound like a word. */
-const SLIP_COST_PER_LOG_LENGTH = { name: 2, other: 6 };
+const SLIP_COST_PER_LOG_LENGTH = { name: 3, other: 6 };
 /** So that lian is 立案, and not 连. */
 const LONE_SYLLABLE_COST = 2;
 
@@ -50,7 +50,7 @@ function typingCost(
     slips > 0 &&
     slips <= ideographs.length / 2 &&
     !data.homophones.includes(typed) &&
-    relatedWordsIn(data, typed).every(related => word.includes(related.typed));
+    !changesLookAlike(data, typed, word);
   if (!isSlip) return Infinity;
   const perLogLength = SLIP_COST_PER_LOG_LENGTH[isName ? 'name' : 'other'];
   const rest = queryLength - ideographs.length;

@@ -1,4 +1,4 @@
-import { wordsIn } from '../../utils/lexicon';
+import { wordsAt, wordsIn } from '../../utils/lexicon';
 import type { SearchResult } from '../../utils/searchTypes';
 import type { SpellingData } from '../../utils/spellingData';
 
@@ -14,4 +14,16 @@ export function relatedWordsIn(
     ]),
   );
   return [...wordOfTyped].map(([typed, word]) => ({ typed, word }));
+}
+
+/** True when taking `typed` for `word` would change one of the look-alikes. */
+export function changesLookAlike(
+  { lookAlikes }: SpellingData,
+  typed: string,
+  word: string,
+): boolean {
+  return typed
+    .split('')
+    .flatMap((_, at) => wordsAt(lookAlikes, typed, at))
+    .some(({ start, end }) => !word.includes(typed.slice(start, end)));
 }
