@@ -53,7 +53,7 @@ function pieceAt(pieces: readonly Piece[], offset: number): Piece {
 }
 
 /** Every occurrence of each term that occurs, in the original text's offsets. */
-function findOccurrences(
+export function findOccurrences(
   text: string,
   terms: readonly string[],
 ): Occurrence[][] {
@@ -97,10 +97,6 @@ function asMatch({ start, end }: Span): Tint {
 /** Where normalized terms occur in a text: sorted, merged, in the text's own offsets. */
 export function findHighlights(text: string, terms: readonly string[]): Tint[] {
   return merge(findOccurrences(text, terms).flat()).map(asMatch);
-}
-
-export function toSegments(text: string, marks: Tint[]): MarkedText {
-  return { text, marks };
 }
 
 /** One occurrence of each term: unbroken where it can be, and as close together as they come. */

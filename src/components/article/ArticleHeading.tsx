@@ -49,6 +49,9 @@ export function ArticleHeading({
       )}
     </>
   );
+  if (!leading && !accessory && !onLabel)
+    return <View style={styles.words}>{words}</View>;
+  const filling = [styles.words, styles.filling];
   return (
     <View style={styles.heading}>
       {leading}
@@ -59,12 +62,12 @@ export function ArticleHeading({
           role="link"
           label={spoken(label, caption)}
           onPress={onLabel}
-          style={styles.words}
+          style={filling}
         >
           {words}
         </Tappable>
       ) : (
-        <View style={styles.words}>{words}</View>
+        <View style={filling}>{words}</View>
       )}
       {accessory}
     </View>
@@ -73,8 +76,8 @@ export function ArticleHeading({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  filling: { flex: 1 },
   words: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -5,6 +5,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { isCrampedAt, themedStyles, useTheme } from '../theme/Theme';
+import type { PagerProps } from './SwipePager';
 
 /** In a short window the bar sits inside the header. */
 const SHARE_OF_HEADER = 0.5;
@@ -44,22 +45,33 @@ function TurnButton({ step, disabled, onTurn }: TurnButtonProps): ReactElement {
   );
 }
 
-interface PageBarProps {
+export function PageCount({
+  number,
+  total,
+}: {
   number: number;
   total: number;
-  onTurn(step: -1 | 1): void;
+}): ReactElement {
+  return (
+    <AppText testID={`position-${number}`} variant="barCaption" tone="muted">
+      {ui.reader.position(number, total)}
+    </AppText>
+  );
 }
 
-export function PageBar({ number, total, onTurn }: PageBarProps): ReactElement {
+export function PageBar({
+  hasPrevious,
+  hasNext,
+  onTurn,
+  children,
+}: PagerProps): ReactElement {
   const styles = useStyles();
   const { isShort } = useTheme();
   return (
     <View style={[styles.bar, isShort ? styles.inHeader : styles.atFoot]}>
-      <TurnButton step={-1} disabled={number === 1} onTurn={onTurn} />
-      <AppText testID={`position-${number}`} variant="barCaption" tone="muted">
-        {ui.reader.position(number, total)}
-      </AppText>
-      <TurnButton step={1} disabled={number === total} onTurn={onTurn} />
+      <TurnButton step={-1} disabled={!hasPrevious} onTurn={onTurn} />
+      {children}
+      <TurnButton step={1} disabled={!hasNext} onTurn={onTurn} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ const RESISTANCE_AT_END = 0.2;
 /** The system's back gesture starts this close to an edge. */
 const EDGE = 24;
 
-interface SwipePagerProps {
+export interface PagerProps {
   hasPrevious: boolean;
   hasNext: boolean;
   onTurn(step: -1 | 1): void;
@@ -32,7 +32,7 @@ export function SwipePager({
   hasNext,
   onTurn,
   children,
-}: SwipePagerProps): ReactElement {
+}: PagerProps): ReactElement {
   const offset = useSharedValue(0);
   const pan = usePanGesture({
     // No vertical limit: a page that starts to scroll cancels this gesture, so every drag does one or the other.

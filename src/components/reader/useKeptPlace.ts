@@ -31,14 +31,17 @@ export function useKeptPlace(textSize = 1): KeptPlace {
   useLayoutEffect(() => {
     const { share } = place.current;
     if (!share) return;
-    content.current?.measure((_x, _y, _width, height) => view.current?.scrollTo({ y: share * height, animated: false }));
+    content.current?.measure((_x, _y, _width, height) =>
+      view.current?.scrollTo({ y: share * height, animated: false }),
+    );
   }, [columnWidth, fontScale, textSize]);
 
   // No layout counts as the last: they come in any order, and an Android sheet first has no size.
   const learn = (fact: Place): void => {
     const { viewHeight, soughtY, share } = Object.assign(place.current, fact);
     if (!viewHeight || soughtY === undefined || share !== undefined) return;
-    const y = soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0;
+    const y =
+      soughtY > viewHeight * IN_VIEW ? soughtY - viewHeight * LANDS_AT : 0;
     view.current?.scrollTo({ y, animated: false });
   };
 
@@ -56,7 +59,8 @@ export function useKeptPlace(textSize = 1): KeptPlace {
     },
     onSoughtLayout: soughtY => learn({ soughtY }),
     toTop: () => {
-      if (place.current.share) view.current?.scrollTo({ y: 0, animated: false });
+      if (place.current.share)
+        view.current?.scrollTo({ y: 0, animated: false });
       place.current.share = 0;
     },
   };

@@ -50,7 +50,11 @@ export function ArticleRow({
     <EntryRow
       label={article.label}
       {...row}
-      title={terms ? { text: caption, marks: findHighlights(caption, terms) } : caption}
+      title={
+        terms
+          ? { text: caption, marks: findHighlights(caption, terms) }
+          : caption
+      }
       snippet={
         terms ? makeSnippet(text, terms, length - 1) : excerpt(text, length)
       }

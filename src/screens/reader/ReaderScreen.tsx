@@ -18,13 +18,11 @@ export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const article = useLibrary().article(start.articleId);
   if (!article) return <NotFoundScreen />;
   return (
-    
-      <ReadingView
-        start={{ ...start, article }}
-        isLatest={isLatest}
-        open={open}
-        onMove={onMove}
-      />
-    
+    <ReadingView
+      start={{ ...start, article }}
+      isLatest={isLatest}
+      open={open}
+      onMove={onMove}
+    />
   );
 }

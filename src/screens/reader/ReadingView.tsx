@@ -4,7 +4,7 @@ import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { IsShown } from '../../components/IsShown';
 import { useArrowKeys } from '../../components/platform/keyboard';
-import { PageBar } from '../../components/reader/PageBar';
+import { PageBar, PageCount } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useTheme } from '../../components/theme/Theme';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
@@ -24,16 +24,10 @@ function Star({ position }: { position: Position }): ReactElement {
   return <FavoriteStar article={article} />;
 }
 
-function Paging({ position }: { position: Position }): ReactElement {
+function Count({ position }: { position: Position }): ReactElement {
   const article = usePosition(position, page => page.article);
   const { articleCount } = useLibrary().lawOf(article);
-  return (
-    <PageBar
-      number={article.number}
-      total={articleCount}
-      onTurn={position.turn}
-    />
-  );
+  return <PageCount number={article.number} total={articleCount} />;
 }
 
 interface ReadingViewProps {
@@ -72,10 +66,16 @@ export function ReadingView({
     [onMove, position],
   );
 
+  const pager = { hasPrevious, hasNext, onTurn: position.turn };
+  const pageBar = (
+    <PageBar {...pager}>
+      <Count position={position} />
+    </PageBar>
+  );
   return (
     <>
       <BackHeader onBack={open.back}>
-        {isShort && <Paging position={position} />}
+        {isShort && pageBar}
         <TextSizeButton />
         <Star position={position} />
         <CopyButton position={position} />
@@ -85,11 +85,7 @@ export function ReadingView({
           onPress={() => shareArticle(position.get().article)}
         />
       </BackHeader>
-      <SwipePager
-        hasPrevious={hasPrevious}
-        hasNext={hasNext}
-        onTurn={position.turn}
-      >
+      <SwipePager {...pager}>
         <ArticlePage
           position={position}
           open={open}
@@ -97,7 +93,7 @@ export function ReadingView({
           onCiting={showCiting}
         />
       </SwipePager>
-      {!isShort && <Paging position={position} />}
+      {!isShort && pageBar}
       {sheet}
     </>
   );

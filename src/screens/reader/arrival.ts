@@ -30,15 +30,15 @@ export function useAnnouncing(position: Position, isOn: boolean): void {
         spoken(library.lawOf(article).shortTitle, ...path, article.label),
       );
     };
-say();
-let turnedAt = -Infinity;
-let timer: ReturnType<typeof setTimeout> | undefined;
-const unsubscribe = position.subscribe(() => {
- clearTimeout(timer);
- if (Date.now() - turnedAt > PAUSE_MS) say();
- else timer = setTimeout(say, PAUSE_MS);
- turnedAt = Date.now();
-});
+    say();
+    let turnedAt = -Infinity;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = position.subscribe(() => {
+      clearTimeout(timer);
+      if (Date.now() - turnedAt > PAUSE_MS) say();
+      else timer = setTimeout(say, PAUSE_MS);
+      turnedAt = Date.now();
+    });
     return () => {
       clearTimeout(timer);
       unsubscribe();

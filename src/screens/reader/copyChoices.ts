@@ -1,6 +1,6 @@
 import { pinpointLabel, splitParts } from '../../utils/statute/articleParts';
 import type { Article, Law } from '../../utils/statute/entities';
-import { citationOf } from '../../utils/shareText';
+import { citationOf } from '../../utils/statute/citation';
 import { ui } from '../../utils/wording/ui';
 
 export interface CopyChoice {
