@@ -15,7 +15,7 @@
       media="(prefers-color-scheme: dark)"
     />
     <meta name="theme-color" content="#F7F4EE" />
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
   </head>
   <body>

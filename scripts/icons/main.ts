@@ -20,7 +20,6 @@ const VECTORS = {
     toVectorDrawable(foreground),
   [`${ANDROID}/drawable/ic_launcher_monochrome.xml`]:
     toVectorDrawable(monochrome),
-  [`${WEB}/icon.svg`]: toSvg('rounded'),
 };
 
 /** Sizes in pixels. */
@@ -34,6 +33,8 @@ const BITMAPS = {
     [`${ANDROID}/drawable-xxxhdpi/launch_icon.png`]: 384,
     [`${IOS}/LaunchIcon.imageset/icon@2x.png`]: 192,
     [`${IOS}/LaunchIcon.imageset/icon@3x.png`]: 288,
+    // Not an SVG, which Chromium would draw again at every change of address.
+    [`${WEB}/favicon.png`]: 48,
     [`${WEB}/icon-192.png`]: 192,
     [`${WEB}/icon-512.png`]: 512,
   },
