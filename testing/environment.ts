@@ -1,6 +1,7 @@
 import { bundledAssets } from '../src/db/assets';
-import type { StatuteBundle } from '../src/db/statuteCopy';
+import type { StatuteBundle } from '../src/db/loadStatutes';
 import type { Environment } from '../src/store';
+import { Observable } from '../src/store/observable';
 import type { Statutes } from '../src/utils/statute/entities';
 import { FakePlatform } from './fakePlatform';
 import { MemoryStorage } from './memoryStorage';
@@ -30,6 +31,7 @@ export function createTestEnvironment(
     bundle: bundleOf(statutes),
     assets: bundledAssets,
     platform: new FakePlatform(),
+    offlineCopy: new Observable('complete'),
     now: () => new Date((time += 1000)),
     ...overrides,
   };

@@ -10,6 +10,8 @@ export class FakePlatform implements Platform {
   rejects = false;
   hasShareSheet = true;
   screenReaderOn = false;
+  clearsIdleSites = false;
+  askForLastingStorage?: () => void;
 
   async share(text: string) {
     if (!this.hasShareSheet) return 'unavailable' as const;

@@ -1,4 +1,4 @@
-import type { Entries, KeyValueStorage } from '../src/db/storage';
+import type { Entries, Found, KeyValueStorage } from '../src/db/storage';
 
 type Access = 'read' | 'write';
 type Listener = (keys: string[]) => void;
@@ -74,17 +74,10 @@ export class MemoryStorage implements KeyValueStorage {
     );
   }
 
-  async setMany(entries: Entries) {
-    const keys = Object.keys(entries);
-    await this.before('write', keys);
-    keys.forEach(key => this.values.set(key, entries[key]!));
-    this.disk.listeners.forEach((tab, listener) => {
-      if (tab !== this) listener(keys);
-    });
-  }
-
-  exclusively<T>(task: () => Promise<T>) {
-    const result = this.disk.lock.then(task);
+  update(keys: string[], change: (found: Found) => Entries) {
+    const result = this.disk.lock.then(async () =>
+      this.write(change(await this.getMany(keys))),
+    );
     this.disk.lock = result.catch(() => {});
     return result;
   }
@@ -92,6 +85,16 @@ export class MemoryStorage implements KeyValueStorage {
   onChange(listener: Listener) {
     this.disk.listeners.set(listener, this);
     return () => void this.disk.listeners.delete(listener);
+  }
+
+  private async write(entries: Entries) {
+    const keys = Object.keys(entries);
+    if (keys.length === 0) return;
+    await this.before('write', keys);
+    keys.forEach(key => this.values.set(key, entries[key]!));
+    this.disk.listeners.forEach((tab, listener) => {
+      if (tab !== this) listener(keys);
+    });
   }
 
   private failNext(access: Access) {

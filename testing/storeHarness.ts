@@ -8,11 +8,25 @@ export function settle() {
   return new Promise<void>(resolve => setImmediate(resolve));
 }
 
+/** Keeps the failures that a test causes out of its output, and returns what was logged. */
+export function muteLog() {
+  return jest.spyOn(console, 'warn').mockImplementation(() => {});
+}
+
+/** Stops the clock for deadlines, and leaves `settle` working. */
+export function holdTimers() {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+}
+
 /** Starts the store without React. */
-export async function launch(overrides: Partial<TestEnvironment> = {}) {
+export async function launch(
+  overrides: Partial<TestEnvironment> = {},
+  isReadOnly = false,
+) {
+  muteLog();
   const environment = createTestEnvironment(overrides);
   const toasts = new Toasts();
-  const store = await openStore(environment, toasts);
+  const store = await openStore(environment, toasts, isReadOnly);
   store.followOtherTabs();
   return {
     ...environment,
@@ -61,4 +75,11 @@ export function inventStatutes(
     variants: { traditional: '', simplified: '' },
   };
   return { meta, laws, tocNodes: [], articles };
+}
+
+/** One law with these articles, under a content version of its own. */
+export function inventEdition(lawId: string, texts: string[]) {
+  const content = inventStatutes({ [lawId]: texts.length }, texts.join());
+  content.articles.forEach((article, at) => (article.text = texts[at]!));
+  return content;
 }

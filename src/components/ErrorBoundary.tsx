@@ -1,23 +1,34 @@
 import { Component } from 'react';
 import type { ReactNode } from 'react';
+import { describeError, logError } from '../utils/errors';
 
 interface ErrorBoundaryProps {
-  fallback: ReactNode;
+  fallback(details: string): ReactNode;
   children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  details?: string;
 }
 
 /** Shows the fallback after a render error. Change its key to try again. */
 export class ErrorBoundary extends Component<
   ErrorBoundaryProps,
-  { failed: boolean }
+  ErrorBoundaryState
 > {
-  state = { failed: false };
+  state: ErrorBoundaryState = {};
 
-  static getDerivedStateFromError(): { failed: boolean } {
-    return { failed: true };
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { details: describeError(error) };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError('Drawing a screen', error);
   }
 
   render(): ReactNode {
-    return this.state.failed ? this.props.fallback : this.props.children;
+    const { details } = this.state;
+    const { children, fallback } = this.props;
+    return details === undefined ? children : fallback(details);
   }
 }

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ui } from '../utils/wording/ui';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -10,12 +12,34 @@ export interface Action {
   onPress(): void;
 }
 
-interface MessageProps {
+export interface MessageProps {
   icon: IconName;
   title: string;
   hint?: string;
   action?: Action;
+  otherAction?: Action;
+  /** An error's own words, folded under 详情. */
+  details?: string;
   headingLevel?: 1 | 2;
+}
+
+function Details({ text }: { text: string }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        look="plain"
+        title={ui.details}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && (
+        <AppText variant="small" tone="muted" selectable style={styles.details}>
+          {text}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 /** An empty or error state that says what to do next. */
@@ -24,6 +48,8 @@ export function Message({
   title,
   hint,
   action,
+  otherAction,
+  details,
   headingLevel = 2,
 }: MessageProps): ReactElement {
   return (
@@ -41,7 +67,11 @@ export function Message({
           {hint}
         </AppText>
       )}
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} style={[styles.button, styles.first]} />}
+      {otherAction && (
+        <Button {...otherAction} look="soft" style={styles.button} />
+      )}
+      {details !== undefined && <Details text={details} />}
     </View>
   );
 }
@@ -67,5 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: 48,
   },
   centred: { textAlign: 'center' },
-  action: { marginTop: 10, paddingHorizontal: 28 },
+  button: { minWidth: 120, paddingHorizontal: 28 },
+  first: { marginTop: 10 },
+  details: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { Statutes } from '../utils/statute/entities';
 import version from './generated/version.json';
-import type { StatuteBundle } from './statuteCopy';
+import type { StatuteBundle } from './loadStatutes';
 
 export const bundledStatutes: StatuteBundle = {
   contentVersion: version.contentVersion,

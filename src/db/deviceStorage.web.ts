@@ -1,23 +1,87 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+// AsyncStorage's own database, opened directly: AsyncStorage cannot reopen a dropped connection.
+import { openDB, type IDBPDatabase } from 'idb';
+import { inTime } from '../utils/deadline';
 import { DATABASE_NAME, type KeyValueStorage } from './storage';
 
-const database = createAsyncStorage(DATABASE_NAME);
-const otherTabs = new BroadcastChannel(DATABASE_NAME);
+const TABLE = 'entries';
+/** What browsers call the errors of a connection that they have dropped. */
+const DISCONNECTED = ['InvalidStateError', 'UnknownError', 'AbortError'];
+
+let connection: Promise<IDBPDatabase> | undefined;
+
+function forget(dropped: Promise<IDBPDatabase>): void {
+  if (connection === dropped) connection = undefined;
+}
+
+function connect(): Promise<IDBPDatabase> {
+  if (!globalThis.indexedDB) {
+    throw new DOMException('There is no IndexedDB', 'NotSupportedError');
+  }
+  const opening: Promise<IDBPDatabase> = openDB(DATABASE_NAME, 1, {
+    upgrade: database => database.createObjectStore(TABLE),
+    blocking: async () => (await opening).close(),
+  });
+  // A retry must not wait for an opening that failed or hangs.
+  inTime(opening).catch(() => forget(opening));
+  return opening;
+}
+
+async function connected<T>(
+  task: (database: IDBPDatabase) => Promise<T>,
+): Promise<T> {
+  const used = (connection ??= connect());
+  try {
+    return await task(await used);
+  } catch (error) {
+    if (!DISCONNECTED.includes((error as Error).name)) throw error;
+    forget(used);
+    return task(await (connection ??= connect()));
+  }
+}
+
+async function read(
+  table: { get(key: string): Promise<unknown> },
+  keys: string[],
+): ReturnType<KeyValueStorage['getMany']> {
+  const values = await Promise.all(keys.map(key => table.get(key)));
+  return Object.fromEntries(keys.map((key, at) => [key, values[at] ?? null]));
+}
+
+/** Without it, a tab learns of another's change at its own next write to that key. */
+function joinOtherTabs(): BroadcastChannel | undefined {
+  try {
+    return new BroadcastChannel(DATABASE_NAME);
+  } catch {
+    return undefined;
+  }
+}
+
+const otherTabs = joinOtherTabs();
 
 export const deviceStorage: KeyValueStorage = {
-  getMany: keys => database.getMany(keys),
+  getMany: keys =>
+    connected(async database => {
+      const { store, done } = database.transaction(TABLE);
+      const [found] = await Promise.all([read(store, keys), done]);
+      return found;
+    }),
 
-  async setMany(entries) {
-    await database.setMany(entries);
-    otherTabs.postMessage(Object.keys(entries));
-  },
-
-  exclusively: task => navigator.locks.request(DATABASE_NAME, task),
+  update: (keys, change) =>
+    connected(async database => {
+      const { store, done } = database.transaction(TABLE, 'readwrite');
+      const write = async (): Promise<string[]> => {
+        const entries = Object.entries(change(await read(store, keys)));
+        await Promise.all(entries.map(([key, value]) => store.put(value, key)));
+        return entries.map(([key]) => key);
+      };
+      const [written] = await Promise.all([write(), done]);
+      if (written.length > 0) otherTabs?.postMessage(written);
+    }),
 
   onChange(listener) {
     const onMessage = ({ data }: MessageEvent<string[]>): void =>
       listener(data);
-    otherTabs.addEventListener('message', onMessage);
-    return () => otherTabs.removeEventListener('message', onMessage);
+    otherTabs?.addEventListener('message', onMessage);
+    return () => otherTabs?.removeEventListener('message', onMessage);
   },
 };

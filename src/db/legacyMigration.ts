@@ -1,10 +1,15 @@
+import { logError } from '../utils/errors';
 import { articleIdOf } from '../utils/statute/library';
-import type { Favorite } from '../utils/records';
-import { parseJson, wrap } from './envelope';
-import { newestFirst } from './operations';
-import { APP_STATE, FAVORITES } from './recordFormats';
-import type { Entries, KeyValueStorage, LegacyStorage } from './storage';
-import { readRecord, replacementOf } from './storedRecord';
+import { parseJson, textOf, wrap } from './envelope';
+import { withFavorites } from './operations';
+import { FORMATS } from './recordFormats';
+import type {
+  Entries,
+  Found,
+  KeyValueStorage,
+  ReadableStorage,
+} from './storage';
+import { decodeRecord, replacementOf } from './storedRecord';
 
 /** An assumption: the earlier reader's source is not at hand. */
 export const LEGACY_FAVORITES_KEY = 'civil_code_favorites';
@@ -29,8 +34,8 @@ function articleNumberOf(entry: unknown): number | null {
   return number >= 1 && number <= LAST_ARTICLE ? number : null;
 }
 
-function parseLegacy(raw: string | null): LegacyFavorites {
-  const entries = raw ? parseJson(raw) : [];
+function parseLegacy(raw: string): LegacyFavorites {
+  const entries = parseJson(raw);
   if (!Array.isArray(entries)) {
     return { numbers: [], dropped: [], unreadable: raw };
   }
@@ -43,49 +48,54 @@ function parseLegacy(raw: string | null): LegacyFavorites {
   };
 }
 
-async function mergedFavorites(
-  storage: KeyValueStorage,
-  numbers: number[],
-  createdAt: string,
-): Promise<Entries> {
-  if (numbers.length === 0) return {};
-  const favorites = await readRecord(storage, FAVORITES);
-  const existing = new Set(favorites.value.map(row => row.articleId));
-  const added: Favorite[] = numbers
-    .map(number => articleIdOf(LAW_ID, number))
-    .filter(articleId => !existing.has(articleId))
-    .map(articleId => ({ articleId, lawId: LAW_ID, createdAt }));
-  return replacementOf(favorites, newestFirst([...favorites.value, ...added]));
-}
-
 /** `postponed` changed nothing, and the next launch tries again. */
 export type MigrationOutcome = 'done' | 'unreadable' | 'postponed';
 
 /** The favorites, the log and `legacyMigrated` are saved in one transaction. The old key is never touched. */
 export async function migrateLegacyFavorites(
   storage: KeyValueStorage,
-  legacyStorage: LegacyStorage,
+  legacyStorage: ReadableStorage,
+  edition: string,
   migratedAt: string,
 ): Promise<MigrationOutcome> {
-  let raw: string | null | undefined;
-  try {
-    const found = await legacyStorage.getMany([LEGACY_FAVORITES_KEY]);
-    raw = found[LEGACY_FAVORITES_KEY] ?? null;
-    const { numbers, dropped, unreadable } = parseLegacy(raw);
-    const log = { [LOG_KEY]: wrap({ migratedAt, dropped, unreadable }) };
+  let raw: string | undefined;
+  let outcome: MigrationOutcome = 'done';
 
-    await storage.exclusively(async () => {
-      const appState = await readRecord(storage, APP_STATE);
-      if (appState.value.legacyMigrated) return;
-      await storage.setMany({
+  function imported(found: Found): Entries {
+    // The log proves an earlier import, should damage have taken the flag.
+    if (!raw || found[LOG_KEY] !== null) return {};
+    const { numbers, dropped, unreadable } = parseLegacy(raw);
+    if (unreadable !== null) outcome = 'unreadable';
+    const favorites = decodeRecord(FORMATS.favorites, found);
+    const merge = withFavorites(
+      numbers.map(number => ({
+        articleId: articleIdOf(LAW_ID, number),
+        lawId: LAW_ID,
+        createdAt: migratedAt,
+      })),
+    );
+    return {
+      ...replacementOf(favorites, merge(favorites.value), edition),
+      [LOG_KEY]: wrap({ migratedAt, dropped, unreadable }),
+    };
+  }
+
+  try {
+    const legacy = await legacyStorage.getMany([LEGACY_FAVORITES_KEY]);
+    raw = textOf(legacy[LEGACY_FAVORITES_KEY] ?? '');
+    const keys = [FORMATS.appState.key, FORMATS.favorites.key, LOG_KEY];
+    await storage.update(keys, found => {
+      const appState = decodeRecord(FORMATS.appState, found);
+      if (appState.value.legacyMigrated) return {};
+      return {
         ...replacementOf(appState, { ...appState.value, legacyMigrated: true }),
-        ...(await mergedFavorites(storage, numbers, migratedAt)),
-        ...(raw ? log : {}),
-      });
+        ...imported(found),
+      };
     });
-    return unreadable === null ? 'done' : 'unreadable';
-  } catch {
+    return outcome;
+  } catch (error) {
+    logError('Importing legacy favorites', error);
     // With no old favorites, an unsaved flag costs the user nothing.
-    return raw === null ? 'done' : 'postponed';
+    return raw === '' ? 'done' : 'postponed';
   }
 }

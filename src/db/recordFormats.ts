@@ -1,113 +1,150 @@
-import type {
-  AppState,
-  Favorite,
-  ReadingProgress,
-  RecentRead,
-  RecentSearch,
-  Settings,
+import {
+  UNKNOWN_TIME,
+  type ArticleRecord,
+  type RecordKey,
+  type RecordValues,
 } from '../utils/records';
 import { fieldsOf, type Fields } from './envelope';
 import { newestFirst } from './operations';
+import { parseStoredId } from './storedId';
 import type { RecordFormat } from './storedRecord';
 
-function isTime(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
+type Shape<T> = Pick<RecordFormat<T>, 'empty' | 'salvage'>;
 
-function namesArticle({ articleId, lawId }: Fields): boolean {
-  return (
-    typeof articleId === 'string' &&
-    typeof lawId === 'string' &&
-    articleId.startsWith(`${lawId}-`)
+function isUnchanged(mended: object, fields: Fields): boolean {
+  return Object.entries(mended).every(
+    ([name, value]) => fields[name] === value,
   );
 }
 
-function listFormat<Row>(
-  key: string,
+/** `mend` gives a valid row from whatever is legible, or nothing. */
+function listOf<Row extends object>(
+  mend: (fields: Fields) => Row | undefined,
   identityOf: (row: Row) => string,
-  isValid: (row: Fields) => boolean,
   arrange = (rows: Row[]): Row[] => rows,
-): RecordFormat<Row[]> {
+): Shape<Row[]> {
   return {
-    key,
     empty: [],
-    migrations: [],
     salvage(data) {
-      if (!Array.isArray(data)) return { value: [], intact: false };
-      const seen = new Set<unknown>();
-      const rows = data.filter(row => {
-        if (!isValid(fieldsOf(row)) || seen.has(identityOf(row))) return false;
-        seen.add(identityOf(row));
-        return true;
-      });
-      return { value: arrange(rows), intact: rows.length === data.length };
+      const rows = new Map<string, Row>();
+      let intact = Array.isArray(data);
+      for (const fields of Object.values(fieldsOf(data)).map(fieldsOf)) {
+        const row = mend(fields);
+        const isNew = row !== undefined && !rows.has(identityOf(row));
+        if (isNew) rows.set(identityOf(row), row);
+        intact &&= isNew && isUnchanged(row, fields);
+      }
+      return { value: arrange([...rows.values()]), intact };
     },
   };
 }
 
-export const FAVORITES = listFormat<Favorite>(
-  'favorites',
-  row => row.articleId,
-  row => namesArticle(row) && isTime(row.createdAt),
-  newestFirst,
-);
+function objectOf<T extends object>(mend: (fields: Fields) => T): Shape<T> {
+  return {
+    empty: mend({}),
+    salvage(data) {
+      const value = mend(fieldsOf(data));
+      return { value, intact: isUnchanged(value, fieldsOf(data)) };
+    },
+  };
+}
 
-export const PROGRESS = listFormat<ReadingProgress>(
-  'progress',
-  row => row.lawId,
-  row => namesArticle(row) && isTime(row.updatedAt),
-);
+function timeOf(value: unknown): string {
+  const isTime = typeof value === 'string' && !Number.isNaN(Date.parse(value));
+  return isTime ? value : UNKNOWN_TIME;
+}
 
-export const SCROLL_PLACES = { ...PROGRESS, key: 'scrollPlaces' };
+/** A whole `articleId` is all that such a row needs. */
+function articleRow<Time extends string>(time: Time) {
+  type Row = ArticleRecord & Record<Time, string>;
+  return ({ articleId, [time]: when }: Fields): Row | undefined => {
+    const lawId = parseStoredId(articleId)?.lawId;
+    if (lawId) return { articleId, lawId, [time]: timeOf(when) } as Row;
+  };
+}
 
-export const RECENT_READS = listFormat<RecentRead>(
-  'recentReads',
-  row => row.articleId,
-  row => namesArticle(row) && isTime(row.openedAt),
-);
+/** For a format whose data is as before, but which an older release would misread. */
+const unchanged = (data: unknown): unknown => data;
 
-export const RECENT_SEARCHES = listFormat<RecentSearch>(
-  'recentSearches',
-  row => `${row.lawFilter} ${row.query}`,
-  ({ query, lawFilter, searchedAt }) =>
-    typeof query === 'string' &&
-    (lawFilter === null || typeof lawFilter === 'string') &&
-    isTime(searchedAt),
-);
+const PLACES = {
+  namesArticles: true,
+  ...listOf(articleRow('updatedAt'), row => row.lawId),
+};
 
-export const APP_STATE: RecordFormat<AppState> = {
-  key: 'appState',
-  migrations: [],
-  empty: {
-    disclaimerAccepted: false,
-    legacyMigrated: false,
-    loadedContentVersion: '',
+export const FORMATS: { [K in RecordKey]: RecordFormat<RecordValues[K]> } = {
+  favorites: {
+    key: 'favorites',
+    migrations: [unchanged],
+    namesArticles: true,
+    ...listOf(articleRow('createdAt'), row => row.articleId, newestFirst),
   },
-  salvage(data) {
-    const fields = fieldsOf(data);
-    const version = fields.loadedContentVersion;
-    const known = {
-      disclaimerAccepted: fields.disclaimerAccepted === true,
-      legacyMigrated: fields.legacyMigrated === true,
+
+  progress: { key: 'progress', migrations: [unchanged], ...PLACES },
+
+  scrollPlaces: { key: 'scrollPlaces', migrations: [], ...PLACES },
+
+  recentReads: {
+    key: 'recentReads',
+    migrations: [unchanged],
+    namesArticles: true,
+    ...listOf(articleRow('openedAt'), row => row.articleId),
+  },
+
+  recentSearches: {
+    key: 'recentSearches',
+    migrations: [unchanged],
+    ...listOf(
+      ({ query, lawFilter, searchedAt }) =>
+        typeof query === 'string'
+          ? {
+              query,
+              lawFilter: typeof lawFilter === 'string' ? lawFilter : null,
+              searchedAt: timeOf(searchedAt),
+            }
+          : undefined,
+      row => `${row.lawFilter} ${row.query}`,
+    ),
+  },
+
+  articleChanges: {
+    key: 'articleChanges',
+    migrations: [],
+    ...listOf(
+      ({ lawId, from, to }) =>
+        typeof lawId === 'string' &&
+        typeof from === 'number' &&
+        (typeof to === 'number' || to === null)
+          ? { lawId, from, to }
+          : undefined,
+      row => `${row.lawId} ${row.from} ${row.to}`,
+    ),
+  },
+
+  appState: {
+    key: 'appState',
+    migrations: [
+      data => ({
+        lastingStorageAsked: false,
+        homeScreenAdvised: false,
+        ...fieldsOf(data),
+      }),
+    ],
+    ...objectOf(({ loadedContentVersion: version, ...flags }) => ({
+      disclaimerAccepted: flags.disclaimerAccepted === true,
+      legacyMigrated: flags.legacyMigrated === true,
       loadedContentVersion: typeof version === 'string' ? version : '',
-    };
-    return {
-      value: known,
-      intact: Object.entries(known).every(
-        ([name, value]) => fields[name] === value,
-      ),
-    };
+      lastingStorageAsked: flags.lastingStorageAsked === true,
+      homeScreenAdvised: flags.homeScreenAdvised === true,
+    })),
+  },
+
+  settings: {
+    key: 'settings',
+    migrations: [],
+    ...objectOf(({ textSize: size }) => ({
+      textSize: typeof size === 'number' && size >= 0.5 && size <= 4 ? size : 1,
+    })),
   },
 };
 
-export const SETTINGS: RecordFormat<Settings> = {
-  key: 'settings',
-  migrations: [],
-  empty: { textSize: 1 },
-  salvage(data) {
-    const { textSize } = fieldsOf(data);
-    const intact =
-      typeof textSize === 'number' && textSize >= 0.5 && textSize <= 4;
-    return { value: { textSize: intact ? textSize : 1 }, intact };
-  },
-};
+export const RECORD_KEYS = Object.keys(FORMATS) as RecordKey[];

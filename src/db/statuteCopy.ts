@@ -5,17 +5,16 @@ import type {
   Statutes,
   TocNode,
 } from '../utils/statute/entities';
-import type { AppState } from '../utils/records';
+import { articleIdOf } from '../utils/statute/library';
 import { checksum } from './checksum';
-import { fieldsOf, unwrap, wrap } from './envelope';
-import { APP_STATE } from './recordFormats';
-import type { Entries, KeyValueStorage } from './storage';
-import { readRecord, replacementOf, type StoredRecord } from './storedRecord';
+import { fieldsOf, legibleObjects, textOf, unwrap, wrap } from './envelope';
+import type { LawWording } from './renumbering/followText';
+import type { Entries, Found, ReadableStorage } from './storage';
 
-/** The statutes that ship with the app. */
-export interface StatuteBundle {
-  contentVersion: string;
-  load(): Promise<Statutes>;
+export interface StatuteCopy {
+  statutes: Statutes;
+  /** Release 1.0.0 saved none. */
+  edition?: string;
 }
 
 interface StoredLaw {
@@ -24,14 +23,14 @@ interface StoredLaw {
   articles: Article[];
 }
 
-const MANIFEST_KEY = 'statutes/manifest';
+export const MANIFEST_KEY = 'statutes/manifest';
 const META_KEY = 'statutes/meta';
 
 function lawKey(lawId: string): string {
   return `statutes/law/${lawId}`;
 }
 
-function entriesOf(statutes: Statutes, contentVersion: string): Entries {
+export function copyOf(statutes: Statutes, edition: string): Entries {
   const entries: Entries = { [META_KEY]: wrap(statutes.meta) };
   for (const law of statutes.laws) {
     const stored: StoredLaw = {
@@ -43,71 +42,56 @@ function entriesOf(statutes: Statutes, contentVersion: string): Entries {
   }
   const manifest = {
     lawIds: statutes.laws.map(law => law.id),
-    checksum: checksum([contentVersion, ...Object.values(entries)]),
+    edition,
+    checksum: checksum([edition, ...Object.values(entries)]),
   };
   return { ...entries, [MANIFEST_KEY]: wrap(manifest) };
 }
 
-/** Null unless the copy is, to the byte, what was saved for this version. */
-async function readCopy(
-  storage: KeyValueStorage,
-  contentVersion: string,
-): Promise<Statutes | null> {
-  const head = await storage.getMany([MANIFEST_KEY]);
-  const manifest = fieldsOf(unwrap(head[MANIFEST_KEY] ?? '').data);
+/** The copy that the manifest in `head` lists, unless it differs by a byte from what was saved. */
+export async function readCopy(
+  storage: ReadableStorage,
+  head: Found,
+): Promise<StatuteCopy | null> {
+  const manifest = fieldsOf(unwrap(textOf(head[MANIFEST_KEY])).data);
   if (!Array.isArray(manifest.lawIds)) return null;
 
   const keys = [META_KEY, ...manifest.lawIds.map(lawKey)];
-  const found = await storage.getMany(keys);
-  const raws = keys.map(key => found[key] ?? '');
-  if (checksum([contentVersion, ...raws]) !== manifest.checksum) return null;
-
+  // Unlike a user's record, a copy that cannot be read is safe to replace.
+  const found = await storage.getMany(keys).catch((): Found => ({}));
+  const raws = keys.map(key => textOf(found[key]));
   const [meta, ...laws] = raws.map(raw => unwrap(raw).data) as [
     ContentMeta,
     ...StoredLaw[],
   ];
-  return {
+  const edition = manifest.edition as string | undefined;
+  const name = textOf(edition ?? fieldsOf(meta).contentVersion);
+  if (checksum([name, ...raws]) !== manifest.checksum) return null;
+
+  const statutes = {
     meta,
     laws: laws.map(stored => stored.law),
     tocNodes: laws.flatMap(stored => stored.tocNodes),
     articles: laws.flatMap(stored => stored.articles),
   };
+  return { statutes, edition };
 }
 
-function saveCopy(
-  storage: KeyValueStorage,
-  statutes: Statutes,
-  contentVersion: string,
-): Promise<void> {
-  return storage.exclusively(async () => {
-    const appState = await readRecord(storage, APP_STATE);
-    const loaded = { ...appState.value, loadedContentVersion: contentVersion };
-    await storage.setMany({
-      ...replacementOf(appState, loaded),
-      ...entriesOf(statutes, contentVersion),
-    });
+/** The articles of these laws that can still be made out in a damaged copy. */
+export async function legibleArticles(
+  storage: ReadableStorage,
+  lawIds: string[],
+): Promise<LawWording[]> {
+  const laws = lawIds.map(async lawId => {
+    const key = lawKey(lawId);
+    const found = await storage.getMany([key]).catch((): Found => ({}));
+    return legibleObjects(textOf(found[key])).flatMap(({ id, number, text }) =>
+      typeof number === 'number' &&
+      typeof text === 'string' &&
+      id === articleIdOf(lawId, number)
+        ? { lawId, number, text }
+        : [],
+    );
   });
-}
-
-/** The stored statutes, replaced from the bundle when absent, damaged or of another version. */
-export async function loadStatutes(
-  storage: KeyValueStorage,
-  bundle: StatuteBundle,
-  appState: StoredRecord<AppState>,
-): Promise<Statutes> {
-  const { contentVersion } = bundle;
-  if (appState.value.loadedContentVersion === contentVersion) {
-    // Unlike a user's record, a copy that cannot be read is safe to replace.
-    const copy = await readCopy(storage, contentVersion).catch(() => null);
-    if (copy) return copy;
-  }
-
-  const statutes = await bundle.load();
-  try {
-    await saveCopy(storage, statutes, contentVersion);
-  } catch (error) {
-    // An AppState that cannot be replaced must not keep the user from reading.
-    if (appState.condition === 'sound') throw error;
-  }
-  return statutes;
+  return (await Promise.all(laws)).flat();
 }

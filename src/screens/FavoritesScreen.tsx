@@ -1,102 +1,189 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { SectionHeader, TabHeader } from '../components/Headers';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { TabHeader } from '../components/Headers';
 import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
 import { MessagePage } from '../components/Message';
-import { EntryRow } from '../components/rows/EntryRow';
+import { ArticleRow } from '../components/rows/ArticleRow';
 import { SwipeToRemove } from '../components/rows/SwipeToRemove';
+import { themedStyles } from '../components/theme/Theme';
+import { GUTTER, TOUCH_TARGET } from '../components/theme/tokens';
 import { useActions, useFavorites, useLibrary } from '../store';
-import type { Article } from '../utils/statute/entities';
-import { counted, excerpt, formatDate, spoken } from '../utils/format';
+import { counted, formatDate, spoken } from '../utils/format';
+import { UNKNOWN_TIME } from '../utils/records';
+import type { Article, Law } from '../utils/statute/entities';
 import { ui } from '../utils/wording/ui';
-import type { ScreenProps } from './navigation/routes';
-import { useGoToLibrary } from './navigation/useGoToLibrary';
+import { useOpen } from './navigation/useOpen';
+import { useTabList } from './navigation/useTabList';
+
+interface Section {
+  law: Law;
+  articles: Article[];
+}
+
+interface Saved {
+  article: Article;
+  createdAt: string;
+}
 
 type Row = { key: string } & (
-  | { kind: 'law'; title: string }
-  | { kind: 'favorite'; article: Article; createdAt: string }
+  ({ kind: 'law' } & Section) | ({ kind: 'favorite' } & Saved)
 );
 
-export function FavoritesScreen({
-  navigation,
-}: ScreenProps<'Favorites'>): ReactElement {
-  const library = useLibrary();
-  const favorites = useFavorites(useIsFocused());
+// A heading is pinned only once it has begun to leave.
+const PINNING = { offset: -1 };
+
+/** The pinned heading is a copy, which the keyboard and screen readers pass by. */
+function LawHeading({
+  law,
+  articles,
+  isPinned,
+}: Section & { isPinned: boolean }): ReactElement {
+  const styles = useStyles();
+  const open = useOpen();
+  function openTogether(): void {
+    const inOrder = [...articles].sort((a, b) => a.number - b.number);
+    open.articleSet({ articleIds: inOrder.map(({ id }) => id) });
+  }
+  return (
+    <View
+      aria-hidden={isPinned}
+      testID={isPinned ? 'pinned-law' : undefined}
+      style={[styles.heading, isPinned && styles.pinned]}
+    >
+      <AppText
+        variant="barLabel"
+        tone="muted"
+        headingLevel={2}
+        style={styles.title}
+      >
+        {counted(law.shortTitle, articles.length)}
+      </AppText>
+      {articles.length > 1 && (
+        <Button
+          look="plain"
+          variant="barLabel"
+          title={ui.favorites.openTogether}
+          label={spoken(ui.favorites.openTogether, law.shortTitle)}
+          tabIndex={isPinned ? -1 : 0}
+          onPress={openTogether}
+        />
+      )}
+    </View>
+  );
+}
+
+function FavoriteRow({ article, createdAt }: Saved): ReactElement {
+  const { shortTitle } = useLibrary().lawOf(article);
   const { removeFavorite } = useActions();
-  const goToLibrary = useGoToLibrary();
-
-  const rows = useMemo(
-    () =>
-      library.laws.flatMap((law): Row[] => {
-        const saved = favorites
-          .filter(({ article }) => article.lawId === law.id)
-          .map((item): Row => ({
-            ...item,
-            kind: 'favorite',
-            key: item.article.id,
-          }));
-        const title = counted(law.shortTitle, saved.length);
-        return saved.length > 0
-          ? [{ kind: 'law', key: law.id, title }, ...saved]
-          : [];
-      }),
-    [favorites, library],
+  const open = useOpen();
+  const remove = (): void => removeFavorite(article, { undoable: true });
+  return (
+    <SwipeToRemove
+      itemId={article.id}
+      title={ui.reader.unfavorite}
+      onRemove={remove}
+    >
+      <ArticleRow
+        article={article}
+        footnote={
+          createdAt === UNKNOWN_TIME
+            ? ui.unknownTime
+            : ui.favorites.savedOn(formatDate(createdAt))
+        }
+        onPress={() => open.reader({ articleId: article.id })}
+        accessory={
+          <IconButton
+            name="star"
+            tone="accent"
+            filled
+            label={spoken(ui.reader.unfavorite, shortTitle + article.label)}
+            onPress={remove}
+          />
+        }
+      />
+    </SwipeToRemove>
   );
+}
 
-  const renderItem = useCallback(
-    ({ item }: { item: Row }): ReactElement => {
-      if (item.kind === 'law') return <SectionHeader title={item.title} />;
-      const { article, createdAt } = item;
-      const remove = (): void => removeFavorite(article, { undoable: true });
-      return (
-        <SwipeToRemove
-          itemId={article.id}
-          title={ui.reader.unfavorite}
-          onRemove={remove}
-        >
-          {unlessSwiped => (
-            <EntryRow
-              title={article.label}
-              snippet={excerpt(article.text)}
-              footnote={ui.favorites.savedOn(formatDate(createdAt))}
-              onPress={unlessSwiped(() =>
-                navigation.navigate('Reader', { articleId: article.id }),
-              )}
-              accessory={
-                <IconButton
-                  name="star"
-                  tone="accent"
-                  filled
-                  label={spoken(
-                    ui.reader.unfavorite,
-                    library.lawOf(article).shortTitle + article.label,
-                  )}
-                  onPress={unlessSwiped(remove)}
-                />
-              }
-            />
-          )}
-        </SwipeToRemove>
-      );
-    },
-    [library, navigation, removeFavorite],
-  );
+export function FavoritesScreen(): ReactElement {
+  const { laws } = useLibrary();
+  const favorites = useFavorites(useIsFocused());
+  const open = useOpen();
+  const { shareFavorites } = useActions();
+  const list = useTabList<Row>();
+
+  const rows = laws.flatMap((law): Row[] => {
+    const saved = favorites.filter(({ lawId }) => lawId === law.id);
+    if (saved.length === 0) return [];
+    const articles = saved.map(({ article }) => article);
+    return [
+      { kind: 'law', key: law.id, law, articles },
+      ...saved.map((it): Row => ({
+        ...it,
+        kind: 'favorite',
+        key: it.articleId,
+      })),
+    ];
+  });
 
   return (
     <>
-      <TabHeader title={ui.tabs.favorites} />
+      <TabHeader title={ui.tabs.favorites}>
+        {rows.length > 0 && (
+          <Button
+            look="plain"
+            variant="barLabel"
+            title={ui.favorites.shareAll}
+            onPress={() =>
+              shareFavorites(favorites.map(({ article }) => article))
+            }
+          />
+        )}
+      </TabHeader>
       {rows.length > 0 ? (
-        <List testID="favorites" data={rows} renderItem={renderItem} />
+        <List
+          ref={list}
+          testID="favorites"
+          data={rows}
+          stickyHeaderIndices={rows.flatMap(({ kind }, at) =>
+            kind === 'law' ? at : [],
+          )}
+          stickyHeaderConfig={PINNING}
+          renderItem={({ item, target }) =>
+            item.kind === 'law' ? (
+              <LawHeading
+                law={item.law}
+                articles={item.articles}
+                isPinned={target === 'StickyHeader'}
+              />
+            ) : (
+              <FavoriteRow article={item.article} createdAt={item.createdAt} />
+            )
+          }
+        />
       ) : (
         <MessagePage
           icon="star"
           title={ui.favorites.empty}
           hint={ui.favorites.emptyHint}
-          action={{ title: ui.favorites.toLibrary, onPress: goToLibrary }}
+          action={{ title: ui.favorites.toLibrary, onPress: open.library }}
         />
       )}
     </>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    backgroundColor: colors.background,
+  },
+  pinned: { borderBottomWidth: 1, borderColor: colors.line },
+  title: { flex: 1, paddingLeft: GUTTER },
+}));

@@ -1,30 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { TabHeader } from '../components/Headers';
 import { List } from '../components/List';
 import { MessagePage } from '../components/Message';
-import { EntryRow } from '../components/rows/EntryRow';
+import { ArticleRow } from '../components/rows/ArticleRow';
 import { TextSheet } from '../components/TextSheet';
 import { useActions, useLibrary, useRecentReads } from '../store';
-import { excerpt, formatDateTime } from '../utils/format';
+import { formatDateTime } from '../utils/format';
+import { UNKNOWN_TIME } from '../utils/records';
 import { ui } from '../utils/wording/ui';
-import type { ScreenProps } from './navigation/routes';
-import { useGoToLibrary } from './navigation/useGoToLibrary';
+import { useOpen } from './navigation/useOpen';
+import { useTabList } from './navigation/useTabList';
 
-export function RecentScreen({
-  navigation,
-}: ScreenProps<'Recent'>): ReactElement {
+export function RecentScreen(): ReactElement {
   const library = useLibrary();
   const reads = useRecentReads(useIsFocused());
   const { clearRecentReads } = useActions();
-  const goToLibrary = useGoToLibrary();
+  const open = useOpen();
   const [isConfirming, setConfirming] = useState(false);
-  const rows = useMemo(
-    () => reads.map(read => ({ ...read, kind: 'read', key: read.article.id })),
-    [reads],
-  );
+  const rows = reads.map(read => ({
+    ...read,
+    kind: 'read',
+    key: read.articleId,
+  }));
+  const list = useTabList<(typeof rows)[number]>();
 
   return (
     <>
@@ -41,17 +42,19 @@ export function RecentScreen({
       </TabHeader>
       {rows.length > 0 ? (
         <List
+          ref={list}
           testID="recent"
           data={rows}
           renderItem={({ item: { article, openedAt } }) => (
-            <EntryRow
-              title={article.label}
+            <ArticleRow
+              article={article}
               context={library.lawOf(article).shortTitle}
-              snippet={excerpt(article.text)}
-              footnote={formatDateTime(openedAt)}
-              onPress={() =>
-                navigation.navigate('Reader', { articleId: article.id })
+              footnote={
+                openedAt === UNKNOWN_TIME
+                  ? ui.unknownTime
+                  : formatDateTime(openedAt)
               }
+              onPress={() => open.reader({ articleId: article.id })}
             />
           )}
         />
@@ -60,7 +63,7 @@ export function RecentScreen({
           icon="clock"
           title={ui.recent.empty}
           hint={ui.recent.emptyHint}
-          action={{ title: ui.favorites.toLibrary, onPress: goToLibrary }}
+          action={{ title: ui.favorites.toLibrary, onPress: open.library }}
         />
       )}
       {isConfirming && (

@@ -2,7 +2,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useMemo,
   useState,
   type Context,
   type ReactElement,
@@ -10,13 +9,21 @@ import {
 } from 'react';
 import type { Assets } from '../db/assets';
 import type { Platform } from '../services/platform/types';
+import { logError } from '../utils/errors';
 import type { Environment } from './environment';
 import { openStore, type Store } from './openStore';
+import { diagnose, type StartupFailure } from './startupFailure';
 import { Toasts } from './toasts';
 
+const SLOW_START_MS = 5000;
+
 interface Startup {
-  status: 'loading' | 'failed' | 'ready';
+  isReady: boolean;
+  /** A start that is merely slow goes on behind its message. */
+  failure: StartupFailure | null;
   retry(): void;
+  /** Opens the app without writing to storage. */
+  openReadOnly(): void;
 }
 
 const StartupContext = createContext<Startup | null>(null);
@@ -32,24 +39,44 @@ interface Props {
 export function StoreProvider({ environment, children }: Props): ReactElement {
   const [toasts] = useState(() => new Toasts());
   const [store, setStore] = useState<Store | null>(null);
-  const [failed, setFailed] = useState(false);
-  const status = store ? 'ready' : failed ? 'failed' : 'loading';
+  const [attempt, setAttempt] = useState({ isReadOnly: false });
+  const [failure, setFailure] = useState<StartupFailure | null>(null);
+  const isReady = store !== null;
 
   useEffect(() => {
-    if (status !== 'loading') return;
-    openStore(environment, toasts).then(
-      // Strict mode starts twice; the first store to open is kept.
-      opened => setStore(current => current ?? opened),
-      () => setFailed(true),
+    if (isReady) return;
+    let isLatest = true;
+    const timer = setTimeout(
+      () => setFailure({ cause: 'slow' }),
+      SLOW_START_MS,
     );
-  }, [status, environment, toasts]);
+    openStore(environment, toasts, attempt.isReadOnly).then(
+      // Attempts may overlap; the first store to open is kept.
+      opened => setStore(current => current ?? opened),
+      error => {
+        logError('Start-up', error);
+        clearTimeout(timer);
+        if (isLatest) setFailure(diagnose(error));
+      },
+    );
+    return () => {
+      isLatest = false;
+      clearTimeout(timer);
+    };
+  }, [isReady, attempt, environment, toasts]);
 
   useEffect(() => store?.followOtherTabs(), [store]);
 
-  const startup = useMemo<Startup>(
-    () => ({ status, retry: () => setFailed(false) }),
-    [status],
-  );
+  function start(isReadOnly: boolean): void {
+    setFailure(null);
+    setAttempt({ isReadOnly });
+  }
+  const startup: Startup = {
+    isReady,
+    failure,
+    retry: () => start(false),
+    openReadOnly: () => start(true),
+  };
 
   return (
     <EnvironmentContext value={environment}>
@@ -75,11 +102,15 @@ export function useStartup(): Startup {
 }
 
 export function usePlatform(): Platform {
-  return useProvided(EnvironmentContext).platform;
+  return useEnvironment().platform;
 }
 
 export function useAssets(): Assets {
-  return useProvided(EnvironmentContext).assets;
+  return useEnvironment().assets;
+}
+
+export function useEnvironment(): Environment {
+  return useProvided(EnvironmentContext);
 }
 
 export function useToasts(): Toasts {

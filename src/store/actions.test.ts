@@ -1,13 +1,22 @@
 import { bundleOf } from '../../testing/environment';
-import { inventStatutes, launch, settle } from '../../testing/storeHarness';
+import {
+  holdTimers,
+  inventStatutes,
+  launch,
+  settle,
+} from '../../testing/storeHarness';
 import { storeWording } from '../utils/wording/store';
 
 const content = inventStatutes({ a: 55, b: 1 });
 const bundle = bundleOf(content);
 const [first, second, third] = content.articles;
+const nameOf = ({ label }) => content.laws[0].shortTitle + label;
+const refuse = () => Promise.reject(new Error('Full'));
 let app;
+const toastNow = () => app.toasts.current.get();
 
 beforeEach(async () => {
+  holdTimers();
   app = await launch({ bundle });
 });
 
@@ -35,7 +44,7 @@ describe('undo', () => {
     expect(app.favoriteIds()).toEqual(['a-3', 'a-1']);
     const toast = app.toasts.current.get();
     expect(toast).toMatchObject({
-      message: '已取消收藏',
+      message: `已取消收藏：${nameOf(second)}`,
       action: { label: '撤销' },
     });
     toast.action.run();
@@ -44,14 +53,143 @@ describe('undo', () => {
     expect(app.storage.values.get('favorites')).toBe(before);
   });
 
-  test('is withdrawn when the removal fails', async () => {
-    app.actions.addFavorite(first);
-    await settle();
-    app.storage.failNextWrite();
-    app.actions.removeFavorite(first, { undoable: true });
-    expect(await messages()).toEqual([storeWording.removeFavoriteFailed]);
-    expect(app.favoriteIds()).toEqual(['a-1']);
+  describe('of several removals', () => {
+    const remove = article =>
+      app.actions.removeFavorite(article, { undoable: true });
+    let before;
+    beforeEach(async () => {
+      app.actions.addFavorites([first, second, third]);
+      await messages();
+      before = app.storage.values.get('favorites');
+    });
+
+    test('counts them, and brings them all back', async () => {
+      [second, first].forEach(remove);
+      expect(toastNow().message).toBe('已取消收藏 2 条');
+      toastNow().action.run();
+      expect(await messages()).toEqual([]);
+      expect(app.storage.values.get('favorites')).toBe(before);
+    });
+
+    test('leaves out one whose toast has gone', async () => {
+      remove(first);
+      await messages();
+      remove(second);
+      toastNow().action.run();
+      expect(app.favoriteIds()).toEqual(['a-2', 'a-3']);
+    });
+
+    test('is withdrawn for the one that failed', async () => {
+      app.storage.failNextWrite();
+      [first, second].forEach(remove);
+      expect(await messages()).toEqual([
+        storeWording.removeFavoriteFailed,
+        `已取消收藏：${nameOf(second)}`,
+      ]);
+      expect(app.favoriteIds()).toEqual(['a-1', 'a-3']);
+    });
+
+    test('outlives a failure and a confirmation of something else', async () => {
+      remove(first);
+      app.toasts.fail('failure');
+      app.toasts.notify('confirmation');
+      expect(await messages()).toEqual([
+        'confirmation',
+        'failure',
+        `已取消收藏：${nameOf(first)}`,
+      ]);
+    });
+
+    test('that fails names the article, and is offered until it works', async () => {
+      remove(second);
+      await settle();
+      app.storage.intercept = refuse;
+      for (let attempt = 0; attempt < 2; attempt++) {
+        toastNow().action.run();
+        await settle();
+        expect(toastNow()).toMatchObject({
+          message: `保存失败，未能恢复收藏：${nameOf(second)}`,
+          life: 'waits',
+        });
+      }
+      app.storage.intercept = undefined;
+      toastNow().action.run();
+      expect(await messages()).toEqual([]);
+      expect(app.storage.values.get('favorites')).toBe(before);
+    });
   });
+});
+
+function accessesOf(action) {
+  const accesses = [];
+  app.storage.intercept = (access, keys) =>
+    void accesses.push(`${access} ${keys}`);
+  action();
+  return settle().then(() => accesses);
+}
+
+test('a page turn is one transaction', async () => {
+  expect(await accessesOf(() => app.actions.recordReading(first))).toEqual([
+    'read progress,recentReads',
+    'write progress,recentReads',
+  ]);
+});
+
+test('several favorites are one write, which merges', async () => {
+  app.actions.addFavorite(second);
+  const [createdAt] = await storedField('favorites', 'createdAt');
+  expect(
+    await accessesOf(() => app.actions.addFavorites([first, second, third])),
+  ).toEqual(['read favorites', 'write favorites']);
+  expect(app.storage.dataOf('favorites')).toMatchObject([
+    { articleId: 'a-1' },
+    { articleId: 'a-3' },
+    { articleId: 'a-2', createdAt },
+  ]);
+  expect(await messages()).toEqual(['已收藏 3 条']);
+});
+
+test('a 通读 place saves progress and no history, and no look-up moves it', async () => {
+  app.actions.recordScrollPlace(first);
+  expect(await storedField('progress', 'articleId')).toEqual(['a-1']);
+  app.actions.recordReading(third);
+  expect(await storedField('scrollPlaces', 'articleId')).toEqual(['a-1']);
+  expect(await storedField('recentReads', 'articleId')).toEqual(['a-3']);
+});
+
+test('lasting storage is asked for at the first favorite, and never again', async () => {
+  const { storage, platform } = app;
+  platform.askForLastingStorage = jest.fn();
+  app = await launch({ storage, platform, bundle });
+  expect(platform.askForLastingStorage).not.toHaveBeenCalled();
+  [first, second].forEach(app.actions.addFavorite);
+  await settle();
+  (await launch({ storage, platform, bundle })).actions.addFavorite(third);
+  await settle();
+  expect(platform.askForLastingStorage).toHaveBeenCalledTimes(1);
+});
+
+test('a write that hangs is rolled back and reported in 3 s, and shown again if it lands after all', async () => {
+  const release = app.storage.delayNextWrite();
+  [first, second].forEach(app.actions.addFavorite);
+  await settle();
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(await messages()).toEqual([storeWording.addFavoriteFailed]);
+  expect(app.favoriteIds()).toEqual([]);
+
+  release();
+  expect(await storedField('favorites', 'articleId')).toEqual(['a-1']);
+  expect(app.favoriteIds()).toEqual(['a-1']);
+});
+
+test('one query under two filters is two searches, and a pasted document is none', async () => {
+  app.actions.rememberSearch('长'.repeat(500), null);
+  app.actions.rememberSearch('长'.repeat(500), 'a');
+  app.actions.rememberSearch('长'.repeat(501), 'b');
+  await settle();
+  app = await launch({ storage: app.storage, bundle });
+  expect(await storedField('recentSearches', 'lawFilter')).toEqual(['a', null]);
+  expect(await messages()).toEqual([]);
 });
 
 test('history keeps the last 50 articles, and clearing it keeps progress', async () => {
@@ -70,7 +208,6 @@ test('searches are kept once each, 10 at most, and can be cleared', async () => 
   for (let n = 1; n <= 11; n++) app.actions.rememberSearch(`押金 ${n}`, null);
   app.actions.rememberSearch(' 押金\u3000５\n', null);
   app.actions.rememberSearch(' \u3000', null);
-  app.actions.rememberSearch('长'.repeat(100_000), null);
   expect(await storedField('recentSearches', 'query')).toEqual([
     '押金\u3000５',
     ...[11, 10, 9, 8, 7, 6, 4, 3, 2].map(n => `押金 ${n}`),
@@ -88,26 +225,20 @@ test('a write whose read fails rolls back, and the next goes through', async () 
 });
 
 describe('toasts', () => {
-  test('every kind of failure gets its turn, once, before any notice', async () => {
-    app.storage.intercept = () => Promise.reject(new Error('Full'));
+  test('a failed star is reported at once, and paging on does not hide it', async () => {
+    app.storage.intercept = refuse;
+    app.actions.recordReading(first);
+    await settle();
+    app.actions.addFavorite(first);
+    await settle();
+    const toast = toastNow();
     content.articles.slice(0, 20).forEach(app.actions.recordReading);
     await settle();
-    app.actions.addFavorite(first);
-    await settle();
-    app.actions.copyText('text');
+    expect(toastNow()).toBe(toast);
     expect(await messages()).toEqual([
-      storeWording.recordReadingFailed,
       storeWording.addFavoriteFailed,
-      '已复制',
+      storeWording.recordReadingFailed,
     ]);
-  });
-
-  test('an offer to undo outlives a failure of something else', async () => {
-    app.actions.addFavorite(first);
-    app.actions.removeFavorite(first, { undoable: true });
-    app.platform.rejects = true;
-    app.actions.openLink('https://example.org/');
-    expect(await messages()).toEqual(['无法打开链接', '已取消收藏']);
   });
 
   test('a late dismissal leaves the toast that replaced it', () => {

@@ -3,7 +3,8 @@ import { bundledAssets } from '../db/assets';
 import { bundledStatutes } from '../db/bundledStatutes';
 import { deviceStorage } from '../db/deviceStorage';
 import { devicePlatform } from '../services/platform/devicePlatform';
-import type { Environment } from './environment';
+import type { Environment, OfflineCopy } from './environment';
+import { Observable } from './observable';
 
 export const deviceEnvironment: Environment = {
   storage: deviceStorage,
@@ -11,5 +12,6 @@ export const deviceEnvironment: Environment = {
   bundle: bundledStatutes,
   assets: bundledAssets,
   platform: devicePlatform,
+  offlineCopy: new Observable<OfflineCopy>('complete'),
   now: () => new Date(),
 };

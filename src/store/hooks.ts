@@ -1,15 +1,22 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
 import type {
+  ArticleChange,
   Favorite,
   ReadingProgress,
   RecentRead,
   RecentSearch,
 } from '../utils/records';
+import type { OfflineCopy } from './environment';
 import type { Observable } from './observable';
 import type { Actions } from './openStore';
-import { useStore, useToasts } from './StoreProvider';
+import {
+  useEnvironment,
+  usePlatform,
+  useStore,
+  useToasts,
+} from './StoreProvider';
 import type { Toast } from './toasts';
 
 const ignoreChanges = () => (): void => {};
@@ -41,14 +48,10 @@ function useArticleRows<Row extends { articleId: string }>(
 ): WithArticle<Row>[] {
   const library = useLibrary();
   const rows = useValue(source, live);
-  return useMemo(
-    () =>
-      rows.flatMap(row => {
-        const article = library.article(row.articleId);
-        return article ? { ...row, article } : [];
-      }),
-    [library, rows],
-  );
+  return rows.flatMap(row => {
+    const article = library.article(row.articleId);
+    return article ? { ...row, article } : [];
+  });
 }
 
 export function useLibrary(): Library {
@@ -122,19 +125,34 @@ export function useTextSize(live = true): number {
 export function useRecentSearches(live = true): RecentSearch[] {
   const { library, records } = useStore();
   const rows = useValue(records.recentSearches.shown, live);
-  return useMemo(
-    () =>
-      rows.map(row =>
-        row.lawFilter === null || library.law(row.lawFilter)
-          ? row
-          : { ...row, lawFilter: null },
-      ),
-    [library, rows],
+  return rows.map(row =>
+    row.lawFilter === null || library.law(row.lawFilter)
+      ? row
+      : { ...row, lawFilter: null },
   );
 }
 
 export function useDisclaimerAccepted(live = true): boolean {
   return useValue(useStore().disclaimerAccepted, live);
+}
+
+/** What content updates did to the records, until the user has been told. */
+export function useArticleChanges(): ArticleChange[] {
+  return useValue(useStore().records.articleChanges.shown);
+}
+
+export function useNeedsHomeScreenAdvice(): boolean {
+  const { records, isReadOnly } = useStore();
+  const { homeScreenAdvised } = useValue(records.appState.shown);
+  return usePlatform().clearsIdleSites && !isReadOnly && !homeScreenAdvised;
+}
+
+export function useIsReadOnly(): boolean {
+  return useStore().isReadOnly;
+}
+
+export function useOfflineCopy(): OfflineCopy {
+  return useValue(useEnvironment().offlineCopy);
 }
 
 export function useToast(): Toast | null {

@@ -1,14 +1,18 @@
 export type { Environment } from './environment';
 export {
   useActions,
+  useArticleChanges,
   useDisclaimerAccepted,
   useDismissToast,
   useFavoriteIds,
   useFavorites,
   useIsFavorite,
+  useIsReadOnly,
   useLatestProgress,
   useLatestScrollPlace,
   useLibrary,
+  useNeedsHomeScreenAdvice,
+  useOfflineCopy,
   useProgress,
   useRecentReads,
   useRecentSearches,

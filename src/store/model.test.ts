@@ -1,121 +1,186 @@
 import fc from 'fast-check';
 import { bundleOf } from '../../testing/environment';
 import { MemoryStorage } from '../../testing/memoryStorage';
-import { inventStatutes, launch, settle } from '../../testing/storeHarness';
+import {
+  holdTimers,
+  inventStatutes,
+  launch,
+  settle,
+} from '../../testing/storeHarness';
 
 const content = inventStatutes({ a: 2, b: 2 });
 const bundle = bundleOf(content);
-const KEYS = ['favorites', 'progress', 'recentReads', 'recentSearches'];
+const KEYS = [
+  'favorites',
+  'progress',
+  'scrollPlaces',
+  'recentReads',
+  'recentSearches',
+];
 
-const step = fc.oneof(
-  {
-    weight: 6,
-    arbitrary: fc.record({
-      kind: fc.constantFrom('add', 'add', 'remove', 'read', 'search', 'clear'),
-      article: fc.constantFrom(...content.articles),
-    }),
-  },
-  {
-    weight: 6,
-    arbitrary: fc.record({
-      kind: fc.constant('finishWrite'),
-      fails: fc.constantFrom(false, false, true),
-    }),
-  },
-  { weight: 1, arbitrary: fc.record({ kind: fc.constant('kill') }) },
-);
+const step = fc.record({
+  kind: fc.oneof(
+    {
+      weight: 8,
+      arbitrary: fc.constantFrom('add', 'add', 'remove', 'remove', 'undo'),
+    },
+    {
+      weight: 3,
+      arbitrary: fc.constantFrom(
+        'read',
+        'scroll',
+        'search',
+        'clear',
+        'expire',
+        'kill',
+      ),
+    },
+    { weight: 6, arbitrary: fc.constantFrom('succeed', 'succeed', 'fail') },
+  ),
+  article: fc.constantFrom(...content.articles),
+});
 
-// The model: each key is a list of ids, newest first.
-const without = id => ids => ids.filter(other => other !== id);
-const toFront = id => ids => [id, ...without(id)(ids)];
-const isSame = (a, b) => a.join() === b.join();
-const idsOf = rows => (rows ?? []).map(row => row.articleId ?? row.query);
-
-const ACTIONS = {
-  add: (actions, article) => {
-    actions.addFavorite(article);
-    return {
-      favorites: ids => (ids.includes(article.id) ? ids : [article.id, ...ids]),
-    };
-  },
-  remove: (actions, article) => {
-    actions.removeFavorite(article);
-    return { favorites: without(article.id) };
-  },
-  read: (actions, article) => {
-    actions.recordReading(article);
-    return {
-      progress: ids => [
-        article.id,
-        ...ids.filter(id => !id.startsWith(article.lawId)),
-      ],
-      recentReads: toFront(article.id),
-    };
-  },
-  search: (actions, article) => {
-    actions.rememberSearch(article.label, null);
-    return { recentSearches: toFront(article.label) };
-  },
-  clear: actions => {
-    actions.clearRecentReads();
-    return { recentReads: () => [] };
-  },
-};
+// The model: each key is a list of rows, newest first.
+const has = (rows, id) => rows.some(row => row.id === id);
+const without = id => rows =>
+  has(rows, id) ? rows.filter(row => row.id !== id) : rows;
+const toFront = id => rows => [{ id }, ...without(id)(rows)];
+const placeAt =
+  ({ id, lawId }) =>
+  rows => [{ id }, ...rows.filter(row => !row.id.startsWith(lawId))];
+const merge = (rows, row) =>
+  has(rows, row.id) ? rows : [...rows, row].sort((a, b) => b.time - a.time);
+const idsOf = rows =>
+  (rows ?? []).map(row => row.id ?? row.articleId ?? row.query);
 
 async function run(steps) {
   const saved = Object.fromEntries(KEYS.map(key => [key, []]));
   let time = 0;
-  let app, pending, held;
+  let app, pending, held, offers;
+
+  const shown = key =>
+    pending.reduce(
+      (rows, { changes }) => changes[key]?.(rows) ?? rows,
+      saved[key],
+    );
+  const offerOf = toast => (toast.life === 'waits' ? 'failed' : 'removed');
+  const expectWrite = (changes, onFailure = () => true) =>
+    pending.push({ changes, onFailure });
 
   async function start(storage) {
     app = await launch({ storage, bundle, now: () => new Date(++time) });
-    pending = Object.fromEntries(KEYS.map(key => [key, []]));
+    pending = [];
     held = [];
-    storage.intercept = (access, [key]) =>
+    offers = { removed: [], failed: [] };
+    storage.intercept = access =>
       access === 'write'
-        ? new Promise((resolve, reject) => held.push({ key, resolve, reject }))
+        ? new Promise((resolve, reject) => held.push({ resolve, reject }))
         : undefined;
   }
 
   async function finishWrite(fails) {
     const write = held.shift();
     if (!write) return;
-    const { key } = write;
     // Starring a favorite, or removing what is none, is never written.
-    const isSkipped = change =>
-      key === 'favorites' && isSame(change(saved[key]), saved[key]);
-    while (isSkipped(pending[key][0])) pending[key].shift();
-    const change = pending[key].shift();
+    while (pending[0].changes.favorites?.(saved.favorites) === saved.favorites)
+      pending.shift();
+    const { changes, onFailure } = pending.shift();
     if (fails) write.reject(new Error('The write failed'));
     else {
-      saved[key] = change(saved[key]);
+      Object.keys(changes).forEach(
+        key => (saved[key] = changes[key](saved[key])),
+      );
       write.resolve();
     }
     await settle();
-    expect(app.readToasts()).toHaveLength(fails ? 1 : 0);
+    const failures = app.toasts.waiting.filter(toast => !toast.action);
+    expect(failures).toHaveLength(fails && onFailure() ? 1 : 0);
+    failures.forEach(toast => app.toasts.dismiss(toast.id));
   }
 
+  const perform = {
+    add(article) {
+      app.actions.addFavorite(article);
+      const row = { id: article.id, time };
+      expectWrite({ favorites: rows => merge(rows, row) });
+    },
+    remove(article) {
+      app.actions.removeFavorite(article, { undoable: true });
+      const removal = {
+        ...shown('favorites').find(row => row.id === article.id),
+      };
+      if (removal.id) offers.removed.push(removal);
+      expectWrite({ favorites: without(article.id) }, () => {
+        offers.removed = offers.removed.filter(other => other !== removal);
+        return true;
+      });
+    },
+    undo() {
+      const toast = app.toasts.current.get();
+      if (!toast) return;
+      toast.action.run();
+      const removals = offers[offerOf(toast)].splice(0);
+      // Its failure is told by a new offer, and by no other toast.
+      expectWrite(
+        { favorites: rows => removals.reduceRight(merge, rows) },
+        () => {
+          offers.failed.push(
+            ...removals.filter(({ id }) => !has(shown('favorites'), id)),
+          );
+          return false;
+        },
+      );
+    },
+    expire() {
+      const toast = app.toasts.current.get();
+      if (!toast) return;
+      app.toasts.dismiss(toast.id);
+      offers[offerOf(toast)] = [];
+    },
+    read(article) {
+      app.actions.recordReading(article);
+      expectWrite({
+        progress: placeAt(article),
+        recentReads: toFront(article.id),
+      });
+    },
+    scroll(article) {
+      app.actions.recordScrollPlace(article);
+      expectWrite({
+        progress: placeAt(article),
+        scrollPlaces: placeAt(article),
+      });
+    },
+    search({ label }) {
+      app.actions.rememberSearch(label, null);
+      expectWrite({ recentSearches: toFront(label) });
+    },
+    clear() {
+      app.actions.clearRecentReads();
+      expectWrite({ recentReads: () => [] });
+    },
+    kill: () => start(app.storage.afterKill()),
+    succeed: () => finishWrite(false),
+    fail: () => finishWrite(true),
+  };
+
   function expectModel() {
-    const shown = key => pending[key].reduce((ids, f) => f(ids), saved[key]);
-    expect(
-      KEYS.map(key => ({
-        stored: idsOf(app.storage.dataOf(key)),
-        shown: idsOf(app.records[key].shown.get()),
-      })),
-    ).toEqual(KEYS.map(key => ({ stored: saved[key], shown: shown(key) })));
+    expect({
+      stored: KEYS.map(key => idsOf(app.storage.dataOf(key))).join(' '),
+      shown: KEYS.map(key => idsOf(app.records[key].shown.get())).join(' '),
+      offers: app.toasts.waiting.map(offerOf).sort(),
+    }).toEqual({
+      stored: KEYS.map(key => idsOf(saved[key])).join(' '),
+      shown: KEYS.map(key => idsOf(shown(key))).join(' '),
+      offers: ['failed', 'removed'].filter(name => offers[name].length > 0),
+    });
   }
 
   await start(new MemoryStorage());
-  for (const { kind, article, fails } of steps) {
-    if (kind === 'kill') await start(app.storage.afterKill());
-    else if (kind === 'finishWrite') await finishWrite(fails);
-    else {
-      const changes = ACTIONS[kind](app.actions, article);
-      Object.keys(changes).forEach(key => pending[key].push(changes[key]));
-      expectModel();
-      await settle();
-    }
+  for (const { kind, article } of steps) {
+    await perform[kind](article);
     expectModel();
+    await settle();
   }
 
   while (held.length > 0) await finishWrite(false);
@@ -125,9 +190,10 @@ async function run(steps) {
   }
 }
 
-test('1,000 sequences of overlapping, failed and killed writes match the model at every step', async () => {
+test('1,000 sequences of overlapping, undone, failed and killed writes match the model at every step', async () => {
+  holdTimers();
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 30, size: 'max' }), run),
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), run),
     { seed: 20250302, numRuns: 1000 },
   );
-}, 120_000);
+});

@@ -1,33 +1,29 @@
 import { migrateLegacyFavorites } from '../db/legacyMigration';
-import {
-  APP_STATE,
-  FAVORITES,
-  PROGRESS,
-  RECENT_READS,
-  RECENT_SEARCHES,
-  SCROLL_PLACES,
-  SETTINGS,
-} from '../db/recordFormats';
-import { loadStatutes } from '../db/statuteCopy';
-import type { RecordFormat } from '../db/storedRecord';
+import { HEAD_KEYS, loadStatutes } from '../db/loadStatutes';
+import { FORMATS, RECORD_KEYS } from '../db/recordFormats';
+import { decodeRecord, type StoredRecord } from '../db/storedRecord';
+import { untouched } from '../db/untouchedStorage';
 import { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
-import { createPlatformActions, type PlatformActions } from './platformActions';
-import {
-  createRecordActions,
-  type RecordActions,
-  type Records,
-} from './recordActions';
 import type { Environment } from './environment';
+import {
+  createFavoriteActions,
+  refuseFavoriteActions,
+  type FavoriteActions,
+} from './favoriteActions';
 import { Observable } from './observable';
 import { OptimisticRecord } from './optimisticRecord';
-import type { Toasts } from './toasts';
+import { createPlatformActions, type PlatformActions } from './platformActions';
+import { createRecordActions, type RecordActions } from './recordActions';
+import { refreshRecords, saveEdits, type Records } from './records';
+import { Toasts } from './toasts';
 
-export type Actions = RecordActions & PlatformActions;
+export type Actions = FavoriteActions & RecordActions & PlatformActions;
 
 export interface Store {
   library: Library;
   records: Records;
+  isReadOnly: boolean;
   /** Stays true until the app closes, even when saving it failed. */
   disclaimerAccepted: Observable<boolean>;
   actions: Actions;
@@ -35,83 +31,108 @@ export interface Store {
   followOtherTabs(): () => void;
 }
 
-function createRecords({ storage }: Environment, toasts: Toasts): Records {
-  const { recordNames, damaged, newerFormat } = storeWording;
-  const record = <T>(
-    format: RecordFormat<T>,
-    name: string,
-  ): OptimisticRecord<T> =>
-    new OptimisticRecord(storage, format, condition =>
-      toasts.fail(condition === 'damaged' ? damaged(name) : newerFormat(name)),
-    );
-  return {
-    favorites: record(FAVORITES, recordNames.favorites),
-    progress: record(PROGRESS, recordNames.progress),
-    scrollPlaces: record(SCROLL_PLACES, recordNames.scrollPlaces),
-    recentReads: record(RECENT_READS, recordNames.recentReads),
-    recentSearches: record(RECENT_SEARCHES, recordNames.recentSearches),
-    appState: record(APP_STATE, recordNames.appState),
-    settings: record(SETTINGS, recordNames.settings),
-  };
-}
-
-async function migrate(
-  { storage, legacyStorage, now }: Environment,
-  toasts: Toasts,
-): Promise<void> {
-  const outcome = await migrateLegacyFavorites(
-    storage,
-    legacyStorage,
-    now().toISOString(),
-  );
-  if (outcome === 'unreadable') toasts.fail(storeWording.legacyUnreadable);
-  if (outcome === 'postponed') toasts.fail(storeWording.legacyPostponed);
+function troubleWith({
+  format,
+  value,
+  condition,
+}: StoredRecord<unknown>): string | undefined {
+  if (condition === 'sound') return undefined;
+  const name = storeWording.recordNames[format.key];
+  if (condition === 'newer') return storeWording.newerFormat(name);
+  const isEmpty = JSON.stringify(value) === JSON.stringify(format.empty);
+  return isEmpty ? storeWording.lost(name) : storeWording.recovered(name);
 }
 
 /** The start-up order. Nothing is written until every record is read, and no record until the statutes are in. */
-export async function openStore(
-  environment: Environment,
+async function load(
+  { storage, legacyStorage, bundle, now }: Environment,
   toasts: Toasts,
-): Promise<Store> {
-  const { storage, bundle, platform, now } = environment;
-  const records = createRecords(environment, toasts);
-  const { appState } = records;
-  const all = Object.values(records);
-
-  await Promise.all(all.map(record => record.refresh()));
-  const library = new Library(
-    await loadStatutes(storage, bundle, appState.stored),
-  );
-  if (!appState.stored.value.legacyMigrated) {
-    await migrate(environment, toasts);
-    await records.favorites.refresh();
+): Promise<Pick<Store, 'library' | 'records'>> {
+  function report(record: StoredRecord<unknown>): void {
+    const trouble = troubleWith(record);
+    if (trouble) toasts.report(trouble);
   }
-  await Promise.all(all.map(record => record.repair()));
 
-  const disclaimerAccepted = new Observable(
-    appState.shown.get().disclaimerAccepted,
+  const head = await storage.getMany(HEAD_KEYS);
+  const stored = RECORD_KEYS.map(key =>
+    decodeRecord<unknown>(FORMATS[key], head),
   );
-  appState.shown.subscribe(() => {
-    if (appState.shown.get().disclaimerAccepted) disclaimerAccepted.set(true);
+  const { statutes, edition, isNew } = await loadStatutes(
+    storage,
+    bundle,
+    head,
+    stored,
+  );
+  stored.forEach(report);
+  const records = Object.fromEntries(
+    stored.map(it => [
+      it.format.key,
+      new OptimisticRecord(it, edition, report),
+    ]),
+  ) as Records;
+
+  const { legacyMigrated } = records.appState.shown.get();
+  if (!legacyMigrated) {
+    const time = now().toISOString();
+    const outcome = await migrateLegacyFavorites(
+      storage,
+      legacyStorage,
+      edition,
+      time,
+    );
+    if (outcome !== 'done') toasts.report(storeWording.legacy[outcome]);
+  }
+  if (isNew || !legacyMigrated) {
+    await refreshRecords(storage, records, RECORD_KEYS);
+  }
+  // Saving a damaged record backs it up. If that fails, its next write does.
+  const repairs = Object.values(records)
+    .filter(record => record.isDamaged)
+    .map(record => saveEdits(storage, [record.edit(<T>(value: T) => value)]));
+  await Promise.all(repairs);
+
+  return { library: new Library(statutes), records };
+}
+
+export async function openStore(
+  given: Environment,
+  toasts: Toasts,
+  isReadOnly = false,
+): Promise<Store> {
+  const storage = isReadOnly ? untouched(given.storage) : given.storage;
+  const environment = { ...given, storage };
+  // When only reading, nothing is really repaired or imported, so there is nothing to report.
+  const { library, records } = await load(
+    environment,
+    isReadOnly ? new Toasts() : toasts,
+  );
+
+  const appState = records.appState.shown;
+  const disclaimerAccepted = new Observable(appState.get().disclaimerAccepted);
+  appState.subscribe(() => {
+    if (appState.get().disclaimerAccepted) disclaimerAccepted.set(true);
   });
 
   return {
     library,
     records,
+    isReadOnly,
     disclaimerAccepted,
     actions: {
-      ...createRecordActions(records, toasts, now),
-      ...createPlatformActions(platform, toasts, library),
+      ...(isReadOnly
+        ? refuseFavoriteActions(toasts)
+        : createFavoriteActions(environment, records, library, toasts)),
+      ...createRecordActions(environment, records, toasts),
+      ...createPlatformActions(environment.platform, toasts, library),
     },
     followOtherTabs() {
       // A missed refresh loses nothing, since every write reads first.
-      const refresh = (keys: string[]): void => {
-        for (const record of all) {
-          if (keys.includes(record.key)) record.refresh().catch(() => {});
-        }
+      const refresh = (written: string[]): void => {
+        const keys = RECORD_KEYS.filter(key => written.includes(key));
+        refreshRecords(storage, records, keys).catch(() => {});
       };
       // Another tab may have written while this one started.
-      refresh(all.map(record => record.key));
+      refresh(RECORD_KEYS);
       return storage.onChange(refresh);
     },
   };

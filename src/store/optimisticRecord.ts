@@ -1,99 +1,89 @@
 import type { Operation } from '../db/operations';
-import type { KeyValueStorage } from '../db/storage';
+import type { Entries, Found } from '../db/storage';
 import {
   decodeRecord,
+  isOfOtherEdition,
   replacementOf,
-  type RecordFormat,
   type StoredRecord,
 } from '../db/storedRecord';
 import { Observable } from './observable';
 
+/** An operation that is shown and not yet saved. */
+export interface Edit {
+  key: string;
+  /** What to write, given what the transaction found. */
+  entriesFor(found: Found): Entries;
+  confirm(): void;
+  rollBack(): void;
+}
+
 /**
- * One key's confirmed value and its queue of operations. `shown` is the queue replayed over the
- * confirmed value, so a failed write drops its own operation and no other.
+ * One key's confirmed value and its unsaved edits. `shown` is the edits replayed over the
+ * confirmed value, so a failed write drops its own edit and no other.
  */
 export class OptimisticRecord<T> {
   readonly shown: Observable<T>;
-  private confirmed: StoredRecord<T>;
-  private readonly queue: Operation<T>[] = [];
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly unsaved = new Map<Edit, Operation<T>>();
 
   constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly format: RecordFormat<T>,
-    private readonly onUnsound: (condition: 'damaged' | 'newer') => void,
+    private confirmed: StoredRecord<T>,
+    private readonly edition: string,
+    private readonly onRead: (record: StoredRecord<unknown>) => void,
   ) {
-    this.confirmed = decodeRecord(format);
-    this.shown = new Observable(format.empty);
+    this.shown = new Observable(confirmed.value);
   }
 
-  get key(): string {
-    return this.format.key;
+  get isDamaged(): boolean {
+    return this.confirmed.condition === 'damaged';
   }
 
-  get stored(): StoredRecord<T> {
-    return this.confirmed;
-  }
-
-  /** Shows the change at once. Resolves to whether it was saved; if not, it has been rolled back. */
-  update(operation: Operation<T>): Promise<boolean> {
-    this.queue.push(operation);
-    const saved = this.inTurn(async () => {
-      try {
-        await this.storage.exclusively(() => this.write(operation));
-        this.queue.shift();
-        return true;
-      } catch {
-        this.queue.shift();
-        this.replay();
-        return false;
-      }
-    });
-    this.shown.set(operation(this.shown.get()));
-    return saved;
-  }
-
-  /** Takes up what is stored now. Rejects when it cannot be read. */
-  refresh(): Promise<void> {
-    return this.inTurn(() => this.read());
-  }
-
-  /** Backs a damaged value up and saves its valid part. If that fails, the next write does it. */
-  async repair(): Promise<void> {
-    if (this.confirmed.condition === 'damaged') {
-      await this.update(value => value);
-    }
-  }
-
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastTask.then(task);
-    this.lastTask = result.catch(() => {});
-    return result;
-  }
-
-  private async read(): Promise<void> {
-    const raw = (await this.storage.getMany([this.key]))[this.key] ?? null;
-    if (raw === this.confirmed.raw) return;
-    this.confirmed = decodeRecord(this.format, raw);
+  /** Takes up what is stored now. */
+  take(found: Found): void {
+    const { format, held } = this.confirmed;
+    if (found[format.key] === held) return;
+    const record = decodeRecord(format, found);
+    // Another tab has moved it to a numbering in which our ids are other rules.
+    this.confirmed = isOfOtherEdition(record, this.edition)
+      ? { ...record, value: format.empty, condition: 'newer' }
+      : record;
     this.replay();
-    const { condition } = this.confirmed;
-    if (condition !== 'sound') this.onUnsound(condition);
+    this.onRead(this.confirmed);
   }
 
-  private async write(operation: Operation<T>): Promise<void> {
-    await this.read();
-    const value = operation(this.confirmed.value);
-    const isUnchanged = value === this.confirmed.value;
-    if (isUnchanged && this.confirmed.condition === 'sound') return;
-    const entries = replacementOf(this.confirmed, value);
-    await this.storage.setMany(entries);
-    const raw = entries[this.key] ?? null;
-    this.confirmed = { format: this.format, raw, value, condition: 'sound' };
+  /** Shows the change at once. */
+  edit(operation: Operation<T>): Edit {
+    const { format } = this.confirmed;
+    let written = this.confirmed;
+    const edit: Edit = {
+      key: format.key,
+      entriesFor: found => {
+        this.take(found);
+        written = this.confirmed;
+        const value = operation(written.value);
+        if (value === written.value && written.condition === 'sound') return {};
+        const entries = replacementOf(written, value, this.edition);
+        const held = entries[format.key];
+        written = { format, held, value, condition: 'sound' };
+        return entries;
+      },
+      confirm: () => {
+        this.confirmed = written;
+        // A write may land after it was given up and rolled back.
+        if (!this.unsaved.delete(edit)) this.replay();
+      },
+      rollBack: () => {
+        this.unsaved.delete(edit);
+        this.replay();
+      },
+    };
+    this.unsaved.set(edit, operation);
+    this.shown.set(operation(this.shown.get()));
+    return edit;
   }
 
   private replay(): void {
     this.shown.set(
-      this.queue.reduce<T>(
+      [...this.unsaved.values()].reduce<T>(
         (value, operation) => operation(value),
         this.confirmed.value,
       ),

@@ -1,182 +1,116 @@
 import {
-  withFavorite,
-  withFavorites,
-  withoutFavorite,
   withProgress,
   withRecentRead,
   withRecentSearch,
-  type Operation,
 } from '../db/operations';
 import type { Article } from '../utils/statute/entities';
-import type {
-  AppState,
-  Favorite,
-  ReadingProgress,
-  RecentRead,
-  RecentSearch,
-  Settings,
-} from '../utils/records';
 import { storeWording } from '../utils/wording/store';
-import type { OptimisticRecord } from './optimisticRecord';
+import type { Environment } from './environment';
+import type { Edit } from './optimisticRecord';
+import { saveEdits, type Records } from './records';
 import type { Toasts } from './toasts';
 
-export type Records = {
-  favorites: OptimisticRecord<Favorite[]>;
-  progress: OptimisticRecord<ReadingProgress[]>;
-  scrollPlaces: OptimisticRecord<ReadingProgress[]>;
-  recentReads: OptimisticRecord<RecentRead[]>;
-  recentSearches: OptimisticRecord<RecentSearch[]>;
-  appState: OptimisticRecord<AppState>;
-  settings: OptimisticRecord<Settings>;
-};
-
 export interface RecordActions {
-  addFavorite(article: Article): void;
-  /** One write, which merges, and a toast that says how it went. */
-  addFavorites(articles: readonly Article[]): void;
-  removeFavorite(article: Article, options?: { undoable?: boolean }): void;
   recordReading(article: Article): void;
   /** Saves the law's 通读 place and its progress, and adds nothing to the history. */
   recordScrollPlace(article: Article): void;
   clearRecentReads(): void;
   rememberSearch(query: string, lawFilter: string | null): void;
   clearRecentSearches(): void;
-  acceptDisclaimer(): void;
   setTextSize(textSize: number): void;
+  acceptDisclaimer(): void;
+  acknowledgeArticleChanges(): void;
+  noteHomeScreenAdvised(): void;
 }
 
 // Anything longer is a pasted document, which may name people.
 const MAX_REMEMBERED_QUERY = 500;
 
 export function createRecordActions(
-  {
-    favorites,
-    progress,
-    scrollPlaces,
-    recentReads,
-    recentSearches,
-    appState,
-    settings,
-  }: Records,
+  { storage, now }: Environment,
+  records: Records,
   toasts: Toasts,
-  now: () => Date,
 ): RecordActions {
-  async function save<T>(
-    record: OptimisticRecord<T>,
-    operation: Operation<T>,
-    failure: string,
-  ): Promise<boolean> {
-    const saved = await record.update(operation);
-    if (!saved) toasts.fail(failure);
-    return saved;
+  const { progress, recentReads, recentSearches, appState } = records;
+
+  async function save(edit: Edit, failure: string): Promise<void> {
+    if (!(await saveEdits(storage, [edit]))) toasts.fail(failure);
   }
 
-  function saveFavorite(favorite: Favorite, position?: number): void {
-    const operation = withFavorite(favorite, position);
-    save(favorites, operation, storeWording.addFavoriteFailed);
-  }
-
-  /** Returns the toast's id, unless the article is no favorite. */
-  function offerUndo(articleId: string): number | undefined {
-    const rows = favorites.shown.get();
-    const position = rows.findIndex(row => row.articleId === articleId);
-    const favorite = rows[position];
-    if (!favorite) return undefined;
-    const toastId = toasts.notify(storeWording.favoriteRemoved, {
-      label: storeWording.undo,
-      run() {
-        toasts.dismiss(toastId);
-        saveFavorite(favorite, position);
-      },
-    });
-    return toastId;
+  async function saveInPassing(edits: Edit[], failure: string): Promise<void> {
+    if (!(await saveEdits(storage, edits))) toasts.report(failure);
   }
 
   return {
-    addFavorite({ id: articleId, lawId }) {
-      saveFavorite({ articleId, lawId, createdAt: now().toISOString() });
-    },
-
-    async addFavorites(articles) {
-      const createdAt = now().toISOString();
-      const rows = articles.map(({ id, lawId }) => ({
-        articleId: id,
-        lawId,
-        createdAt,
-      }));
-      if (
-        await save(
-          favorites,
-          withFavorites(rows),
-          storeWording.addFavoriteFailed,
-        )
-      ) {
-        toasts.notify(storeWording.favoritesAdded(rows.length));
-      }
-    },
-
-    removeFavorite({ id }, { undoable = false } = {}) {
-      const undoToastId = undoable ? offerUndo(id) : undefined;
-      const failure = storeWording.removeFavoriteFailed;
-      save(favorites, withoutFavorite(id), failure).then(saved => {
-        if (!saved && undoToastId !== undefined) toasts.dismiss(undoToastId);
-      });
-    },
-
     recordReading({ id: articleId, lawId }) {
       const time = now().toISOString();
-      const failure = storeWording.recordReadingFailed;
-      save(
-        progress,
-        withProgress({ lawId, articleId, updatedAt: time }),
-        failure,
-      );
-      save(
-        recentReads,
-        withRecentRead({ articleId, lawId, openedAt: time }),
-        failure,
+      saveInPassing(
+        [
+          progress.edit(withProgress({ articleId, lawId, updatedAt: time })),
+          recentReads.edit(
+            withRecentRead({ articleId, lawId, openedAt: time }),
+          ),
+        ],
+        storeWording.recordReadingFailed,
       );
     },
 
     recordScrollPlace({ id: articleId, lawId }) {
       const updatedAt = now().toISOString();
-      const operation = withProgress({ lawId, articleId, updatedAt });
-      save(scrollPlaces, operation, storeWording.recordReadingFailed);
-      save(progress, operation, storeWording.recordReadingFailed);
+      const move = withProgress({ articleId, lawId, updatedAt });
+      saveInPassing(
+        [records.scrollPlaces.edit(move), progress.edit(move)],
+        storeWording.recordReadingFailed,
+      );
     },
 
     clearRecentReads() {
-      save(recentReads, () => [], storeWording.clearRecentReadsFailed);
+      save(
+        recentReads.edit(() => []),
+        storeWording.clearRecentReadsFailed,
+      );
     },
 
     rememberSearch(typed, lawFilter) {
       const query = typed.trim();
       if (query === '' || query.length > MAX_REMEMBERED_QUERY) return;
-      save(
-        recentSearches,
-        withRecentSearch({ query, lawFilter, searchedAt: now().toISOString() }),
+      const search = { query, lawFilter, searchedAt: now().toISOString() };
+      saveInPassing(
+        [recentSearches.edit(withRecentSearch(search))],
         storeWording.rememberSearchFailed,
       );
     },
 
     clearRecentSearches() {
-      save(recentSearches, () => [], storeWording.clearRecentSearchesFailed);
+      save(
+        recentSearches.edit(() => []),
+        storeWording.clearRecentSearchesFailed,
+      );
     },
 
     setTextSize(textSize) {
       save(
-        settings,
-        current => ({ ...current, textSize }),
+        records.settings.edit(settings => ({ ...settings, textSize })),
         storeWording.setTextSizeFailed,
       );
     },
 
     acceptDisclaimer() {
       save(
-        appState,
-        state => ({ ...state, disclaimerAccepted: true }),
+        appState.edit(state => ({ ...state, disclaimerAccepted: true })),
         storeWording.acceptDisclaimerFailed,
       );
+    },
+
+    // If these two fail, the user is merely told again.
+    acknowledgeArticleChanges() {
+      saveEdits(storage, [records.articleChanges.edit(() => [])]);
+    },
+
+    noteHomeScreenAdvised() {
+      saveEdits(storage, [
+        appState.edit(state => ({ ...state, homeScreenAdvised: true })),
+      ]);
     },
   };
 }

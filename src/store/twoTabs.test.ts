@@ -32,7 +32,7 @@ test('a favorite saved while another tab starts shows there too', async () => {
   const one = await launch({ bundle });
   const storage = one.storage.openTab();
   storage.intercept = async (_, keys) => {
-    if (!keys.includes('statutes/manifest')) return;
+    if (!keys.includes('statutes/meta')) return;
     one.actions.addFavorite(first);
     await settle();
   };

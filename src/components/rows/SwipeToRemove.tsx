@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -6,6 +6,8 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { AppText } from '../AppText';
 import { themedStyles } from '../theme/Theme';
 
+/** By then a slanted flick has become the list's scroll. */
+const SWIPE_AFTER = 24;
 const REMOVE_AFTER = 80;
 
 interface SwipeToRemoveProps {
@@ -13,8 +15,7 @@ interface SwipeToRemoveProps {
   itemId: string;
   title: string;
   onRemove(): void;
-  /** Wrap press handlers in `unlessSwiped`: a drag with a mouse ends in a click. */
-  children(unlessSwiped: (press: () => void) => () => void): ReactNode;
+  children: ReactNode;
 }
 
 export function SwipeToRemove({
@@ -25,14 +26,13 @@ export function SwipeToRemove({
 }: SwipeToRemoveProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiping, setSwiping] = useState(false);
   useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={REMOVE_AFTER}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
+      dragOffsetFromLeft={SWIPE_AFTER}
+      dragOffsetFromRight={-SWIPE_AFTER}
       onSwipeableWillOpen={() => {
         onRemove();
         swipeable.current?.close();
@@ -45,9 +45,7 @@ export function SwipeToRemove({
         </View>
       )}
     >
-      {children(press => () => {
-        if (!isSwiping) press();
-      })}
+      {children}
     </Swipeable>
   );
 }

@@ -5,35 +5,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { MessagePage } from '../../components/Message';
+import type { MessageProps } from '../../components/Message';
 import { Scene } from '../../components/platform/Scene';
 import { Spinner } from '../../components/Spinner';
 import { themedStyles, useTheme } from '../../components/theme/Theme';
 import {
   useActions,
+  useArticleChanges,
   useDisclaimerAccepted,
-  useLibrary,
   useStartup,
 } from '../../store';
 import { ui } from '../../utils/wording/ui';
 import { DisclaimerSheet } from '../DisclaimerSheet';
 import { Navigation } from '../navigation/Navigation';
+import { ArticleChangesSheet } from './ArticleChangesSheet';
+import { Banners } from './Banners';
 import { ToastHost } from './ToastHost';
 
-function Failure(props: {
-  title: string;
-  hint: string;
-  actionTitle: string;
-  onPress(): void;
-}): ReactElement {
+function Failure(props: Omit<MessageProps, 'icon'>): ReactElement {
   return (
     <Scene isActive>
-      <MessagePage
-        icon="alert"
-        headingLevel={1}
-        title={props.title}
-        hint={props.hint}
-        action={{ title: props.actionTitle, onPress: props.onPress }}
-      />
+      <MessagePage icon="alert" headingLevel={1} {...props} />
     </Scene>
   );
 }
@@ -50,37 +42,57 @@ function Loading(): ReactElement {
   );
 }
 
-/** Toasts wait their turn, since under the sheet they would expire unseen. */
+function Starting(): ReactElement {
+  const { failure, retry, openReadOnly } = useStartup();
+  if (!failure) return <Loading />;
+  const readOnly = { title: ui.startup.readOnly, onPress: openReadOnly };
+  return (
+    <Failure
+      {...ui.startup.failures[failure.cause]}
+      action={{ title: ui.retry, onPress: retry }}
+      otherAction={failure.cause === 'bundle' ? undefined : readOnly}
+      details={failure.details}
+    />
+  );
+}
+
+/** Toasts wait their turn, since under a sheet they would expire unseen. */
 function Overlay(): ReactElement {
-  const { acceptDisclaimer } = useActions();
-  return useDisclaimerAccepted() ? (
-    <ToastHost />
-  ) : (
-    <DisclaimerSheet onAccept={acceptDisclaimer} />
+  const { acceptDisclaimer, acknowledgeArticleChanges } = useActions();
+  const isAccepted = useDisclaimerAccepted();
+  const changes = useArticleChanges();
+  // Kept here too, or a write that fails would bring the sheet back.
+  const [areChangesSeen, setChangesSeen] = useState(false);
+
+  if (!isAccepted) return <DisclaimerSheet onAccept={acceptDisclaimer} />;
+  if (changes.length === 0 || areChangesSeen) return <ToastHost />;
+  return (
+    <ArticleChangesSheet
+      changes={changes}
+      onClose={() => {
+        setChangesSeen(true);
+        acknowledgeArticleChanges();
+      }}
+    />
   );
 }
 
 function Started(): ReactElement {
-  const styles = useStyles();
-  const { isSample } = useLibrary().meta;
   const [recoveries, setRecoveries] = useState(0);
-  const crashed = (
-    <Failure
-      {...ui.crash}
-      actionTitle={ui.toLibrary}
-      onPress={() => setRecoveries(recoveries + 1)}
-    />
-  );
+  const recover = (): void => setRecoveries(recoveries + 1);
   return (
     <>
-      {isSample && (
-        <View role="banner" style={styles.banner}>
-          <AppText variant="barCaption" tone="surface">
-            {ui.sampleBanner}
-          </AppText>
-        </View>
-      )}
-      <ErrorBoundary key={recoveries} fallback={crashed}>
+      <Banners />
+      <ErrorBoundary
+        key={recoveries}
+        fallback={details => (
+          <Failure
+            {...ui.crash}
+            action={{ title: ui.toLibrary, onPress: recover }}
+            details={details}
+          />
+        )}
+      >
         <Navigation startAtLibrary={recoveries > 0} />
       </ErrorBoundary>
       <Overlay />
@@ -93,20 +105,11 @@ export function Shell(): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
   const { top } = useSafeAreaInsets();
-  const { status, retry } = useStartup();
+  const { isReady } = useStartup();
   return (
     <View style={[styles.shell, { paddingTop: top }]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {status === 'loading' && <Loading />}
-      {status === 'failed' && (
-        <Failure
-          title={ui.startup.failed}
-          hint={ui.startup.failedHint}
-          actionTitle={ui.retry}
-          onPress={retry}
-        />
-      )}
-      {status === 'ready' && <Started />}
+      {isReady ? <Started /> : <Starting />}
     </View>
   );
 }
@@ -114,5 +117,4 @@ export function Shell(): ReactElement {
 const useStyles = themedStyles(colors => ({
   shell: { flex: 1, backgroundColor: colors.background },
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  banner: { alignItems: 'center', padding: 6, backgroundColor: colors.accent },
 }));

@@ -25,7 +25,7 @@ export function ToastHost(): ReactElement | null {
   }, [platform, toast]);
 
   if (!toast) return null;
-  const { id, message, action } = toast;
+  const { id, message, action, life } = toast;
   return (
     <View
       role="region"
@@ -36,7 +36,7 @@ export function ToastHost(): ReactElement | null {
         key={id}
         message={message}
         action={action && { title: action.label, onPress: action.run }}
-        waits={isScreenReaderOn && action !== undefined}
+        waits={life === 'waits' || (isScreenReaderOn && action !== undefined)}
         onDismiss={() => dismiss(id)}
       />
     </View>

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AccessibilityInfo, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 import { devicePlatform } from './devicePlatform';
 
 test('sharing hands over plain text, and dismissing the sheet is no failure', async () => {
@@ -19,9 +19,18 @@ test('a link that throws instead of rejecting still rejects', async () => {
   await expect(devicePlatform.openUrl('x')).rejects.toThrow('Invalid x');
 });
 
-test('copying and announcing reach the system', async () => {
+test('copying reaches the system', async () => {
   await devicePlatform.copy('一');
-  devicePlatform.announce('二');
   expect(Clipboard.setString).toHaveBeenCalledWith('一');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('二');
 });
+
+test.each(['ios', 'android'])(
+  'an announcement waits its turn on %s',
+  system => {
+    jest.replaceProperty(Platform, 'OS', system);
+    devicePlatform.announce(system);
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(system, { queue: true });
+  },
+);

@@ -9,6 +9,11 @@ export const devicePlatform: Platform = {
   },
   copy: async text => Clipboard.setString(text),
   openUrl: async url => Linking.openURL(url),
-  announce: message => AccessibilityInfo.announceForAccessibility(message),
+  // Unless it is queued, VoiceOver cuts it off to speak whatever takes the focus.
+  announce: message =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+      queue: true,
+    }),
   isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
+  clearsIdleSites: false,
 };

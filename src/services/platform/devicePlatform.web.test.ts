@@ -10,10 +10,31 @@ function setGlobals(globals) {
   }
 }
 
-beforeAll(() => {
+function load(userAgent = '', isInstalled = false): Platform {
   const body = { appendChild: child => child };
-  setGlobals({ document: { body, createElement: element } });
-  platform = jest.requireActual('./devicePlatform.web').devicePlatform;
+  setGlobals({
+    document: { body, createElement: element },
+    navigator: { userAgent },
+    matchMedia: () => ({ matches: isInstalled }),
+  });
+  jest.resetModules();
+  return jest.requireActual('./devicePlatform.web').devicePlatform;
+}
+
+beforeAll(() => {
+  platform = load();
+});
+
+test.each([
+  ['(iPhone; like Mac OS X) AppleWebKit/605 Safari/604', false, true],
+  ['(iPhone; like Mac OS X) AppleWebKit/605 Safari/604', true, false],
+  ['(iPhone; like Mac OS X) AppleWebKit/605 CriOS/130', false, true],
+  ['(Macintosh; Intel Mac OS X) AppleWebKit/605 Safari/605', false, true],
+  ['(Macintosh; Intel Mac OS X) AppleWebKit/537 Chrome/130', false, false],
+  ['(Macintosh; Intel Mac OS X) Gecko/20100101 Firefox/140', false, false],
+  ['(Linux; Android 14) AppleWebKit/537 Chrome/130 Safari/537', false, false],
+])('%s (installed: %s) clears idle sites: %s', (agent, isInstalled, clears) => {
+  expect(load(agent, isInstalled).clearsIdleSites).toBe(clears);
 });
 
 function shareFailingWith(name) {
@@ -27,10 +48,13 @@ test('a browser without a share sheet says so', async () => {
   await expect(platform.share('一')).resolves.toBe('unavailable');
 });
 
-test('cancelling or a second tap is no failure, but a refusal is', async () => {
+test('cancelling or a second tap is no failure, and a forbidden sheet is as good as none', async () => {
   await expect(shareFailingWith('AbortError')).resolves.toBe('offered');
   await expect(shareFailingWith('InvalidStateError')).resolves.toBe('offered');
-  await expect(shareFailingWith('NotAllowedError')).rejects.toThrow();
+  await expect(shareFailingWith('NotAllowedError')).resolves.toBe(
+    'unavailable',
+  );
+  await expect(shareFailingWith('DataError')).rejects.toThrow();
 });
 
 test('a blocked pop-up rejects', async () => {

@@ -1,3 +1,4 @@
+import copyToClipboard from 'copy-to-clipboard';
 import type { Platform } from './types';
 
 // The user cancelled, or the sheet is still open from an earlier tap.
@@ -10,18 +11,33 @@ liveRegion.setAttribute('aria-live', 'polite');
 liveRegion.style.cssText =
   'position:fixed;top:0;width:1px;height:1px;overflow:hidden;white-space:nowrap;clip-path:inset(50%)';
 
+/** Every browser on an iPhone or iPad counts, as each is built on Safari. */
+function isSafariTab(): boolean {
+  const { userAgent } = navigator;
+  return (
+    /Mac OS X.*AppleWebKit/.test(userAgent) &&
+    !userAgent.includes('Chrome/') &&
+    !matchMedia('(display-mode: standalone)').matches
+  );
+}
+
 export const devicePlatform: Platform = {
   async share(text) {
     if (!navigator.share) return 'unavailable';
     try {
       await navigator.share({ text });
     } catch (error) {
-      if (!HARMLESS_SHARE_ERRORS.includes((error as Error).name)) throw error;
+      const { name } = error as Error;
+      if (name === 'NotAllowedError') return 'unavailable';
+      if (!HARMLESS_SHARE_ERRORS.includes(name)) throw error;
     }
     return 'offered';
   },
 
-  copy: async text => navigator.clipboard.writeText(text),
+  async copy(text) {
+    if (!(await copyToClipboard(text)))
+      throw new Error('The browser refused to copy');
+  },
 
   // With `noopener`, window.open returns null whether it was blocked or not.
   // So open a blank tab, cut its tie to this one, and follow a link inside it.
@@ -45,4 +61,10 @@ export const devicePlatform: Platform = {
 
   // Browsers do not tell.
   isScreenReaderOn: async () => false,
+
+  // Plain HTTP has no `navigator.storage`.
+  askForLastingStorage: () =>
+    navigator.storage?.persist?.().catch(console.warn),
+
+  clearsIdleSites: isSafariTab(),
 };

@@ -6,4 +6,8 @@ export interface Platform {
   openUrl(url: string): Promise<void>;
   announce(message: string): void;
   isScreenReaderOn(): Promise<boolean>;
+  /** Left out where storage lasts anyway. */
+  askForLastingStorage?(): void;
+  /** Safari may clear a site's data after seven days without a visit, unless it is on the Home Screen. */
+  clearsIdleSites: boolean;
 }

@@ -1,3 +1,8 @@
+/** One article by its name, or several by their count. */
+function named(names: string[]): string {
+  return names.length === 1 ? `：${names[0]}` : ` ${names.length} 条`;
+}
+
 export const storeWording = {
   recordNames: {
     favorites: '收藏',
@@ -5,11 +10,14 @@ export const storeWording = {
     scrollPlaces: '通读位置',
     recentReads: '阅读记录',
     recentSearches: '搜索记录',
+    articleChanges: '条号变动说明',
     appState: '应用设置',
     settings: '字号设置',
   },
-  damaged: (name: string): string =>
+  recovered: (name: string): string =>
     `${name}数据有损坏，已恢复可读部分，原始数据仍保留在本机`,
+  lost: (name: string): string =>
+    `${name}数据已损坏，无法读取，原始数据仍保留在本机`,
   newerFormat: (name: string): string =>
     `${name}由更新版本的应用保存，请升级后查看和修改`,
 
@@ -23,11 +31,16 @@ export const storeWording = {
   setTextSizeFailed: '保存失败，未能调整字号',
 
   favoritesAdded: (count: number): string => `已收藏 ${count} 条`,
-  favoriteRemoved: '已取消收藏',
+  favoritesRemoved: (names: string[]): string => `已取消收藏${named(names)}`,
+  undoFailed: (names: string[]): string =>
+    `保存失败，未能恢复收藏${named(names)}`,
+  readOnlyFavorites: '仅阅读时不能更改收藏',
   undo: '撤销',
 
-  legacyUnreadable: '旧版收藏无法识别，未能导入，原始数据仍保留在本机',
-  legacyPostponed: '旧版收藏暂未导入，下次启动时会重试',
+  legacy: {
+    unreadable: '旧版收藏无法识别，未能导入，原始数据仍保留在本机',
+    postponed: '旧版收藏暂未导入，下次启动时会重试',
+  },
 
   snapshotLine: (retrievedOn: string): string =>
     `—— 离线快照，获取于${retrievedOn}，请以官方现行文本为准`,

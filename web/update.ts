@@ -29,7 +29,7 @@ async function activateIfAlone(worker: ServiceWorker): Promise<void> {
   );
 }
 
-async function keepOffline(): Promise<void> {
+async function takeUpUpdate(): Promise<void> {
   if (import.meta.env.DEV) return;
 
   const update = (await navigator.serviceWorker.getRegistration())?.waiting;
@@ -42,13 +42,10 @@ async function keepOffline(): Promise<void> {
     location.reload();
     await forever();
   }
-
-  void navigator.storage.persist();
-  navigator.serviceWorker.register('sw.js').catch(console.warn);
 }
 
 /**
  * Settles when the app may draw. A page that a new version replaces reloads instead, still blank.
  * A browser that refuses service workers still runs the app online.
  */
-export const mayDraw: Promise<void> = keepOffline().catch(console.warn);
+export const mayDraw: Promise<void> = takeUpUpdate().catch(console.warn);
