@@ -2,6 +2,7 @@ import {
   cpSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   writeFileSync,
@@ -10,6 +11,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
+import { writeAtomically } from '../scripts/content/files';
 import { readSampleEarlierLaws, readSampleLaws } from '../scripts/content/lock';
 
 export const CONTENT_DIR = join(__dirname, '../content');
@@ -52,8 +54,12 @@ export function makeProject(address: string) {
   const root = join(tempDir(), 'project');
   const contentDir = join(root, 'content');
   const textDir = join(root, 'text');
-  mkdirSync(join(contentDir, 'search-terms'), { recursive: true });
-  writeFileSync(join(contentDir, 'everyday-words.txt'), '');
+  // Every table of the real laws is there, and empty unless the sample has its own.
+  for (const entry of readdirSync(CONTENT_DIR, { withFileTypes: true })) {
+    const path = join(contentDir, entry.name);
+    if (entry.isDirectory()) mkdirSync(path, { recursive: true });
+    else writeAtomically(path, '');
+  }
   cpSync(SAMPLE_DIR, join(contentDir, 'sample'), { recursive: true });
   cpSync(SAMPLE_DIR, textDir, { recursive: true });
   cpSync(SAMPLE_DIR, contentDir, { recursive: true });

@@ -1,10 +1,18 @@
-import { CONTENT_DIR } from '../../testing/contentFixtures';
+import { join } from 'node:path';
+import {
+  CONTENT_DIR,
+  editFile,
+  makeProject,
+} from '../../testing/contentFixtures';
 import { describeRealText, statutes } from '../../testing/statutes';
 import { buildStatutes } from './buildStatutes';
 import { readSample } from './chooseSource';
+import { CONFIRMED_FILE } from './confirmedTexts';
 
 const sample = readSample(CONTENT_DIR);
 const built = buildStatutes(sample);
+const edited = (before: string, after: string) =>
+  JSON.parse(JSON.stringify(sample).replace(before, after));
 
 test("gives the same bytes every time, in the laws' order and not the lock file's", () => {
   const again = buildStatutes({
@@ -31,9 +39,17 @@ test.each([
   ['the text', '三阵风', '两阵风'],
   ["a law's facts", '2004-04-04', '2004-04-05'],
 ])('contentVersion follows %s', (_, before, after) => {
-  const edited = JSON.parse(JSON.stringify(sample).replace(before, after));
-  expect(buildStatutes(edited).meta.contentVersion).not.toBe(
+  const aidsDir = makeProject('http://127.0.0.1/').contentDir;
+  editFile(join(aidsDir, CONFIRMED_FILE), () => '');
+  const source = { ...edited(before, after), aidsDir };
+  expect(buildStatutes(source).meta.contentVersion).not.toBe(
     built.meta.contentVersion,
+  );
+});
+
+test('stops at a changed text whose aids were not confirmed', () => {
+  expect(() => buildStatutes(edited('三阵风', '两阵风'))).toThrow(
+    /has changed.*sample-kite-3/s,
   );
 });
 

@@ -2,6 +2,7 @@ import type { Statutes } from '../../src/utils/statute/entities';
 import { addAids } from './aids';
 import { statuteCharacters } from './characters';
 import type { LibrarySource } from './chooseSource';
+import { checkConfirmedTexts } from './confirmedTexts';
 import { sha256 } from './files';
 import { parseLaw } from './parseLaw';
 import { addReferences } from './references';
@@ -18,6 +19,7 @@ export function buildStatutes(source: LibrarySource): Statutes {
     tocNodes: parsed.flatMap(({ tocNodes }) => tocNodes),
     articles: parsed.flatMap(({ articles }) => articles),
   };
+  checkConfirmedTexts(content.articles, aidsDir);
   const meta = {
     contentVersion: '',
     totalArticles: content.articles.length,

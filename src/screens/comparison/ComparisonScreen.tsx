@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ArticleText } from '../../components/article/ArticleText';
 import { EarlierFrame } from '../../components/earlier/EarlierFrame';
@@ -73,24 +73,24 @@ function ComparisonPage({
         <SectionHeader title={words.inForce}>
           {texts.some(({ marks }) => marks.length > 0) && <Legend />}
         </SectionHeader>
-        <View style={styles.today}>
-          {successors.map((article, index) => (
-            <Successor
-              key={article.id}
-              article={article}
-              compared={comparison?.today[index]}
-            />
-          ))}
-          {successors.length === 0 && <AppText>{words.noCounterpart}</AppText>}
-          <AppText variant="caption" tone="muted">
-            {earlierWords.caveat}
-          </AppText>
-        </View>
+        {successors.map((article, index) => (
+          <Successor
+            key={article.id}
+            article={article}
+            compared={comparison?.today[index]}
+          />
+        ))}
+        {successors.length === 0 && (
+          <AppText style={styles.remark}>{words.noCounterpart}</AppText>
+        )}
+        <AppText variant="caption" tone="muted" style={styles.remark}>
+          {earlierWords.caveat}
+        </AppText>
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  today: { paddingHorizontal: GUTTER, paddingBottom: 24, gap: 20 },
+  remark: { paddingHorizontal: GUTTER, paddingBottom: 24 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ArticleView } from '../../components/article/ArticleView';
+import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
 import type { ComparedText } from '../../utils/statute/earlierLaws';
 import type { Article } from '../../utils/statute/entities';
@@ -20,7 +21,7 @@ export function Successor({ article, compared }: SuccessorProps): ReactElement {
   const textSize = useTextSize();
   const { text } = compared ?? article;
   return (
-    <View testID="successor">
+    <View testID="successor" style={styles.article}>
       <ArticleView
         label={article.label}
         caption={article.caption}
@@ -33,7 +34,7 @@ export function Successor({ article, compared }: SuccessorProps): ReactElement {
         onLabel={() => open.reader({ articleId: article.id })}
       >
         {compared?.marks.length === 0 && (
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" style={styles.note}>
             {compared.isRewritten
               ? earlierWords.rewritten
               : earlierWords.unchanged}
@@ -43,3 +44,8 @@ export function Successor({ article, compared }: SuccessorProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  article: { paddingHorizontal: GUTTER, paddingBottom: 20 },
+  note: { paddingVertical: 6 },
+});

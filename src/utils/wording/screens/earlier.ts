@@ -43,7 +43,7 @@ export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
   const todayName = nameOf(today, law);
   const date = formatDate(law.replacedOn);
   return {
-    status: law.title === today.title ? '已被修订' : '已废止',
+    status: law.title === today.title ? '已修订' : '已废止',
     replacement: `${date}起由${todayName}取代`,
     ifEarlier: `如果引自${date}以前的材料`,
     inForce: `现行${today.shortTitle}`,
