@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
 import { AppText } from './AppText';
 import type { TextVariant } from './AppText';
 import { Tappable } from './Tappable';
@@ -7,6 +8,7 @@ import { themedStyles } from './theme/Theme';
 import { GUTTER, RADIUS } from './theme/tokens';
 
 interface ButtonProps extends Omit<TappableProps, 'label'> {
+  ref?: Ref<View>;
   title: string;
   label?: string;
   look?: 'solid' | 'soft' | 'plain';

@@ -5,18 +5,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MotionView, startingFrom } from './platform/motion';
 import { MOTION_MS } from './theme/tokens';
 
-function entering(translateY: number, opacity: number): object {
+/** Rows move a short way, and each frame of it is work. */
+export const ROW_MOTION_MS = 100;
+
+function entering(translateY: number, opacity: number, ms: number): object {
   return {
     ...startingFrom({ opacity, transform: [{ translateY }] }),
-    animationDuration: `${MOTION_MS}ms`,
+    animationDuration: `${ms}ms`,
     animationTimingFunction: 'ease-out',
   };
 }
 
 const ENTERING = StyleSheet.create({
   // Rows can be read from their first frame.
-  above: entering(-12, 1),
-  below: entering(32, 0),
+  above: entering(-12, 1, ROW_MOTION_MS),
+  below: entering(32, 0, MOTION_MS),
 });
 
 interface RevealProps extends ViewProps {

@@ -1,13 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 
+/** Phones keep FlashList's defaults: the web's values were tuned in Chromium. */
 export const platformListProps: Pick<
   FlashListProps<unknown>,
-  | 'keyboardDismissMode'
-  | 'automaticallyAdjustKeyboardInsets'
-  | 'CellRendererComponent'
-  | 'drawDistance'
-  | 'overrideProps'
-> = {
-  keyboardDismissMode: 'on-drag',
-  automaticallyAdjustKeyboardInsets: true,
-};
+  'CellRendererComponent' | 'drawDistance' | 'overrideProps'
+> = {};

@@ -6,17 +6,18 @@ import type { Article, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { MotionView } from '../platform/motion';
+import { ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
-import { GUTTER, MOTION_MS } from '../theme/tokens';
+import { GUTTER } from '../theme/tokens';
 import { ArticleRow } from './ArticleRow';
 
 /** On a narrower screen, a range beside the title would leave the title a few characters a line. */
 const RANGE_BESIDE_FROM = 350;
 const TURNING: object = {
   transitionProperty: 'transform',
-  transitionDuration: `${MOTION_MS}ms`,
+  transitionDuration: `${ROW_MOTION_MS}ms`,
 };
 
 function useIndent(depth: number): number {

@@ -46,13 +46,18 @@ export function ContentsScreen({
           style={styles.about}
         />
       </BackHeader>
-      <TreeList key={tree.arrivals} tree={tree} marked={marked}>
-        <TreeHeader
-          law={law}
-          isAllExpanded={tree.isAllExpanded}
-          onToggleAll={tree.toggleAll}
-        />
-      </TreeList>
+      <TreeList
+        tree={tree}
+        marked={marked}
+        header={
+          <TreeHeader
+            law={law}
+            isAllExpanded={tree.isAllExpanded}
+            wasAllToggled={tree.wasAllToggled}
+            onToggleAll={tree.toggleAll}
+          />
+        }
+      />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
+import { moveFocus } from '../../components/platform/moveFocus';
 import { GUTTER } from '../../components/theme/tokens';
 import { useProgress, useScrollPlace } from '../../store';
 import type { Law } from '../../utils/statute/entities';
@@ -14,6 +16,7 @@ import { JumpField } from './JumpField';
 interface TreeHeaderProps {
   law: Law;
   isAllExpanded: boolean;
+  wasAllToggled: boolean;
   onToggleAll(): void;
 }
 
@@ -21,6 +24,7 @@ interface TreeHeaderProps {
 export function TreeHeader({
   law,
   isAllExpanded,
+  wasAllToggled,
   onToggleAll,
 }: TreeHeaderProps): ReactElement {
   const open = useOpen();
@@ -29,6 +33,13 @@ export function TreeHeader({
     useProgress(law.id, isFocused),
     useScrollPlace(law.id, isFocused),
   );
+
+  // Expanding all moves the tree to a new list, whose button takes over the focus.
+  const toggler = useRef<View>(null);
+  useEffect(() => {
+    if (wasAllToggled && toggler.current) moveFocus(toggler.current);
+  }, [wasAllToggled]);
+
   return (
     <>
       <JumpField law={law} onJump={open.reader} />
@@ -49,6 +60,7 @@ export function TreeHeader({
       )}
       <SectionHeader title={ui.contents.heading}>
         <Button
+          ref={toggler}
           look="plain"
           title={
             isAllExpanded ? ui.contents.collapseAll : ui.contents.expandAll

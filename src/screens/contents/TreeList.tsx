@@ -1,79 +1,52 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { Fragment, useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { List } from '../../components/List';
-import { Reveal } from '../../components/Reveal';
-import {
-  LeafRow,
-  NodeRow,
-  PinnedHeading,
-} from '../../components/rows/TreeRows';
-import { useTheme } from '../../components/theme/Theme';
-import { useFavoriteIds, useLibrary } from '../../store';
-import { articleIdOf } from '../../utils/statute/library';
+import { LeafRow, NodeRow } from '../../components/rows/TreeRows';
+import { useFavoriteIds } from '../../store';
 import type { Article, TocNode } from '../../utils/statute/entities';
+import { articleIdOf } from '../../utils/statute/library';
 import { useOpen } from '../navigation/useOpen';
 import type { TreeRow } from './contentsTree';
-import { END, land, makeRoomUnder, nodeScrolledPast } from './treeScrolling';
-import type { ListedRow } from './treeScrolling';
+import { PlainTree } from './PlainTree';
+import { RecycledTree } from './RecycledTree';
+import type { TreeScroller } from './treeView';
 import type { Tree } from './useTree';
 
-/** About as many rows as a phone shows at the usual text size. */
-const SCREENFUL = 13;
-
-/** Children are grouped under their node, so that they slide in as one. */
-function branch(
-  rows: TreeRow[],
-  parentId: string | null,
-  toggledId: string | undefined,
-  draw: (row: TreeRow) => ReactElement,
-): ReactElement | null {
-  const children = rows.filter(row => row.parentId === parentId);
-  if (children.length === 0) return null;
-  return (
-    <Reveal from={parentId === toggledId ? 'above' : undefined}>
-      {children.map(row => (
-        <Fragment key={row.key}>
-          {draw(row)}
-          {branch(rows, row.key, toggledId, draw)}
-        </Fragment>
-      ))}
-    </Reveal>
-  );
-}
+/** The share of the list's height that an opened node's children get at least. */
+const CHILDREN_SHARE = 0.25;
 
 interface TreeListProps {
   tree: Tree;
   marked?: Article;
-  /** Shown above the first row. */
-  children: ReactNode;
+  header: ReactElement;
 }
 
-/** The tree as one arrival finds it. A new list for each has no earlier measurements to mislead it. */
 export function TreeList({
-  tree: { rows, arrival, expanded, toggledId, toggle },
+  tree,
   marked,
-  children,
+  header,
 }: TreeListProps): ReactElement {
-  const library = useLibrary();
+  const { arrival, expanded, toggledId, toggle } = tree;
   const open = useOpen();
   const favoriteIds = useFavoriteIds(useIsFocused());
-  const { fontScale } = useTheme();
   const animated = !useReducedMotion();
   const frame = useRef<View>(null);
-  const list = useRef<FlashListRef<ListedRow>>(null);
-  const isFromTop = arrival.nodeId === undefined;
-  const [pinnedId, setPinnedId] = useState<string | null>(null);
+  const scroller = useRef<TreeScroller>(null);
 
+  const makeRoomUnder = (row: View): void =>
+    frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
+      row.measureInWindow((_rowX, top, _rowWidth, height) => {
+        const room = frameTop + frameHeight - (top + height);
+        const lacking = frameHeight * CHILDREN_SHARE - room;
+        if (lacking > 0) scroller.current?.scrollBy(lacking, animated);
+      }),
+    );
   const onToggle = (node: TocNode, opening: View | null): void => {
     toggle(node.id);
-    requestAnimationFrame(() => {
-      if (opening && frame.current && list.current)
-        makeRoomUnder(opening, frame.current, list.current, animated);
-    });
+    // The list can scroll that far only once it holds the children.
+    if (opening) requestAnimationFrame(() => makeRoomUnder(opening));
   };
   const onRead = ({ id, lawId, firstArticleNo }: TocNode): void =>
     open.scroll({ articleId: articleIdOf(lawId, firstArticleNo), nodeId: id });
@@ -99,36 +72,16 @@ export function TreeList({
       />
     );
 
-  // FlashList lays its rows out in several passes. Seen from the top, the first screenful needs only one, as plain views.
-  const plainCount = isFromTop ? Math.ceil(SCREENFUL / fontScale) : 0;
-  const plain = rows.slice(0, plainCount);
-
+  const TreeView = tree.isRecycled ? RecycledTree : PlainTree;
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      {pinnedId !== null && <PinnedHeading path={library.pathTo(pinnedId)} />}
-      <List
-        ref={list}
-        testID="contents"
-        ListHeaderComponent={
-          <>
-            {children}
-            {branch(plain, null, toggledId, draw)}
-          </>
-        }
-        data={[...rows.slice(plainCount), END]}
-        renderItem={({ item }) =>
-          item.kind === 'end' ? null : (
-            <Reveal from={item.parentId === toggledId ? 'above' : undefined}>
-              {draw(item)}
-            </Reveal>
-          )
-        }
-        onLoad={() => list.current && land(list.current, arrival, fontScale)}
-        // Only after a landing are there rows above whose height is a guess.
-        maintainVisibleContentPosition={{ disabled: isFromTop }}
-        onScroll={() =>
-          setPinnedId(list.current && nodeScrolledPast(list.current))
-        }
+      <TreeView
+        // An earlier arrival's measurements would mislead the landing.
+        key={tree.arrivals}
+        ref={scroller}
+        tree={tree}
+        header={header}
+        draw={draw}
       />
     </View>
   );

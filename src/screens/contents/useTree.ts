@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLibrary } from '../../store';
-import type { Article } from '../../utils/statute/entities';
+import type { Article, TocNode } from '../../utils/statute/entities';
 import type { StackParams } from '../navigation/routes';
 import { visibleRows } from './contentsTree';
 import type { TreeRow } from './contentsTree';
@@ -14,6 +14,9 @@ interface TreeState {
   expanded: ReadonlySet<string>;
   /** The node that the user last pressed; it and its children animate. */
   toggledId?: string;
+  wasAllToggled: boolean;
+  /** The tree has opened at a node or been expanded whole, so its rows are too many to draw from the top. */
+  isRecycled: boolean;
 }
 
 export interface Tree extends TreeState {
@@ -23,10 +26,14 @@ export interface Tree extends TreeState {
   toggleAll(): void;
 }
 
+function useNodes(lawId: string): TocNode[] {
+  return useLibrary().tocNodes.filter(node => node.lawId === lawId);
+}
+
 /** Each arrival, a new `params` object, opens the way to its node and to the marked article. */
 export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
   const library = useLibrary();
-  const nodes = library.tocNodes.filter(node => node.lawId === arrival.lawId);
+  const nodes = useNodes(arrival.lawId);
 
   const arrive = (before?: TreeState): TreeState => {
     const sought = [arrival.nodeId, marked?.tocNodeId]
@@ -36,6 +43,8 @@ export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
       arrival,
       arrivals: (before?.arrivals ?? 0) + 1,
       expanded: new Set([...(before?.expanded ?? []), ...sought]),
+      wasAllToggled: false,
+      isRecycled: before?.isRecycled || arrival.nodeId !== undefined,
     };
   };
   const [state, setState] = useState<TreeState>(arrive);
@@ -54,6 +63,8 @@ export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
       ...before,
       expanded: new Set(isAllExpanded ? [] : nodes.map(node => node.id)),
       toggledId: undefined,
+      wasAllToggled: true,
+      isRecycled: true,
     }));
 
   const rows = visibleRows(library, nodes, state.expanded);
