@@ -168,6 +168,20 @@ for (const scale of [1, 3.5]) {
   });
 }
 
+test('rows opened by hand are all there as the list scrolls', async ({
+  app,
+}) => {
+  await app.launch('/laws/company');
+  await app.press(/^第二章/);
+  await app.press(/^第一章/);
+  const list = app.shown('contents');
+  await expect(async () => {
+    await app.swipe([200, 700], [200, 200]);
+    await expect(app.control(/^第十五章/)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await expect(list.getByRole('button', { name: /级$/ })).toHaveCount(15 + 41);
+});
+
 test('expanding a row with room under it moves nothing', async ({ app }) => {
   await app.launch('/laws/company');
   await app.press(/^第二章/);

@@ -45,7 +45,7 @@ export async function jumpTo(text: string) {
 
 /** From the Library. */
 export async function openArticle(shortTitle: string, number: number) {
-  await press(new RegExp(`^${shortTitle}`));
+  await press(new RegExp(`^${shortTitle}，`));
   await jumpTo(String(number));
 }
 

@@ -9,7 +9,12 @@ import { ArticleRow } from '../components/rows/ArticleRow';
 import { LawRow } from '../components/rows/LawRow';
 import { themedStyles } from '../components/theme/Theme';
 import { GUTTER, RADIUS } from '../components/theme/tokens';
-import { useLatestProgress, useLatestScrollPlace, useLibrary } from '../store';
+import {
+  useLatestProgress,
+  useLatestScrollPlace,
+  useLibrary,
+  useOfflineCopy,
+} from '../store';
 import { ui } from '../utils/wording/ui';
 import { DisclaimerSheet } from './DisclaimerSheet';
 import { useOpen } from './navigation/useOpen';
@@ -51,6 +56,7 @@ export function LibraryScreen(): ReactElement {
   useScrollToTop(page);
   const styles = useStyles();
   const { laws, meta } = useLibrary();
+  const offline = ui.library.offlineCopy[useOfflineCopy()];
   const [showsDisclaimer, setShowsDisclaimer] = useState(false);
   const closeDisclaimer = (): void => setShowsDisclaimer(false);
   return (
@@ -59,7 +65,7 @@ export function LibraryScreen(): ReactElement {
         <TabHeader title={ui.tabs.library} />
         <View style={styles.content}>
           <AppText tone="muted">
-            {ui.library.summary(laws.length, meta.totalArticles)}
+            {ui.library.summary(laws.length, meta.totalArticles, offline)}
           </AppText>
           <ContinueCard />
           <View style={styles.card}>

@@ -14,8 +14,6 @@ import { basePath, mirrored } from './addressBar';
 import { TABS } from './routes';
 import type { StackRoute, Tab } from './routes';
 
-export type { StackRoute };
-
 function stateOf(
   tab: Tab,
   ...routes: StackRoute[]

@@ -1,7 +1,13 @@
 export const libraryWords = {
   library: {
-    summary: (laws: number, articles: number): string =>
-      `${laws} 部法律 · ${articles} 条 · 全部离线可读`,
+    summary: (laws: number, articles: number, offline: string): string =>
+      `${laws} 部法律 · ${articles} 条 · ${offline}`,
+    offlineCopy: {
+      complete: '全部离线可读',
+      saving: '正在保存离线副本…',
+      retrying: '离线副本未存全，将自动重试',
+      unavailable: '此处需联网使用',
+    },
     lawFacts: (articles: number, version: string): string =>
       `${articles} 条 · ${version}`,
     continueReading: '继续阅读',
