@@ -42,7 +42,7 @@ test('is one view and three texts, and speaks its label first', () => {
     'Text',
   ]);
   expect(screen.getByRole('button')).toHaveAccessibleName(
-    /^第一条，灯笼的颜色，当前条文，某/,
+    /^第一条，当前条文，灯笼的颜色，某/,
   );
 });
 

@@ -3,9 +3,7 @@ import { excerpt } from '../../utils/format';
 import { findHighlights, makeSnippet } from '../../utils/highlight';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Article } from '../../utils/statute/entities';
-import { useTheme } from '../theme/Theme';
-import { GUTTER, TOUCH_TARGET } from '../theme/tokens';
-import { EntryRow, SNIPPET_SIZE } from './EntryRow';
+import { EntryRow, useLineLength } from './EntryRow';
 import type { EntryRowProps } from './EntryRow';
 
 /** Fewer say nothing, so at large sizes a line of the snippet wraps. */
@@ -19,8 +17,6 @@ interface ArticleRowProps extends Omit<EntryRowProps, 'title' | 'snippet'> {
   terms?: readonly string[];
   /** The snippet starts at the first of these paragraphs and items. */
   parts?: readonly number[];
-  /** How much narrower than the screen's column the row is, as in a card. */
-  inset?: number;
 }
 
 export function ArticleRow({
@@ -28,19 +24,9 @@ export function ArticleRow({
   lines = 2,
   terms,
   parts,
-  inset = 0,
   ...row
 }: ArticleRowProps): ReactElement {
-  const { columnWidth, fontScale } = useTheme();
-  const width =
-    columnWidth -
-    inset -
-    (row.indent ?? GUTTER) -
-    (row.accessory ? TOUCH_TARGET : GUTTER);
-  const perLine = Math.max(
-    FEWEST_PER_LINE,
-    Math.floor(width / (SNIPPET_SIZE * fontScale)),
-  );
+  const perLine = Math.max(FEWEST_PER_LINE, useLineLength(row));
   // Each line leaves room for an ellipsis, or for a character that punctuation pulls down.
   const length = lines * (perLine - 1);
   const { caption } = article;

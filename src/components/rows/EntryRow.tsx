@@ -7,10 +7,10 @@ import { AppText } from '../AppText';
 import { MarkedWords } from '../article/MarkedWords';
 import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
-import { themedStyles } from '../theme/Theme';
-import { fonts, GUTTER } from '../theme/tokens';
+import { themedStyles, useTheme } from '../theme/Theme';
+import { fonts, GUTTER, TOUCH_TARGET } from '../theme/tokens';
 
-export const SNIPPET_SIZE = 14;
+const SNIPPET_SIZE = 14;
 
 type Words = MarkedText | string;
 
@@ -30,6 +30,8 @@ export interface EntryRowProps {
   isCurrent?: boolean;
   /** From the row's edge to its words. */
   indent?: number;
+  /** How much narrower than the screen's column the row is, as in a card. */
+  inset?: number;
   onPress(): void;
   /** A control of its own at the far end. */
   accessory?: ReactNode;
@@ -41,6 +43,18 @@ function plain(words?: Words): string | undefined {
 
 function marked(words: Words): ReactNode {
   return typeof words === 'object' ? <MarkedWords {...words} /> : words;
+}
+
+/** How many characters of the snippet's size fit on a line of the row. */
+export function useLineLength({
+  inset = 0,
+  indent = GUTTER,
+  accessory,
+}: Pick<EntryRowProps, 'inset' | 'indent' | 'accessory'>): number {
+  const { columnWidth, fontScale } = useTheme();
+  const width =
+    columnWidth - inset - indent - (accessory ? TOUCH_TARGET : GUTTER);
+  return Math.floor(width / (SNIPPET_SIZE * fontScale));
 }
 
 /** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
@@ -55,18 +69,23 @@ export function EntryRow({
   isFavorite,
   isCurrent,
   indent,
+  inset,
   onPress,
   accessory,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
+  const lineLength = useLineLength({ inset, indent, accessory });
+  // A context that does not fit beside the title moves down whole.
+  const gap =
+    [label, plain(title), context].join(' ').length > lineLength ? '\n' : '  ';
   const frame = [styles.frame, isCurrent && styles.current];
   const entry = (
     <Tappable
       label={spoken(
         overline,
         label,
-        plain(title),
         isCurrent && ui.reader.current,
+        plain(title),
         isFavorite && ui.reader.isFavorite,
         context,
         plain(snippet),
@@ -88,7 +107,7 @@ export function EntryRow({
         {marked(title)}
         {isFavorite && <Text style={styles.aside}> ★</Text>}
         {context !== undefined && (
-          <Text style={styles.aside}>{`  ${context}`}</Text>
+          <Text style={styles.aside}>{gap + context}</Text>
         )}
         {snippet !== undefined && (
           <Text style={styles.snippet}>
