@@ -1,9 +1,9 @@
 import {
   findRuns,
-  type CitedArticles,
+  type Cited,
   type Run,
 } from '../../src/services/citations/grammar';
-import { Page } from '../../src/services/citations/page';
+import { Page } from '../../src/utils/page';
 import {
   resolvePath,
   resolvePinpoints,
@@ -46,7 +46,7 @@ function linkArticles(
   library: Library,
   article: Article,
   law: Law,
-  cited: CitedArticles,
+  cited: Cited,
 ): Reference {
   const { start, end, first, last, pinpoints, isInserted } = cited;
   const targets = Array.from({ length: last - first + 1 }, (_, index) => {
@@ -75,7 +75,9 @@ function linkHeadings(
     .pathTo(article.tocNodeId)
     .find(node => node.level === level);
   return toPaths(run.headings).map(path => {
-    const [node, another] = resolvePath(library, [law], path, scope);
+    const [node, another] = resolvePath(library, path, scope).filter(
+      ({ lawId }) => lawId === law.id,
+    );
     if (!node || another || (level && !scope)) throw unresolved(article, path);
     return { start: path.start, end: path.end, nodeId: node.id };
   });

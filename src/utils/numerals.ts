@@ -17,6 +17,8 @@ const VARIANTS = new Map([
   }),
 ]);
 
+const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+
 export const CHINESE_NUMERAL_CHARS = [
   DIGITS,
   ...UNITS,
@@ -55,12 +57,11 @@ function parseWithUnits(chars: string[]): number | null {
 /** Reads half-width digits or Chinese numerals; null when the text is no well-formed numeral. */
 export function parseNumeral(text: string): number | null {
   if (text === '') return null;
-  const chars = text
-    .split('')
-    .flatMap(char => (VARIANTS.get(char) ?? char).split(''));
-  return chars.some(char => UNITS.includes(char))
-    ? parseWithUnits(chars)
-    : parsePositional(chars);
+  if (/^\d+$/.test(text)) return Number(text);
+  const plain = text.replace(VARIANT, char => VARIANTS.get(char) ?? char);
+  return /[十百千]/.test(plain)
+    ? parseWithUnits(plain.split(''))
+    : parsePositional(plain.split(''));
 }
 
 /** Spells 1 to 9,999 as statutes do: 十二, 一百一十, 一千零七十七. */

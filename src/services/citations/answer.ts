@@ -1,22 +1,18 @@
 // Turns attributed citations into hits, headings, earlier articles and notices.
-import type {
-  EarlierCitation,
-  EarlierLaw,
-} from '../../utils/statute/earlierLaws';
+import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Article, Law, TocNode } from '../../utils/statute/entities';
 import { articleIdOf, type Library } from '../../utils/statute/library';
-import type { DirectHit } from '../../utils/searchTypes';
+import type { Page } from '../../utils/page';
+import type { DirectHit, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import type { Citation } from './attribution';
-import type { CitedArticles, Pinpoint } from './grammar';
-import { Notices } from './notices';
-import { lettersOf, type Page } from './page';
+import { lastOf, type Cited, type Pinpoint } from './grammar';
 import { Ranges, resolvePath, resolvePinpoints, toPaths } from './resolve';
 import {
   amendedSince,
   earlierLaw,
   heldLaw,
-  type KnownSource,
+  lawsOf,
   type Source,
 } from './source';
 import { trueAuthorOf, type FindText } from './wording';
@@ -25,189 +21,152 @@ import { trueAuthorOf, type FindText } from './wording';
 export class Answer {
   readonly contents = new Set<TocNode>();
   readonly earlier = new Map<string, EarlierCitation>();
-  readonly notices: Notices;
-  private readonly found = new Map<
-    Article,
-    { pinpoints: Pinpoint[]; notice?: string }
-  >();
+  private readonly found = new Map<Article, Pinpoint[]>();
+  private readonly quoted = new Map<Article, string>();
   private readonly ranges = new Ranges();
+  private readonly told = new Map<string, SearchNotice>();
+  /** What was cited in vain. Each list makes one notice. */
+  private readonly unheld: Source[] = [];
+  private readonly unnamed: string[] = [];
+  private readonly absent: string[] = [];
+  private isAbsentByFilter = false;
 
   constructor(
     private readonly library: Library,
     private readonly page: Page,
-    private readonly lawFilter: string | null,
-    private readonly findText?: FindText,
-  ) {
-    this.notices = new Notices(library);
-  }
+    readonly shows: (lawId: string) => boolean,
+  ) {}
 
   add(citation: Citation): void {
-    const { source, run } = citation;
-    const laws = this.lawsOf(source);
-    const earlier =
-      source.kind === 'known' && run.articles.length > 0 && earlierLaw(source);
-    if (earlier)
-      run.articles.forEach(cited => this.addEarlier(earlier, source, cited));
-    if (laws.length > 0) {
-      run.articles.forEach(cited => this.addArticles(laws, source, cited));
+    const { source, articles, start, end } = citation;
+    const laws = lawsOf(source, this.library.laws);
+    if (laws.length > 0 || (articles.length > 0 && earlierLaw(source))) {
+      articles.forEach(cited => this.addArticles(laws, source, cited));
       this.addHeadings(laws, citation);
-    } else if (!earlier)
-      this.notices.addUnheld(source, this.page.after(run.start, run.end));
-    this.addQuoted(citation);
+    } else if (source.kind !== 'unnamed') this.addUnheld(source);
+    else this.unnamed.push(this.page.after(start, end));
+  }
+
+  addUnheld(source: Source): void {
+    const { law, name = '', isRepealed, earlier } = source;
+    const by =
+      law && this.library.articleByNumber(law.id, law.repealingArticleNo ?? 0);
+    if (!law) this.unheld.push(source);
+    else if (isRepealed && by) {
+      const message = wording.repealed(name, law, by.label, earlier);
+      this.tell(message, { kind: 'openArticle', articleId: by.id });
+    } else this.tell(wording.otherVersion(law));
+  }
+
+  /** Adds the article that a citation quotes, where it cites another. */
+  addQuoted({ source, articles, quotation }: Citation, find: FindText): void {
+    const cited = lastOf(articles);
+    if (!cited || source.kind === 'paper') return;
+    const author = trueAuthorOf(
+      quotation,
+      source,
+      cited.last,
+      this.library,
+      find,
+    );
+    if (!author || this.found.has(author)) return;
+    const written = (source.name ?? '') + this.written(cited);
+    const law = this.library.lawOf(author);
+    this.found.set(author, []);
+    this.quoted.set(author, wording.quoted(written, law, author.label));
+  }
+
+  tell(message: string, action?: SearchNotice['action']): void {
+    this.told.set(message, action ? { message, action } : { message });
   }
 
   hits(isShown: boolean): DirectHit[] {
-    return [...this.found]
-      .filter(([article]) => this.shows(article.lawId) === isShown)
-      .map(([article, hit]) => {
-        const { parts, missing } = resolvePinpoints(article, hit.pinpoints);
-        const notice =
-          missing.length > 0
-            ? wording.noSuchPart(
-                this.library.lawOf(article),
-                article.label,
-                missing,
-              )
-            : hit.notice;
-        return notice
-          ? { articleId: article.id, parts, notice }
-          : { articleId: article.id, parts };
-      });
+    const hits: DirectHit[] = [];
+    this.found.forEach((pinpoints, article) => {
+      const { id: articleId, lawId, label } = article;
+      if (this.shows(lawId) !== isShown) return;
+      const { parts, missing } = resolvePinpoints(article, pinpoints);
+      const notice = missing[0]
+        ? wording.noSuchPart(this.library.lawOf(article), label, missing)
+        : this.quoted.get(article);
+      hits.push(notice ? { articleId, parts, notice } : { articleId, parts });
+    });
+    return hits;
   }
 
-  shows(lawId: string): boolean {
-    return this.lawFilter === null || this.lawFilter === lawId;
+  /** Among hits, the notice of absent numbers says which they are. */
+  notices(hits: DirectHit[]): SearchNotice[] {
+    const { unheld, unnamed, absent } = this;
+    const ofHits = hits.flatMap(({ notice }) => notice ?? []);
+    if (ofHits[0]) this.tell(wording.together(ofHits));
+    if (unheld[0]) this.tell(wording.notHeld(unheld.map(({ name }) => name)));
+    if (unnamed[0]) this.tell(wording.unknownLaw(unnamed));
+    const message = wording.noSuchArticles(hits[0] ? absent : []);
+    if (this.isAbsentByFilter) this.tell(message, { kind: 'clearFilter' });
+    else if (absent[0]) this.tell(message);
+    return [...this.told.values()];
   }
 
-  private lawsOf(source: Source): readonly Law[] {
-    if (source.kind === 'any') return source.laws ?? this.library.laws;
-    const law = heldLaw(source);
-    return law ? [law] : [];
+  private written({ start, end }: Cited): string {
+    return this.page.after(start, end);
   }
 
-  private addArticles(
-    laws: readonly Law[],
-    source: Source,
-    cited: CitedArticles,
-  ): void {
-    const having = laws.filter(
-      law =>
-        !cited.isInserted && cited.last > 0 && cited.first <= law.articleCount,
-    );
-    for (const law of having) {
-      for (const number of this.ranges.unseen(
-        law.id,
-        cited,
-        law.articleCount,
-      )) {
-        const article = this.library.articleByNumber(law.id, number);
-        if (article) this.found.set(article, { pinpoints: [] });
+  private addArticles(laws: Law[], source: Source, cited: Cited): void {
+    const { first, last, pinpoints } = cited;
+    const isNumber = !cited.isInserted && last > 0;
+    const having = laws.filter(law => isNumber && first <= law.articleCount);
+    for (const { id, articleCount } of having) {
+      for (const number of this.ranges.unseen(id, cited, articleCount)) {
+        const article = this.library.articleByNumber(id, number);
+        if (article) this.found.set(article, []);
       }
-      const last = this.library.articleByNumber(law.id, cited.last);
-      const hit = last && this.found.get(last);
-      cited.pinpoints.forEach(pinpoint => hit?.pinpoints.push(pinpoint));
+      const article = this.library.articleByNumber(id, last);
+      if (article) pinpoints.forEach(it => this.found.get(article)?.push(it));
     }
-    const named = heldLaw(source);
-    if (!having.some(law => named || this.shows(law.id))) {
-      const written =
-        (named?.shortTitle ?? '') + this.page.after(cited.start, cited.end);
-      this.notices.addAbsent(written, having.length > 0);
-    }
+    if (isNumber) this.addEarlier(source, cited);
+    const hasCard = isNumber && laws.length === 0;
+    if (hasCard || having.some(law => source.law || this.shows(law.id))) return;
+    this.absent.push((source.name?.slice(1, -1) ?? '') + this.written(cited));
+    this.isAbsentByFilter ||= having.length > 0;
   }
 
-  private addEarlier(
-    law: EarlierLaw,
-    source: KnownSource,
-    cited: CitedArticles,
-  ): void {
+  private addEarlier(source: Source, cited: Cited): void {
+    const law = earlierLaw(source);
+    if (!law) return;
+    const { first, last } = cited;
     const isAssumed = !!heldLaw(source);
-    if (cited.isInserted)
-      return isAssumed
-        ? undefined
-        : this.notices.addAbsent(
-            law.shortTitle + this.page.after(cited.start, cited.end),
-            false,
-          );
     const numbers = this.ranges.unseen(
-      `${law.id} ${isAssumed}`,
+      law.id + isAssumed,
       cited,
       law.articleCount,
     );
-    // The card says that the law never had such a number.
-    if (!isAssumed && (cited.first > law.articleCount || cited.last === 0))
-      numbers.push(cited.first);
+    // Its card says that the law never had such a number.
+    if (!isAssumed && first > law.articleCount) numbers.push(first);
     for (const number of numbers) {
       const id = articleIdOf(law.id, number);
-      if (!isAssumed || !this.earlier.has(id))
-        this.earlier.set(id, { law, number, isAssumed });
+      if (isAssumed && this.earlier.has(id)) continue;
+      this.earlier.set(id, { law, number, isAssumed });
     }
-    amendedSince(law, source.version)
-      .filter(number => cited.first <= number && number <= cited.last)
-      .forEach(number => this.notices.add(wording.amendedSince(law, number)));
+    for (const number of amendedSince(law, source.version?.year))
+      if (first <= number && number <= last)
+        this.tell(wording.amended(law, number));
   }
 
-  private addHeadings(laws: readonly Law[], citation: Citation): void {
-    const { source, run } = citation;
-    const part = source.kind === 'known' ? source.part : undefined;
-    for (const path of toPaths(run.headings)) {
-      const nodes = resolvePath(
-        this.library,
-        laws,
-        path,
-        path.steps[0]?.level === 'part' ? undefined : part,
+  private addHeadings(laws: Law[], citation: Citation): void {
+    const { source, headings } = citation;
+    for (const path of toPaths(headings)) {
+      const scope = path.steps[0]?.unit === 'part' ? undefined : source.part;
+      const nodes = resolvePath(this.library, path, scope).filter(node =>
+        laws.some(law => law.id === node.lawId),
       );
-      // 第一节 夫妻关系 is the one section of that name.
-      const named = nodes.filter(node => this.endOfName(node, path.end));
-      (named.length > 0 ? named : nodes).forEach(node =>
-        this.contents.add(node),
+      // 第一节 夫妻关系 is the section of that name, and the name is part of the citation.
+      const named = nodes.filter(node =>
+        this.page.hasWord(node.name, path.end),
       );
-      if (named[0])
-        citation.end = Math.max(
-          citation.end,
-          this.endOfName(named[0], path.end),
-        );
-      if (
-        !nodes.some(node => source.kind === 'known' || this.shows(node.lawId))
-      )
-        this.notices.add(wording.noSuchHeading);
+      (named[0] ? named : nodes).forEach(node => this.contents.add(node));
+      citation.end = path.end + (named[0]?.name.length ?? 0);
+      if (!nodes.some(node => source.law || this.shows(node.lawId)))
+        this.tell(wording.noSuchHeading);
     }
-  }
-
-  /** Where a heading's name ends, if it stands whole at this offset; else 0. */
-  private endOfName({ name }: TocNode, at: number): number {
-    const { page } = this;
-    const end = at + name.length;
-    if (!page.text.startsWith(name, at)) return 0;
-    return page.hasGap(end) || lettersOf(page.text.charAt(end)) === ''
-      ? end
-      : 0;
-  }
-
-  /** Adds the article that a citation quotes, where that is another than it cites. An earlier law's card does this better. */
-  private addQuoted({ source, run, quotation }: Citation): void {
-    const { library, findText } = this;
-    const law = heldLaw(source);
-    const last = run.articles[run.articles.length - 1];
-    if (
-      !findText ||
-      !last ||
-      source.kind === 'paper' ||
-      (source.kind === 'known' && !law)
-    )
-      return;
-    const cited = law && library.articleByNumber(law.id, last.last);
-    const author = trueAuthorOf(quotation, cited, library, findText);
-    if (!author || this.found.has(author)) return;
-    const name = law
-      ? `《${law.shortTitle}》`
-      : source.kind === 'other'
-        ? source.name
-        : '';
-    const notice = wording.quoted(
-      name + this.page.after(last.start, last.end),
-      library.lawOf(author),
-      author.label,
-    );
-    this.found.set(author, { pinpoints: [], notice });
   }
 }

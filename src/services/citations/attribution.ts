@@ -1,256 +1,212 @@
 // One pass over a text's names and numbers, which decides whose each number is. docs/citations.md states its rules.
-import type { Article, Span } from '../../utils/statute/entities';
-import type { Library } from '../../utils/statute/library';
-import { findRuns, type Run } from './grammar';
+import type { Article } from '../../utils/statute/entities';
+import type { Page } from '../../utils/page';
+import { findRuns, lastOf, type Run } from './grammar';
 import type { LawNames } from './lawNames';
-import type { Mention } from './mentions';
-import { lettersOf, type Page } from './page';
+import { guessed, Mentions, noted, type Mention } from './mentions';
 import { Scopes } from './scopes';
-import { Setting } from './setting';
-import { dated, heldLaw, type Source } from './source';
-import type { Version } from './versions';
-import { authorOf, isAbout, likeness } from './wording';
+import { Setting, type Landmark } from './setting';
+import { heldLaw, lawsOf, titled, type Source } from './source';
+import { qualifiersEnding, versionOf } from './versions';
+import { BEFORE_A_TITLE } from './vocabulary';
+import { authorOf, isAbout } from './wording';
 
-/** Its span takes in the words of a title or a heading that stand before the run. */
-export interface Citation extends Span {
-  run: Run;
+export interface Citation extends Run {
   source: Source;
   /** The words that the text gives as the cited wording. */
   quotation: string;
 }
 
-/** Between the old number of an article and its new one, or the reverse. */
+const UNNAMED: Source = { kind: 'unnamed' };
+const POINTER =
+  /(?:[该此]|(?:^|[^合])同|[上前]述|这部|(?:^|[^基根日成资文版])本)法典?$/;
+/** Laws provide; only papers agree. */
+const AGREES = /^(?:[中的也还]|明确)*(?:约定(?!不明|财产|解除)|载明)/;
+/** Between an article's old number and its new one, or the reverse. */
 const RENUMBERED =
   /^(?:\([^()]*|,?(?:现|即|对应|相当于|.{0,3}[改变]为)[^,;。]*)$/;
-/** With this likeness, a provision's words may retell the article's. */
-const RETOLD = 0.4;
+/** Fewer characters could be any article's. */
+const SHORTEST_QUOTATION = 6;
 
-class Pass {
+export class Attribution {
+  readonly mentions: Mentions;
   readonly citations: Citation[] = [];
   private readonly scopes: Scopes;
-  /** The name or citation read last. */
-  private last: { end: number; kind?: 'name' | 'heading' | 'article' } = {
-    end: 0,
-  };
+  private last: Landmark = { end: 0 };
   /** The document, none of ours, whose provisions are being pasted one after another. */
   private pasted?: Source;
 
+  /** Where a number is expected, as in the jump field, any that opens the text is an article's. */
   constructor(
     private readonly page: Page,
-    private readonly library: Library,
     private readonly names: LawNames,
+    private readonly expectsNumber = false,
   ) {
     this.scopes = new Scopes(page);
+    this.mentions = new Mentions(page, names);
+    const runs = findRuns(page).filter(run => run.form !== 'previous');
+    let upcoming = 0;
+    runs.forEach((run, index) => {
+      let name = this.mentions.all[upcoming];
+      while (name && name.start <= run.start) {
+        this.scopes.mention(name);
+        this.last = { end: name.end, kind: 'name' };
+        name = this.mentions.all[++upcoming];
+      }
+      const next = runs[index + 1];
+      const toNext = name && next && page.after(name.end, next.start);
+      const isFree = toNext === undefined || /[\w一-鿿、;。]/.test(toNext);
+      if (run.start >= this.last.end) this.read(run, isFree ? name : undefined);
+    });
   }
 
-  readName(mention: Mention): void {
-    this.scopes.mention({ ...mention, source: { ...mention.source } });
-    this.last = { end: mention.end, kind: 'name' };
-  }
-
-  /** `nextName` is the name after the run, if that has no number of its own. */
-  readRun(run: Run, isExpected: boolean, nextName?: Mention): void {
-    if (run.start < this.last.end) return;
+  /** `nextName` is the name after the run, if it has no number of its own. */
+  private read(run: Run, nextName?: Mention): void {
     this.scopes.advanceTo(run.start);
-    const setting = new Setting(this.page, run, this.last, this.names);
-    const owner = setting.ownerAfter(nextName, this.scopes.current);
-    if (!isExpected && !this.isCitation(setting, owner && nextName)) return;
-
-    const before = this.sourceOf(setting);
-    const source = dated(
-      owner && before.kind !== 'unnamed' ? owner : before,
-      setting.versionAfter,
-    );
-    if (owner) this.claimBare(source);
+    const at = new Setting(this.page, run, this.last, this.names);
+    if (!this.cites(at, nextName)) return;
+    let source = this.sourceOf(at);
+    const isOwned = nextName && at.isTiedTo(nextName, source.kind === 'any');
+    source = noted(isOwned ? nextName.source : source, at.notes);
+    source = this.amongOthers(source, !!isOwned);
     this.dateRenumbered(run, source);
-    if (setting.opensSentence) {
-      this.pasted =
-        setting.leadsProvision && !heldLaw(source) ? source : undefined;
-    }
-    this.add(setting, source);
+    if (at.opensSentence)
+      this.pasted = at.isLabel && !heldLaw(source) ? source : undefined;
+    this.record(at, source);
   }
 
-  private isCitation(setting: Setting, nameAfter?: Mention): boolean {
-    const { current } = this.scopes;
-    return (
-      setting.plainlyCites(nameAfter) ||
-      (setting.mayCite(!!heldLaw(current)) &&
-        this.articlesAbout(setting.run, current, setting.topic).length > 0)
-    );
+  private record(
+    { run, lead, followsName, quotation }: Setting,
+    source: Source,
+  ): void {
+    const kind = run.headings.length > 0 ? 'heading' : 'article';
+    const isTitled =
+      source !== this.scopes.current && !POINTER.test(lead) && guessed(lead);
+    if (isTitled) run.start -= lead.replace(BEFORE_A_TITLE, '').length;
+    // Headings before a heading are its path. Before an article, they only say where it stands.
+    if (followsName && this.last.kind === 'heading') {
+      const path = this.citations.pop()?.headings ?? [];
+      run.headings.forEach(heading => path.push(heading));
+      if (kind === 'heading') run.headings = path;
+    }
+    this.citations.push(Object.assign(run, { source, quotation }));
+    this.scopes.cite(source);
+    this.last = { end: run.end, kind };
+  }
+
+  private cites(at: Setting, nextName?: Mention): boolean {
+    if (at.plainlyCites(nextName) || (this.expectsNumber && at.opensText))
+      return true;
+    return at.mayCite && this.about(at.run, at.lead + at.after).length > 0;
   }
 
   /** The first rule that applies decides. */
-  private sourceOf(setting: Setting): Source {
-    const { run, lead, quotation } = setting;
+  private sourceOf(at: Setting): Source {
     const { current } = this.scopes;
     const isNamed = current.kind !== 'any' && current.kind !== 'unnamed';
-    if (setting.followsName && isNamed) return current;
-    const pointed = lead.pointer && this.scopes.pointedAt(lead.pointer);
-    if (lead.version) return inVersion(pointed ?? current, lead.version);
-    if (pointed) return pointed;
-
-    // An earlier law's wording often lives on under the same number.
-    const isEarlier = current.kind === 'known' && !heldLaw(current);
-    const author =
-      !isEarlier && authorOf(quotation, this.articlesOf(run, { kind: 'any' }));
-    if (author) {
-      const law = this.library.lawOf(author);
-      return law === heldLaw(current) ? current : { kind: 'known', law };
-    }
-    if (lead.title && !this.isTopic(setting, current)) return lead.title.source;
-    if (setting.isAgreed) return { kind: 'paper' };
-    if (setting.opensSentence && setting.leadsProvision) {
-      return (
-        this.pasted ??
-        (this.mayGoOn(setting, current) ? current : { kind: 'unnamed' })
-      );
-    }
-    if (current.kind !== 'any') return current;
-    const about = this.articlesAbout(
-      run,
-      current,
-      run.form === 'explicit' ? lead.words : setting.topic,
-    );
-    return about.length > 0
-      ? { kind: 'any', laws: about.map(article => this.library.lawOf(article)) }
-      : { kind: 'any' };
-  }
-
-  /** Words that end like a title may be a topic of the law in force: 民法典 买卖合同 第595条. */
-  private isTopic(setting: Setting, current: Source): boolean {
-    const { run, lead, placing } = setting;
-    if (current.kind !== 'known' || !placing) return false;
+    if (at.followsName && isNamed)
+      return (this.last.kind === 'heading' && this.quoted(at)) || current;
     return (
-      (placing === 'apart' && !lead.title?.isLaw) ||
-      this.articlesAbout(run, current, lead.words).length > 0
+      this.pointedAt(at) ??
+      this.quoted(at) ??
+      this.titleBefore(at) ??
+      (AGREES.test(at.after) ? { kind: 'paper' } : undefined) ??
+      (at.isLabel ? this.labelled(at) : this.inForce(at))
     );
   }
 
-  /** Whether a provision whose words are no article's own may still be of the document in force. */
-  private mayGoOn(
-    { run, quotation, written }: Setting,
-    current: Source,
-  ): boolean {
-    if (!heldLaw(current)) return current.kind !== 'any';
-    // Official texts spell their own numbers out, and set them off with a space.
-    const isInformal =
-      !this.page.hasGap(run.end) ||
-      (/\d/.test(written) && this.citations.length > 0);
-    return (
-      isInformal ||
-      this.articlesOf(run, current).some(
-        article => likeness(article, quotation) >= RETOLD,
-      )
-    );
+  /** A defined short name, 该法, 旧法, and the 原 or 现 of 原第71条. */
+  private pointedAt({ lead }: Setting): Source | undefined {
+    const { scopes } = this;
+    const pointer = POINTER.exec(lead.slice(-5))?.[0];
+    if (pointer) return scopes.pointedAt(pointer);
+    const stem = lead.replace(/(?:法|条文|[改变]?[为是])$/, '');
+    const version = versionOf(qualifiersEnding(stem));
+    if (!version) return this.mentions.definedEnding(lead);
+    const source = lead.endsWith('法')
+      ? scopes.pointedAt(lead)
+      : scopes.current;
+    const { law, isRepealed } = source;
+    const isToday = !version.isFormer && !version.year;
+    if (law && isRepealed && isToday) return { ...titled(law.shortTitle), law };
+    return source.kind === 'any' && !isToday ? UNNAMED : { ...source, version };
+  }
+
+  /** An article's own words settle its law. Not so against an earlier law, whose wording often lives on. */
+  private quoted({ run, quotation }: Setting): Source | undefined {
+    const { current } = this.scopes;
+    const held = heldLaw(current);
+    if (current.law !== held || quotation.length < SHORTEST_QUOTATION) return;
+    const author = authorOf(quotation, this.articlesOf(run, { kind: 'any' }));
+    const law = author && this.names.library.lawOf(author);
+    return law && (law === held ? current : { ...titled(law.shortTitle), law });
+  }
+
+  /** Words that end as a title does name a document, unless they are a topic: 民法典 买卖合同 第595条. */
+  private titleBefore({
+    run,
+    lead,
+    after,
+    isTopic,
+  }: Setting): Source | undefined {
+    // 劳动合同39条 drops the name's last character.
+    const isClipped =
+      run.form === 'counted' && lead.length > 3 && !AGREES.test(after);
+    const title =
+      (isClipped && this.names.byName.get(`${lead}法`)) || guessed(lead);
+    if (!title || isTopic === 'no' || !this.scopes.current.law) return title;
+    const isLikeLaw = /(?:[法典例释案稿要]|细则)[一二三四五六1-6]?$/.test(lead);
+    if (isTopic === 'yes' && !isLikeLaw) return undefined;
+    return this.about(run, lead).length > 0 ? undefined : title;
+  }
+
+  /** A pasted provision is of our law only if it retells the article, or is not set as official texts are. */
+  private labelled({ run, written, quotation }: Setting): Source {
+    const { current } = this.scopes;
+    const isInformal = !this.page.hasGap(run.end) || /\d/.test(written);
+    const goesOn = heldLaw(current)
+      ? isInformal || authorOf(quotation, this.articlesOf(run, current), 0.4)
+      : current.kind !== 'any';
+    return this.pasted ?? (goesOn ? current : UNNAMED);
+  }
+
+  /** What is struck out or rewritten is not today's article. With none in force, a topic leaves the laws whose article is about it: 竞业限制第24条. */
+  private inForce({ run, lead, after }: Setting): Source {
+    if (/删[除去]了?$/.test(lead) || /^修?改为/.test(after)) return UNNAMED;
+    if (this.scopes.current.kind !== 'any') return this.scopes.current;
+    const topic = run.form === 'loose' ? lead + after : lead;
+    return { kind: 'any', among: this.about(run, topic).map(it => it.lawId) };
   }
 
   /** The articles of ours that a run's last number may be. */
   private articlesOf({ articles }: Run, source: Source): Article[] {
-    const number = articles[articles.length - 1]?.last ?? 0;
-    return this.library.laws
-      .filter(law => source.kind === 'any' || law === heldLaw(source))
-      .flatMap(law => this.library.articleByNumber(law.id, number) ?? []);
-  }
-
-  private articlesAbout(run: Run, source: Source, topic: string): Article[] {
-    if (topic.length < 2) return [];
-    return this.articlesOf(run, source).filter(article =>
-      isAbout(this.library, article, topic),
+    const { library } = this.names;
+    const number = lastOf(articles)?.last ?? 0;
+    return lawsOf(source, library.laws).flatMap(
+      law => library.articleByNumber(law.id, number) ?? [],
     );
   }
 
-  /** "Article 13 and Article 14 of the PIPL" */
-  private claimBare(source: Source): void {
-    for (let at = this.citations.length - 1; ; at -= 1) {
-      const citation = this.citations[at];
-      if (citation?.source.kind !== 'any') return;
-      citation.source = source;
-    }
+  private about(run: Run, topic: string): Article[] {
+    const articles = topic ? this.articlesOf(run, this.scopes.current) : [];
+    return articles.filter(it => isAbout(this.names.library, it, topic));
+  }
+
+  /** A text that names a document for one number does not mean every law by another. */
+  private amongOthers(source: Source, isNamedAfter: boolean): Source {
+    const wasBare = (lastOf(this.citations)?.source ?? source).kind === 'any';
+    if (source.kind === 'any') return wasBare ? source : UNNAMED;
+    // "Article 13 and Article 14 of the PIPL"
+    const shared = isNamedAfter ? source : UNNAMED;
+    if (wasBare) this.citations.forEach(bare => (bare.source = shared));
+    return source;
   }
 
   /** In 公司法第71条（现第84条）, the aside dates the name before it. */
-  private dateRenumbered(run: Run, source: Source): void {
-    const previous = this.citations[this.citations.length - 1];
-    if (previous?.source.kind !== 'known' || source.kind !== 'known') return;
-    const { law, repealed, version } = previous.source;
-    const isSameName = law === source.law && !repealed && !source.repealed;
-    if (
-      isSameName &&
-      source.version &&
-      !version &&
-      RENUMBERED.test(this.page.before(run.start, previous.end))
-    ) {
-      previous.source.version = { isFormer: !!heldLaw(source) };
-    }
+  private dateRenumbered({ start }: Run, source: Source): void {
+    const { source: before, end } = lastOf(this.citations) ?? {};
+    if (!source.version || !before?.law || before.name !== source.name) return;
+    if (RENUMBERED.test(this.page.before(start, end)))
+      before.version ??= { isFormer: !!heldLaw(source) };
   }
-
-  private add(
-    { run, lead, followsName, quotation }: Setting,
-    source: Source,
-  ): void {
-    // The headings before a heading are its path. Before an article, they only say where it stands.
-    const path =
-      followsName && this.last.kind === 'heading'
-        ? this.citations.pop()
-        : undefined;
-    const isHeading = run.headings.length > 0;
-    if (path && isHeading) {
-      run.headings.forEach(heading => path.run.headings.push(heading));
-      run.headings = path.run.headings;
-    }
-    const titleLength = source === lead.title?.source ? lead.title.length : 0;
-    const start = path?.start ?? run.start - titleLength;
-    this.citations.push({ start, end: run.end, run, source, quotation });
-    this.scopes.cite(source);
-    this.last = { end: run.end, kind: isHeading ? 'heading' : 'article' };
-  }
-}
-
-/** 原第71条, or the 现第153条 that follows a citation of a repealed law. */
-function inVersion(source: Source, version: Version): Source {
-  if (source.kind === 'any' && version.isFormer) return { kind: 'unnamed' };
-  const isSuccessor =
-    source.kind === 'known' &&
-    source.repealed &&
-    !version.isFormer &&
-    !version.year;
-  return isSuccessor
-    ? { kind: 'known', law: source.law }
-    : dated(source, version);
-}
-
-/** Where `expectsNumber` is set, as in the jump field, any number that opens the text is an article's. */
-export function findCitations(
-  page: Page,
-  mentions: Mention[],
-  library: Library,
-  names: LawNames,
-  expectsNumber: boolean,
-): Citation[] {
-  const pass = new Pass(page, library, names);
-  const runs = findRuns(page).filter(run => run.form !== 'previous');
-  let upcoming = 0;
-  runs.forEach((run, index) => {
-    let name = mentions[upcoming];
-    for (; name && name.start <= run.start; name = mentions[++upcoming])
-      pass.readName(name);
-    const nextRun = runs[index + 1];
-    const isFree =
-      name &&
-      (!nextRun ||
-        lettersOf(page.after(name.end, nextRun.start)) !== '' ||
-        /[、;。]/.test(page.text.charAt(nextRun.start - 1)));
-    const isExpected =
-      expectsNumber && /^[^\w\u4e00-\u9fff-]*$/.test(page.before(run.start));
-    pass.readRun(run, isExpected, isFree ? name : undefined);
-  });
-  // A text that names documents for some numbers does not mean every law by the others.
-  if (pass.citations.every(({ source }) => source.kind === 'any'))
-    return pass.citations;
-  return pass.citations.flatMap((citation): Citation[] => {
-    if (citation.source.kind !== 'any') return [citation];
-    return citation.run.form === 'explicit'
-      ? [{ ...citation, source: { kind: 'unnamed' } }]
-      : [];
-  });
 }

@@ -1,17 +1,15 @@
 import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
+import { foldQuery } from '../../utils/foldQuery';
+import { Page } from '../../utils/page';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer } from './answer';
-import { findCitations, type Citation } from './attribution';
-import { foldQuery } from './fold';
+import { Attribution, type Citation } from './attribution';
 import { LawNames } from './lawNames';
-import { lawEnding } from './lead';
-import { findMentions, type Mention } from './mentions';
-import { Page } from './page';
-import { heldLaw, type Source } from './source';
-import { LAW_ENDING, ONLY_CITING } from './vocabulary';
+import { heldLaw } from './source';
+import { onlyCites } from './vocabulary';
 import type { FindText } from './wording';
 
 export interface CitationReading {
@@ -33,39 +31,17 @@ export interface CitationReading {
 }
 
 /** 劳动法 996 and 消法315 are questions more than citations: they earn their notice, but stay open to a search by meaning. */
-function isIncidental(page: Page, { source, run }: Citation): boolean {
-  if (run.form !== 'loose' || source.kind === 'any') return false;
-  if (source.kind !== 'known') return page.hasGap(run.start);
-  const { articleCount } = heldLaw(source) ?? source.earlier ?? source.law;
-  return run.articles.every(({ first }) => first > articleCount);
+function isIncidental(page: Page, citation: Citation): boolean {
+  const { source, form, start, articles } = citation;
+  if (form !== 'loose' || source.kind === 'any') return false;
+  const law = heldLaw(source) ?? source.earlier;
+  if (!law) return page.hasGap(start);
+  return articles.every(({ first }) => first > law.articleCount);
 }
 
 function wordsOutside(page: Page, spans: Span[]): string {
-  const { length } = page.text;
-  let from = 0;
-  return [...spans, { start: length, end: length }]
-    .sort((a, b) => a.start - b.start)
-    .map(({ start, end }) => {
-      const words = page.spaced(from, start);
-      from = Math.max(from, end);
-      return words;
-    })
-    .filter(words => !ONLY_CITING.test(words))
-    .join(' ');
-}
-
-/** The laws of a text that cites nothing. 《三体》 is none. */
-function lawsNamed(page: Page, mentions: Mention[]): Source[] {
-  const sources = mentions.map(({ source }) => source);
-  if (sources.length === 0) return [lawEnding(page.text) ?? []].flat();
-  return sources.filter(
-    source =>
-      source.kind === 'known' ||
-      (source.kind === 'other' &&
-        LAW_ENDING.test(
-          source.name.replace(/(?:[(（].*|[一二三四五六])?》$/, ''),
-        )),
-  );
+  const words = page.outside(spans).filter(it => !onlyCites(it));
+  return words.map(it => it.replace(/^[的之]规定,?|^规定[,:]/, '')).join(' ');
 }
 
 const readers = new WeakMap<Library, CitationReader>();
@@ -73,13 +49,11 @@ const readers = new WeakMap<Library, CitationReader>();
 /** Reads citations as people type them and as documents write them. */
 export class CitationReader {
   private readonly names: LawNames;
-  private readonly highestArticle: number;
+  private readonly highest: number;
 
   constructor(private readonly library: Library) {
     this.names = new LawNames(library);
-    this.highestArticle = Math.max(
-      ...library.laws.map(law => law.articleCount),
-    );
+    this.highest = Math.max(...library.laws.map(law => law.articleCount));
   }
 
   /** The library's one reader, since compiling its names takes longer than most searches. */
@@ -91,93 +65,74 @@ export class CitationReader {
 
   /** The law of which a normalized, simplified term is wholly a name or alias. */
   lawNamed(term: string): Law | undefined {
-    const source = this.names.get(term);
+    const source = this.names.byName.get(term);
     return source && !source.part ? heldLaw(source) : undefined;
   }
 
-  /** Reads a text from `foldQuery`. With `findText`, it also finds an article that is quoted under another's number. */
-  read(
-    folded: string,
-    lawFilter: string | null,
-    findText?: FindText,
-  ): CitationReading {
-    const { library, names } = this;
-    const page = new Page(
-      foldQuery(folded, library.meta.variants),
-      this.highestArticle,
-    );
-    const mentions = findMentions(page, names);
-    const citations = findCitations(page, mentions, library, names, false);
-    const answer = new Answer(library, page, lawFilter, findText);
-    const { notices } = answer;
-    citations.forEach(citation => answer.add(citation));
-    const uncited = citations.length > 0 ? [] : lawsNamed(page, mentions);
-    for (const source of uncited) {
-      if (!heldLaw(source)) notices.addUnheld(source);
-      else if (source.kind === 'known' && source.part)
-        answer.contents.add(source.part);
+  /** Reads a text from `foldQuery`. With `find`, it also finds an article that is quoted under another's number. */
+  read(text: string, lawId: string | null, find?: FindText): CitationReading {
+    const { laws } = this.library;
+    const page = new Page(text, this.highest);
+    const { mentions, citations } = new Attribution(page, this.names);
+    const answer = new Answer(this.library, page, id => id === (lawId ?? id));
+    for (const citation of citations) {
+      answer.add(citation);
+      if (find) answer.addQuoted(citation, find);
     }
-
+    const sources = (citations[0] ? citations : mentions.all).map(
+      it => it.source,
+    );
+    // Without a number, only a law's name earns a notice: 《三体》 does not.
+    for (const source of citations[0] ? [] : sources) {
+      const { kind, name = '', part } = source;
+      const isLaw = kind === 'law' || /法|条例|解释|纪要/.test(name);
+      if (isLaw && !heldLaw(source)) answer.addUnheld(source);
+      else if (part) answer.contents.add(part);
+    }
     const direct = answer.hits(true);
-    direct.forEach(({ notice }) => notice && notices.add(notice));
     const earlier = [...answer.earlier.values()];
-    const named = new Set(
-      [...uncited, ...citations.map(({ source }) => source)].map(heldLaw),
+    const named = new Set(sources.map(heldLaw));
+    const replacing = new Set(earlier.map(({ law }) => law.replacedBy));
+    const hidden = laws.filter(
+      law => !answer.shows(law.id) && (named.has(law) || replacing.has(law.id)),
     );
-    const hiddenLaws = library.laws.filter(
-      law =>
-        !answer.shows(law.id) &&
-        (named.has(law) ||
-          earlier.some(cited => cited.law.replacedBy === law.id)),
-    );
-    if (hiddenLaws.length > 0)
-      notices.add(wording.hiddenByFilter(hiddenLaws), { kind: 'clearFilter' });
+    if (hidden[0])
+      answer.tell(wording.hiddenByFilter(hidden), { kind: 'clearFilter' });
     const meant = citations.filter(citation => !isIncidental(page, citation));
+    const hasRest = meant.length + answer.contents.size > 0;
     return {
       isCitation: meant.length > 0,
       direct,
       hidden: answer.hits(false),
       contents: [...answer.contents],
-      namedLaws: library.laws.filter(law => named.has(law)),
+      namedLaws: laws.filter(law => named.has(law)),
       earlier,
-      rest:
-        meant.length > 0 ? wordsOutside(page, [...mentions, ...meant]) : folded,
-      notices: notices.all(direct.length > 0),
+      rest: hasRest ? wordsOutside(page, [...mentions.all, ...meant]) : text,
+      notices: answer.notices(direct),
     };
   }
 
   /** The one article of this law that the Contents screen's field asks for. */
   jump(typed: string, lawId: string): Jump {
-    const { library, names } = this;
+    const { library } = this;
     const law = library.law(lawId);
     const page = new Page(
       foldQuery(typed, library.meta.variants),
-      this.highestArticle,
+      this.highest,
     );
     if (page.text === '') return { error: wording.jump.empty };
     if (!law) return { error: wording.noSuchArticle };
-    const citations = findCitations(
-      page,
-      findMentions(page, names),
-      library,
-      names,
-      true,
-    ).filter(({ run }) => run.articles.length > 0);
-    if (citations.length === 0) return { error: wording.jump.noNumber };
-    if (
-      citations.some(
-        ({ source }) => source.kind !== 'any' && heldLaw(source) !== law,
-      )
-    )
-      return { error: wording.jump.otherLaw(law) };
-    const numbers = citations
-      .flatMap(({ run }) => run.articles)
-      .flatMap(({ first, last }) => [first, last]);
-    if (new Set(numbers).size > 1) return { error: wording.jump.several };
-    const answer = new Answer(library, page, lawId);
-    citations.forEach(citation =>
-      answer.add({ ...citation, source: { kind: 'known', law } }),
-    );
+    const { citations } = new Attribution(page, this.names, true);
+    const cited = citations.flatMap(({ articles }) => articles);
+    if (cited.length === 0) return { error: wording.jump.noNumber };
+    const isHere = ({ source }: Citation): boolean =>
+      source.kind === 'any' || heldLaw(source) === law;
+    if (!citations.every(isHere)) return { error: wording.jump.otherLaw(law) };
+    const numbers = new Set(cited.flatMap(({ first, last }) => [first, last]));
+    if (numbers.size > 1) return { error: wording.jump.several };
+    const answer = new Answer(library, page, () => true);
+    const source = { kind: 'law', law } as const;
+    citations.forEach(citation => answer.add({ ...citation, source }));
     const [target] = answer.hits(true);
     return target ? { target } : { error: wording.noSuchArticle };
   }

@@ -2,8 +2,8 @@
 // articles := article ((and | to) article)*
 // article  := term(条) (term(款) | term(项))*
 // headings := term(编 | 分编 | 章 | 节)+
-import type { Span, TocLevel } from '../../utils/statute/entities';
-import type { Page } from './page';
+import type { Span } from '../../utils/statute/entities';
+import type { Page } from '../../utils/page';
 import { readTerms, type Term, type Unit } from './terms';
 
 export interface Pinpoint {
@@ -13,65 +13,45 @@ export interface Pinpoint {
   isVague?: boolean;
 }
 
-export interface CitedArticles extends Span {
+/** One article or heading, or a range of them. */
+export interface Cited extends Pick<Term, keyof Span | 'unit' | 'isInserted'> {
   first: number;
   last: number;
   /** They belong to the last article. */
   pinpoints: Pinpoint[];
-  isInserted: boolean;
-}
-
-export interface CitedHeading extends Span {
-  level: TocLevel;
-  first: number;
-  last: number;
 }
 
 /** An unbroken stretch of cited articles or of cited headings. It does not know its law. */
 export interface Run extends Span {
   /** How plainly it cites: 第39条 and §39 are `explicit`, 39条 is `counted`, 39 is `loose`, 前条 is `previous`. */
   form: 'explicit' | 'counted' | 'loose' | 'previous';
-  articles: CitedArticles[];
-  headings: CitedHeading[];
+  articles: Cited[];
+  headings: Cited[];
 }
 
-export const HEADING_LEVELS: readonly TocLevel[] = [
-  'part',
-  'subpart',
-  'chapter',
-  'section',
-];
-const PINPOINT_UNITS: readonly Unit[] = ['paragraph', 'item', 'subitem'];
+const LEVELS = ['part', 'subpart', 'chapter', 'section'];
+const PINPOINT_UNITS = ['paragraph', 'item', 'subitem'];
 const MAX_PINPOINT = 30;
 
-const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
-const unitOf = (term: Term): Unit | null => term.unit ?? term.sharedUnit;
-const levelOf = (term: Term): TocLevel | undefined =>
-  HEADING_LEVELS.find(level => level === unitOf(term));
-const isPinpoint = ({ unit }: Term): boolean =>
-  unit !== null && PINPOINT_UNITS.includes(unit);
+export const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
+/** From 0 for a 编 down to 3 for a 节; -1 for what is no heading. */
+export const depthOf = (unit?: Unit): number => LEVELS.indexOf(unit ?? '');
+const isPinpoint = (term: Term): boolean =>
+  PINPOINT_UNITS.includes(term.unit ?? '');
 
-function isYear({ value, opening, unit, joiner }: Term): boolean {
-  return value > 1900 && value < 2100 && !opening && !unit && joiner !== 'to';
-}
-
-function pinpointUnit(term: Term, before: Term): Unit | 'vague' | null {
-  if (term.joiner === 'dot' && !before.unit && !term.opening) return 'vague';
-  const unit = unitOf(term);
-  if (unit && PINPOINT_UNITS.includes(unit)) return unit;
-  if (term.unit || term.value > MAX_PINPOINT) return null;
+function pinpointUnit(term: Term, before: Term): Unit | 'vague' | undefined {
+  if (term.joiner === 'dot' && !before.hasOwnUnit && !term.opening)
+    return 'vague';
+  if (isPinpoint(term)) return term.unit;
+  if (term.hasOwnUnit || term.value > MAX_PINPOINT) return undefined;
   if (term.isBracketed) return term.isArabic ? 'vague' : 'item';
-  const continues = term.joiner === 'and' || term.joiner === 'to';
-  const unitBefore = PINPOINT_UNITS.find(other => other === unitOf(before));
-  return !unit && continues && !term.isQuantity ? (unitBefore ?? null) : null;
+  const isListed = term.joiner === 'and' || term.joiner === 'to';
+  const isBare = !term.unit && !term.isQuantity;
+  return isListed && isBare && isPinpoint(before) ? before.unit : undefined;
 }
 
-function addPinpoint(
-  pinpoints: Pinpoint[],
-  unit: Unit | 'vague',
-  { value, joiner }: Term,
-): void {
-  if (unit === 'subitem') return;
+function addPinpoint({ pinpoints }: Cited, unit: string, term: Term): void {
+  const { value, joiner } = term;
   const last = lastOf(pinpoints);
   const lastValue = unit === 'paragraph' ? last?.paragraph : last?.item;
   const from = joiner === 'to' && lastValue ? lastValue + 1 : value;
@@ -79,9 +59,7 @@ function addPinpoint(
   if (last?.isVague && (joiner === 'none' || joiner === 'dot')) {
     paragraph = last.item;
     pinpoints.pop();
-  } else if (last?.item === null && unit !== 'paragraph') {
-    pinpoints.pop();
-  }
+  } else if (last?.item === null && unit !== 'paragraph') pinpoints.pop();
   const count = Math.min(Math.max(value - from, 0), MAX_PINPOINT);
   for (let step = count; step >= 0; step -= 1) {
     const number = value - step;
@@ -95,25 +73,25 @@ function addPinpoint(
 
 function continuesArticles(term: Term, before: Term): boolean {
   const { joiner, opening } = term;
-  if (joiner === 'to') return opening !== 'previous';
+  if (term.isQuantity || opening === 'previous') return false;
+  if (joiner === 'to') return true;
   // Each "Article" may have a law of its own after it.
-  if (opening === 'label' || opening === 'previous') return false;
-  if (joiner === 'within' || joiner === 'dot') return false;
-  if (!before.opening && !unitOf(before) && opening) return false;
-  if (unitOf(term) === 'article') {
-    return joiner === 'and' || joiner === 'comma' || !!unitOf(before);
-  }
-  const isList = joiner === 'comma' || joiner === 'space';
-  const isOpenList = !before.unit || before.opening === 'label';
-  return joiner === 'and' || (isList && term.isArabic && isOpenList);
+  if (opening === 'label' || joiner === 'within' || joiner === 'dot')
+    return false;
+  if (!before.opening && !before.unit && opening) return false;
+  if (joiner === 'and') return true;
+  if (term.unit) return joiner === 'comma' || !!before.unit;
+  const isOpenList = !before.hasOwnUnit || before.opening === 'label';
+  return joiner !== 'none' && term.isArabic && isOpenList;
 }
 
-function addArticle(articles: CitedArticles[], term: Term): void {
-  const { start, end, value, isInserted } = term;
-  const open = term.joiner === 'to' ? lastOf(articles) : undefined;
-  if (!open) {
-    const range = { first: value, last: value };
-    articles.push({ start, end, ...range, pinpoints: [], isInserted });
+function add(run: Run, term: Term): void {
+  const { start, end, unit, value, isInserted } = term;
+  const list = depthOf(unit) < 0 ? run.articles : run.headings;
+  const open = term.joiner === 'to' ? lastOf(list) : undefined;
+  if (!open || depthOf(open.unit) !== depthOf(unit)) {
+    const [first, last] = [value, value];
+    list.push({ start, end, unit, first, last, pinpoints: [], isInserted });
   } else if (value < open.first && !term.opening) {
     // 第19-1条 is another way to write 第十九条之一.
     Object.assign(open, { end, isInserted: true });
@@ -124,80 +102,47 @@ function addArticle(articles: CitedArticles[], term: Term): void {
   }
 }
 
-function addHeading(
-  headings: CitedHeading[],
-  term: Term,
-  level: TocLevel,
-): void {
-  const { start, end, value } = term;
-  const open = term.joiner === 'to' ? lastOf(headings) : undefined;
-  if (open?.level === level) Object.assign(open, { end, last: value });
-  else headings.push({ start, end, level, first: value, last: value });
-}
-
 /** Adds a term to the run before it, if the grammar lets it go on. */
 function extend(run: Run, term: Term, before: Term): boolean {
-  if (term.joiner === 'break') return false;
-  const level = levelOf(term);
+  // Only pinpoints go on after words: 第一项规定的财产或者第五项.
+  const goesOn = isPinpoint(before) && isPinpoint(term);
+  if (!term.joiner || (term.joiner === 'words' && !goesOn)) return false;
   const article = lastOf(run.articles);
-  // Only a list of pinpoints goes on after words: 第一项规定的财产或者第五项.
-  if (term.joiner === 'resumed' && !(isPinpoint(before) && isPinpoint(term)))
-    return false;
-  if (!article) {
-    if (level) addHeading(run.headings, term, level);
-    return !!level;
-  }
-  const unit = pinpointUnit(term, before);
+  const isHeading = depthOf(term.unit) >= 0;
+  if (article ? isHeading : !isHeading) return false;
+  const unit = article && pinpointUnit(term, before);
   if (unit) {
-    addPinpoint(article.pinpoints, unit, term);
+    if (unit !== 'subitem') addPinpoint(article, unit, term);
     article.end = term.end;
-    return true;
-  }
-  if (level || term.isQuantity || !continuesArticles(term, before))
-    return false;
-  addArticle(run.articles, term);
+  } else if (!article || continuesArticles(term, before)) add(run, term);
+  else return false;
+  run.end = term.end;
   return true;
 }
 
-function formOf(term: Term): Run['form'] {
-  if (term.opening === 'previous') return 'previous';
-  if (unitOf(term) !== 'article' && !levelOf(term)) return 'loose';
-  return term.opening ? 'explicit' : 'counted';
-}
-
-function startRun(term: Term): Run | null {
-  const isNote = term.isBracketed && !term.unit && term.value <= MAX_PINPOINT;
-  if (isPinpoint(term) || isNote || term.isQuantity) return null;
-  const { start, end } = term;
-  const run: Run = {
-    start,
-    end,
-    form: formOf(term),
-    articles: [],
-    headings: [],
-  };
-  const level = levelOf(term);
-  if (level) addHeading(run.headings, term, level);
-  else addArticle(run.articles, term);
+function startRun(term: Term): Run | undefined {
+  const { start, end, unit, opening, value } = term;
+  const isNote = term.isBracketed && !term.hasOwnUnit && value <= MAX_PINPOINT;
+  if (isPinpoint(term) || isNote || term.isQuantity) return undefined;
+  const opened = opening === 'previous' ? opening : 'explicit';
+  const form = !unit ? 'loose' : opening ? opened : 'counted';
+  const run: Run = { start, end, form, articles: [], headings: [] };
+  add(run, term);
   return run;
 }
 
 /** Finds what may be citations, without asking which law they are of. */
 export function findRuns(page: Page): Run[] {
   const runs: Run[] = [];
-  let before: Term | null = null;
-  for (const term of readTerms(page)) {
-    const open = lastOf(runs);
-    if (isYear(term) && page.text.length > term.end - term.start) {
-      before = null;
-    } else if (open && before && extend(open, term, before)) {
-      open.end = term.end;
-      before = term;
-    } else {
-      const run = startRun(term);
-      if (run) runs.push(run);
-      before = run && term;
+  let open: Run | undefined;
+  readTerms(page).forEach((term, index, terms) => {
+    const { value, opening, hasOwnUnit, joiner } = term;
+    const isYear = value > 1900 && value < 2100 && !opening && !hasOwnUnit;
+    if (isYear && joiner !== 'to' && page.text.length > 4) open = undefined;
+    else if (!open || !extend(open, term, terms[index - 1] ?? term)) {
+      open = startRun(term);
+      if (open) runs.push(open);
     }
-  }
+  });
   return runs;
 }

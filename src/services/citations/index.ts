@@ -1,2 +1,2 @@
 export { CitationReader, type CitationReading } from './citationReader';
-export { foldQuery } from './fold';
+export { foldQuery } from '../../utils/foldQuery';

@@ -1,86 +1,77 @@
 import type { Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { foldWidthAndCase, normalize } from '../../utils/normalize';
-import type { KnownSource } from './source';
-import { OTHER_LAW, STATE } from './vocabulary';
+import { normalize } from '../../utils/normalize';
+import type { Source } from './source';
+import { ENGLISH_TITLE, OTHER_LAWS, STATE } from './vocabulary';
 
-type Entry = [name: string, source: KnownSource];
-
-const STATE_PREFIX = new RegExp(`^${STATE}`);
+const STATE_PREFIX = RegExp(`^${STATE}`);
 const TITLE = '《((?:[^《》。]|《[^《》。]{1,40}》){1,80})》';
 
 export const withoutState = (title: string): string =>
   title.replace(STATE_PREFIX, '');
 
-/** A law's own names, those of its parts (侵权责任编, and 侵权编 for short), and those of the laws that it repealed. */
-function entriesOf(library: Library, law: Law): Entry[] {
-  const earlierNamed = (name: string): KnownSource['earlier'] =>
-    library.meta.earlierLaws.find(({ shortTitle }) => shortTitle === name);
-  const { title, shortTitle, abbreviation, aliases } = law;
-  const own: KnownSource = {
-    kind: 'known',
-    law,
-    earlier: earlierNamed(shortTitle),
-  };
-  const repealing = library.articleByNumber(
-    law.id,
-    law.repealingArticleNo ?? 0,
-  );
-  return [
-    ...[withoutState(title), title, shortTitle, abbreviation, ...aliases].map(
-      (name): Entry => [name, own],
-    ),
-    ...library.tocNodes
-      .filter(node => node.lawId === law.id && node.level === 'part')
-      .flatMap(part =>
-        [normalize(part.name), normalize(part.name).slice(0, 2)].flatMap(stem =>
-          [...'编篇'].map((unit): Entry => [stem + unit, { ...own, part }]),
-        ),
-      ),
-    ...(repealing?.text.match(/《[^》]+》/g) ?? []).map((quoted): Entry => {
-      const repealed = withoutState(quoted.slice(1, -1));
-      return [repealed, { ...own, repealed, earlier: earlierNamed(repealed) }];
-    }),
-  ];
-}
-
 function patternOf(name: string): string {
-  const words = foldWidthAndCase(name).split(/[^a-z\d\u4e00-\u9fff]+/);
-  return /^[a-z]/i.test(name)
-    ? `\\b${words.join('[^a-z0-9]{0,3}')}(?![a-z])`
-    : words.join('');
+  const words = name.toLowerCase().split(/\W+/).join('\\W{0,3}');
+  return /^[a-z]/i.test(name) ? `\\b${words}(?![a-z])` : normalize(name);
 }
 
-/** The names that the library's data gives. */
+/** The names that the library's data gives: its laws, their parts, and the laws they repealed. */
 export class LawNames {
-  /** Matches a known name. */
+  readonly byName = new Map<string, Source>();
   readonly known: RegExp;
-  /** Matches a title in 《》 (group 1), a known name (group 2), or another law's. */
+  /** Matches a title in 《》 (group 1), a known name, or another law's. */
   readonly any: RegExp;
-  private readonly byName: Map<string, KnownSource>;
+  private readonly patterns = new Set<string>();
   private headings?: Set<string>;
 
-  constructor(private readonly library: Library) {
-    const entries = library.laws.flatMap(law => entriesOf(library, law));
-    this.byName = new Map(
-      entries.map(([name, source]) => [normalize(name), source]),
+  constructor(readonly library: Library) {
+    library.laws.forEach(law => this.addLaw(law));
+    const longestFirst = [...this.patterns].sort((a, b) => b.length - a.length);
+    this.known = RegExp(longestFirst.join('|'));
+    const names = [...longestFirst, ...OTHER_LAWS];
+    // Checking two characters ahead spares Hermes most tries of the names.
+    const chinese = names.filter(name => !name.startsWith('\\b'));
+    const ahead = [0, 1].map(
+      at => `[${chinese.map(name => name[at]).join('')}]`,
     );
-    const longestFirst = [...new Set(entries.map(([name]) => name))]
-      .sort((a, b) => b.length - a.length)
-      .map(patternOf)
-      .join('|');
-    this.known = new RegExp(longestFirst, 'g');
-    this.any = new RegExp(`${TITLE}|(${longestFirst})|${OTHER_LAW}`, 'g');
+    const any = [TITLE, ...names, ENGLISH_TITLE].join('|');
+    this.any = RegExp(`(?=[《a-z]|${ahead.join('')})(?:${any})`, 'g');
   }
 
-  get(normalized: string): KnownSource | undefined {
-    return this.byName.get(normalized);
+  isHeading(letters: string): boolean {
+    const { tocNodes } = this.library;
+    this.headings ??= new Set(tocNodes.map(node => normalize(node.name)));
+    return this.headings.has(letters);
   }
 
-  isHeading(normalized: string): boolean {
-    this.headings ??= new Set(
-      this.library.tocNodes.map(({ name }) => normalize(name)),
-    );
-    return this.headings.has(normalized);
+  /** Long names have a short form of two characters: 侵权编, 侵权法. */
+  private addLaw(law: Law): void {
+    const { library } = this;
+    const { id, title, shortTitle, repealingArticleNo = 0 } = law;
+    const own = this.sourceOf(shortTitle, law);
+    this.add([title, withoutState(title), shortTitle], own);
+    this.add([law.abbreviation, ...law.aliases], own);
+    for (const part of library.tocNodes) {
+      if (part.lawId !== id || part.level !== 'part') continue;
+      for (const stem of [part.name, part.name.slice(0, 2)])
+        this.add([`${stem}编`, `${stem}篇`], { ...own, part });
+    }
+    const repealing = library.articleByNumber(id, repealingArticleNo);
+    for (const quoted of repealing?.text.match(/《[^》]+》/g) ?? []) {
+      const name = withoutState(quoted.slice(1, -1));
+      const source = { ...this.sourceOf(name, law), isRepealed: true };
+      this.add([name, name.replace(/^(..).+法$/, '$1法')], source);
+    }
+  }
+
+  private sourceOf(name: string, law: Law): Source {
+    const { earlierLaws } = this.library.meta;
+    const earlier = earlierLaws.find(({ shortTitle }) => shortTitle === name);
+    return { kind: 'law', name: `《${name}》`, law, earlier };
+  }
+
+  private add(names: string[], source: Source): void {
+    names.forEach(name => this.byName.set(normalize(name), source));
+    names.forEach(name => this.patterns.add(patternOf(name)));
   }
 }

@@ -1,181 +1,164 @@
-// Finds the documents that a text names. One of our names is ours, unless a longer title, a place or a version says otherwise.
+// One of our names is ours, unless a longer title, a place or a version says otherwise.
 import type { Span } from '../../utils/statute/entities';
+import { lettersOf, type Page } from '../../utils/page';
+import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
-import { lettersOf, type Page } from './page';
-import { dated, titled, type Source } from './source';
-import {
-  QUALIFIER_AFTER,
-  qualifiersEnding,
-  qualifiersIn,
-  versionOf,
-} from './versions';
-import {
-  anyOf,
-  LONGER_WORD,
-  NEXT_WORD,
-  PAPER_ENDING,
-  PLACE,
-} from './vocabulary';
+import { titled, type Source } from './source';
+import * as versions from './versions';
+import * as words from './vocabulary';
 
 /** A document's name, with its qualifiers, marks and notes. */
-export interface Mention extends Span {
-  source: Source;
-}
+export type Mention = Span & { source: Source };
 
-const SERIAL = '(?:\\([一二三四五六]\\)|[一二三四五六](?![十百千条]))';
-/** What makes a longer title of the name before it. */
-const TITLE_TAIL = new RegExp(
-  `^》?(${anyOf('(?:司法)?解释(?!一?下) (?:实施)?(?:条例|细则|办法) (?:修[订正])?草案 修正案')}${SERIAL}?|规定[一二三四五](?=第)|\\([一二三四五六]\\))`,
-);
-/** 关于适用《民法典》总则编若干问题的解释, around the name. */
+const SERIAL = '(?:\\([一二三四五六]\\)|[一二三四五六](?![十百千条]))?';
+const TITLE_TAIL = words.startingWith(`
+  》?((?:(?:司法)?解释(?!一?下|说明|规则)|(?:实施)?(?:条例|细则|办法)|(?:修[订正])?草案|修正案|时间效力规定)${SERIAL})
+  规定[一二三四五](?=第) \\([一二三四五六]\\)
+`);
+/** What stands around the name in 关于适用《民法典》总则编若干问题的解释. */
 const TITLE_HEAD = /(?:最高人民法院)?关于(?:适用|贯彻执行)$/;
-const TITLE_REST = new RegExp(
-  `^[》〉>]?([^,;。第]{3,30}?(?:解释|规定|意见)${SERIAL}?)`,
+const TITLE_REST = RegExp(
+  `^[》〉>]?([^,;。第]{3,30}?(?:解释|规定|意见)${SERIAL})`,
 );
-const PLACE_BEFORE = new RegExp(`(${PLACE})(?:普通)?$|^在(${PLACE}),$`);
-const FOREIGN_NOTE = new RegExp(
-  `^${PLACE}$|草案|[见议审]稿|^试行$|^(?:司法)?解释`,
+const PLACE_BEFORE = RegExp(
+  `(${words.PLACE})(?:普通)?$|^\\W?在(${words.PLACE}),$`,
 );
-const FOREIGN_OWNER = /^ of (?:the )?[a-z]+/;
+const FOREIGN = RegExp(
+  `^(?:${words.PLACE}$|试行$|(?:司法)?解释.?$)|草案|[见议审]稿`,
+);
 /** Words in brackets that are not themselves a citation. */
 const NOTE =
   '[([【〔](?!(?:\\d{2,3}|1[0-8]\\d\\d)[)\\]】]|art|sec|ch[a.]|第.{1,4}[编章节])((?:[^()[\\]【】〔〕条§]|条[例款约]|\\([^()]{1,12}\\)|〔\\d+〕){1,50})[)\\]】〕]';
-const AFTER_A_NAME = new RegExp(`^(?:[》〉>»*]|${NOTE}|(${QUALIFIER_AFTER}))`);
+const AFTER_A_NAME = RegExp(
+  `^(?:[》〉>»*]|${NOTE}|(${versions.AFTER})| of (?:the )?(${words.PLACE}))`,
+);
+const DEFINITION = /(?:[简下统]称为?|^[“"])(.+)/;
 /** The marks around “民法典”第5条 open no scope. */
 const OPENING_MARK = /[「『“"'‘([【]/;
 const CLOSING_MARK = /^[」』”"'’)\]】](?![、和及与或,;。])/;
-const DEFINITION = /(?:简称|下称|统称)为?(.+)/;
-/** Enough of the text before a name to hold a place or the start of a longer word. */
-const NEAR = 16;
+/** Enough of the text before a name to hold a place or a longer word. */
+const NEAR = 12;
+/** No qualifier or place reaches back over a stop, a number or 根据. */
+const OUT_OF_REACH = /^.*(?=[。;条据照]|,[^《])/;
 
-class MentionFinder {
-  readonly mentions: Mention[] = [];
-  /** The short names that the text has defined. */
+/** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
+export function noted(source: Source, notes: string[], beside = ''): Source {
+  if (!source.law || !(notes[0] || beside)) return source;
+  const foreign = notes.find(note => FOREIGN.test(note));
+  if (foreign) return { kind: 'other', name: `${source.name}（${foreign}）` };
+  const qualifiers = [beside, ...notes.filter(versions.isQualifier)];
+  const version = versions.versionOf(qualifiers.join()) ?? source.version;
+  return { ...source, version };
+}
+
+/** The document that some words name, to go by their ending. Where its title starts is a guess, so it gets no 《》. */
+export function guessed(clause: string): Source | undefined {
+  const ending = clause.replace(/[一二三四五六1-6]$/, '').slice(-6);
+  if (words.PAPER_ENDING.test(ending)) return { kind: 'paper' };
+  if (!words.TITLE_ENDING.test(ending) || words.NO_TITLE.test(ending)) return;
+  return titled(clause.replace(words.BEFORE_A_TITLE, ''), '“”');
+}
+
+/** The documents that a text names, in order. */
+export class Mentions {
+  readonly all: Mention[] = [];
+  /** The short names that the text defines. */
   private readonly defined = new Map<string, Source>();
 
   constructor(
     private readonly page: Page,
     private readonly names: LawNames,
-  ) {}
+  ) {
+    for (let match; (match = names.any.exec(page.text));) {
+      const { 0: written, 1: title, index: start } = match;
+      const span = { start, end: start + written.length };
+      const mention = title
+        ? this.title(span, title)
+        : this.name(span, written);
+      if (mention) this.all.push(mention);
+      names.any.lastIndex = mention?.end ?? start + 1;
+    }
+    const end = page.text.length;
+    const [last = ''] =
+      /[^\w条款项(]+(?:法|条例)$/.exec(page.before(end)) ?? [];
+    const source = this.all.length === 0 && last.length < NEAR && guessed(last);
+    if (source) this.all.push({ start: end - last.length, end, source });
+  }
 
-  /** Reads a match of `names.any`, and returns the offset at which to go on. */
-  read({ 0: written, 1: title, index: start }: RegExpExecArray): number {
-    const name = { start, end: start + written.length };
-    if (title ? this.isOurTitle(title) : this.isPartOfAWord(name))
-      return start + 1;
-    const mention = title
-      ? this.withNotes(name, this.sourceNamed(title), '')
-      : this.bare(name, written);
-    this.mentions.push(mention);
-    return mention.end;
+  /** What a defined short name at the end of some words stands for. */
+  definedEnding(clause: string): Source | undefined {
+    if (this.defined.size === 0 || clause === '') return undefined;
+    return this.defined.get(clause) ?? this.definedEnding(clause.slice(1));
   }
 
   private sourceNamed(name: string): Source {
     const key = lettersOf(name);
-    return (
-      this.defined.get(key) ??
-      this.names.get(withoutState(key)) ??
-      (PAPER_ENDING.test(key) ? { kind: 'paper' } : titled(withoutState(name)))
-    );
+    const known =
+      this.defined.get(key) ?? this.names.byName.get(withoutState(key));
+    if (known) return known;
+    return words.PAPER_ENDING.test(key)
+      ? { kind: 'paper' }
+      : titled(withoutState(name));
   }
 
-  /** It holds a known name and nothing but qualifiers, a heading or a number: 《公司法（2018修正）》, 《民法典第5条》. */
-  private isOurTitle(title: string): boolean {
+  /** A known name with only qualifiers, a heading or a number is left to `name`: 《公司法（2018修正）》, 《民法典第5条》. */
+  private title(span: Span, title: string): Mention | undefined {
     const [before = '', ...after] = title.split(this.names.known);
-    if (after.length === 0 || this.defined.has(lettersOf(title))) return false;
     const rest = lettersOf(after.join('').replace(/[(第\d].*/, ''));
-    return (
-      qualifiersEnding(before) === before &&
-      (rest === '' || this.names.isHeading(rest))
-    );
+    const isKnown =
+      after.length > 0 &&
+      versions.qualifiersEnding(before) === before &&
+      (rest === '' || this.names.isHeading(rest));
+    return isKnown ? undefined : this.withNotes(span, this.sourceNamed(title));
   }
 
-  private isPartOfAWord({ start, end }: Span): boolean {
+  private name({ start, end }: Span, written: string): Mention | undefined {
     const { page } = this;
-    return (
-      (!page.hasGap(start) &&
-        LONGER_WORD.test(page.before(end).slice(-NEAR))) ||
-      (!page.hasGap(end) && NEXT_WORD.test(page.after(end - 1)))
-    );
-  }
-
-  private bare({ start, end }: Span, written: string): Mention {
-    const { page } = this;
-    const last = this.mentions[this.mentions.length - 1];
-    const prefix = qualifiersEnding(page.before(start, last?.end));
-    const span = { start: start - prefix.length, end };
-    const before = page.before(span.start, last?.end).slice(-NEAR);
-    const name = withoutState(written);
-
-    const head = TITLE_HEAD.exec(before)?.[0] ?? '';
+    const upToEnd = page.before(end, end - NEAR);
+    if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
+    if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
+    const last = lastOf(this.all);
+    const lead = page.before(start, last?.end).replace(OUT_OF_REACH, '');
+    const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
+    start -= prefix.length;
+    const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
+    const head = TITLE_HEAD.exec(before)?.[0];
     const tail = (head ? TITLE_REST : TITLE_TAIL).exec(page.after(end));
-    if (tail) {
-      const title = (head ? `${head}《${written}》` : name) + tail[1];
-      return this.withNotes(
-        { start: span.start - head.length, end: end + tail[0].length },
-        titled(title),
-        prefix,
-      );
-    }
-    const place = PLACE_BEFORE.exec(before);
-    if (place) {
-      const title = (place[1] ?? place[2]) + name.replace(/^[a-z]/, ' $&');
-      return this.withNotes(
-        { start: span.start - place[0].length, end },
-        titled(title),
-        prefix,
-      );
+    const place = PLACE_BEFORE.exec(before)?.slice(1).join('') ?? '';
+    if (tail || place) {
+      const name = head ? `${head}〈${written}〉` : withoutState(written);
+      const title =
+        place.replace(/\w$/, '$& ') + name + (tail?.[1] ?? tail?.[0] ?? '');
+      end += tail?.[0].length ?? 0;
+      return this.withNotes({ start, end }, titled(title), prefix);
     }
     // The state's name keeps 中华人民共和国合同法 apart from a 合同法 that the text defined.
-    const source = this.sourceNamed(
-      (prefix.endsWith('共和国') ? '中华人民共和国' : '') + written,
-    );
+    const state = /中华人民共和国$/.exec(prefix)?.[0] ?? '';
+    let source = this.sourceNamed(state + written);
     // 合同编 belongs to the code named before it, whichever that is.
-    const part = source.kind === 'known' && source.part;
-    const whole =
-      part && last?.end === span.start ? { ...last.source, part } : source;
-    return this.withNotes(span, whole, prefix + written);
+    const { part } = source;
+    if (part && last?.end === start) source = { ...last.source, part };
+    return this.withNotes({ start, end }, source, prefix + written);
   }
 
-  /** Extends a name over what follows it: closing marks, a version, a place, and the short name that it is given. */
-  private withNotes(
-    { start, end }: Span,
-    named: Source,
-    written: string,
-  ): Mention {
+  /** Extends a name over its closing marks and notes, and learns the short name that these give it. */
+  private withNotes({ start, end }: Span, named: Source, name = ''): Mention {
     const { page } = this;
     const notes: string[] = [];
-    let qualifiers = written;
     for (let match; (match = AFTER_A_NAME.exec(page.after(end)));) {
-      if (match[1]) notes.push(...match[1].split(/[,;]/));
-      qualifiers += `,${match[2] ?? qualifiersIn(match[1] ?? '')}`;
+      notes.push(
+        ...(match
+          .slice(1)
+          .join('')
+          .match(/[^,;、]+/g) ?? []),
+      );
       end += match[0].length;
     }
-    const after = page.after(end);
-    const shortNames = notes.flatMap(
-      note => DEFINITION.exec(note)?.[1]?.split('或') ?? [],
-    );
-    const foreign =
-      FOREIGN_OWNER.exec(after)?.[0] ??
-      notes.find(note => FOREIGN_NOTE.test(note));
-    const source =
-      foreign && named.kind === 'known'
-        ? titled(
-            `${named.repealed ?? named.law.shortTitle}（${foreign.trim()}）`,
-          )
-        : dated(named, versionOf([qualifiers, ...shortNames].join()));
-    shortNames.forEach(name => this.defined.set(lettersOf(name), source));
-    const isWrapped =
-      OPENING_MARK.test(page.text.charAt(start - 1) + written) &&
-      CLOSING_MARK.test(after);
-    return { start, end: isWrapped ? end + 1 : end, source };
+    const shortNames = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
+    const source = noted(named, notes, [name, ...shortNames].join());
+    shortNames.forEach(short => this.defined.set(lettersOf(short), source));
+    const isOpen = OPENING_MARK.test(page.text.charAt(start - 1) + name);
+    if (isOpen && CLOSING_MARK.test(page.after(end))) end += 1;
+    return { start, end, source };
   }
-}
-
-export function findMentions(page: Page, names: LawNames): Mention[] {
-  const finder = new MentionFinder(page, names);
-  for (let match; (match = names.any.exec(page.text));) {
-    names.any.lastIndex = finder.read(match);
-  }
-  return finder.mentions;
 }

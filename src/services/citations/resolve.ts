@@ -1,35 +1,24 @@
 import { splitParts, type ArticlePart } from '../../utils/statute/articleParts';
-import type { Article, Law, Span, TocNode } from '../../utils/statute/entities';
+import type { Article, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import {
-  HEADING_LEVELS,
-  type CitedArticles,
-  type CitedHeading,
-  type Pinpoint,
-} from './grammar';
-
-interface CitedParts {
-  /** Indexes into `splitParts(article.text)`. */
-  parts: number[];
-  /** Cited paragraphs and items that the article lacks. */
-  missing: Pinpoint[];
-}
+import { depthOf, lastOf, type Cited, type Pinpoint } from './grammar';
 
 function partsAt(parts: ArticlePart[], pinpoint: Pinpoint): ArticlePart[] {
   const { paragraph, item, isVague } = pinpoint;
-  if (item === null) return parts.filter(part => part.paragraph === paragraph);
-  const found = parts.find(
-    part =>
-      part.item === item && part.paragraph === (paragraph ?? part.paragraph),
+  const within = parts.filter(
+    part => (paragraph ?? part.paragraph) === part.paragraph,
   );
+  if (item === null) return within;
+  const found = within.find(part => part.item === item);
   if (found) return [found];
   return isVague ? partsAt(parts, { paragraph: item, item: null }) : [];
 }
 
+/** The indexes of an article's cited parts, and the pinpoints that it lacks. */
 export function resolvePinpoints(
   { text }: Article,
   pinpoints: Pinpoint[],
-): CitedParts {
+): { parts: number[]; missing: Pinpoint[] } {
   if (pinpoints.length === 0) return { parts: [], missing: [] };
   const all = splitParts(text);
   const cited = new Set(pinpoints.flatMap(pinpoint => partsAt(all, pinpoint)));
@@ -40,54 +29,39 @@ export function resolvePinpoints(
 }
 
 /** Headings from the outermost down, spanning those that the text spells out for it. */
-interface HeadingPath extends Span {
-  steps: CitedHeading[];
-}
+type HeadingPath = Span & { steps: Cited[] };
 
 /** 第三章第一节、第二节 is two paths, both through 第三章. */
-export function toPaths(headings: CitedHeading[]): HeadingPath[] {
+export function toPaths(headings: Cited[]): HeadingPath[] {
   const paths: HeadingPath[] = [];
   for (const heading of headings) {
-    const open = paths[paths.length - 1];
-    const depth = HEADING_LEVELS.indexOf(heading.level);
-    const outer = (open?.steps ?? []).filter(
-      step => HEADING_LEVELS.indexOf(step.level) < depth,
-    );
-    const steps = [...outer, heading];
-    if (open?.steps.length === outer.length) {
-      Object.assign(open, { steps, end: heading.end });
-    } else {
-      paths.push({ steps, start: heading.start, end: heading.end });
-    }
+    const before = lastOf(paths)?.steps ?? [];
+    const depth = depthOf(heading.unit);
+    const outer = before.filter(step => depthOf(step.unit) < depth);
+    const { start } =
+      (before.length === outer.length && paths.pop()) || heading;
+    paths.push({ steps: [...outer, heading], start, end: heading.end });
   }
   return paths;
 }
 
-function isAt({ level, number }: TocNode, cited: CitedHeading): boolean {
-  return (
-    level === cited.level &&
-    number !== null &&
-    number >= cited.first &&
-    number <= cited.last
-  );
+function isAt({ level, number }: TocNode, cited?: Cited): boolean {
+  if (number === null || level !== cited?.unit) return false;
+  return number >= cited.first && number <= cited.last;
 }
 
-/** Every node that the path fits: the Civil Code has a 第一章 in each part. */
+/** Every node that the path fits, in any law: the Civil Code has a 第一章 in each part. */
 export function resolvePath(
   library: Library,
-  laws: readonly Law[],
   { steps }: HeadingPath,
   scope?: TocNode,
 ): TocNode[] {
-  const target = steps[steps.length - 1];
+  const target = lastOf(steps);
   return library.tocNodes.filter(node => {
-    if (!target || !isAt(node, target)) return false;
+    if (!isAt(node, target)) return false;
     const path = library.pathTo(node.id);
-    return (
-      laws.includes(library.lawOf(node)) &&
-      (!scope || path.includes(scope)) &&
-      steps.every(step => path.some(outer => isAt(outer, step)))
-    );
+    if (scope && !path.includes(scope)) return false;
+    return steps.every(step => path.some(outer => isAt(outer, step)));
   });
 }
 
@@ -97,13 +71,9 @@ export class Ranges {
   private readonly skips = new Map<string, Map<number, number>>();
 
   /** The range's numbers that were not given before, cut to the law's length. */
-  unseen(
-    key: string,
-    { first, last }: CitedArticles,
-    length: number,
-  ): number[] {
-    const skips = this.skips.get(key) ?? new Map<number, number>();
-    this.skips.set(key, skips);
+  unseen(law: string, { first, last }: Cited, length: number): number[] {
+    const skips = this.skips.get(law) ?? new Map<number, number>();
+    this.skips.set(law, skips);
     const numbers: number[] = [];
     const end = Math.min(last, length) + 1;
     for (let number = Math.max(first, 1); number < end;) {

@@ -1,173 +1,143 @@
+// What the words around one run say about it.
+import { lettersOf, type Page } from '../../utils/page';
 import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
-import { isFiller, lawEnding, readLead, type Lead } from './lead';
 import type { Mention } from './mentions';
-import { lettersOf, type Page } from './page';
-import type { Source } from './source';
-import { qualifiersIn, versionOf, type Version } from './versions';
-import {
-  CITING_VERB,
-  COUNTED_THING,
-  endingIn,
-  ONLY_CITING,
-  startingWith,
-} from './vocabulary';
+import * as words from './vocabulary';
 import { quotationIn } from './wording';
 
+/** The name or citation before a run. */
+export type Landmark = { end: number; kind?: 'name' | 'heading' | 'article' };
+
+const PARTICLES =
+  /当中|里面|条文|法条|全文|原文|部分|如下|(?:[有相]关|明确)?规定|[的中里之内在于其]/g;
+/** What a law is said to do before its number comes: 种子法关于赔偿的第73条, 种子法规定，第73条. */
+const PREDICATE =
+  /(法|条例|解释)(?:中?(?:关于|有关|对)[^,;。]*|的?规定[,:]?|:)$/;
+const FILLER = /(?:\([^()]*\)|当中|里面|,其中?|[的中里之内在于 》〉>”"*(【])$/;
+const CLAUSE_MARK = /[,;:。!?、“”"()【】]/;
 /** 74, 39(2) and 七十四. But 三十 and 第三 are words, and 12.5 is an amount. */
 const PLAIN_NUMBER = /^第?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
-const BEFORE_A_COUNTED_ARTICLE = endingIn(`^ ${CITING_VERB} [和与及或]`);
-const AFTER_A_COUNTED_ARTICLE = startingWith(
-  '$ [^\\u4e00-\\u9fff] 规定 [的之是说讲和与及] 内容 原文 怎 如何 什么',
+const AFTER_A_VERB = words.endingIn(words.CITING_VERB);
+const AFTER_COUNTED =
+  /^(?:$|[^一-鿿]|规定|[的之是说讲和与及怎]|内容|原文|如何|什么)/;
+/** 民法典共7编、1260条 */
+const IN_ALL = /共[有计]?(?:.{1,3}[编章][,、]?)*$/;
+const PLAINLY_A_TOPIC = RegExp(
+  `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|条款|规则)$`,
 );
-const NOT_A_TOPIC = new RegExp(`^(?:[的和及与或]|以及|规定)|${CITING_VERB}`);
-/** A sentence of which the number before it is no part. */
-const PROVISION = new RegExp(
-  '^(?!(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])|[,;。、)])(?![^。]*(?:[?吗呢我]|[怎什]么))(?:[^。]{6,}[,;:。]|.{40})',
-);
-/** A text no longer than this is a typed query, in which a number beside a topic may be an article's. */
+const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
+/** A statement of which the number before it is no part. */
+const PROVISION =
+  /^(?!(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])|[,;。、)])(?![^。]*(?:[?吗呢]|[怎什]么|我(?!国)))(?:[^。]{6,}[,;:。]|.{40})/;
+/** A text no longer than this is a typed query, in which a space parts words. */
 const LONGEST_QUERY = 30;
-const LARGEST_COUNT = 30;
 
-/** What the words around one run say about it. */
+function lastClause(text: string): string {
+  const filler = text.search(FILLER);
+  if (filler >= 0) return lastClause(text.slice(0, filler));
+  return text.split(CLAUSE_MARK).pop() ?? '';
+}
+
 export class Setting {
   readonly written: string;
-  readonly lead: Lead;
+  /** The text back to the landmark, within reach. */
+  readonly before: string;
+  readonly after: string;
+  /** Only particles or a heading's name part the run from a name or a heading. */
   readonly followsName: boolean;
+  /** The words of its clause before it, without the particles and notes that end them. */
+  readonly lead: string;
   readonly quotation: string;
-  private readonly before: string;
-  private readonly after: string;
+  readonly isQuery: boolean;
 
   constructor(
     private readonly page: Page,
     readonly run: Run,
-    private readonly last: { end: number; kind?: string },
+    private readonly last: Landmark,
     names: LawNames,
   ) {
-    this.written = page.text.slice(run.start, run.end);
-    this.before = page.before(run.start, last.end);
+    const before = (this.before = page.before(run.start, last.end));
+    this.written = page.after(run.start, run.end);
     this.after = page.after(run.end);
-    this.followsName =
-      !!last.kind && last.kind !== 'article' && isFiller(this.before, names);
-    this.lead = this.followsName ? { words: '' } : readLead(this.before);
     this.quotation = quotationIn(this.after);
+    this.isQuery = page.text.length <= LONGEST_QUERY;
+    const rest = lettersOf(before.replace(PARTICLES, ''));
+    this.followsName =
+      (last.kind === 'name' || last.kind === 'heading') &&
+      !/[。;、]$/.test(before) &&
+      (!rest || names.isHeading(rest) || names.isHeading(lettersOf(before)));
+    const lead = this.followsName ? '' : before.replace(PREDICATE, '$1');
+    this.lead = lastClause(lead);
   }
 
-  /** The words on both sides. */
-  get topic(): string {
-    return this.lead.words + lettersOf(this.after);
+  /** Whether the lead stands where a topic does: alone between the landmark and the run. */
+  get isTopic(): 'yes' | 'maybe' | 'no' {
+    const { page, run, before } = this;
+    if (/^(?:[和及与或、]|以及)|[,;。]/.test(before)) return 'no';
+    if (page.hasGap(run.start) || /[(【”"]$/.test(before)) return 'yes';
+    if (this.last.kind === 'article' || before[0] === '的') return 'no';
+    return PLAINLY_A_TOPIC.test(before) ? 'yes' : 'maybe';
   }
 
-  /** How the lead's words stand, if they are all that parts the run from the name or article before it. */
-  get placing(): 'apart' | 'glued' | undefined {
-    const { page, run, last, lead } = this;
-    const isAll = lettersOf(this.before).startsWith(lettersOf(lead.words));
-    if (!isAll) return undefined;
-    if (
-      page.hasGap(run.start) &&
-      (page.hasGap(last.end) || !this.before.startsWith(lead.words))
-    )
-      return 'apart';
-    const isOpen = last.kind !== 'article' || page.hasGap(run.start);
-    return isOpen &&
-      this.before.startsWith(lead.words) &&
-      !NOT_A_TOPIC.test(lead.words)
-      ? 'glued'
-      : undefined;
-  }
-
-  /** The run opens a sentence or a line, or the name right before it may. */
+  /** It opens a sentence, or is set off as at the start of a line. */
   get opensSentence(): boolean {
     const { page, run } = this;
-    const isSetOff =
-      page.hasGap(run.end) &&
-      (page.hasGap(run.start) || page.text[run.start - 1] === '》');
-    return isSetOff || /^[。;:!?“”"*]?$/.test(page.text.charAt(run.start - 1));
+    const mark = page.text.charAt(run.start - 1);
+    if ('。;:!?“”"*'.includes(mark)) return true;
+    return page.hasGap(run.end) && (page.hasGap(run.start) || mark === '》');
   }
 
-  get leadsProvision(): boolean {
-    return /^第[^条、]+条$/.test(this.written) && PROVISION.test(this.after);
+  /** It stands as a pasted provision's own number does. */
+  get isLabel(): boolean {
+    const isOneArticle = /^第[^条、]+条$/.test(this.written);
+    return isOneArticle && this.opensSentence && PROVISION.test(this.after);
   }
 
-  /** 第8条约定: laws provide, and only papers agree. */
-  get isAgreed(): boolean {
-    return /^(?:[中的也还]|明确)*(?:约定(?!不明|财产|解除)|载明)/.test(
-      this.after,
-    );
+  /** The clauses in the brackets of 第16条（2018年修正）. */
+  get notes(): string[] {
+    return /^\(([^()条]+)\)/.exec(this.after)?.[1]?.split(',') ?? [];
   }
 
-  /** 第16条（2018年修正） */
-  get versionAfter(): Version | undefined {
-    const note = /^\(([^()]+)\)/.exec(this.after)?.[1];
-    return note ? versionOf(qualifiersIn(note)) : undefined;
+  /** "Article 13 of the PIPL", 第39条（劳动合同法）, and a typed 第41条 劳动法. */
+  isTiedTo({ start }: Mention, isBare: boolean): boolean {
+    const between = this.page.after(this.run.end, start);
+    if (this.followsName || (isBare && this.isQuery)) return isBare;
+    if (/^[a-z§]/.test(this.written)) return OF.test(between);
+    return between === '' && /^\((?![原现旧新])/.test(this.after);
   }
 
-  /** "Article 13 of the PIPL", 第39条（劳动合同法）, and 第41条 劳动法 where nothing is in force. */
-  ownerAfter(name: Mention | undefined, current: Source): Source | undefined {
-    const { page, run, after } = this;
-    if (this.followsName) return undefined;
-    const between = name && page.after(run.end, name.start);
-    const isEnglish = /^[a-z§]/.test(this.written);
-    const isTied = isEnglish
-      ? /^,? ?(?:of ?)?$/.test(between ?? '。')
-      : between === '' && /^\((?![原现旧新])/.test(after);
-    if (
-      name &&
-      (isTied ||
-        (current.kind === 'any' && name.start - run.end < LONGEST_QUERY))
-    )
-      return name.source;
-    const unknown = /^ of (?:the )?([a-z ]+)/.exec(after)?.[1];
-    if (unknown) return { kind: 'other', name: `“${unknown.toUpperCase()}”` };
-    return current.kind === 'any' && after.length < LONGEST_QUERY
-      ? lawEnding(lettersOf(after))
-      : undefined;
-  }
-
-  /** Whether the run cites by its form and place alone. */
+  /** Whether the run cites, by its form and place alone. */
   plainlyCites(nameAfter?: Mention): boolean {
     const { page, run, written, before, after, followsName } = this;
     const number = run.articles[0]?.last ?? 0;
-    const isCount =
-      number <= LARGEST_COUNT &&
-      !page.hasGap(run.end) &&
-      COUNTED_THING.test(after);
+    const isGlued = !page.hasGap(run.end);
+    const isCount = number <= 30 && isGlued && words.COUNTED_THING.test(after);
     if (run.form === 'explicit') return followsName || !isCount;
-    if (isCount) return false;
-    if (followsName)
-      return (
-        run.form === 'counted' ||
-        !(/^\D$/.test(written) || before.includes('规定'))
-      );
-    const isAlone =
-      lettersOf(page.before(run.start)) === '' &&
-      ONLY_CITING.test(page.after(run.end, nameAfter?.start));
-    if (isAlone) return PLAIN_NUMBER.test(written) && !before.endsWith('-');
-    const isIntroduced =
-      page.hasGap(run.start) || BEFORE_A_COUNTED_ARTICLE.test(this.lead.words);
-    return (
-      run.form === 'counted' &&
-      number >= 10 &&
-      isIntroduced &&
-      !/共.{0,9}$/.test(before) &&
-      (page.hasGap(run.end) || AFTER_A_COUNTED_ARTICLE.test(after))
-    );
+    if (isCount || IN_ALL.test(page.before(run.start))) return false;
+    // The 三 of 规定三 numbers a document.
+    const isSerial = /^\D$/.test(written) || before.includes('规定');
+    if (followsName) return run.form === 'counted' || !isSerial;
+    const end =
+      nameAfter?.end === page.text.length ? nameAfter.start : Infinity;
+    if (this.opensText && words.onlyCites(page.after(run.end, end)))
+      return PLAIN_NUMBER.test(written);
+    if (run.form === 'loose' || number < 10) return false;
+    if (AFTER_A_VERB.test(this.lead)) return true;
+    const isApart = this.isQuery && page.hasGap(run.start);
+    const isIntroduced = isApart || /(?:^|[和与及或])$/.test(this.lead);
+    return isIntroduced && (!isGlued || AFTER_COUNTED.test(after));
   }
 
-  /** Whether it cites if the article is about the words beside it: 1077 离婚. A round number after words is an amount. */
-  mayCite(isOfOurLaw: boolean): boolean {
-    const { page, run, written } = this;
-    if (
-      page.text.length > LONGEST_QUERY ||
-      !/\d/.test(written) ||
-      !PLAIN_NUMBER.test(written)
-    )
-      return false;
+  get opensText(): boolean {
+    return !/[\w一-鿿-]/.test(this.page.before(this.run.start));
+  }
+
+  /** It cites if the article is about the words beside it: 1077 离婚. Round numbers are amounts. */
+  get mayCite(): boolean {
+    const { written, isQuery } = this;
     return (
-      isOfOurLaw ||
-      run.start === 0 ||
-      run.form === 'counted' ||
-      (page.hasGap(run.start) && !written.endsWith('0'))
+      isQuery && /^第?(?!\d+00$)\d/.test(written) && PLAIN_NUMBER.test(written)
     );
   }
 }

@@ -2,77 +2,59 @@ import type { EarlierLaw } from '../../utils/statute/earlierLaws';
 import type { Law, TocNode } from '../../utils/statute/entities';
 import type { Version } from './versions';
 
-/** One of our laws, or a law that it replaced. */
-export interface KnownSource {
-  kind: 'known';
-  /** Today's law. */
-  law: Law;
-  /** The name of the repealed law that is meant instead. */
-  repealed?: string;
+/** The document that a number belongs to. */
+export interface Source {
+  /** A `paper` is a contract or the like. A bare number is of `any` law, or of one that the text leaves `unnamed`. */
+  kind: 'law' | 'other' | 'paper' | 'unnamed' | 'any';
+  /** For notices: in 《》 where it is known to be a title, and else in “”. */
+  name?: string;
+  /** The law of ours that it is, or that replaced it. */
+  law?: Law;
+  isRepealed?: boolean;
   /** The earlier text of that name, whose numbers we can trace. */
   earlier?: EarlierLaw;
   /** A part's name, such as 合同编, stands for its law too. */
   part?: TocNode;
   version?: Version;
+  /** The ids to which a topic narrows `any`, if it fits some. */
+  among?: string[];
 }
 
-/** The document that a number belongs to. */
-export type Source =
-  | KnownSource
-  /** Its name is in 《》 where that is known to be the title, and else in “”. */
-  | { kind: 'other'; name: string }
-  /** A contract or the like. */
-  | { kind: 'paper' }
-  /** One document, which the text does not name. */
-  | { kind: 'unnamed' }
-  /** Every law that has the number, or those that the words beside it leave. */
-  | { kind: 'any'; laws?: Law[] };
-
-/** Earlier texts whose numbers go back to a version before theirs, with the articles amended since. */
+/** Earlier texts that kept the numbers of an older version, and the articles whose rule changed. */
 const SAME_NUMBERS = new Map([
   ['company-2018', { since: 2013, amended: [142] }],
   ['civil-principles-2009', { since: 1986, amended: [] }],
 ]);
 
-const yearOf = ({ adoptedOn }: Law | EarlierLaw): number =>
-  Number(adoptedOn.slice(0, 4));
+const yearOf = (law: Law | EarlierLaw): number => parseInt(law.adoptedOn, 10);
 
 /** The law, if the source is the text that we hold. */
-export function heldLaw(source: Source): Law | undefined {
-  if (source.kind !== 'known' || source.repealed) return undefined;
-  const { law, version } = source;
-  const isOlder =
-    version?.isFormer || (version?.year ?? Infinity) < yearOf(law);
-  return isOlder ? undefined : law;
+export function heldLaw({ law, isRepealed, version }: Source): Law | undefined {
+  if (!law || isRepealed || version?.isFormer) return undefined;
+  return (version?.year ?? Infinity) < yearOf(law) ? undefined : law;
 }
 
-/** The earlier law that the source is, or may be for want of a version. */
-export function earlierLaw(source: KnownSource): EarlierLaw | undefined {
+/** The laws of ours in which to look up the source's numbers. */
+export function lawsOf(source: Source, laws: readonly Law[]): Law[] {
+  const { kind, among = [] } = source;
+  if (kind !== 'any') return [heldLaw(source) ?? []].flat();
+  return laws.filter(({ id }) => among.length === 0 || among.includes(id));
+}
+
+/** The earlier text that the source is, or may be for want of a version. */
+export function earlierLaw(source: Source): EarlierLaw | undefined {
   const { earlier, version } = source;
   if (!earlier || (version && heldLaw(source))) return undefined;
   const since = SAME_NUMBERS.get(earlier.id)?.since ?? yearOf(earlier);
   return (version?.year ?? since) >= since ? earlier : undefined;
 }
 
-/** The articles of an earlier text that read otherwise in the cited version. */
-export function amendedSince(law: EarlierLaw, version?: Version): number[] {
-  const isOlder = (version?.year ?? Infinity) < yearOf(law);
-  return (isOlder && SAME_NUMBERS.get(law.id)?.amended) || [];
+/** The articles of an earlier text that read otherwise in the cited year. */
+export function amendedSince(law: EarlierLaw, year = Infinity): number[] {
+  return (year < yearOf(law) && SAME_NUMBERS.get(law.id)?.amended) || [];
 }
 
-export function dated(source: Source, version?: Version): Source {
-  return version && source.kind === 'known' ? { ...source, version } : source;
-}
-
-export function titled(title: string): Source {
-  const inner = title.replace(/《/g, '〈').replace(/》/g, '〉');
-  return { kind: 'other', name: `《${inner.toUpperCase()}》` };
-}
-
-/** What 该法 can stand for. */
-export function isLaw(source: Source): boolean {
-  return (
-    source.kind === 'known' ||
-    (source.kind === 'other' && /(?:[^办]法|法典).$/.test(source.name))
-  );
+export function titled(title: string, marks = '《》'): Source {
+  const kind = /(?:[^办]法|法典)$/.test(title) ? 'law' : 'other';
+  return { kind, name: marks[0] + title.toUpperCase() + marks[1] };
 }

@@ -1,16 +1,16 @@
 // The word lists. Each entry is a regular expression over a page's text.
 
+const wordsIn = (words: string): string[] => words.trim().split(/\s+/);
 export const anyOf = (words: string): string =>
-  `(?:${words.trim().split(/\s+/).join('|')})`;
+  `(?:${wordsIn(words).join('|')})`;
 export const startingWith = (words: string): RegExp =>
-  new RegExp(`^${anyOf(words)}`);
-export const endingIn = (words: string): RegExp =>
-  new RegExp(`${anyOf(words)}$`);
+  RegExp(`^${anyOf(words)}`);
+export const endingIn = (words: string): RegExp => RegExp(`${anyOf(words)}$`);
 
 /** After a number, it makes the number an amount. */
 export const MEASURE = startingWith(`
-  [%‰月日天周岁倍元块万亿] 年(?![假休终]) 人(?![格身]) 个(?![保信人]) 小时 星期 以[上下内] 左右
-  \\s?(?:[nkw]|(?:day|week|month|year|hour|time|percent|yuan|rmb)s?)\\b
+  [%‰月周岁倍元块万亿] 年(?![假休终度]) [日天](?![常然]) 人(?![格身体]) 个(?![保信人体]) 小时 星期 以[上下内] 左右
+  \\s?(?:[nkw]|(?:day|week|month|year|hour|time|percent|yuan|rmb)s?)\\b(?![+倍])
 `);
 
 /** The same, but only with no space before it: 3分, but not 1087 分割. */
@@ -21,7 +21,7 @@ export const GLUED_MEASURE = startingWith(`
 /** After 三条 or 十条, it makes a count of things. */
 export const COUNTED_THING = startingWith(`
   [狗鱼命路街线河船腿烟龙裤裙] 毛巾 项链 道路 短信 微信 消息 评论 差评 视频 朋友圈
-  常识 要点 亮点 重点 干货 知识 变化 新规 建议 红线 经验 硬核 必知 理由
+  常识 要点 亮点 重点 干货 知识 变化 新规 建议 红线 经验 硬核 必知 (?:[上申]诉|诉讼|[抗答]辩)?(?:理由|意见) 证据
 `);
 
 /** The verbs with which a provision points to another law. */
@@ -32,13 +32,15 @@ export const CITING_VERB = anyOf(`
   请问 查询 查看 查找 查阅 搜索 打开 看看 一下 理解 解读 学习 对应 相当于 知道 认为 [按见查搜依]
 `);
 
-/** Words that only cite, or ask for what is cited. */
-export const ONLY_CITING = new RegExp(
-  `^${anyOf(`
-    [^a-z\d\u4e00-\u9fff] ${CITING_VERB} [的之了和及与或等中是说讲有啥吗呢请看] 以及 或者 [该本同]法 帮我 规定 条文 法条 内容 原文 全文
-    什么 怎么 如何 意思 \b(?:of|the|and|see|under|vs)\b
-  `)}*$`,
-);
+const CITING_WORD = anyOf(`
+  [^a-z0-9一-鿿] ${CITING_VERB} 以及 或者 [该本同]法 帮我 规定 条文 法条 内容 原文 全文 什么 怎么 如何 意思
+  [的之了和及与或等中是说讲有啥吗呢请看原现] \\b(?:of|the|and|see|under|vs)\\b
+`);
+const CITING_WORDS = RegExp(`^${CITING_WORD}{0,30}`);
+
+/** Whether some words only cite, or ask for what is cited. */
+export const onlyCites = (text: string): boolean =>
+  !text.replace(CITING_WORDS, '');
 
 /** The state's name in a title, with the slips that people make in it. */
 export const STATE = '中[华国]?人[民名]共和国{0,2}';
@@ -57,16 +59,17 @@ export const PLACE = anyOf(`
 `);
 
 /** Laws that are often cited beside ours without 《》, and whose names a notice can therefore give. */
-export const OTHER_LAW = anyOf(`
-  ${anyOf(`
-    宪 刑 劳动 工会 社会保险 社保 劳动争议调解仲裁 就业促进 安全生产 职业病防治 (?:民事|刑事|行政)诉讼 [民刑行]诉 仲裁
-    行政(?:处罚|许可|复议|强制) 治安管理处罚 国家赔偿 食品安全 产品质量 药品管理 电子商务 电商 广告 价格 旅游 反不正当竞争 反垄断
-    网络安全 数据安全 [网数食]安 道路交通安全 道交 证券 保险 票据 信托 海商 合伙企业 (?:企业)?破产 专利 商标 著作权
-    建筑 招标投标 土地管理 农村土地承包 城市房地产管理 环境保护 未成年人保护 (?:妇女|老年人)权益保障 反家庭暴力
-  `)}法
-  工伤保险条例 物业管理条例 九民纪要 (?:[民刑行]诉|九民|道交)(?=[第\\d])
-  \\b(?:gdpr|ccpa|bgb|[a-z]+\\s(?:law|act|code|regulations?|rules|interpretations?|measures|provisions|directive|ordinance|convention))\\b
+export const OTHER_LAWS = wordsIn(`
+  宪法 刑法 劳动法 工会法 社会保险法 社保法 劳动争议调解仲裁法 就业促进法 安全生产法 职业病防治法 工伤保险条例
+  民事诉讼法 刑事诉讼法 行政诉讼法 民诉法 刑诉法 仲裁法 行政处罚法 行政复议法 治安管理处罚法 国家赔偿法 九民纪要
+  食品安全法 食安法 产品质量法 药品管理法 电子商务法 广告法 价格法 旅游法 反不正当竞争法 反垄断法
+  网络安全法 网安法 数据安全法 数安法 证券法 保险法 票据法 信托法 海商法 合伙企业法 企业破产法 破产法
+  专利法 商标法 著作权法 道路交通安全法 道交法 建筑法 招标投标法 土地管理法 农村土地承包法 城市房地产管理法
+  物业管理条例 环境保护法 未成年人保护法 妇女权益保障法 老年人权益保障法 反家庭暴力法
 `);
+
+export const ENGLISH_TITLE =
+  '\\b(?:gdpr|ccpa|cisg|bgb|gb(?:/t)? ?[\\d-]+|[a-z]+ (?:law(?! on)|act|code|regulations?|rules|interpretations?|measures|provisions|directive|ordinance|convention|contract|agreement))\\b';
 
 /** A known name that is only the end of a longer word or title. */
 export const LONGER_WORD = endingIn(`
@@ -79,21 +82,21 @@ export const NEXT_WORD = startingWith(
   '法(?:人(?![格身])|定(?![义金])|[院律务庭官]|规(?![定章])) 编[号码制造写]',
 );
 
-/** How the titles of laws and regulations end. */
-export const LAW_ENDING = endingIn(
-  '.法 法典 条例 解释 细则 草案 修正案 [见议审]稿 纪要 公约 条约 协定 批复',
-);
+/** How the titles of laws and other official documents end. */
+export const TITLE_ENDING = endingIn(`
+  .法 法典 条例 解释 细则 草案 修正案 [见议审]稿 纪要 公约 条约 协定 批复 通则 .规定 规则 规章 规程 规范 制度 意见 通知
+  决定 决议 标准 准则 指引 指南 公告 方案 纲要 答复 解答 复函 安排 判决书? 裁定书? 法规 令 号文? [民刑行]诉 九民 道交
+`);
 
-export const NOT_A_LAW = endingIn(`
+export const NO_TITLE = endingIn(`
   [违合依非不无方说看想做作用算写读叫玩手立执守犯普懂学书语疗减加除于有没变设枉搞]法 (?:^|[^公])司法 最高法
   (?:没有?|什么|啥|想|解决|的|有)办法 (?:怎么|如何|怎样|请|帮我|求|名词)解释
 `);
 
-/** How other official titles end, and many topics too. */
-export const OFFICIAL_ENDING = endingIn(`
-  通则 .规定 规则 规章 规程 规范 制度 意见 通知 决定 决议 标准 准则 指引 指南 公告 方案 纲要 答复 解答 复函 安排
-  判决书? 裁定书? 法规 令 号文?
-`);
+/** Everything up to the last word that is no part of a title. */
+export const BEFORE_A_TITLE = RegExp(
+  `^(?:.*${CITING_VERB}(?=..))?(?:以及|或者|[了的和及与或在是即但而])*(?=..)`,
+);
 
 /** The user's own papers, whose clauses are numbered like articles. */
 export const PAPER_ENDING = endingIn(`

@@ -1,7 +1,8 @@
 // Compares the words beside a number with the text that we hold.
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { lettersOf } from './page';
+import { lettersOf } from '../../utils/page';
+import { earlierLaw, heldLaw, type Source } from './source';
 
 /** The positions in `library.articles` of the articles whose `searchText` holds a phrase. */
 export type FindText = (phrase: string) => number[];
@@ -9,69 +10,64 @@ export type FindText = (phrase: string) => number[];
 /** A caption, then 规定 or the like, before the quoted words. */
 const INTRODUCTION =
   /^(?:[(【][^()【】]{0,24}[)】])?(?:[^,;:。]{0,6}?(?:规定|指出)了?)?[,:“"「『‘]*/;
-/** Fewer characters than these could be from any article. */
-const SHORTEST_OWN = 8;
 const SHORTEST_MISCITED = 16;
-const CLOSE = 0.8;
+const LONGEST_QUOTATION = 39;
 const PROBE_LENGTH = 6;
+/** A phrase that more articles hold tells none apart. */
 const MAX_HOLDERS = 8;
 
-/** The share of the words, cut into pieces of one size, that a text holds. */
-function shareIn(
-  text: string,
-  words: string,
-  size: number,
-  step = size,
-): number {
-  let pieces = 0;
-  let found = 0;
-  for (let at = 0; at + size <= words.length; at += step) {
-    pieces += 1;
+/** The share of the words, cut into pieces, that a text holds. */
+function shareIn(text: string, words: string, size: number, step = 1): number {
+  let [pieces, found] = [0, 0];
+  for (let at = 0; at + size <= words.length; at += step, pieces += 1)
     if (text.includes(words.slice(at, at + size))) found += 1;
-  }
   return pieces && found / pieces;
 }
 
-/** The first sentence that the text after a number gives as its wording. */
+/** The opening that the text after a number gives as its wording: a sentence, or two short ones. */
 export function quotationIn(after: string): string {
-  return lettersOf(after.replace(INTRODUCTION, '').replace(/[。”」』].*/, ''));
+  const words = after.replace(INTRODUCTION, '');
+  const opening = words.replace(/^、.*|^(.{10,}?)[。”」』].*/, '$1');
+  return lettersOf(opening.replace(/。第.*/, '')).slice(0, LONGEST_QUOTATION);
 }
 
-export function likeness({ searchText }: Article, quotation: string): number {
-  return shareIn(searchText, quotation, 3);
-}
-
-/** Of some articles, the one whose own words these are. */
+/** Of some articles, the one that holds most of a quotation, if it holds enough. */
 export function authorOf(
   quotation: string,
   articles: Article[],
+  enough = 0.8,
 ): Article | undefined {
-  if (quotation.length < SHORTEST_OWN) return undefined;
-  const shares = articles.map(article => likeness(article, quotation));
-  return articles[shares.indexOf(Math.max(CLOSE, ...shares))];
+  const shares = articles.map(it => shareIn(it.searchText, quotation, 3, 3));
+  return articles[shares.indexOf(Math.max(enough, ...shares))];
 }
 
-/** The article that a quotation is from, where it is plainly not from the cited one. */
+/** The article that a long quotation is from, if not the cited one. Less likeness will do under the same number. */
 export function trueAuthorOf(
   quotation: string,
-  cited: Article | undefined,
-  { articles }: Library,
-  findText: FindText,
+  source: Source,
+  number: number,
+  library: Library,
+  find: FindText,
 ): Article | undefined {
-  const citedShare = cited ? likeness(cited, quotation) : 0;
-  if (quotation.length < SHORTEST_MISCITED || citedShare >= CLOSE)
-    return undefined;
+  if (quotation.length < SHORTEST_MISCITED) return undefined;
+  const numbered = library.laws.flatMap(
+    law => library.articleByNumber(law.id, number) ?? [],
+  );
+  const namesake = authorOf(quotation, numbered, 0.6);
+  // An earlier law's wording lives on in ours, and its card says where.
+  const isCarried =
+    earlierLaw(source)?.successors[number - 1]?.includes(number);
+  if (source.law !== heldLaw(source)) return isCarried ? undefined : namesake;
+  if (namesake && authorOf(quotation, [namesake])) return namesake;
   const last = quotation.length - PROBE_LENGTH;
   const candidates = [0, last >> 1, last]
-    .map(at => findText(quotation.slice(at, at + PROBE_LENGTH)))
-    .flatMap(holders => (holders.length <= MAX_HOLDERS ? holders : []));
-  return authorOf(
-    quotation,
-    [...new Set(candidates)].flatMap(at => articles[at] ?? []),
-  );
+    .map(at => find(quotation.slice(at, at + PROBE_LENGTH)))
+    .flatMap(holders => (holders.length <= MAX_HOLDERS ? holders : []))
+    .flatMap(at => library.articles[at] ?? []);
+  return authorOf(quotation, candidates) ?? namesake;
 }
 
-/** Whether an article's caption, headings or text speak of a topic. */
+/** Whether an article's caption, headings and text speak of a topic. 家暴 is short for 家庭暴力. */
 export function isAbout(
   library: Library,
   article: Article,
@@ -79,5 +75,7 @@ export function isAbout(
 ): boolean {
   const headings = library.pathTo(article.tocNodeId).map(({ name }) => name);
   const subject = [article.caption, article.searchText, ...headings].join();
-  return shareIn(subject, lettersOf(topic), 2, 1) >= 0.5;
+  const words = lettersOf(topic);
+  const isShortened = words.length > 1 && shareIn(subject, words, 1) === 1;
+  return isShortened || shareIn(subject, words, 2) >= 0.5;
 }

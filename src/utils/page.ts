@@ -1,4 +1,5 @@
-import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
+import type { Span } from './statute/entities';
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from './numerals';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;
@@ -8,7 +9,10 @@ const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
 const FURNITURE =
   /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】|[第共] ?\d{1,4} ?页|\n ?[-—] ?\d{1,3} ?[-—](?= ?[\r\n])|\n {0,8}[-+] /g;
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
-const SPLIT_NUMERAL = new RegExp(`${NUMERAL}{1,7}(?: ${NUMERAL}{1,7})+`, 'g');
+const SPLIT_NUMERAL = new RegExp(
+  `${NUMERAL}{1,7}(?: ${NUMERAL}{1,7}){1,6}`,
+  'g',
+);
 const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
 
 function joinNumeral(split: string): string {
@@ -58,15 +62,34 @@ export class Page {
   }
 
   before(at: number, floor = 0): string {
-    return this.text.slice(Math.max(floor, at - REACH), at);
+    return this.text.slice(Math.max(floor, at - REACH, 0), at);
   }
 
   after(at: number, ceiling = Infinity): string {
     return this.text.slice(at, Math.min(ceiling, at + REACH));
   }
 
-  /** A stretch of the text with its gaps put back. */
-  spaced(start: number, end: number): string {
+  /** Whether a word stands at this offset, and ends there. */
+  hasWord(word: string, at: number): boolean {
+    const end = at + word.length;
+    const isWhole = this.hasGap(end) || !lettersOf(this.text.charAt(end));
+    return isWhole && this.text.startsWith(word, at);
+  }
+
+  /** The stretches that no span covers, with their gaps put back. */
+  outside(spans: Span[]): string[] {
+    const { length } = this.text;
+    let from = 0;
+    return [...spans, { start: length, end: length }]
+      .sort((a, b) => a.start - b.start)
+      .map(({ start, end }) => {
+        const words = this.spaced(from, start);
+        from = Math.max(from, end);
+        return words;
+      });
+  }
+
+  private spaced(start: number, end: number): string {
     const words: string[] = [];
     for (let from = start, at = start + 1; at <= end; at += 1) {
       if (at < end && !this.gaps.has(at)) continue;

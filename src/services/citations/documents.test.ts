@@ -1,0 +1,263 @@
+import { read, itFinds } from '../../../testing/citations';
+import { describeRealText, library } from '../../../testing/statutes';
+
+const messages = text => read(text).notices.map(notice => notice.message);
+const ids = text => read(text).direct.map(hit => hit.articleId);
+const textOf = id => library.article(id).text;
+
+// Model-written examples.
+describeRealText('citations as documents write them', () => {
+  itFinds(
+    'an ordinary word before our name',
+    `
+    原告援用民法典第585条 → 民585
+    肯德基 消法55条 → 消55
+    固原 劳动合同法第47条 → 劳47
+    工资2000 劳动合同法第47条 → 劳47
+    美国 代购 消法55条 → 消55
+    被告于2018年违反《公司法》第20条 → 公20
+    同时适用的民法典第577条 → 民577
+    未成年人 个人信息保护法第31条 → 个31
+  `,
+  );
+
+  itFinds(
+    'a topic',
+    `
+    民法典霸王条款第497条 → 民497
+    民法典 合同解释 第466条 → 民466
+    民法典 定金 第586条 → 民586
+    《民法典》关于口头合同的第469条 → 民469
+    《民法典》关于违约责任的规定（第577条） → 民577
+    《民法典》第九章“买卖合同”第595条 → 民595
+    《民法典》第496条规定了格式条款⏎第497条规定了无效情形 → 民496 民497
+    民法典第1245条狗咬人 → 民1245
+    民法典 1087 分割 → 民1087
+    1077 离婚 → 民1077
+    离婚 1077 → 民1077
+    1079 家暴 → 民1079
+    47 经济补偿 → 劳47
+    劳动合同39条 → 劳39
+    39(2) → 民39 个39 劳39 消39 公39
+  `,
+  );
+
+  itFinds(
+    'a longer title, or a paper',
+    `
+    民法典 担保制度解释 第17条 →
+    民法典 时间效力规定 第1条 →
+    《民法典》及其司法解释第5条 →
+    《〈公司法〉司法解释三》第13条 →
+    某高院关于适用《劳动合同法》若干问题的意见第9条 →
+    根据公司法及公司章程第8条 →
+    劳动合同法第38条及劳部发〔1995〕309号文第53条 → 劳38
+    民法典第585条规定了违约金。双方签订了租赁合同，其中第八条写有三万元。 → 民585
+    民法典第585条规定了违约金。双方在第八条约定了三万元，第九条也有效。 → 民585
+  `,
+  );
+
+  itFinds(
+    'scopes',
+    `
+    《公司法》第135条规定：“依照《证券法》第五条办理。”第136条规定 → 公135 公136
+    《劳动法》第44条规定："依照劳动合同法第31条支付。"第45条规定 → 劳31
+    《民法典》第577条。原告称：“合同第5条无效，第6条也无效。”本院认为，第584条 → 民577 民584
+    《物权法》第106条（现《民法典》第311条）、第107条（现第312条） → 民311 民312
+    离婚冷静期（《民法典》第1077条）和诉讼离婚（第1079条） → 民1077 民1079
+    《民法典》第1165条（参见《侵权法研究》，第25页）、第1166条 → 民1165 民1166
+    第39条（劳动合同法）、第55条（消法） → 劳39 消55
+  `,
+  );
+
+  itFinds(
+    'a name without a number',
+    `
+    民法典第577条沿袭了合同法的规定，第584条则明确了赔偿范围 → 民577 民584
+    民法典第1165条借鉴了德国民法典，第1166条规定无过错责任 → 民1165 民1166
+    《民法典》第5条讲自愿。对于试用期，《劳动合同法》另有规定。第19条规定了期限。 → 民5 劳19
+    《劳动合同法》第39条如此，《劳动法》也有规定，见第25条 → 劳39
+  `,
+  );
+
+  itFinds(
+    'a defined short name',
+    `
+    《中华人民共和国消费者权益保护法》（以下简称消权法）第55条，民法典第5条，消权法第24条 → 消55 民5 消24
+    《中华人民共和国劳动合同法》（“《劳动法》”）第5条，劳动法第7条 → 劳5 劳7
+    《劳动合同法》（下称合同法）第39条及《中华人民共和国合同法》第40条 → 劳39
+    《某某会议纪要》（以下简称某会）第5条和民法典第5条，某会第17条 → 民5
+  `,
+  );
+
+  itFinds(
+    'the numbers of pasted provisions',
+    `
+    第七条 一方依据民法典第一千零九十二条起诉的，应予受理。⏎第八条 一方请求返还财物的，应予支持。 → 民1092
+    第七条一方依据民法典第一千零九十二条起诉的，应予受理。第八条一方请求返还财物的，应予支持。 → 民1092
+    根据《劳动合同法》，双方订立本合同。第一条 劳动合同期限为三年，期满续订。第二条 工作内容为销售，地点不变。 →
+    将第三条修改为：“依照民法典第八百四十七条处理。”将第五条修改为：“依照民法典第五百条处理。” → 民847 民500
+    根据民法典第五百条，删除第九条、第十条。 → 民500
+    《民法典》第1062条 共同财产包括工资、奖金等。第1063条 个人财产包括婚前财产等。 → 民1062 民1063
+    民法典第577条。上诉人的第一条上诉理由不成立。 → 民577
+  `,
+  );
+
+  itFinds(
+    'layout',
+    `
+    劳动合 同法第三十 九条 → 劳39
+    民法典第 1 0 7 7 条 → 民1077
+    民法典第584条²、第585条③ → 民584 民585
+    民法典第五百⏎第 3 页 共 9 页⏎八十四条 → 民584
+    民法典：⏎- 第577条⏎- 第584条 → 民577 民584
+    《民法典》⏎1. 第577条⏎2. 第584条 → 民577 民584
+    《民法典》⏎（一）第577条⏎（二）第584条 → 民577 民584
+  `,
+  );
+
+  test.each([
+    '996 加班',
+    '500 赔偿',
+    '1、《民法典》 2、《公司法》',
+    '《民法典》共7编、1260条',
+  ])('%s cites nothing', text => expect(read(text).isCitation).toBe(false));
+
+  test('a footnote’s mark is no pinpoint', () => {
+    expect(read('民法典[1]第585条[2]')).toMatchObject({
+      direct: [{ articleId: 'civil-code-585', parts: [] }],
+      notices: [],
+    });
+  });
+
+  test('an article stands where it is first cited, with all its cited parts', () => {
+    expect(
+      read('民法典第585条第3款、第577条。又见消法第55条和民法典第585条第1款')
+        .direct,
+    ).toEqual([
+      { articleId: 'civil-code-585', parts: [0, 2] },
+      { articleId: 'civil-code-577', parts: [] },
+      { articleId: 'consumer-rights-55', parts: [] },
+    ]);
+  });
+
+  test('one notice gathers what we do not hold, and puts only sure titles in 《》', () => {
+    expect(
+      messages(
+        '被告未履行种子法第7条、工伤保险条例第14条、《劳动法》第3条、合同第5条、劳动法第4条',
+      ),
+    ).toEqual([
+      '本应用未收录“种子法”《工伤保险条例》《劳动法》，也未收录合同、章程等文件，其中的条号不是法律的条号',
+    ]);
+    expect(
+      messages(
+        [1, 2, 3, 4, 5].map(number => `民法典第${number}条第9款`).join(),
+      ),
+    ).toEqual([expect.stringMatching(/第三条没有第九款.*另有 2 条/)]);
+  });
+});
+
+describeRealText('quoted wording', () => {
+  test.each([
+    ['《劳动法》第八十二条', 'labor-contract-82', []],
+    ['《劳动法》第二十条', 'labor-contract-82', []],
+    ['《合同法》第八十二条', 'labor-contract-82', []],
+    ['《民法典》第1078条', 'civil-code-1077', ['civil-code-1078']],
+  ])('after %s, that of %s adds it, and says so', (cited, id, own) => {
+    const text = `根据${cited}规定：“${textOf(id)}”`;
+    expect(ids(text)).toEqual([...own, id]);
+    expect(messages(text)[0]).toContain(`${cited}之后的引文与`);
+  });
+
+  test('settles the law of a number against the law in force', () => {
+    const text = `民法典第5条。第八十二条规定，${textOf('labor-contract-82')}`;
+    expect(ids(text)).toEqual(['civil-code-5', 'labor-contract-82']);
+    expect(messages(text)).toEqual([]);
+  });
+
+  test('gives no hit where an earlier law had the same words', () => {
+    expect(ids(`合同法第107条：${textOf('civil-code-577')}`)).toEqual([]);
+    expect(ids(`民法总则第5条。第153条：${textOf('civil-code-153')}`)).toEqual(
+      [],
+    );
+  });
+});
+
+describeRealText('earlier laws', () => {
+  const earlier = text =>
+    read(text)
+      .earlier.map(
+        ({ law, number, isAssumed }) =>
+          law.shortTitle + number + (isAssumed ? '?' : ''),
+      )
+      .join(' ');
+
+  test.each([
+    [
+      '合同法第52-54条、第500条，物权法第106条，合同法第52条',
+      '合同法52 合同法53 合同法54 合同法500 物权法106',
+      [],
+    ],
+    ['侵权法第6条', '侵权责任法6', []],
+    ['收养法第33-99条', '收养法33 收养法34', []],
+    ['1986年《民法通则》第106条', '民法通则106', []],
+    ['公司法第71条', '公司法71?', [71]],
+    ['公司法第218-219条', '公司法218?', [218, 219]],
+    ['公司法第71条。旧公司法第71条', '公司法71', [71]],
+    [
+      '新公司法第71条、2024年公司法第72条、公司法（2023）第73条',
+      '',
+      [71, 72, 73],
+    ],
+    ['2013年公司法第71条', '公司法71', []],
+    ['合同签订时有效的《公司法》第71条', '公司法71', []],
+    ['《公司法》（2018年10月26日第四次修正）第71条', '公司法71', []],
+    [
+      '《公司法》（2018年修正，以下简称公司法）第20条，公司法第71条，新公司法第84条',
+      '公司法20 公司法71',
+      [84],
+    ],
+    ['公司法第71条（现第84条）、第72条', '公司法71 公司法72', [84]],
+    ['公司法第84条（原第71条）', '公司法71', [84]],
+  ])('%s gives "%s"', (text, expected, numbers) => {
+    expect(earlier(text)).toBe(expected);
+    expect(ids(text)).toEqual(numbers.map(number => `company-${number}`));
+    expect(messages(text)).toEqual([]);
+  });
+
+  test('a bare number and a version that we lack give none', () => {
+    expect(earlier('第71条') + earlier('2005年公司法第71条')).toBe('');
+  });
+
+  test('says that article 142 of 2013 is not that of 2018', () => {
+    expect(messages('2013年公司法第142条')).toEqual([
+      expect.stringContaining('有改动'),
+    ]);
+    expect(messages('2018年公司法第142条')).toEqual([]);
+  });
+
+  test('a filter that hides today’s law says so', () => {
+    expect(read('合同法52', 'company').notices).toEqual([
+      { message: '当前筛选隐藏了《民法典》', action: { kind: 'clearFilter' } },
+    ]);
+  });
+});
+
+describeRealText('the rest of a query', () => {
+  test.each([
+    ['民法典第一编第六章 日内 撤销', ['民事法律行为'], '日内 撤销'],
+    ['民法典合同编 违约金', ['合同'], '违约金'],
+    ['民法典第三编 合同解除', ['合同'], '合同解除'],
+    ['第一节 夫妻关系', ['夫妻关系'], ''],
+    ['根据劳动合同法第39条的规定，公司能开除我吗', [], '公司能开除我吗'],
+    ['合同第一条写的试用期合法吗', [], '写的试用期合法吗'],
+    ['请问民法典第1077条是什么意思？', [], ''],
+    ['星际航行法第3条', [], ''],
+    ['消法 退货', [], '消法 退货'],
+  ])('%s', (query, headings, rest) => {
+    expect(read(query)).toMatchObject({
+      contents: headings.map(name => ({ name })),
+      rest,
+    });
+  });
+});
