@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { excerpt, spoken } from '../../utils/format';
+import { scrollWords } from '../../utils/wording/screens/scroll';
+import { ui } from '../../utils/wording/ui';
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+import { themedStyles, useTheme } from '../theme/Theme';
+import { BAR_TEXT_SCALE } from '../theme/tokens';
+import { PAGE_MARGIN } from './ScrollRows';
+
+const TEXT_SIZE = 12;
+/** In characters: the widest place, and a gap. */
+const PLACE_WIDTH = 5;
+
+interface PlaceBarProps {
+  /** Outermost first. */
+  path: readonly string[];
+  place?: { nth: number; total: number };
+  onPress(): void;
+}
+
+/** As many of the innermost titles as fit in so many characters. */
+function fitted(path: readonly string[], room: number): string {
+  if (path.length <= 1) return excerpt(path.join(''), room - 1);
+  return path.join('›').length <= room
+    ? path.join(' › ')
+    : fitted(path.slice(1), room);
+}
+
+/** The breadcrumb above a scroll. It keeps to one line, since a second would push the text down. */
+export function PlaceBar({
+  path,
+  place,
+  onPress,
+}: PlaceBarProps): ReactElement {
+  const styles = useStyles();
+  const { columnWidth, fontScale } = useTheme();
+  const character = TEXT_SIZE * Math.min(fontScale, BAR_TEXT_SCALE);
+  const line = Math.floor((columnWidth - 2 * PAGE_MARGIN) / character);
+  const spokenPlace = place && scrollWords.spokenPlace(place.nth, place.total);
+  return (
+    <View role="navigation" aria-label={ui.reader.breadcrumb}>
+      <Tappable
+        role="link"
+        label={ui.reader.showInContents(spoken(...path, spokenPlace))}
+        onPress={onPress}
+        style={styles.bar}
+      >
+        <AppText
+          variant="barCaption"
+          tone="muted"
+          numberOfLines={1}
+          style={styles.path}
+        >
+          {fitted(path, place ? line - PLACE_WIDTH : line)}
+        </AppText>
+        {place && (
+          <AppText variant="barCaption" tone="muted">
+            {ui.reader.position(place.nth, place.total)}
+          </AppText>
+        )}
+      </Tappable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: PAGE_MARGIN,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  path: { flex: 1 },
+}));

@@ -1,0 +1,118 @@
+import { use, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHeader } from '../../components/Headers';
+import { IsShown } from '../../components/IsShown';
+import { BarButton } from '../../components/scroll/BarButton';
+import { useFind } from '../../store/findState';
+import { Observable } from '../../store/observable';
+import { useArticleSelection } from '../../store/selection';
+import type { Article } from '../../utils/statute/entities';
+import { scrollWords } from '../../utils/wording/screens/scroll';
+import { useOpen } from '../navigation/useOpen';
+import { TextSizeButton } from '../reader/TextSizeButton';
+import { ArticleList } from './ArticleList';
+import { Crumb } from './Crumb';
+import { FindBar } from './FindBar';
+import type { ScrollRow } from './scrollRows';
+import { SelectionActions } from './SelectionActions';
+
+const words = scrollWords.select;
+
+/** Android's Back leaves 查找 or 选择 before it leaves the screen. */
+function useBackKey(leave: (() => void) | false | undefined): void {
+  const isShown = use(IsShown);
+  useEffect(() => {
+    if (!leave || !isShown || Platform.OS === 'web') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      leave();
+      return true;
+    });
+    return () => listener.remove();
+  }, [isShown, leave]);
+}
+
+interface ArticlesViewProps {
+  title: string;
+  articles: readonly Article[];
+  rows: readonly ScrollRow[];
+  start: Article;
+  /** A heading above `start`, at which to open instead. */
+  startKey?: string;
+  /** Not a whole law. It opens with every article chosen. */
+  isSet?: boolean;
+  /** The user scrolled to this article in reading, not in looking for words. */
+  onRead?(article: Article): void;
+}
+
+/** Many articles as one scroll, with 查找 and 选择. */
+export function ArticlesView({
+  title,
+  articles,
+  rows,
+  start,
+  startKey,
+  isSet,
+  onRead,
+}: ArticlesViewProps): ReactElement {
+  const open = useOpen();
+  // Outside React's state, so that scrolling redraws only the breadcrumb.
+  const [inView] = useState(() => new Observable(start));
+  const find = useFind(articles, inView);
+  const selection = useArticleSelection(isSet ? articles : undefined);
+  const { found } = find;
+  const { chosen } = selection;
+  const hasAll = chosen?.size === articles.length;
+  useBackKey(found ? find.close : chosen && !isSet && selection.end);
+
+  return (
+    <>
+      {found ? (
+        <FindBar find={find} found={found} hasChapters={!isSet} />
+      ) : chosen ? (
+        <BackHeader
+          title={words.count(chosen.size)}
+          closeLabel={isSet ? undefined : words.close}
+          onBack={isSet ? open.back : selection.end}
+        >
+          <BarButton
+            title={hasAll ? words.none : words.all}
+            onPress={() => selection.choose(hasAll ? [] : articles)}
+          />
+          {isSet && <BarButton title={words.read} onPress={selection.end} />}
+        </BackHeader>
+      ) : (
+        <BackHeader title={title} onBack={open.back}>
+          <TextSizeButton />
+          <BarButton
+            title={scrollWords.find.title}
+            onPress={() => find.type('')}
+          />
+          <BarButton title={words.title} onPress={() => selection.choose([])} />
+        </BackHeader>
+      )}
+      <Crumb inView={inView} isSet={isSet} />
+      {/* The actions come first, or a keyboard would reach them only after the last article. */}
+      <View style={styles.footFirst}>
+        {chosen && (
+          <SelectionActions
+            articles={articles.filter(article => chosen.has(article))}
+          />
+        )}
+        <ArticleList
+          rows={rows}
+          startKey={startKey ?? start.id}
+          hasEnding={!isSet}
+          inView={inView}
+          found={found}
+          selection={selection}
+          onRead={found ? undefined : onRead}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footFirst: { flex: 1, flexDirection: 'column-reverse' },
+});

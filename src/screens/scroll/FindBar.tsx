@@ -1,0 +1,126 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { BackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+import { useTheme } from '../../components/theme/Theme';
+import { GUTTER } from '../../components/theme/tokens';
+import { useActions } from '../../store';
+import type { Find, Found } from '../../store/findState';
+import { spoken } from '../../utils/format';
+import { scrollWords } from '../../utils/wording/screens/scroll';
+import { ui } from '../../utils/wording/ui';
+
+const words = scrollWords.find;
+/** Typing is not talked over. */
+const PAUSE_MS = 400;
+
+function Count({ found }: { found: Found }): ReactElement {
+  const { announce } = useActions();
+  const { matches, index, turn } = found;
+  const match = matches[index];
+  const speech = match
+    ? spoken(words.spokenMatch(index + 1, matches.length), match.article.label)
+    : words.none;
+  useEffect(() => {
+    const timer = setTimeout(() => announce(speech), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [announce, speech, turn]);
+  return (
+    <AppText
+      testID="find-count"
+      variant="barCaption"
+      tone="muted"
+      style={styles.count}
+    >
+      {match ? ui.reader.position(index + 1, matches.length) : words.none}
+    </AppText>
+  );
+}
+
+interface FindBarProps {
+  find: Find;
+  found: Found;
+  hasChapters: boolean;
+}
+
+export function FindBar({
+  find,
+  found,
+  hasChapters,
+}: FindBarProps): ReactElement {
+  const { isShort } = useTheme();
+  const { query, terms, chapter, matches } = found;
+  return (
+    <View style={isShort && styles.row}>
+      <View style={isShort && styles.half}>
+        <BackHeader
+          title={words.title}
+          closeLabel={words.close}
+          onBack={find.close}
+        >
+          {hasChapters && (
+            <View
+              role="radiogroup"
+              aria-label={words.scope}
+              style={[styles.row, styles.scopes]}
+            >
+              <Chip
+                variant="barChip"
+                title={words.law}
+                label={words.law}
+                isChosen={!chapter}
+                onPress={() => find.confine(false)}
+              />
+              <Chip
+                variant="barChip"
+                title={words.chapter}
+                label={spoken(words.chapter, chapter?.title)}
+                isChosen={!!chapter}
+                onPress={() => find.confine(true)}
+              />
+            </View>
+          )}
+        </BackHeader>
+      </View>
+      <View style={[styles.row, styles.field, isShort && styles.half]}>
+        <TextField
+          autoFocus
+          role="searchbox"
+          label={words.field}
+          placeholder={words.field}
+          enterKeyHint="search"
+          // The web knows only this older name of `submitBehavior`.
+          blurOnSubmit={false}
+          value={query}
+          onChangeText={find.type}
+          onSubmitEditing={() => find.step(1)}
+          after={terms.length > 0 && <Count found={found} />}
+        />
+        <IconButton
+          name="up"
+          label={words.previous}
+          disabled={matches.length === 0}
+          onPress={() => find.step(-1)}
+        />
+        <IconButton
+          name="down"
+          label={words.next}
+          disabled={matches.length === 0}
+          onPress={() => find.step(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+  scopes: { gap: 8, paddingRight: 8 },
+  field: { paddingLeft: GUTTER, paddingRight: 4 },
+  count: { paddingRight: 10 },
+});

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { ArticleView } from '../../components/article/ArticleView';
+import { ArticleFrame, Tick } from '../../components/scroll/ScrollRows';
+import { spoken } from '../../utils/format';
+import { findHighlights, findOccurrences } from '../../utils/highlight';
+import type { Article } from '../../utils/statute/entities';
+import { linksOf } from '../../utils/statute/marks';
+import type { Link, Mark } from '../../utils/statute/marks';
+import { scrollWords } from '../../utils/wording/screens/scroll';
+import type { Open } from '../navigation/useOpen';
+import { FavoriteStar } from '../reader/FavoriteStar';
+
+interface ScrollArticleProps {
+  article: Article;
+  textSize: number;
+  /** Absent unless the user is selecting. */
+  isChosen?: boolean;
+  /** What 查找 found here, and which occurrence it is at. */
+  terms?: readonly string[];
+  current?: { nth: number; turn: number };
+  onOpen: Open['reader'];
+  onLink(link: Link): void;
+  onToggle(article: Article): void;
+  onCurrentLayout(y: number): void;
+}
+
+function foundMarks(
+  text: string,
+  terms: readonly string[],
+  nth: number = -1,
+): Mark[] {
+  const marks = findHighlights(text, terms);
+  const current = findOccurrences(text, terms)
+    .flat()
+    .sort((a, b) => a.start - b.start)[nth];
+  return current ? [...marks, { ...current, kind: 'currentMatch' }] : marks;
+}
+
+export const ScrollArticle = memo(function ScrollArticle({
+  article,
+  textSize,
+  isChosen,
+  terms,
+  current,
+  onOpen,
+  onLink,
+  onToggle,
+  onCurrentLayout,
+}: ScrollArticleProps): ReactElement {
+  const { id, label, caption, text } = article;
+  const choice =
+    isChosen === undefined
+      ? undefined
+      : { isChosen, onToggle: () => onToggle(article) };
+  const words = { label, caption, text, textSize };
+  return (
+    <ArticleFrame choice={choice}>
+      {choice ? (
+        <ArticleView
+          {...words}
+          selectable={false}
+          leading={
+            <Tick label={spoken(scrollWords.select.title, label)} {...choice} />
+          }
+        />
+      ) : (
+        <ArticleView
+          // Only a new view reports its layout.
+          key={current?.turn}
+          {...words}
+          marks={[
+            ...linksOf(article),
+            ...(terms ? foundMarks(text, terms, current?.nth) : []),
+          ]}
+          accessory={<FavoriteStar article={article} named />}
+          onLabel={() => onOpen({ articleId: id })}
+          onLink={onLink}
+          onSoughtLayout={current && onCurrentLayout}
+        />
+      )}
+    </ArticleFrame>
+  );
+});

@@ -1,0 +1,260 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, ScrollView } from 'react-native';
+import {
+  control,
+  expectHeading,
+  labels,
+  launch,
+  openArticle,
+  press,
+  rowsOf,
+  settle,
+  type,
+} from '../../../testing/app';
+import { createTestEnvironment } from '../../../testing/environment';
+import { describeRealText, library } from '../../../testing/statutes';
+
+/** Under Jest, FlashList measures every row so. */
+const ROW_HEIGHT = 100;
+const CITATIONS =
+  '《中华人民共和国劳动合同法》第三十九条至第四十八条、第八十七条';
+
+const commands = jest.mocked(ScrollView.prototype.scrollTo).mock;
+const crumb = () => labels(/在目录中查看$/, 'link')[0];
+const count = () => screen.getByTestId('find-count');
+
+/** Reports an offset as a phone does: so many rows past where the list was last sent. */
+async function scrollPast(rows: number) {
+  const y = commands.lastCall[0].y + rows * ROW_HEIGHT;
+  fireEvent.scroll(screen.getByTestId('scroll'), {
+    nativeEvent: { contentOffset: { y } },
+  });
+  await settle();
+}
+
+async function readFrom(shortTitle: string, number: number) {
+  const environment = await launch();
+  await openArticle(shortTitle, number);
+  await press('从本条起通读');
+  await settle(400);
+  const writes: string[] = [];
+  environment.storage.intercept = (access, keys) => {
+    if (access === 'write') writes.push(...keys);
+  };
+  const saved = (key: string) =>
+    environment.storage.dataOf(key).map(row => row.articleId);
+  return { ...environment, writes, saved };
+}
+
+async function find(query: string) {
+  fireEvent.changeText(screen.getByLabelText('查找字词'), query);
+  await settle(500);
+}
+
+async function openTogether(query: string) {
+  await press('搜索', 'tab');
+  await type(query);
+  await press(/^一起打开/);
+}
+
+describeRealText('通读', () => {
+  test('opens at a heading, holds the whole law, and leads to the Reader and Contents', async () => {
+    await launch();
+    await press(/^劳动合同法/);
+    await press('通读，第五章 特别规定');
+    for (const name of ['第五章 特别规定', '第一节 集体合同', '第五十一条']) {
+      expectHeading(name);
+    }
+    for (const [kind, all] of [
+      ['article', library.articles],
+      ['heading', library.tocNodes],
+    ]) {
+      expect(
+        rowsOf('scroll').flatMap(row => (row.kind === kind ? row.key : [])),
+      ).toEqual(
+        all.flatMap(({ id, lawId }) => (lawId === 'labor-contract' ? id : [])),
+      );
+    }
+
+    await press('第五十二条', 'heading');
+    expect(screen.getByText('52 / 98')).toBeOnTheScreen();
+    await press('返回');
+    expect(screen.getByText('1 / 6')).toBeOnTheScreen();
+    await press(/^第五章 特别规定，第一节 集体合同/, 'link');
+    expect(control(/^第五十一条.*当前条文/)).toBeOnTheScreen();
+  });
+
+  test('saves its position and the progress when it rests, and nothing to Recent', async () => {
+    const { writes, saved } = await readFrom('民法典', 144);
+    for (const rows of [2, 4, 6, 8]) await scrollPast(rows);
+    expect(crumb()).toContain('15条中的第10条');
+    expect(writes).toEqual([]);
+    await settle(400);
+    expect(writes.sort()).toEqual(['progress', 'scrollPlaces']);
+    expect(saved('progress')).toEqual(['civil-code-152']);
+    expect(saved('scrollPlaces')).toEqual(['civil-code-152']);
+  });
+
+  test('left in mid-scroll, it saves first, so the Reader has the last word', async () => {
+    const { saved } = await readFrom('民法典', 144);
+    await scrollPast(1);
+    await press('第一百四十七条', 'heading');
+    await settle(1000);
+    expect(saved('scrollPlaces')).toEqual(['civil-code-145']);
+    expect(saved('progress')).toEqual(['civil-code-147']);
+  });
+
+  test('no look-up, set, 查找 or return to its tab moves the position, which outlasts a restart', async () => {
+    const { storage, writes, saved } = await readFrom('民法典', 152);
+    await press('查找');
+    await find('离婚');
+    await scrollPast(3);
+    await settle(400);
+    await openTogether('民法典1077-1090');
+    await settle(400);
+    await scrollPast(1);
+    await press('返回');
+    await press(/^第一千零七十七条/);
+    await press('法库', 'tab');
+    await scrollPast(0);
+    await settle(1000);
+    expect(writes).not.toContain('scrollPlaces');
+    expect(saved('progress')).toEqual(['civil-code-1077']);
+
+    screen.unmount();
+    await launch(createTestEnvironment({ storage: storage.afterKill() }));
+    await press(/^接着通读/);
+    expect(crumb()).toContain('15条中的第10条');
+  });
+
+  test('a scroll event from before a change of size does not move the place', async () => {
+    const { writes } = await readFrom('民法典', 152);
+    await press('字号');
+    await press('放大字号');
+    await scrollPast(-40);
+    await press('关闭');
+    await settle(1000);
+    expect(crumb()).toContain('15条中的第10条');
+    expect(writes).toEqual(['settings']);
+  });
+
+  // A redraw gives a host element new props, so their identity counts renders.
+  async function redrawnBy(action: () => Promise<void>) {
+    const drawn = () =>
+      screen
+        .getAllByText(/^(第.+条|\d+ \/ \d+|民法典|查找)$/)
+        .map(text => text.props)
+        .filter(({ role }) => role !== 'link');
+    const before = new Set(drawn());
+    await action();
+    return drawn().flatMap(props => (before.has(props) ? [] : props.children));
+  }
+
+  test('scrolling redraws only the breadcrumb and the entering row', async () => {
+    await readFrom('民法典', 600);
+    for (const rows of [1, 2, 3, 4]) await scrollPast(rows);
+    expect(
+      await redrawnBy(async () => {
+        await scrollPast(5);
+        await settle(1000);
+      }),
+    ).toEqual(['11 / 53', expect.stringMatching(/^第六百二十.?条$/)]);
+  });
+});
+
+describeRealText('查找', () => {
+  const occurrences = (word: string, first = 1, last = 98) =>
+    library.articles
+      .filter(
+        ({ lawId, number }) =>
+          lawId === 'labor-contract' && number >= first && number <= last,
+      )
+      .reduce((sum, { text }) => sum + text.split(word).length - 1, 0);
+
+  test('counts in the law or the chapter, starts from the place and goes round', async () => {
+    const { platform } = await readFrom('劳动合同法', 36);
+    await press('查找');
+    await find(' 試用期 ');
+    const [nth, total] = [
+      occurrences('试用期', 1, 35) + 1,
+      occurrences('试用期'),
+    ];
+    expect(count()).toHaveTextContent(`${nth} / ${total}`);
+    expect(platform.announced.pop()).toBe(
+      `第${nth}处，共${total}处，第三十七条`,
+    );
+    expect(screen.getByTestId('currentMatch')).toHaveTextContent('试用期');
+
+    await press('本章');
+    expect(count()).toHaveTextContent('1 / 2');
+    await press('上一处');
+    expect(count()).toHaveTextContent('2 / 2');
+    expect(crumb()).toContain('15条中的第4条');
+    await press('下一处');
+    expect(count()).toHaveTextContent('1 / 2');
+
+    await find('(.*宇宙');
+    expect(count()).toHaveTextContent('未找到');
+    expect(control('下一处')).toBeDisabled();
+  });
+});
+
+describeRealText('several articles', () => {
+  test('go from a query to the share sheet in two taps', async () => {
+    const { platform } = await launch();
+    await openTogether('劳动合同法39-48、87');
+    await press('分享 11 条');
+    expect(platform.shared).toHaveLength(1);
+    expect(platform.shared[0].match(/^《/gm)).toHaveLength(11);
+    expect(platform.shared[0].match(/离线快照/g)).toHaveLength(1);
+
+    for (const choice of [/^复制全文/, /^仅复制出处/]) {
+      await press('复制');
+      await press(choice);
+    }
+    expect(platform.copied).toEqual([platform.shared[0], CITATIONS]);
+    await press('阅读');
+    expect(control('收藏，第三十九条')).toBeOnTheScreen();
+  });
+
+  test('are picked in the scroll, and favorited in one write or not at all', async () => {
+    const { storage, writes, saved } = await readFrom('劳动合同法', 36);
+    await press('选择');
+    expect(control('分享 0 条')).toBeDisabled();
+    for (const number of ['八', '七', '六', '七'])
+      await press(`选择，第三十${number}条`);
+    expectHeading('已选 2 条');
+    expect(control('选择，第三十六条')).toBeSelected();
+
+    storage.failNextWrite();
+    await press('收藏所选条文');
+    expect(screen.getByText('保存失败，未能收藏')).toBeOnTheScreen();
+    writes.length = 0;
+    await press('收藏所选条文');
+    expect(writes).toEqual(['favorites']);
+    expect(saved('favorites')).toEqual([
+      'labor-contract-36',
+      'labor-contract-38',
+    ]);
+  });
+
+  test('too many for the share sheet get the limit and an offer of citations', async () => {
+    const { platform } = await readFrom('民法典', 1);
+    await press('选择');
+    await press('全选');
+    await press('分享 1260 条');
+    expect(screen.getByText(/最多能分享 50000 字/)).toBeOnTheScreen();
+    await press('仅分享出处');
+    expect(platform.shared).toEqual([
+      '《中华人民共和国民法典》第一条至第一千二百六十条',
+    ]);
+  });
+
+  test("Android's Back ends 选择 and stays in the scroll", async () => {
+    const listening = jest.spyOn(BackHandler, 'addEventListener');
+    await readFrom('劳动合同法', 36);
+    await press('选择');
+    act(() => expect(listening.mock.lastCall[1]()).toBe(true));
+    expect(control('选择')).toBeOnTheScreen();
+  });
+});

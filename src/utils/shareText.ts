@@ -1,1 +1,0 @@
-export { citationOf } from './statute/citation';
