@@ -57,14 +57,14 @@ export interface SearchResult {
   relatedWords: RelatedWord[];
   /** The cited headings to which the query's other words were confined. */
   within: TocNode[];
-  /** The query is long enough to be a pasted document, which is searched for citations at most. */
-  isDocument: boolean;
   /**
    * Direct hits and text matches per law id, whatever the filter. Zero means that the
    * law's filter shows no row at all; a law with rows of other kinds only has no entry.
    */
   countByLaw: ReadonlyMap<string, number>;
   notices: SearchNotice[];
+  /** Nothing was searched, and the notice says why. */
+  isRefused: boolean;
 }
 
 /** What the Contents screen's jump field makes of its text. */

@@ -1,61 +1,96 @@
 import { gramsOf } from '../../../src/services/search/grams';
+import type { Posting } from '../../../src/services/search/packing';
 import { phrasesOf } from '../../../src/services/search/phrases';
+import { type GramUse, independence, reliability } from './gramWorth';
 import type { PostingTable } from './packRows';
 
 // BM25F: each field's count is damped by its length, weighted, summed, then saturated.
 const SATURATION = 2;
 const FIELDS = [
-  { name: 'text', weight: 0.6, lengthDamping: 0.75 },
-  { name: 'headings', weight: 0.5, lengthDamping: 0 },
+  { name: 'text', weight: 0.5, lengthDamping: 0.75 },
+  { name: 'headings', weight: 0.7, lengthDamping: 0 },
   // The caption, and the terms that the article defines.
-  { name: 'titles', weight: 2, lengthDamping: 0.3 },
-  { name: 'names', weight: 1.4, lengthDamping: 0 },
-  { name: 'situations', weight: 1, lengthDamping: 0 },
+  { name: 'titles', weight: 2.4, lengthDamping: 0.3 },
+  { name: 'names', weight: 1.6, lengthDamping: 0 },
+  { name: 'situations', weight: 1.3, lengthDamping: 0 },
 ] as const;
 /** By level of need: the articles that people need most win close calls. */
 const NEED_WEIGHTS = [0.82, 0.88, 0.94, 1];
 
-export type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
+type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
   searchText: string;
   need: number;
 };
 
-/** Gives each gram of each article its BM25 term weight, and marks those of the normalized text. */
-export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
-  const table: PostingTable = new Map();
+interface Use extends GramUse, Omit<Posting, 'weight'> {
+  /** The weighted count over all fields. */
+  frequency: number;
+}
+
+const keysOf = (normalized: string): string[] =>
+  gramsOf(normalized).map(({ first, second }) => `${first} ${second}`);
+
+/** By each gram's two units, joined by a space: the articles that have it, in order. */
+function collectUses(articles: readonly ArticleFields[]): Map<string, Use[]> {
   const fields = FIELDS.map(field => ({
     ...field,
     meanLength:
       articles.reduce((sum, article) => sum + article[field.name].length, 0) /
       articles.length,
   }));
-
+  const usesByKey = new Map<string, Use[]>();
   articles.forEach((article, position) => {
-    const popularity = NEED_WEIGHTS[article.need] ?? 1;
-    const frequencies = new Map<string, number>();
-    const keysOf = (normalized: string): string[] =>
-      gramsOf(normalized).map(({ first, second }) => `${first} ${second}`);
-    const inText = new Set(keysOf(article.searchText));
-    inText.forEach(key => frequencies.set(key, 0));
+    const entryFor = (key: string): Use => {
+      const uses = usesByKey.get(key) ?? [];
+      const last = uses[uses.length - 1];
+      if (last?.position === position) return last;
+      const added = {
+        position,
+        inText: false,
+        frequency: 0,
+        inSituations: 0,
+        inAll: 0,
+      };
+      uses.push(added);
+      usesByKey.set(key, uses);
+      return added;
+    };
+    for (const key of keysOf(article.searchText)) entryFor(key).inText = true;
     for (const { name, weight, lengthDamping, meanLength } of fields) {
       const relativeLength = article[name].length / meanLength;
       const share =
         weight / (1 - lengthDamping + lengthDamping * relativeLength);
-      for (const key of phrasesOf(article[name]).flatMap(keysOf)) {
-        frequencies.set(key, (frequencies.get(key) ?? 0) + share);
+      for (const entry of phrasesOf(article[name])
+        .flatMap(keysOf)
+        .map(entryFor)) {
+        entry.frequency += share;
+        entry.inSituations += Number(name === 'situations');
+        entry.inAll += 1;
       }
     }
-    frequencies.forEach((frequency, key) => {
-      const [first = '', second = ''] = key.split(' ');
-      const row = table.get(first) ?? new Map();
-      const postings = row.get(second) ?? [];
-      table.set(first, row.set(second, postings));
-      postings.push({
-        position,
-        weight: (popularity * frequency) / (frequency + SATURATION),
-        inText: inText.has(key),
-      });
+  });
+  return usesByKey;
+}
+
+/** Gives each gram of each article its term weight, and marks those of the normalized text. */
+export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
+  const independenceOf = independence(
+    articles.flatMap(article =>
+      FIELDS.flatMap(({ name }) =>
+        name === 'headings' ? [] : phrasesOf(article[name]),
+      ),
+    ),
+  );
+  const table: PostingTable = new Map();
+  collectUses(articles).forEach((uses, key) => {
+    const [first = '', second = ''] = key.split(' ');
+    const worth = reliability(uses) * (independenceOf.get(first + second) ?? 1);
+    const postings = uses.map(({ position, inText, frequency }) => {
+      const need = NEED_WEIGHTS[articles[position]?.need ?? 0] ?? 1;
+      const weight = (worth * need * frequency) / (frequency + SATURATION);
+      return { position, inText, weight };
     });
+    table.set(first, (table.get(first) ?? new Map()).set(second, postings));
   });
   return table;
 }

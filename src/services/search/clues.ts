@@ -3,6 +3,10 @@ import { gramsOf, isLatin } from './grams';
 
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
 const POSTING_BUDGET = 3;
+/** What a story says twice is likelier to be its point. */
+const REPEAT_BOOST = 1.35;
+/** An ideograph alone is a word when it is as rare as 狗, and not when it is as common as 人. */
+const MAX_SHARE_FOR_IDEOGRAPH = 0.1;
 /** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
 const PARTICLE = /[把了]|被$|(?:^|[^标目])的/;
 
@@ -11,8 +15,8 @@ export const TYPED_WEIGHT = 1;
 
 export interface WeightedPhrase {
   phrase: string;
-  /** The stretches of it that name a subject, joined by spaces. */
-  subject: string;
+  /** The stretches of it that name a subject. */
+  subject: string[];
   weight: number;
 }
 
@@ -36,32 +40,47 @@ export interface Scores {
   subject: Float64Array;
 }
 
-/** The phrases' grams, heaviest first. A gram keeps the weight of the first phrase that has it. */
+/** The phrases' grams, heaviest first. A gram belongs to the first phrase that has it. */
 export function findClues(
   index: GramIndex,
   phrases: readonly WeightedPhrase[],
 ): Clue[] {
   const seen = new Set<string>();
+  const repeated = new Set<string>();
   const clues: Clue[] = [];
   phrases.forEach(({ phrase, subject, weight }) =>
     gramsOf(phrase).forEach(gram => {
       const text = gram.first + gram.second;
-      if (seen.has(text)) return;
+      const isTyped = weight === TYPED_WEIGHT;
+      if (seen.has(text)) {
+        if (isTyped) repeated.add(text);
+        return;
+      }
       seen.add(text);
       const list = index.list(gram);
       if (!list) return;
-      const isWord = text.length > 1 || (text === phrase && !isLatin(text));
+      const isWord =
+        text.length > 1 ||
+        (text === phrase &&
+          !isLatin(text) &&
+          list.count < index.articleCount * MAX_SHARE_FOR_IDEOGRAPH);
       clues.push({
         text,
         phrase,
-        isSubject: isWord && subject.includes(text) && !PARTICLE.test(text),
+        isSubject:
+          isWord &&
+          subject.some(part => part.includes(text)) &&
+          !PARTICLE.test(text),
         weight:
           weight * Math.log((index.articleCount + 1) / (list.count + 0.5)),
-        isTyped: weight === TYPED_WEIGHT,
+        isTyped,
         list,
       });
     }),
   );
+  clues.forEach(clue => {
+    if (repeated.has(clue.text)) clue.weight *= REPEAT_BOOST;
+  });
   return clues.sort((a, b) => b.weight - a.weight);
 }
 

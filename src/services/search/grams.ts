@@ -8,7 +8,7 @@ export interface Gram {
   second: string;
 }
 
-function unitsOf(normalized: string): string[] {
+export function unitsOf(normalized: string): string[] {
   return normalized.match(UNIT) ?? [];
 }
 

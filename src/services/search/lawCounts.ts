@@ -8,16 +8,26 @@ import type { CitationReading } from '../citations';
 export function countByLaw(
   library: Library,
   { direct, hidden, contents, earlier }: CitationReading,
-  lawOfEachMatch: readonly string[] = [],
+  matches: readonly number[] = [],
   lawsWithOtherRows: readonly string[] = [],
 ): Map<string, number> {
-  const counts = new Map(library.laws.map(law => [law.id, 0]));
-  lawsWithOtherRows.forEach(id => counts.delete(id));
-  contents.forEach(node => counts.delete(node.lawId));
-  earlier.forEach(({ law }) => counts.delete(law.replacedBy));
-  [...direct, ...hidden]
-    .flatMap(hit => library.article(hit.articleId)?.lawId ?? [])
-    .concat(lawOfEachMatch)
-    .forEach(id => counts.set(id, (counts.get(id) ?? 0) + 1));
+  const cited = [...direct, ...hidden].map(
+    hit => library.article(hit.articleId)?.lawId,
+  );
+  const withOtherRows = lawsWithOtherRows.concat(
+    contents.map(node => node.lawId),
+    earlier.map(({ law }) => law.replacedBy),
+  );
+  const counts = new Map<string, number>();
+  // The matches ascend, so each law's stand together.
+  let next = 0;
+  let lawEnd = 0;
+  library.laws.forEach(({ id, articleCount }) => {
+    const first = next;
+    lawEnd += articleCount;
+    while ((matches[next] ?? lawEnd) < lawEnd) next += 1;
+    const count = next - first + cited.filter(lawId => lawId === id).length;
+    if (count > 0 || !withOtherRows.includes(id)) counts.set(id, count);
+  });
   return counts;
 }

@@ -17,21 +17,24 @@ const TRANSLATION_WEIGHT = 0.4;
 export interface Question {
   /** What is left of it without punctuation, laws' names and question words. */
   phrases: string[];
-  /** The phrases without their aspect words, run together. */
-  subject: string;
+  /** What is left of the phrases without aspect words. */
+  subject: string[];
   translations: Translation[];
   clues: Clue[];
 }
 
-function weigh(phrase: string, weight: number): WeightedPhrase {
-  return { phrase, subject: phrase.split(ASPECT_WORD).join(' '), weight };
+function without(words: RegExp, phrases: readonly string[]): string[] {
+  return phrases
+    .flatMap(phrase => phrase.split(words))
+    .filter(part => part !== '');
 }
 
-/** What is left of a text without question words and aspect words. */
-export function subjectWordsOf(text: string): string[] {
-  return phrasesOf(text)
-    .flatMap(phrase => phrase.split(QUESTION_WORD))
-    .flatMap(phrase => phrase.split(ASPECT_WORD));
+export function subjectOf(text: string): string[] {
+  return without(ASPECT_WORD, without(QUESTION_WORD, phrasesOf(text)));
+}
+
+function weigh(phrase: string, weight: number): WeightedPhrase {
+  return { phrase, subject: without(ASPECT_WORD, [phrase]), weight };
 }
 
 export function readQuestion(
@@ -44,19 +47,14 @@ export function readQuestion(
     (parts, name) => parts.flatMap(part => part.split(name)),
     phrasesOf(query),
   );
-  const translations = whole.flatMap(phrase =>
-    translate(everydayWords, phrase),
-  );
-  const phrases = whole
-    .flatMap(phrase => phrase.split(QUESTION_WORD))
-    .filter(phrase => phrase !== '');
+  const translations = translate(everydayWords, whole.join('，'));
+  const phrases = without(QUESTION_WORD, whole);
   const typed = phrases.map(phrase => weigh(phrase, TYPED_WEIGHT));
   // Alone, a word such as 30天 or 罚款 is what is sought, unless it asks.
   const [only, another] = typed;
-  if (only?.subject.trim() === '' && !another && !/[多几]/.test(only.phrase)) {
-    only.subject = only.phrase;
+  if (only?.subject.length === 0 && !another && !/[多几]/.test(only.phrase)) {
+    only.subject = [only.phrase];
   }
-  const subject = typed.flatMap(part => part.subject.split(' ')).join('');
   const clues = findClues(index, [
     ...typed,
     ...translations.flatMap(({ statutory }) =>
@@ -65,5 +63,6 @@ export function readQuestion(
       ),
     ),
   ]);
+  const subject = typed.flatMap(phrase => phrase.subject);
   return { phrases, subject, translations, clues };
 }

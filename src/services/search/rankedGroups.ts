@@ -20,7 +20,9 @@ function clearLeaders(ranked: number[], scores: Float64Array): number[] {
     scoreIn(0) * MIN_SHARE_OF_FIRST,
     scoreIn(PACK_PLACE) * MIN_LEAD_OVER_PACK,
   );
-  return ranked.slice(0, MAX_BEST).filter((_, place) => scoreIn(place) >= bar);
+  return ranked
+    .slice(0, PACK_PLACE)
+    .filter((_, place) => scoreIn(place) >= bar);
 }
 
 /**
@@ -30,13 +32,15 @@ function clearLeaders(ranked: number[], scores: Float64Array): number[] {
 export function rankedGroups(
   ranked: number[],
   matches: readonly number[],
-  { scores, explain }: Ranking,
+  { scores, canLead, explain }: Ranking,
 ): Pick<SearchResult, 'best' | 'related'> {
   const further =
     matches.length < ENOUGH_MATCHES
       ? ranked.filter(at => !matches.includes(at)).slice(0, MAX_RELATED)
       : [];
-  const leaders = clearLeaders(ranked, scores);
+  const leaders = clearLeaders(ranked, scores)
+    .filter(canLead)
+    .slice(0, MAX_BEST);
   const top = matches
     .concat(further)
     .slice(0, Math.max(TOP_ROWS, leaders.length));

@@ -115,3 +115,47 @@ describeRealText('related articles', () => {
     expect(search(query)).toMatchObject({ articles: [], related: [] });
   });
 });
+
+describeRealText("the query's subject", () => {
+  test.each([
+    ['产假多少天', '女职工劳动保护特别规定', /产假|产期/],
+    ['加班费怎么算', '劳动法', /加班/],
+    ['专利有效期几年', '专利法', /专利/],
+  ])('%s names %s, and shows only rows on it', (query, title, subject) => {
+    const { elsewhere, related } = search(query);
+    expect(elsewhere).toContain(title);
+    expect(related).not.toEqual([]);
+    for (const { article, via = '' } of related) {
+      expect(article.text + via).toMatch(subject);
+    }
+  });
+
+  test('keeps our article on overtime first', () => {
+    expect(relatedIds('加班费怎么算')[0]).toBe('labor-contract-31');
+  });
+
+  test('is never a penalty or a period', () => {
+    expect(relatedIds('上诉期限多久')).toEqual([]);
+    expect(relatedIds('醉驾怎么处罚')).not.toContain('consumer-rights-56');
+    expect(relatedIds('租房一年，住了一个月房东就赶人')).not.toContain(
+      'labor-contract-47',
+    );
+  });
+
+  test('is a period that stands alone', () => {
+    expect(relatedIds('30天')).toContain('labor-contract-37');
+  });
+
+  test.each(['，一共1500元', '，坐标乌鲁木齐，巨蟹座', '魑魅魍魉iphone15'])(
+    'is not sunk by %s',
+    detail => {
+      for (const [query, id] of [
+        ['欠钱不还应该怎么办', 'civil-code-675'],
+        ['房东不退押金', 'civil-code-733'],
+        ['被狗咬了', 'civil-code-1245'],
+      ]) {
+        expect(relatedIds(query + detail).slice(0, 3)).toContain(id);
+      }
+    },
+  );
+});

@@ -19,12 +19,12 @@ export function bestFirst(
   return positions.map((_, place) => (keys[place] ?? 0) % size);
 }
 
-/** Among the articles with any score for the subject: the best score, and those that reach a share of it. */
+/** The articles that score for the subject and reach a share of the best score among them, best first. */
 export function nearTheBest(
   scores: Float64Array,
   subject: Float64Array,
   share: number,
-): { best: number; positions: number[] } {
+): number[] {
   const passed: number[] = [];
   let best = 0;
   for (let at = 0, end = scores.length; at < end; at++) {
@@ -33,6 +33,8 @@ export function nearTheBest(
     if (score > best) best = score;
     if (score >= best * share) passed.push(at);
   }
-  const positions = passed.filter(at => (scores[at] ?? 0) >= best * share);
-  return { best, positions };
+  return bestFirst(
+    passed.filter(at => (scores[at] ?? 0) >= best * share),
+    scores,
+  );
 }

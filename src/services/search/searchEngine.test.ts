@@ -114,13 +114,13 @@ describe('input that cannot be searched', () => {
     const result = search(query);
     expect(rowCount(result)).toBe(0);
     expect(messagesOf(result)).toEqual(messages);
+    expect(result.isRefused).toBe(messages.length > 0);
   });
 
   test.each(['甲', '𠮷'])('the limits count %s as one character', char => {
-    expect(search(char.repeat(500)).isDocument).toBe(false);
+    expect(search(char.repeat(500)).notices).toEqual([]);
     for (const length of [501, 50000]) {
       expect(search(char.repeat(length))).toMatchObject({
-        isDocument: true,
         notices: [{ message: searchWording.citationsOnly(500) }],
       });
     }
@@ -280,5 +280,74 @@ describeRealText('the Contents group', () => {
     expect(search('民法典第七编第七章').contents).toMatchObject([
       { lawId: 'civil-code', firstArticleNo: 1229 },
     ]);
+  });
+});
+
+describeRealText('a cited heading', () => {
+  test('with its name comes first', () => {
+    expect(search('第一节 夫妻关系').contents[0].name).toBe('夫妻关系');
+  });
+
+  test('confines the words beside it', () => {
+    const { within, articles, related } = search('民法典第一编第六章 日内');
+    expect(within).toMatchObject([{ name: '民事法律行为' }]);
+    expect(idsOf(articles)).toEqual(['civil-code-145', 'civil-code-152']);
+    expect(
+      related.filter(
+        ({ article }) => !library.pathTo(article.tocNodeId).includes(within[0]),
+      ),
+    ).toEqual([]);
+  });
+
+  test('is plain text where an article holds the query', () => {
+    const query = '本法第一编第六章的有关规定';
+    expect(scan(query, null)).not.toEqual([]);
+    expect(idsOf(search(query).articles)).toEqual(scan(query, null));
+  });
+});
+
+describeRealText('the count of a law', () => {
+  test.each([
+    ['怀孕', 'labor-contract'],
+    ['劳动合同法', 'labor-contract'],
+    ['合同法第52条', 'civil-code'],
+  ])('is not zero for %s, under any filter', (query, lawId) => {
+    expect(rowCount(search(query, lawId))).toBeGreaterThan(0);
+    expect(search(query).countByLaw.get(lawId)).not.toBe(0);
+    expect(search(query, 'company').countByLaw.get(lawId)).not.toBe(0);
+    expect(search(query).countByLaw.get('company')).toBe(0);
+  });
+});
+
+describeRealText('a pasted document', () => {
+  const document = `${'原告主张试用期工资。'.repeat(60)}依照《合同法》第107条、《民法典》第585条`;
+
+  test('gives its citations and nothing else', () => {
+    const result = search(document);
+    expect(result).toMatchObject({
+      direct: [{ articleId: 'civil-code-585' }],
+      earlier: [{ number: 107, successors: [{ id: 'civil-code-577' }] }],
+      isRefused: false,
+    });
+    expect(rowCount(result)).toBe(2);
+  });
+
+  test('stays within the filter', () => {
+    expect(rowCount(search(document, 'company'))).toBe(0);
+  });
+});
+
+describeRealText('pinyin and slips', () => {
+  test.each([
+    ['shiyongqi', '试用期'],
+    ['民法点1077', '民法典1077'],
+  ])('%s finds what %s does, and says so', (typed, meant) => {
+    expect(search(typed)).toEqual({ ...search(meant), searchedInstead: meant });
+  });
+
+  test('订金 is related to 定金, and not corrected to it', () => {
+    const { searchedInstead, relatedWords } = search('订金');
+    expect(searchedInstead).toBeUndefined();
+    expect(relatedWords).toEqual([{ typed: '订金', word: '定金' }]);
   });
 });

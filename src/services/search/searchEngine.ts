@@ -27,7 +27,7 @@ interface ReadQuery {
   matches: number[];
 }
 
-function emptyResult(...messages: string[]): SearchResult {
+function emptyResult(): SearchResult {
   return {
     elsewhere: [],
     direct: [],
@@ -40,10 +40,14 @@ function emptyResult(...messages: string[]): SearchResult {
     terms: [],
     relatedWords: [],
     within: [],
-    isDocument: false,
     countByLaw: new Map(),
-    notices: messages.map(message => ({ message })),
+    notices: [],
+    isRefused: false,
   };
+}
+
+function refusal(message: string): SearchResult {
+  return { ...emptyResult(), notices: [{ message }], isRefused: true };
 }
 
 function isLongerThan(text: string, limit: number): boolean {
@@ -72,15 +76,14 @@ export class SearchEngine {
     this.citations = CitationReader.of(library);
     this.grams = new GramIndex(index);
     this.titles = new TitleIndex(library);
-    this.ranker = new Ranker(library, this.grams, index);
+    this.ranker = new Ranker(library.articles, this.grams, index);
   }
 
   search(request: SearchRequest): SearchResult {
     const typed = request.query.trim();
     if (typed === '') return emptyResult();
     if (isLongerThan(typed, MAX_DOCUMENT_LENGTH)) {
-      const refusal = searchWording.tooLong(MAX_DOCUMENT_LENGTH);
-      return { ...emptyResult(refusal), isDocument: true };
+      return refusal(searchWording.tooLong(MAX_DOCUMENT_LENGTH));
     }
     const text = foldQuery(typed, this.library.meta.variants);
     if (isLongerThan(typed, MAX_QUESTION_LENGTH)) {
@@ -89,11 +92,11 @@ export class SearchEngine {
 
     const query = this.read(text, request.lawId);
     const { reading, scope } = query;
-    if (scope.terms.length === 0) return emptyResult(searchWording.noWords);
+    if (scope.terms.length === 0) return refusal(searchWording.noWords);
     if (isTooShort(scope)) {
       return reading.isCitation
         ? this.cited(reading, request.lawId)
-        : emptyResult(searchWording.tooShort);
+        : refusal(searchWording.tooShort);
     }
     const searchedInstead = respell(this.index.spelling, text);
     if (!searchedInstead || this.hasExactMatch(query)) {
@@ -114,8 +117,7 @@ export class SearchEngine {
   private searchDocument(text: string, lawId: string | null): SearchResult {
     const result = this.cited(this.readCitations(text, lawId), lawId);
     const message = searchWording.citationsOnly(MAX_QUESTION_LENGTH);
-    const notices = [{ message }, ...result.notices];
-    return { ...result, isDocument: true, notices };
+    return { ...result, notices: [{ message }, ...result.notices] };
   }
 
   private readCitations(text: string, lawId: string | null): CitationReading {
@@ -200,7 +202,8 @@ export class SearchEngine {
     const ranked = candidates.filter(
       at => isShown(lawIdAt(at)) && !citedIds.has(this.articleAt(at).id),
     );
-    const shown = matches.filter(at => isShown(lawIdAt(at)));
+    const shown =
+      lawId === null ? matches : matches.filter(at => isShown(lawIdAt(at)));
     const ordered =
       order === 'relevance'
         ? byRelevance(shown, this.library.articles, terms, ranking.scores)
@@ -221,7 +224,7 @@ export class SearchEngine {
       terms,
       relatedWords: relatedWordsIn(this.index.spelling, scope.wording),
       within: scope.headings,
-      countByLaw: countByLaw(this.library, reading, matches.map(lawIdAt), [
+      countByLaw: countByLaw(this.library, reading, matches, [
         ...candidates.map(lawIdAt),
         ...laws.map(law => law.id),
         ...headings.map(node => node.lawId),

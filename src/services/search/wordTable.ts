@@ -7,30 +7,30 @@ export interface Translation {
 }
 
 /** True between two letters of one Latin word, so that "app" is not found in "apple". */
-function splitsWord(phrase: string, at: number): boolean {
+function splitsWord(text: string, at: number): boolean {
   return (
     at > 0 &&
-    at < phrase.length &&
-    isLatin(phrase.charAt(at - 1)) &&
-    isLatin(phrase.charAt(at))
+    at < text.length &&
+    isLatin(text.charAt(at - 1)) &&
+    isLatin(text.charAt(at))
   );
 }
 
-/** The everyday words in a phrase, but for those inside a longer one, with the statutes' words for each. */
-export function translate(table: Lexicon, phrase: string): Translation[] {
-  const found: Translation[] = [];
+/** The everyday words in a text, each once, but for those inside a longer one, with the statutes' words for each. */
+export function translate(table: Lexicon, text: string): Translation[] {
+  const found = new Map<string, string>();
   let coveredTo = 0;
-  for (let start = 0; start < phrase.length; start++) {
-    const longest = wordsAt(table, phrase, start).find(
-      word => !splitsWord(phrase, word.start) && !splitsWord(phrase, word.end),
+  for (let start = 0; start < text.length; start++) {
+    const longest = wordsAt(table, text, start).find(
+      word => !splitsWord(text, word.start) && !splitsWord(text, word.end),
     );
     if (longest && longest.end > coveredTo) {
       coveredTo = longest.end;
-      found.push({
-        everyday: phrase.slice(start, coveredTo),
-        statutory: longest.value.split(' '),
-      });
+      found.set(text.slice(start, coveredTo), longest.value);
     }
   }
-  return found;
+  return Array.from(found, ([everyday, words]) => ({
+    everyday,
+    statutory: words.split(' '),
+  }));
 }
