@@ -15,6 +15,8 @@ import { LibraryScreen } from '../LibraryScreen';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { ReaderScreen } from '../reader/ReaderScreen';
 import { RecentScreen } from '../RecentScreen';
+import { ArticleSetScreen } from '../scroll/ArticleSetScreen';
+import { ScrollScreen } from '../scroll/ScrollScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { useBrowserBack } from './browserBack';
 import type { ScreenProps, StackParams, Tab } from './routes';
@@ -60,6 +62,8 @@ export function TabStack({ home }: { home: Tab['home'] }): ReactElement {
       {HOMES[home]}
       <Stack.Screen name="Contents" component={ContentsScreen} />
       <Stack.Screen name="Reader" component={ReaderScreen} />
+      <Stack.Screen name="Scroll" component={ScrollScreen} />
+      <Stack.Screen name="ArticleSet" component={ArticleSetScreen} />
       <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="LawInfo" component={LawInfoScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
