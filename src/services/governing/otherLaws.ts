@@ -7,8 +7,7 @@ import { type LexiconMatch, wordsIn } from '../../utils/lexicon';
 import { numberAt, packNumber } from '../../utils/packedNumbers';
 import type { Span } from '../../utils/statute/entities';
 
-/** A second law is named when it covers this share of what the first does. */
-const MIN_SHARE_OF_FIRST = 0.25;
+const MAX_NAMED = 2;
 /** Below this share of a query, a topic is an aside in a longer story. */
 const MIN_SHARE_OF_QUERY = 0.06;
 /** These do not bind the next character: 被扣分 holds 扣分 as much as 被扣. */
@@ -71,16 +70,14 @@ function coveredLength(claims: Claim[] = []): number {
   return length;
 }
 
-/** The one or two other laws whose claims cover most. */
+/** The other laws whose claims cover most. */
 function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
-  const [first, second] = [...claimsByLaw]
+  return [...claimsByLaw]
     .filter(([law]) => law !== OUR_LAWS && law !== DECISIVE)
     .map(([law, claims]) => ({ law, length: coveredLength(claims) }))
-    .sort((a, b) => b.length - a.length || a.law - b.law);
-  if (!first) return [];
-  return second && second.length >= first.length * MIN_SHARE_OF_FIRST
-    ? [first.law, second.law]
-    : [first.law];
+    .sort((a, b) => b.length - a.length || a.law - b.law)
+    .slice(0, MAX_NAMED)
+    .map(({ law }) => law);
 }
 
 /** The laws that the app does not hold, when their topics cover more of a folded query than ours do. */
