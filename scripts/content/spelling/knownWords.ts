@@ -2,7 +2,7 @@
 const MAX_NAME_LENGTH = 5;
 /** The segmenter splits 违约金 and 试用期, so neighbours that often stand together count as a word too. */
 const MAX_COMPOUND_LENGTH = 4;
-const MIN_COMPOUND_COUNT = 16;
+const MIN_COMPOUND_COUNT = 20;
 /** People search for a name more often than the texts use it, and most for a short one. */
 const nameBonus = (name: string): number => 48 / name.length ** 2;
 /** What a use inside a longer word counts for, as 工商 in 工商户. */
