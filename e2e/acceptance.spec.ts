@@ -68,7 +68,7 @@ test('acceptance 4: a filtered search shows highlighted articles of that law onl
     await expect(mark).toHaveCSS('background-color', 'rgb(251, 227, 161)');
   }
   for (const label of await labelsOf(app.articleRows))
-    expect(label).toMatch(/^第[^，]+条，劳动合同法/);
+    expect(label).toMatch(/^第[^，]+条，[^，]+，劳动合同法/);
 });
 
 test('acceptance 5: Next is disabled at the last article', async ({
@@ -205,7 +205,7 @@ test('acceptance 12: with dark mode and the largest text, all is labelled, dark 
     '劳动合同法，第一章 总则，第一条',
   );
   await inspect(page, 'Reader');
-  const text = app.shown('part').locator('div');
+  const text = app.shown('page').getByText(/^为了完善劳动合同制度/);
   await expect(text).toHaveCSS('font-size', '63px');
   await expect(text).toHaveCSS('color', 'rgb(236, 230, 218)');
 });

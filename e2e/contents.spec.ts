@@ -5,6 +5,7 @@ import { articleRange } from '../src/utils/format';
 import type { TocNode } from '../src/utils/statute/entities';
 import { Library } from '../src/utils/statute/library';
 import { expect, scrollTopOf, test } from './app';
+import { stored } from './database';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
 
@@ -43,6 +44,20 @@ async function expectAtTop(app: Driver, node: TocNode) {
   expect(Math.abs(Math.min(gap, leftToScroll)), node.id).toBeLessThan(4);
 }
 
+async function expectUnderName(app: Driver, label: string, node: TocNode) {
+  const marked = app.control(new RegExp(`^${label}，.*当前条文`));
+  const words = marked.getByText(label).first();
+  await expect(words, label).toBeInViewport();
+  await atRest(app);
+  await expect(words, label).toBeInViewport({ ratio: 1 });
+  const pinned = app.shown('pinned-heading');
+  const name = pinned.or(rowOf(app, node)).first();
+  await expect(name).toContainText(node.title);
+  await expect(name, label).toBeInViewport({ ratio: 0.95 });
+  const { y, height } = (await name.boundingBox())!;
+  expect(y + height).toBeLessThan((await marked.boundingBox())!.y + 2);
+}
+
 for (const width of [320, 360, 390]) {
   for (const scale of [1, 3.5]) {
     test(`breadcrumbs land on random nodes at ${width} px and ${scale} times the text`, async ({
@@ -63,29 +78,19 @@ for (const width of [320, 360, 390]) {
       for (const [round, node] of nodes.entries()) {
         await app.shown('contents').evaluate(list => (list.scrollTop = 0));
         if (round === LANDINGS) await app.press('全部展开');
-        const number = round % 2 ? node.firstArticleNo : node.lastArticleNo;
+        // The node's first article, one about a screen down, and its last.
+        const number = Math.min(
+          node.firstArticleNo + [0, 7, Infinity][round % 3],
+          node.lastArticleNo,
+        );
         await app.jumpTo(String(number));
         await app.press(`${node.title}，在目录中查看`, 'link');
-
         const { label, tocNodeId } = library.articleByNumber(
           node.lawId,
           number,
         )!;
-        if (tocNodeId !== node.id) {
-          await expectAtTop(app, node);
-          continue;
-        }
-        await atRest(app);
-        const marked = app.control(new RegExp(`^${label}，.*当前条文`));
-        await expect(marked.getByText(label).first(), label).toBeInViewport({
-          ratio: 1,
-        });
-        const pinned = app.shown('pinned-heading');
-        const name = (await pinned.count()) ? pinned : rowOf(app, node);
-        await expect(name).toContainText(node.title);
-        await expect(name, label).toBeInViewport({ ratio: 0.95 });
-        const { y, height } = (await name.boundingBox())!;
-        expect(y + height).toBeLessThan((await marked.boundingBox())!.y + 2);
+        if (tocNodeId === node.id) await expectUnderName(app, label, node);
+        else await expectAtTop(app, node);
       }
     });
   }
@@ -187,4 +192,23 @@ test('expanding a row with room under it moves nothing', async ({ app }) => {
   await app.press(/^第二章/);
   await expect(app.control(/^第二十九条/)).toBeInViewport();
   expect(await scrollTopOf(await atRest(app))).toBe(0);
+});
+
+test('通读 opens at its node, and its place outlasts a look-up', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/laws/company');
+  await app.control('通读，第二章 公司登记').dblclick();
+  await expect(page).toHaveURL('/read/company-29');
+  await expect.poll(() => stored(page, 'scrollPlaces')).toHaveLength(1);
+  await app.press('返回');
+  await expect(app.control(/^(继续阅读|接着通读)/)).toHaveText([
+    '继续阅读 · 第29条',
+  ]);
+  await app.jumpTo('180');
+  await app.press('返回');
+  await inspect(page, 'two ways on');
+  await app.press('接着通读 第二十九条');
+  await expect(page).toHaveURL('/read/company-29');
 });

@@ -38,9 +38,9 @@ describeRealText('the specification', () => {
     await press('搜索', 'tab');
     await type('第七十四条');
     expectHeading('条号直达 · 4');
-    expect(labels(/^第七十四条/).map(label => label.split(/[， ]/)[1])).toEqual(
-      ['民法典', '个人信息保护法', '劳动合同法', '公司法'],
-    );
+    expect(
+      labels(/^第七十四条/).map(label => label.split('，')[2].split(' ')[0]),
+    ).toEqual(['民法典', '个人信息保护法', '劳动合同法', '公司法']);
   });
 
   test('acceptance 3: jumping to 1261 says so and stays', async () => {
@@ -60,7 +60,9 @@ describeRealText('the specification', () => {
     expectHeading('条文 · 8');
     const results = labels(/^第.+条，/);
     expect(results.length).toBeGreaterThanOrEqual(8);
-    results.forEach(label => expect(label).toMatch(/^第[^，]+条，劳动合同法/));
+    results.forEach(label =>
+      expect(label).toMatch(/^第[^，]+条，[^，]+，劳动合同法/),
+    );
     const highlights = screen.getAllByTestId('highlight');
     expect(highlights.length).toBeGreaterThanOrEqual(8);
     highlights

@@ -73,7 +73,7 @@ export const NodeRow = memo(function NodeRow({
         onPress={() => onToggle(node, isExpanded ? null : row.current)}
         style={[
           styles.node,
-          !isCramped && styles.words,
+          isCramped ? styles.fullWidth : styles.words,
           { paddingLeft: useIndent(depth) },
         ]}
       >
@@ -165,6 +165,7 @@ const useStyles = themedStyles(colors => ({
   turned: { transform: [{ rotate: '45deg' }] },
   turning: TURNING,
   words: { flex: 1 },
+  fullWidth: { paddingRight: 8 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
   readBelow: { alignSelf: 'flex-end' },
   pinned: {

@@ -5,12 +5,8 @@ import { SCROLLER_PROPS } from '../../components/List';
 import { Reveal } from '../../components/Reveal';
 import { useTheme } from '../../components/theme/Theme';
 import type { TreeRow } from './contentsTree';
+import { leastHeight } from './treeView';
 import type { TreeViewProps } from './treeView';
-
-/** A row's height when none of its lines wraps. */
-function leastHeight(row: TreeRow, fontScale: number): number {
-  return row.kind === 'node' ? 25 + 24 * fontScale : 19 + 46 * fontScale;
-}
 
 /** The first rows that fill a height, and the least height of the others. */
 function filling(

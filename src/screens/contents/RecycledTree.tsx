@@ -8,22 +8,23 @@ import { useTheme } from '../../components/theme/Theme';
 import { TOUCH_TARGET } from '../../components/theme/tokens';
 import { useLibrary } from '../../store';
 import type { TreeRow } from './contentsTree';
+import { leastHeight } from './treeView';
 import type { TreeViewProps } from './treeView';
 import type { Arrival } from './useTree';
 
 const ROW_STAYS = { disabled: false };
-/** An article's row with its caption wrapped. Larger text makes lines both higher and more. */
-const TALL_ROW = 86;
 
 /**
- * Brings the node sought to the top. Where that might leave out of view the
- * node's own article that the user came from, it shows that article instead.
+ * Brings the node sought to the top. Where that leaves out of view the node's
+ * own article that the user came from, it shows that article instead.
+ * An animation would pass over rows whose measuring moves its goal, and
+ * `initialScrollIndex` loses its row at large text.
  */
-function land(
+async function land(
   list: FlashListRef<TreeRow>,
   { nodeId, articleId }: Arrival,
   fontScale: number,
-): void {
+): Promise<void> {
   const rows = list.props.data ?? [];
   const node = rows.findIndex(row => row.key === nodeId);
   if (node < 0) return;
@@ -31,11 +32,17 @@ function land(
     row => row.key === articleId && row.parentId === nodeId,
   );
   const { height } = list.getWindowSize();
-  const bothFit = (article - node + 1) * TALL_ROW * fontScale ** 2 <= height;
-  // An animation passes over rows whose measuring moves its goal, and `initialScrollIndex` loses high rows.
-  list.scrollToIndex({
-    index: bothFit ? node : article,
-    viewOffset: bothFit ? 0 : -height / 3,
+  const leastSpan = rows
+    .slice(node, article + 1)
+    .reduce((sum, row) => sum + leastHeight(row, fontScale), 0);
+  if (leastSpan <= height) {
+    await list.scrollToIndex({ index: node, animated: false });
+    const [first, last] = [list.getLayout(node), list.getLayout(article)];
+    if (!first || !last || last.y + last.height - first.y <= height) return;
+  }
+  await list.scrollToIndex({
+    index: article,
+    viewOffset: -height / 3,
     animated: false,
   });
 }

@@ -13,3 +13,8 @@ export interface TreeViewProps {
   header: ReactElement;
   draw(row: TreeRow): ReactElement;
 }
+
+/** A row's height when none of its lines wraps. */
+export function leastHeight(row: TreeRow, fontScale: number): number {
+  return row.kind === 'node' ? 25 + 24 * fontScale : 19 + 46 * fontScale;
+}

@@ -9,6 +9,7 @@ import { Linking } from 'react-native';
 import { earlierArticleOf } from '../../utils/statute/earlierLaws';
 import type { Library } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
+import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
 import { basePath, mirrored } from './addressBar';
 import { TABS } from './routes';
@@ -142,6 +143,8 @@ function pageNameOf(route: StackRoute, library: Library): string | undefined {
       const article = library.article(route.params.articleId);
       return article && library.lawOf(article).shortTitle + article.label;
     }
+    case 'ArticleSet':
+      return scrollWords.setTitle(route.params.articleIds.length);
     case 'Comparison':
       return earlierWords.title;
     default:
