@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff/lib/diff/array.js';
+import { diffArrays } from 'diff';
 
 /** Words that were replaced, then words that were kept. Any of the three may be empty. */
 export interface Edit {
