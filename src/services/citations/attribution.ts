@@ -20,6 +20,8 @@ export interface Citation extends Run {
 const UNNAMED: Source = { kind: 'unnamed' };
 const POINTER =
   /(?:[该此]|(?:^|[^合])同|[上前]述|这部|(?:^|[^基根日成资文版])本)法典?$/;
+const LIKE_A_LAW = /(?:法典?|条例|解释|草案|稿|纪要|细则)[一二三四五六1-6]?$/;
+const STRIKES_OUT = /[,;。]删除$|删去$/;
 /** Laws provide; only papers agree. */
 const AGREES = /^(?:[中的也还]|明确)*(?:约定(?!不明|财产|解除)|载明)/;
 /** Between an article's old number and its new one, or the reverse. */
@@ -80,6 +82,7 @@ export class Attribution {
     source: Source,
   ): void {
     const kind = run.headings.length > 0 ? 'heading' : 'article';
+    // The words of a title belong to the citation, not to the rest of the text.
     const isTitled =
       source !== this.scopes.current && !POINTER.test(lead) && guessed(lead);
     if (isTitled) run.start -= lead.replace(BEFORE_A_TITLE, '').length;
@@ -152,11 +155,9 @@ export class Attribution {
     // 劳动合同39条 drops the name's last character.
     const isClipped =
       run.form === 'counted' && lead.length > 3 && !AGREES.test(after);
-    const title =
-      (isClipped && this.names.byName.get(`${lead}法`)) || guessed(lead);
+    const title = (isClipped && this.names.get(`${lead}法`)) || guessed(lead);
     if (!title || isTopic === 'no' || !this.scopes.current.law) return title;
-    const isLikeLaw = /(?:[法典例释案稿要]|细则)[一二三四五六1-6]?$/.test(lead);
-    if (isTopic === 'yes' && !isLikeLaw) return undefined;
+    if (isTopic === 'yes' && !LIKE_A_LAW.test(lead)) return undefined;
     return this.about(run, lead).length > 0 ? undefined : title;
   }
 
@@ -171,8 +172,8 @@ export class Attribution {
   }
 
   /** What is struck out or rewritten is not today's article. With none in force, a topic leaves the laws whose article is about it: 竞业限制第24条. */
-  private inForce({ run, lead, after }: Setting): Source {
-    if (/删[除去]了?$/.test(lead) || /^修?改为/.test(after)) return UNNAMED;
+  private inForce({ run, before, lead, after }: Setting): Source {
+    if (STRIKES_OUT.test(before) || /^修?改为/.test(after)) return UNNAMED;
     if (this.scopes.current.kind !== 'any') return this.scopes.current;
     const topic = run.form === 'loose' ? lead + after : lead;
     return { kind: 'any', among: this.about(run, topic).map(it => it.lawId) };

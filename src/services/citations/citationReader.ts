@@ -65,7 +65,7 @@ export class CitationReader {
 
   /** The law of which a normalized, simplified term is wholly a name or alias. */
   lawNamed(term: string): Law | undefined {
-    const source = this.names.byName.get(term);
+    const source = this.names.get(term);
     return source && !source.part ? heldLaw(source) : undefined;
   }
 

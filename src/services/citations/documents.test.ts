@@ -27,6 +27,7 @@ describeRealText('citations as documents write them', () => {
     民法典霸王条款第497条 → 民497
     民法典 合同解释 第466条 → 民466
     民法典 定金 第586条 → 民586
+    民法典 更正、删除 第1028条 → 民1028
     《民法典》关于口头合同的第469条 → 民469
     《民法典》关于违约责任的规定（第577条） → 民577
     《民法典》第九章“买卖合同”第595条 → 民595
@@ -74,6 +75,7 @@ describeRealText('citations as documents write them', () => {
     'a name without a number',
     `
     民法典第577条沿袭了合同法的规定，第584条则明确了赔偿范围 → 民577 民584
+    《公司法》第一条规定，根据宪法，制定本法。第七条规定 → 公1 公7
     民法典第1165条借鉴了德国民法典，第1166条规定无过错责任 → 民1165 民1166
     《民法典》第5条讲自愿。对于试用期，《劳动合同法》另有规定。第19条规定了期限。 → 民5 劳19
     《劳动合同法》第39条如此，《劳动法》也有规定，见第25条 → 劳39
@@ -223,6 +225,11 @@ describeRealText('earlier laws', () => {
     expect(earlier(text)).toBe(expected);
     expect(ids(text)).toEqual(numbers.map(number => `company-${number}`));
     expect(messages(text)).toEqual([]);
+  });
+
+  test('a version that one text gives a name does not reach the next', () => {
+    expect(ids('劳动合同39条（现第40条）')).toEqual(['labor-contract-40']);
+    expect(ids('劳动合同法第39条')).toEqual(['labor-contract-39']);
   });
 
   test('a bare number and a version that we lack give none', () => {

@@ -17,10 +17,10 @@ function patternOf(name: string): string {
 
 /** The names that the library's data gives: its laws, their parts, and the laws they repealed. */
 export class LawNames {
-  readonly byName = new Map<string, Source>();
   readonly known: RegExp;
   /** Matches a title in 《》 (group 1), a known name, or another law's. */
   readonly any: RegExp;
+  private readonly byName = new Map<string, Source>();
   private readonly patterns = new Set<string>();
   private headings?: Set<string>;
 
@@ -36,6 +36,12 @@ export class LawNames {
     );
     const any = [TITLE, ...names, ENGLISH_TITLE].join('|');
     this.any = RegExp(`(?=[《a-z]|${ahead.join('')})(?:${any})`, 'g');
+  }
+
+  /** A copy, since a text may go on to date it. */
+  get(letters: string): Source | undefined {
+    const source = this.byName.get(letters);
+    return source && { ...source };
   }
 
   isHeading(letters: string): boolean {

@@ -93,8 +93,7 @@ export class Mentions {
 
   private sourceNamed(name: string): Source {
     const key = lettersOf(name);
-    const known =
-      this.defined.get(key) ?? this.names.byName.get(withoutState(key));
+    const known = this.defined.get(key) ?? this.names.get(withoutState(key));
     if (known) return known;
     return words.PAPER_ENDING.test(key)
       ? { kind: 'paper' }

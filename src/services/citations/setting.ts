@@ -24,7 +24,7 @@ const AFTER_COUNTED =
 /** 民法典共7编、1260条 */
 const IN_ALL = /共[有计]?(?:.{1,3}[编章][,、]?)*$/;
 const PLAINLY_A_TOPIC = RegExp(
-  `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|条款|规则)$`,
+  `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|协议|遗嘱|条款|规则|标准|政策)$`,
 );
 const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
 /** A statement of which the number before it is no part. */

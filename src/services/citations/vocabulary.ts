@@ -60,7 +60,7 @@ export const PLACE = anyOf(`
 
 /** Laws that are often cited beside ours without 《》, and whose names a notice can therefore give. */
 export const OTHER_LAWS = wordsIn(`
-  宪法 刑法 劳动法 工会法 社会保险法 社保法 劳动争议调解仲裁法 就业促进法 安全生产法 职业病防治法 工伤保险条例
+  刑法 劳动法 工会法 社会保险法 社保法 劳动争议调解仲裁法 就业促进法 安全生产法 职业病防治法 工伤保险条例
   民事诉讼法 刑事诉讼法 行政诉讼法 民诉法 刑诉法 仲裁法 行政处罚法 行政复议法 治安管理处罚法 国家赔偿法 九民纪要
   食品安全法 食安法 产品质量法 药品管理法 电子商务法 广告法 价格法 旅游法 反不正当竞争法 反垄断法
   网络安全法 网安法 数据安全法 数安法 证券法 保险法 票据法 信托法 海商法 合伙企业法 企业破产法 破产法

@@ -53,7 +53,7 @@ export function trueAuthorOf(
   const numbered = library.laws.flatMap(
     law => library.articleByNumber(law.id, number) ?? [],
   );
-  const namesake = authorOf(quotation, numbered, 0.6);
+  const namesake = authorOf(quotation, numbered, 2 / 3);
   // An earlier law's wording lives on in ours, and its card says where.
   const isCarried =
     earlierLaw(source)?.successors[number - 1]?.includes(number);
