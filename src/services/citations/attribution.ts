@@ -100,6 +100,7 @@ export class Attribution {
   private cites(at: Setting, nextName?: Mention): boolean {
     if (at.plainlyCites(nextName) || (this.expectsNumber && at.opensText))
       return true;
+    if (at.mayCite && this.clipped(at)) return true;
     return at.mayCite && this.about(at.run, at.lead + at.after).length > 0;
   }
 
@@ -111,6 +112,7 @@ export class Attribution {
       return (this.last.kind === 'heading' && this.quoted(at)) || current;
     return (
       this.pointedAt(at) ??
+      this.clipped(at) ??
       this.quoted(at) ??
       this.titleBefore(at) ??
       (AGREES.test(at.after) ? { kind: 'paper' } : undefined) ??
@@ -135,6 +137,13 @@ export class Attribution {
     return source.kind === 'any' && !isToday ? UNNAMED : { ...source, version };
   }
 
+  /** 劳动合同39条 drops the last character of a long name. A contract's clause has its 第. */
+  private clipped({ run, lead, after, isQuery }: Setting): Source | undefined {
+    const name = lead.replace(BEFORE_A_TITLE, '');
+    const isTyped = isQuery && run.form === 'counted' && !AGREES.test(after);
+    return isTyped && name.length > 3 ? this.names.get(`${name}法`) : undefined;
+  }
+
   /** An article's own words settle its law. Not so against an earlier law, whose wording often lives on. */
   private quoted({ run, quotation }: Setting): Source | undefined {
     const { current } = this.scopes;
@@ -146,16 +155,8 @@ export class Attribution {
   }
 
   /** Words that end as a title does name a document, unless they are a topic: 民法典 买卖合同 第595条. */
-  private titleBefore({
-    run,
-    lead,
-    after,
-    isTopic,
-  }: Setting): Source | undefined {
-    // 劳动合同39条 drops the name's last character.
-    const isClipped =
-      run.form === 'counted' && lead.length > 3 && !AGREES.test(after);
-    const title = (isClipped && this.names.get(`${lead}法`)) || guessed(lead);
+  private titleBefore({ run, lead, isTopic }: Setting): Source | undefined {
+    const title = guessed(lead);
     if (!title || isTopic === 'no' || !this.scopes.current.law) return title;
     if (isTopic === 'yes' && !LIKE_A_LAW.test(lead)) return undefined;
     return this.about(run, lead).length > 0 ? undefined : title;

@@ -39,6 +39,7 @@ describeRealText('citations as documents write them', () => {
     1079 家暴 → 民1079
     47 经济补偿 → 劳47
     劳动合同39条 → 劳39
+    老板按劳动合同39条开除我 → 劳39
     39(2) → 民39 个39 劳39 消39 公39
   `,
   );
@@ -121,6 +122,7 @@ describeRealText('citations as documents write them', () => {
   test.each([
     '996 加班',
     '500 赔偿',
+    '劳动合同10条常识',
     '1、《民法典》 2、《公司法》',
     '《民法典》共7编、1260条',
   ])('%s cites nothing', text => expect(read(text).isCitation).toBe(false));

@@ -21,7 +21,7 @@ const PLAIN_NUMBER = /^第?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
 const AFTER_A_VERB = words.endingIn(words.CITING_VERB);
 const AFTER_COUNTED =
   /^(?:$|[^一-鿿]|规定|[的之是说讲和与及怎]|内容|原文|如何|什么)/;
-/** 民法典共7编、1260条 */
+const LARGEST_COUNT = 30;
 const IN_ALL = /共[有计]?(?:.{1,3}[编章][,、]?)*$/;
 const PLAINLY_A_TOPIC = RegExp(
   `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|协议|遗嘱|条款|规则|标准|政策)$`,
@@ -112,9 +112,8 @@ export class Setting {
     const { page, run, written, before, after, followsName } = this;
     const number = run.articles[0]?.last ?? 0;
     const isGlued = !page.hasGap(run.end);
-    const isCount = number <= 30 && isGlued && words.COUNTED_THING.test(after);
-    if (run.form === 'explicit') return followsName || !isCount;
-    if (isCount || IN_ALL.test(page.before(run.start))) return false;
+    if (run.form === 'explicit') return followsName || !this.isCount;
+    if (this.isCount) return false;
     // The 三 of 规定三 numbers a document.
     const isSerial = /^\D$/.test(written) || before.includes('规定');
     if (followsName) return run.form === 'counted' || !isSerial;
@@ -135,9 +134,17 @@ export class Setting {
 
   /** It cites if the article is about the words beside it: 1077 离婚. Round numbers are amounts. */
   get mayCite(): boolean {
-    const { written, isQuery } = this;
-    return (
-      isQuery && /^第?(?!\d+00$)\d/.test(written) && PLAIN_NUMBER.test(written)
-    );
+    const { written, isQuery, isCount } = this;
+    const isNumber =
+      /^第?(?!\d+00$)\d/.test(written) && PLAIN_NUMBER.test(written);
+    return isQuery && isNumber && !isCount;
+  }
+
+  /** 十条常识, 共7编、1260条 */
+  private get isCount(): boolean {
+    const { page, run, after } = this;
+    if (IN_ALL.test(page.before(run.start))) return run.form !== 'explicit';
+    const isSmall = (run.articles[0]?.last ?? 0) <= LARGEST_COUNT;
+    return isSmall && !page.hasGap(run.end) && words.COUNTED_THING.test(after);
   }
 }
