@@ -20,12 +20,14 @@ interface PlaceBarProps {
   onPress(): void;
 }
 
-/** As many of the innermost titles as fit in so many characters. */
+/** As many of the innermost titles as fit in the width of so many ideographs. */
 function fitted(path: readonly string[], room: number): string {
-  if (path.length <= 1) return excerpt(path.join(''), room - 1);
-  return path.join('›').length <= room
-    ? path.join(' › ')
-    : fitted(path.slice(1), room);
+  const line = path.join(' › ');
+  const halves = line.match(/[ \d›]/g)?.length ?? 0;
+  if (line.length - halves / 2 < room) return line;
+  return path.length > 1
+    ? fitted(path.slice(1), room)
+    : excerpt(line, room - 1);
 }
 
 /** The breadcrumb above a scroll. It keeps to one line, since a second would push the text down. */

@@ -85,8 +85,8 @@ export function ArticleFrame({
 const useStyles = themedStyles(colors => ({
   heading: {
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: 18,
-    paddingBottom: 2,
+    paddingTop: 16,
+    paddingBottom: 8,
     textAlign: 'center',
   },
   article: { paddingHorizontal: PAGE_MARGIN, paddingTop: 2, paddingBottom: 10 },

@@ -1,4 +1,5 @@
-import { use, useCallback, useEffect, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IsShown } from '../IsShown';
@@ -50,11 +51,11 @@ function SizedList<Row extends { key: string; kind: string }>({
   const greatestPush = (longest - USUAL_LENGTH) * heightPerCharacter;
   const reach = Math.max(2 * usual, (greatestPush - height) / TRAILING);
 
-  // Another identity would attach the list anew, and land again.
-  const attach = useCallback<ListPlace['attach']>(
-    list => place.attach(list),
-    [place],
-  );
+  const list = useRef<FlashListRef<Row>>(null);
+  useLayoutEffect(() => {
+    place.attach(list.current);
+    return () => place.attach(null);
+  }, [place]);
   useEffect(() => {
     if (isShown) place.restore();
   }, [isShown, place]);
@@ -62,7 +63,7 @@ function SizedList<Row extends { key: string; kind: string }>({
   return (
     <List
       {...longListProps}
-      ref={attach}
+      ref={list}
       testID="scroll"
       data={rows}
       renderItem={({ item, index }) =>
@@ -88,7 +89,9 @@ function SizedList<Row extends { key: string; kind: string }>({
       }}
       onScrollBeginDrag={() => place.release()}
       onScroll={({ nativeEvent }) => {
-        const hasMoved = isShown && place.follow(nativeEvent.contentOffset.y);
+        // On the web a list reports once more after it is gone.
+        if (!isShown || !list.current) return;
+        const hasMoved = place.follow(nativeEvent.contentOffset.y);
         const row = rows[place.index];
         if (hasMoved && row) onMove(row);
       }}

@@ -18,6 +18,12 @@ type Measured = Pick<
   | 'scrollToOffset'
 >;
 
+interface RowLayout {
+  y: number;
+  height: number;
+  isHeightMeasured?: boolean;
+}
+
 /**
  * The row at a list's top edge, and how much of it has passed. An offset would
  * not do: it changes whenever a row above is measured or the text reflows.
@@ -26,8 +32,8 @@ export class ListPlace {
   private share = 0;
   private list: Measured | null = null;
   private stage: 'new' | 'landing' | 'landed' = 'new';
-  /** The row's layout when the place was last taken or restored. */
-  private row = { y: 0, height: 0 };
+  /** A copy, since FlashList changes its layouts in place. */
+  private row: RowLayout = { y: 0, height: 0 };
   private hold?: ReturnType<typeof setTimeout>;
   private soughtIndex?: number;
 
@@ -49,9 +55,13 @@ export class ListPlace {
       this.list?.scrollToIndex({ index: this.index, animated: false });
     }
     const row = this.list?.getLayout(this.index);
+    if (!row) return;
+    const before = this.row;
+    this.row = { ...row };
     // On a phone FlashList makes up for a shift natively, where a command would stop a fling.
-    const isShifted = row?.y !== this.row.y && (scrollsAtOnce || this.hold);
-    const isResized = row?.height !== this.row.height;
+    const isShifted = row.y !== before.y && (scrollsAtOnce || this.hold);
+    const isResized =
+      before.isHeightMeasured && Math.abs(row.height - before.height) > 1;
     if (this.stage === 'landing' || isShifted || isResized) this.restore();
   }
 
@@ -66,7 +76,7 @@ export class ListPlace {
     if (!row?.height) return false;
     this.index = index;
     this.share = (offset - row.y) / row.height;
-    this.row = { y: row.y, height: row.height };
+    this.row = { ...row };
     return true;
   }
 
@@ -123,7 +133,7 @@ export class ListPlace {
   private scroll(): void {
     const row = this.list?.getLayout(this.index);
     if (!row) return;
-    this.row = { y: row.y, height: row.height };
+    this.row = { ...row };
     this.list?.scrollToOffset({ offset: this.offset(), animated: false });
   }
 }

@@ -44,11 +44,12 @@ export function ArticleList({
   const reveal = (y: number): void => place.reveal(y);
 
   const match = found?.matches[found.index];
+  const matchRow = match ? indexOf(rows, match.article.id) : -1;
   useLayoutEffect(() => {
     if (!match) return;
-    place.seek(indexOf(rows, match.article.id));
+    place.seek(matchRow);
     inView.set(match.article);
-  }, [found?.turn, inView, match, place, rows]);
+  }, [found?.turn, inView, match, matchRow, place]);
   const matching = new Set(found?.matches.map(({ article }) => article));
 
   const renderRow = (row: ScrollRow): ReactElement =>

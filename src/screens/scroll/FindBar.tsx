@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -18,27 +17,24 @@ const words = scrollWords.find;
 /** Typing is not talked over. */
 const PAUSE_MS = 400;
 
-function Count({ found }: { found: Found }): ReactElement {
-  const { announce } = useActions();
-  const { matches, index, turn } = found;
-  const match = matches[index];
-  const speech = match
-    ? spoken(words.spokenMatch(index + 1, matches.length), match.article.label)
+function titleOf({ terms, matches, index }: Found): string {
+  if (terms.length === 0) return words.title;
+  return matches.length > 0
+    ? words.match(index + 1, matches.length)
     : words.none;
+}
+
+function useAnnouncing({ terms, matches, index }: Found): void {
+  const { announce } = useActions();
   useEffect(() => {
+    if (terms.length === 0) return;
+    const label = matches[index]?.article.label;
+    const speech = label
+      ? spoken(words.spokenMatch(index + 1, matches.length), label)
+      : words.none;
     const timer = setTimeout(() => announce(speech), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [announce, speech, turn]);
-  return (
-    <AppText
-      testID="find-count"
-      variant="barCaption"
-      tone="muted"
-      style={styles.count}
-    >
-      {match ? ui.reader.position(index + 1, matches.length) : words.none}
-    </AppText>
-  );
+  }, [announce, index, matches, terms]);
 }
 
 interface FindBarProps {
@@ -53,12 +49,13 @@ export function FindBar({
   hasChapters,
 }: FindBarProps): ReactElement {
   const { isShort } = useTheme();
-  const { query, terms, chapter, matches } = found;
+  const { query, chapter, matches } = found;
+  useAnnouncing(found);
   return (
     <View style={isShort && styles.row}>
       <View style={isShort && styles.half}>
         <BackHeader
-          title={words.title}
+          title={titleOf(found)}
           closeLabel={words.close}
           onBack={find.close}
         >
@@ -98,7 +95,6 @@ export function FindBar({
           value={query}
           onChangeText={find.type}
           onSubmitEditing={() => find.step(1)}
-          after={terms.length > 0 && <Count found={found} />}
         />
         <IconButton
           name="up"
@@ -122,5 +118,4 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   scopes: { gap: 8, paddingRight: 8 },
   field: { paddingLeft: GUTTER, paddingRight: 4 },
-  count: { paddingRight: 10 },
 });

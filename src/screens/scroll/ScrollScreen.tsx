@@ -1,6 +1,7 @@
 import { use } from 'react';
 import type { ReactElement } from 'react';
 import { IsShown } from '../../components/IsShown';
+import { useTheme } from '../../components/theme/Theme';
 import { useLibrary } from '../../store';
 import { useScrollPosition } from '../../store/scrollPosition';
 import type { Article } from '../../utils/statute/entities';
@@ -18,6 +19,8 @@ interface WholeLawProps {
 
 function WholeLaw({ start, nodeId, onMove }: WholeLawProps): ReactElement {
   const library = useLibrary();
+  const { isCramped } = useTheme();
+  const { shortTitle, abbreviation } = library.lawOf(start);
   const keep = useScrollPosition(start, use(IsShown));
   const articles = library.articles.filter(
     ({ lawId }) => lawId === start.lawId,
@@ -27,7 +30,7 @@ function WholeLaw({ start, nodeId, onMove }: WholeLawProps): ReactElement {
     <ArticlesView
       articles={articles}
       rows={rows}
-      title={library.lawOf(start).shortTitle}
+      title={isCramped ? abbreviation : shortTitle}
       start={start}
       startKey={nodeId}
       onRead={article => {

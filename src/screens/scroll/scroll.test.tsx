@@ -21,7 +21,6 @@ const CITATIONS =
 
 const commands = jest.mocked(ScrollView.prototype.scrollTo).mock;
 const crumb = () => labels(/在目录中查看$/, 'link')[0];
-const count = () => screen.getByTestId('find-count');
 
 /** Reports an offset as a phone does: so many rows past where the list was last sent. */
 async function scrollPast(rows: number) {
@@ -179,22 +178,22 @@ describeRealText('查找', () => {
       occurrences('试用期', 1, 35) + 1,
       occurrences('试用期'),
     ];
-    expect(count()).toHaveTextContent(`${nth} / ${total}`);
+    expectHeading(`${nth} / ${total} 处`);
     expect(platform.announced.pop()).toBe(
       `第${nth}处，共${total}处，第三十七条`,
     );
     expect(screen.getByTestId('currentMatch')).toHaveTextContent('试用期');
 
     await press('本章');
-    expect(count()).toHaveTextContent('1 / 2');
+    expectHeading('1 / 2 处');
     await press('上一处');
-    expect(count()).toHaveTextContent('2 / 2');
+    expectHeading('2 / 2 处');
     expect(crumb()).toContain('15条中的第4条');
     await press('下一处');
-    expect(count()).toHaveTextContent('1 / 2');
+    expectHeading('1 / 2 处');
 
     await find('(.*宇宙');
-    expect(count()).toHaveTextContent('未找到');
+    expectHeading('未找到');
     expect(control('下一处')).toBeDisabled();
   });
 });

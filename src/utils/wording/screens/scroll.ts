@@ -15,6 +15,7 @@ export const scrollWords = {
     previous: '上一处',
     next: '下一处',
     none: '未找到',
+    match: (nth: number, total: number): string => `${nth} / ${total} 处`,
     spokenMatch: (nth: number, total: number): string =>
       `第${nth}处，共${total}处`,
   },
