@@ -225,6 +225,7 @@ describeRealText('several articles', () => {
     expectHeading('已选 2 条');
     expect(control('选择，第三十六条')).toBeSelected();
 
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     storage.failNextWrite();
     await press('收藏所选条文');
     expect(screen.getByText('保存失败，未能收藏')).toBeOnTheScreen();

@@ -1,0 +1,266 @@
+import type { Locator } from '@playwright/test';
+import { expect, test } from './app';
+import type { Driver } from './driver';
+import { inspect } from './inspect';
+
+interface Row {
+  title: string;
+  top: number;
+  bottom: number;
+}
+
+/** The rows in view in each of the next frames, measured from the list's top edge. */
+function film(list: Locator, frames: number): Promise<Row[][]> {
+  return list.evaluate(async (element, frames) => {
+    const shots = [];
+    while (shots.length < frames) {
+      await new Promise(requestAnimationFrame);
+      const edge = element.getBoundingClientRect();
+      const rows = [...element.querySelectorAll('h2')].map(heading => {
+        const box = heading.closest('[style*="top:"]')!.getBoundingClientRect();
+        const [top, bottom] = [box.top - edge.top, box.bottom - edge.top];
+        return { title: heading.textContent!, top, bottom };
+      });
+      shots.push(
+        rows
+          .filter(({ top, bottom }) => bottom > 2 && top < edge.height)
+          .sort((a, b) => a.top - b.top),
+      );
+    }
+    return shots;
+  }, frames);
+}
+
+async function topRow(app: Driver) {
+  const row = (await film(app.shown('scroll'), 3))[2]![0];
+  return row && { ...row, share: -row.top / (row.bottom - row.top) };
+}
+
+async function expectAtTop(app: Driver, title: string, share = 0) {
+  await expect
+    .poll(() => topRow(app))
+    .toMatchObject({ title, share: expect.closeTo(share, 1.5) });
+}
+
+async function scrollTo(app: Driver, title: string, share = 0) {
+  await app.heading(title).evaluate((heading, share) => {
+    const list = heading.closest('[data-testid=scroll]')!;
+    const row = heading.closest('[style*="top:"]')!.getBoundingClientRect();
+    list.scrollTop +=
+      row.top + share * row.height - list.getBoundingClientRect().top;
+  }, share);
+  await expectAtTop(app, title, share);
+}
+
+for (const scale of [1, 3.5]) {
+  test.describe(`at ${scale} times the text`, () => {
+    test.beforeEach(({ app }) => app.scaleText(scale));
+
+    test('the scroll opens at its article and stays there, from the first frame', async ({
+      app,
+      page,
+    }) => {
+      await app.launch();
+      for (const [id, title] of [
+        ['civil-code-1', '第一条'],
+        ['civil-code-600', '第六百条'],
+        ['civil-code-1200', '第一千二百条'],
+        ['civil-code-1260', '第一千二百六十条'],
+        ['consumer-rights-57', '第五十七条'],
+      ]) {
+        await page.goto(`/articles/${id}`);
+        const filming = film(app.shown('scroll'), 25);
+        await app.press('从本条起通读');
+        for (const [first] of await filming) {
+          expect(first).toMatchObject({ title, top: expect.closeTo(0, -0.3) });
+        }
+      }
+    });
+
+    // The longest article of all is the Consumer Law's 56th.
+    for (const [id, direction] of [
+      ['consumer-rights-63', 1],
+      ['civil-code-1090', 1],
+      ['civil-code-1075', -1],
+    ] as const) {
+      test(`the text follows a finger ${direction > 0 ? 'back' : 'on'} from ${id}`, async ({
+        app,
+        page,
+      }) => {
+        await app.launch(`/read/${id}`);
+        const list = app.shown('scroll');
+        const touch = await page.context().newCDPSession(page);
+        const finger = (type: 'touchStart' | 'touchMove', travel: number) =>
+          touch.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: [{ x: 8, y: 450 + direction * travel }],
+          });
+        await finger('touchStart', 0);
+        await finger('touchMove', 30);
+        let before = (await film(list, 10)).pop()!;
+        const passed = new Set<string>();
+        // The finger runs on past the screen's edge, so no fling blurs the distance.
+        const stride = 150 * scale;
+        for (let step = 1; passed.size < 12; step++) {
+          await finger('touchMove', 30 + step * stride);
+          const frames = await film(list, 3);
+          for (const rows of frames) expect(rows[0]!.top).toBeLessThan(3);
+          const after = frames.pop()!;
+          const moves = after.flatMap(({ title, top }) =>
+            before.filter(row => row.title === title).map(row => top - row.top),
+          );
+          expect(Math.abs(moves[0]! - direction * stride)).toBeLessThan(2);
+          passed.add(after[0]!.title);
+          before = after;
+        }
+      });
+    }
+
+    test('查找 brings each match into view', async ({ app }) => {
+      await app.launch('/read/civil-code-144');
+      await app.press('查找');
+      await app.control('查找字词', 'searchbox').fill('三十日内');
+      const count = app.heading(/ 处$/);
+      await expect(count).toHaveText(/^1 \//);
+      const total = Number((await count.innerText()).split('/')[1]);
+      for (let nth = total; nth >= 1; nth--) {
+        await app.press('上一处');
+        await expect(count).toHaveText(`${nth} / ${total} 处`);
+        await expect(app.shown('currentMatch').first()).toBeInViewport({
+          ratio: 1,
+        });
+      }
+    });
+  });
+}
+
+test('the place survives a size, rotation, a preview, Back, a tab, a reload and a restart', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/read/labor-contract-45');
+  await expectAtTop(app, '第四十五条');
+  await scrollTo(app, '第四十六条', 0.2);
+  const expectKept = () => expectAtTop(app, '第四十六条', 0.2);
+
+  await app.press('字号');
+  for (const step of ['放大', '放大', '放大', '缩小'])
+    await app.press(`${step}字号`);
+  await app.press('关闭');
+  await expectKept();
+  for (const scale of [3.5, 1]) {
+    await app.scaleText(scale);
+    await expectKept();
+  }
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expectKept();
+
+  await app.press('第三十六条', 'link');
+  await app.press('关闭');
+  await expectKept();
+  await app.press('第三十六条', 'link');
+  await app.press('打开第三十六条');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.press('字号');
+  await app.press('缩小字号');
+  await app.press('关闭');
+  await app.press('返回');
+  await expectKept();
+  await app.press('最近', 'tab');
+  await app.press('法库', 'tab');
+  await expectKept();
+
+  await expect(page).toHaveURL('/read/labor-contract-46');
+  await page.reload();
+  await expectAtTop(app, '第四十六条');
+  await page.goto('/articles/labor-contract-87');
+  await app.press('法库', 'tab');
+  await app.press(/^接着通读/);
+  await expectAtTop(app, '第四十六条');
+});
+
+test('the page holds no more at the end of the Civil Code than near its start', async ({
+  app,
+}) => {
+  test.slow();
+  await app.launch('/read/civil-code-1');
+  await expectAtTop(app, '第一条');
+  const sizes = await app.shown('scroll').evaluate(async list => {
+    const counts = [];
+    while (list.scrollTop + list.clientHeight < list.scrollHeight - 1) {
+      list.scrollTop += 1500;
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      counts.push(list.querySelectorAll('*').length);
+    }
+    return counts;
+  });
+  await expect(app.page.getByText('全文完')).toBeInViewport();
+  expect(Math.max(...sizes)).toBeLessThan(
+    1.5 * Math.max(...sizes.slice(0, 30)),
+  );
+});
+
+test('a keyboard enters the list where it shows, leaves it, and selects', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/read/civil-code-600');
+  await expectAtTop(app, '第六百条');
+  const keys = async (...names: string[]) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  await app.control('选择').focus();
+  await keys('Tab', 'Tab', 'Tab');
+  await expect(app.control(/^第六百条，/, 'link')).toBeFocused();
+  await keys('Escape', 'Shift+Tab', 'Shift+Tab', 'Enter');
+  await expect(app.heading('已选 0 条')).toBeVisible();
+  await app.shown('scroll').focus();
+  for (let count = 0; count < 25; count++) {
+    await keys('Tab', 'Space');
+    await film(app.shown('scroll'), 2);
+  }
+  await expect(app.control('选择，第六百二十四条', 'checkbox')).toBeFocused();
+  await keys('Escape', 'Shift+Tab');
+  await expect(app.control('分享 25 条')).toBeFocused();
+});
+
+for (const { colorScheme, width, height, scale } of [
+  { colorScheme: 'light', width: 390, height: 844, scale: 1 },
+  { colorScheme: 'dark', width: 320, height: 640, scale: 3.5 },
+  { colorScheme: 'dark', width: 844, height: 390, scale: 1 },
+] as const) {
+  test(`the view is sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await app.scaleText(scale);
+    const at = async (heading: string | RegExp) => {
+      await expect(app.heading(heading)).toBeVisible();
+      await inspect(page, String(heading));
+    };
+
+    await app.launch('/read/civil-code-143');
+    await at('民法典');
+    await app.press('查找');
+    await app.control('查找字词', 'searchbox').fill('的');
+    await at(/ 处$/);
+    await app.press('关闭查找');
+    await app.press('选择');
+    await app.press('全选');
+    await at('已选 1260 条');
+    await app.press('分享 1260 条');
+    await at('所选条文太多，无法分享全文');
+
+    await page.goto('/read/consumer-rights-6');
+    await at('第六条');
+    await page.goto('/sets/labor-contract-36,37,company-1');
+    await app.press('选择，第三十七条', 'checkbox');
+    await at('已选 2 条');
+    await app.press('复制');
+    await at('复制');
+  });
+}
