@@ -14,6 +14,8 @@ export interface SpellingData {
   words: Lexicon;
   /** Ordinary words that sound like a known one, such as 公式 beside 公示, joined by spaces. */
   homophones: string;
+  /** Likewise, pairs that are correct only inside a sentence, such as 为约 in 视为约定. */
+  neighbours: string;
   /** Words that are never corrected, each with the statutes' word that it is easily taken for, if any. */
   lookAlikes: Lexicon;
 }

@@ -1,3 +1,4 @@
+import type { SpellingData } from '../../../src/utils/spellingData';
 import { segmentsOf } from './knownWords';
 import { usualSound } from './sounds';
 
@@ -11,30 +12,49 @@ const COMMON_CHARACTERS = new TextDecoder('gbk').decode(
   ),
 );
 
-/** Pairs that are one slip from a known word, and yet correct: the phrases hold them, or the segmenter's dictionary does. */
-export function homophonesOf(
-  known: ReadonlySet<string>,
-  phrases: string[],
-): string[] {
-  const pairs = new Set(
-    phrases.flatMap(phrase =>
-      Array.from(phrase, (_, at) => phrase.slice(at, at + 2)),
-    ),
-  );
+/** What one same-sound slip makes of the words of two characters. */
+function slipsOf(words: Iterable<string>): Set<string> {
   const bySound = new Map<string, string[]>();
   for (const char of COMMON_CHARACTERS) {
     const sound = usualSound(char);
     bySound.set(sound, [...(bySound.get(sound) ?? []), char]);
   }
   const alike = (char: string): string[] => bySound.get(usualSound(char)) ?? [];
-  const slips = [...known]
-    .filter(word => word.length === 2)
-    .flatMap(([first = '', second = '']) => [
-      ...alike(first).map(char => char + second),
-      ...alike(second).map(char => first + char),
-    ]);
-  return [...new Set(slips)].filter(
-    slip =>
-      !known.has(slip) && (pairs.has(slip) || segmentsOf(slip).length === 1),
+  return new Set(
+    [...words]
+      .filter(word => word.length === 2)
+      .flatMap(([first = '', second = '']) => [
+        ...alike(first).map(char => char + second),
+        ...alike(second).map(char => first + char),
+      ]),
   );
+}
+
+/** The pairs of characters that look like a slip for a known word, and yet are correct. */
+export function findCorrectPairs(
+  known: ReadonlySet<string>,
+  names: string[],
+  prose: string[],
+): Pick<SpellingData, 'homophones' | 'neighbours'> {
+  const pairsOfPhrases = [...names, ...prose].map(phrase =>
+    Array.from(phrase.slice(1), (_, at) => phrase.slice(at, at + 2)),
+  );
+  const anywhere = new Set(pairsOfPhrases.flat());
+  const atEdges = new Set(
+    pairsOfPhrases.flatMap(pairs => [pairs[0], pairs.at(-1)]),
+  );
+  const isWord = (pair: string): boolean =>
+    atEdges.has(pair) || segmentsOf(pair).length === 1;
+  const pick = (
+    slips: Set<string>,
+    isCorrect: (pair: string) => boolean,
+  ): string =>
+    [...slips].filter(slip => !known.has(slip) && isCorrect(slip)).join(' ');
+  return {
+    homophones: pick(slipsOf(known), isWord),
+    neighbours: pick(
+      slipsOf(names),
+      pair => anywhere.has(pair) && !isWord(pair),
+    ),
+  };
 }

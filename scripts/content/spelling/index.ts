@@ -6,7 +6,7 @@ import {
   type SpellingData,
 } from '../../../src/utils/spellingData';
 import type { Statutes } from '../../../src/utils/statute/entities';
-import { homophonesOf } from './homophones';
+import { findCorrectPairs } from './homophones';
 import { countWords } from './knownWords';
 import { readLookAlikes } from './lookAlikes';
 import { IDEOGRAPHS, soundsOf, usualSound } from './sounds';
@@ -64,9 +64,7 @@ export function buildSpelling(
       .map(sound => packNumber(syllables.indexOf(sound)))
       .join(''),
     words: packLexicon(wordsBySound(counts, new Set(names), lawNames)),
-    homophones: homophonesOf(new Set(counts.keys()), [...names, ...prose]).join(
-      ' ',
-    ),
+    ...findCorrectPairs(new Set(counts.keys()), names, prose),
     lookAlikes: packLexicon(readLookAlikes(contentDir)),
   };
 }

@@ -46,14 +46,15 @@ function typingCost(
   if (slips === 0 && LETTER.test(typed)) {
     return word.length === 1 ? LONE_SYLLABLE_COST : 0;
   }
+  const rest = queryLength - ideographs.length;
   const isSlip =
     slips > 0 &&
     slips <= ideographs.length / 2 &&
     !data.homophones.includes(typed) &&
+    (rest === 0 || !data.neighbours.includes(typed)) &&
     !changesLookAlike(data, typed, word);
   if (!isSlip) return Infinity;
   const perLogLength = SLIP_COST_PER_LOG_LENGTH[isName ? 'name' : 'other'];
-  const rest = queryLength - ideographs.length;
   return slips * (SLIP_COST + perLogLength * Math.log1p(rest));
 }
 

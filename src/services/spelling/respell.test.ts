@@ -77,6 +77,7 @@ describeRealText('the words of our laws', () => {
 
   test.each([
     ['抵压', '抵押'],
+    ['股全', '股权'],
     ['懂事会', '董事会'],
     ['适用期', '试用期'],
     ['静夜限制', '竞业限制'],
@@ -94,9 +95,10 @@ describeRealText('the words of our laws', () => {
     '终止履行',
     '债券转让',
     '公式',
+    '基金会要设理事会吗',
     '食物',
     '一组',
-  ])('a word in its own right is no slip: %s', query => {
+  ])('what is correct as typed is no slip: %s', query => {
     expect(respelled(query)).toBeUndefined();
   });
 
