@@ -77,6 +77,27 @@ export class Driver {
       });
   }
 
+  /** Two touches, stamped 150 ms apart however slowly they arrive. The screen answers the first before the second lands. */
+  async doubleTap(control: Locator): Promise<void> {
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    const start = Date.now() / 1000;
+    for (const timestamp of [start, start + 0.15]) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x: x + width / 2, y: y + height / 2 }],
+        timestamp,
+      });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+      await this.page.waitForTimeout(250);
+    }
+  }
+
   async swipe(from: Point, to: Point): Promise<void> {
     const lift = await this.drag(from, to);
     await lift();

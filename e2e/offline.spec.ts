@@ -126,17 +126,18 @@ test('the policy stops inline scripts, inline styles and other origins', async (
     .toEqual(['connect-src', 'script-src-elem', 'style-src-elem']);
 });
 
-test('it asks the browser to keep its storage', async ({ app }) => {
+test('it asks the browser to keep its storage at the first favorite, and not before', async ({ app }) => {
   await app.page.addInitScript(() => {
     navigator.storage.persist = async () => {
       sessionStorage.setItem('asked', 'yes');
       return true;
     };
   });
-  await visitOnce(app, '/');
-  expect(await app.page.evaluate(() => sessionStorage.getItem('asked'))).toBe(
-    'yes',
-  );
+  const asked = () => app.page.evaluate(() => sessionStorage.getItem('asked'));
+  await visitOnce(app, `/${ARTICLE}`);
+  expect(await asked()).toBeNull();
+  await app.press('收藏');
+  await expect.poll(asked).toBe('yes');
 });
 
 test('it runs online in a browser without service workers', async ({ app }) => {
@@ -144,6 +145,7 @@ test('it runs online in a browser without service workers', async ({ app }) => {
     Reflect.deleteProperty(Navigator.prototype, 'serviceWorker'),
   );
   await app.launch();
+  await expect(app.page.getByText('需联网使用')).toBeVisible();
   await expectSearchToWork(app);
 });
 
@@ -163,6 +165,32 @@ test.describe('under a sub-path', () => {
     await expect(page).toHaveURL(`${site.url}articles/labor-contract-40`);
     await expectSearchToWork(app);
     await expectEveryAddressToLoad(app, site.url);
+  });
+
+  test('an offline copy that a failed request left incomplete is mentioned and retried', async ({ app, site }) => {
+    const { page } = app;
+    site.failing.push('search-index');
+    await app.launch(site.url);
+    await expect(page.getByText('离线副本未存全')).toBeVisible();
+    site.failing.pop();
+    await expect(page.getByText('全部离线可读')).toBeVisible({ timeout: 60_000 });
+    site.stop();
+    await page.reload();
+    await expectSearchToWork(app);
+  });
+
+  test('an offline copy that was deleted is saved again', async ({ app, site }) => {
+    const { page } = app;
+    await visitOnce(app, site.url);
+    await page.evaluate(async () => caches.delete((await caches.keys())[0]!));
+    site.failing.push('search-index');
+    await page.reload();
+    await expect(page.getByText('离线副本未存全')).toBeVisible();
+    site.failing.pop();
+    await expect(page.getByText('全部离线可读')).toBeVisible({ timeout: 60_000 });
+    site.stop();
+    await page.reload();
+    await expectSearchToWork(app);
   });
 
   test('Chromium can install it', async ({

@@ -9,9 +9,12 @@ import sirv from 'sirv';
 /** A static host that serves a build under a path, and nothing outside it. */
 export async function hostSite(dir: string, basePath: string) {
   const files = sirv(dir, { single: true, dev: true });
+  const failing: string[] = [];
   const server = createServer((request, response) => {
     if (!request.url!.startsWith(basePath))
       return response.writeHead(404).end();
+    if (failing.some(name => request.url!.includes(name)))
+      return response.writeHead(503).end();
     request.url = request.url!.slice(basePath.length - 1);
     files(request, response);
   });
@@ -20,6 +23,9 @@ export async function hostSite(dir: string, basePath: string) {
 
   return {
     url: `http://127.0.0.1:${port}${basePath}`,
+
+    /** A request whose address holds one of these fails. */
+    failing,
 
     stop() {
       server.close();

@@ -1,0 +1,115 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { expect, test } from './app';
+import { store, stored } from './database';
+import { Driver } from './driver';
+import { inspect } from './inspect';
+
+const ARTICLE = '/articles/labor-contract-39';
+
+async function expectStarToBeSaved(app: Driver) {
+  await app.press('收藏');
+  await expect.poll(() => stored(app.page, 'favorites')).toHaveLength(1);
+  await expect(app.shown('toast')).toBeHidden();
+}
+
+async function readOnlyAfter(app: Driver, cause: string) {
+  await expect(app.page.getByText(cause)).toBeVisible();
+  await app.press('仅阅读');
+  await expect(app.page.getByText('都不会保存')).toBeVisible();
+}
+
+test('a dropped IndexedDB connection is opened again', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...args) {
+      addEventListener('drop', () => this.close());
+      return transaction.apply(this, args);
+    };
+  });
+  await app.launch(ARTICLE);
+  await page.evaluate(() => dispatchEvent(new Event('drop')));
+  await expectStarToBeSaved(app);
+});
+
+test('it saves without BroadcastChannel', async ({ app, page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'BroadcastChannel'));
+  await app.launch(ARTICLE);
+  await expectStarToBeSaved(app);
+});
+
+test('over plain HTTP it reads, saves and copies', async ({ page, baseURL }) => {
+  const origin = 'http://laws.test';
+  await page.route('**', async route => {
+    const url = route.request().url().replace(origin, baseURL!);
+    await route.fulfill({ response: await page.request.get(url) });
+  });
+  const app = new Driver(page);
+  await app.launch(origin + ARTICLE);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await expectStarToBeSaved(app);
+  await app.press('分享');
+  await expect(app.shown('toast')).toContainText('已复制');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('without IndexedDB it says so, and 仅阅读 opens the article', async ({ app, page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'indexedDB'));
+  await page.goto(ARTICLE);
+  await app.press('详情');
+  await expect(page.getByText('There is no IndexedDB')).toBeVisible();
+  await inspect(page, 'a failed start');
+  await readOnlyAfter(app, '不支持本地存储');
+  await app.press('我已了解');
+  await expect(app.heading(/^第三十九条/)).toBeVisible();
+  await inspect(page, 'only reading');
+});
+
+test('blocked site data is named', async ({ playwright, launchOptions, baseURL }, testInfo) => {
+  const dir = testInfo.outputPath('profile');
+  const BLOCK = 2;
+  mkdirSync(`${dir}/Default`, { recursive: true });
+  writeFileSync(
+    `${dir}/Default/Preferences`,
+    JSON.stringify({ profile: { default_content_setting_values: { cookies: BLOCK } } }),
+  );
+  const profile = await playwright.chromium.launchPersistentContext(dir, launchOptions);
+  const app = new Driver(await profile.newPage());
+  await app.page.goto(baseURL!);
+  await readOnlyAfter(app, '禁止本站保存数据');
+  await app.press('我已了解');
+  await expect(app.page.getByText('需联网使用')).toBeVisible();
+  await profile.close();
+});
+
+test.describe('without an offline copy', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a full disk at an update is named, and 仅阅读 shows the favorites', async ({ app, page, context, baseURL }) => {
+    await app.launch(ARTICLE);
+    await expectStarToBeSaved(app);
+    const appState = { ...(await stored<object>(page, 'appState')), loadedContentVersion: 'older' };
+    await store(page, 'appState', appState);
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1 });
+
+    await page.goto('/favorites');
+    await readOnlyAfter(app, '空间不足');
+    await expect(app.articleRows).toHaveCount(1);
+    expect(await stored(page, 'appState')).toEqual(appState);
+  });
+});
+
+test('sharing copies the same text where the clipboard and the share sheet are refused', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => {
+    navigator.share = navigator.clipboard.writeText = () =>
+      Promise.reject(new DOMException('Refused', 'NotAllowedError'));
+  });
+  const pasted = () => page.evaluate(() => navigator.clipboard.readText());
+  await app.launch(ARTICLE);
+  await app.press('分享');
+  await expect.poll(pasted).toMatch(/^《.*》第三十九条\n(.+\n){7}—— 离线快照.*为准$/);
+  await app.press('复制');
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await expect.poll(pasted).toMatch(/^《.*》第三十九条.*六.*项/);
+});
