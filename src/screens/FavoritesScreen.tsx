@@ -33,9 +33,6 @@ type Row = { key: string } & (
   ({ kind: 'law' } & Section) | ({ kind: 'favorite' } & Saved)
 );
 
-// A heading is pinned only once it has begun to leave.
-const PINNING = { offset: -1 };
-
 /** The pinned heading is a copy, which the keyboard and screen readers pass by. */
 function LawHeading({
   law,
@@ -110,6 +107,7 @@ function FavoriteRow({ article, createdAt }: Saved): ReactElement {
 }
 
 export function FavoritesScreen(): ReactElement {
+  const styles = useStyles();
   const { laws } = useLibrary();
   const favorites = useFavorites(useIsFocused());
   const open = useOpen();
@@ -152,7 +150,7 @@ export function FavoritesScreen(): ReactElement {
           stickyHeaderIndices={rows.flatMap(({ kind }, at) =>
             kind === 'law' ? at : [],
           )}
-          stickyHeaderConfig={PINNING}
+          contentContainerStyle={styles.rows}
           renderItem={({ item, target }) =>
             item.kind === 'law' ? (
               <LawHeading
@@ -178,6 +176,8 @@ export function FavoritesScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
+  // So that the first heading is pinned only once it has begun to leave.
+  rows: { paddingTop: 1 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../AppText';
+import { swipeArea } from '../platform/swipeArea';
 import { themedStyles } from '../theme/Theme';
 
 /** By then a slanted flick has become the list's scroll. */
@@ -45,7 +46,7 @@ export function SwipeToRemove({
         </View>
       )}
     >
-      {children}
+      <View ref={swipeArea}>{children}</View>
     </Swipeable>
   );
 }
