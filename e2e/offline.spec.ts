@@ -184,8 +184,12 @@ test.describe('under a sub-path', () => {
     await visitOnce(app, site.url);
     await page.evaluate(async () => caches.delete((await caches.keys())[0]!));
     site.failing.push('search-index');
-    await page.reload();
-    await expect(page.getByText('离线副本未存全')).toBeVisible();
+    for (let visit = 0; visit < 2; visit++) {
+      const failure = page.waitForEvent('console', line => line.text().includes('offline copy failed'));
+      await page.reload();
+      await failure;
+      await expect(page.getByText('离线副本未存全')).toBeVisible();
+    }
     site.failing.pop();
     await expect(page.getByText('全部离线可读')).toBeVisible({ timeout: 60_000 });
     site.stop();

@@ -5,24 +5,22 @@ const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 300_000;
 
 /** The worker caches every file as it installs, and is discarded if one request fails. */
-async function install(): Promise<void> {
+async function install(script: string): Promise<void> {
   const { active, waiting, installing } =
-    await navigator.serviceWorker.register('sw.js');
-  const worker = active ?? waiting ?? installing;
-  while (worker?.state !== 'activated') {
-    if (!worker || worker.state === 'redundant') {
-      throw new Error('A file could not be fetched or stored');
-    }
-    await new Promise(resolve =>
-      worker.addEventListener('statechange', resolve, { once: true }),
-    );
+    await navigator.serviceWorker.register(script);
+  const worker = [active, waiting, installing].find(it => it?.scriptURL.endsWith(script));
+  if (worker?.state === 'installing') {
+    await new Promise(resolve => (worker.onstatechange = resolve));
+  }
+  if (!worker || worker.state === 'redundant') {
+    throw new Error('A file could not be fetched or stored');
   }
 }
 
-/** Another app of the same origin, or the user, may have emptied the cache behind a working worker. */
+/** Another app of the same origin may have emptied the cache. The manifest is the last file to enter it. */
 async function isCached(): Promise<boolean> {
-  const script = document.querySelector<HTMLScriptElement>('script[src]');
-  return (await caches.match(script?.src ?? '')) !== undefined;
+  const manifest = new URL('manifest.webmanifest', document.baseURI);
+  return (await caches.match(manifest, { ignoreSearch: true })) !== undefined;
 }
 
 function backOnlineOrAfter(delay: number): Promise<unknown> {
@@ -44,11 +42,10 @@ export async function keepOfflineCopy(
 
   for (let delay = FIRST_RETRY_MS; ; delay *= 2) {
     try {
-      if (isControlled && !(await isCached())) {
-        report('retrying');
-        await (await navigator.serviceWorker.getRegistration())?.unregister();
-      }
-      await install();
+      const isLost = isControlled && !(await isCached());
+      if (isLost) report('retrying');
+      // Only a new address makes the browser install the same worker again.
+      await install(isLost ? `sw.js?${Date.now()}` : 'sw.js');
       return report('complete');
     } catch (error) {
       logError('Saving the offline copy', error);
