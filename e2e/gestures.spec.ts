@@ -20,17 +20,25 @@ async function openFavorites(app: Driver) {
 }
 
 function expectRemoved({ page }: Driver, count: number) {
-  return expect.poll(() => stored(page, 'favorites')).toHaveLength(2 * PER_LAW - count);
+  return expect
+    .poll(() => stored(page, 'favorites'))
+    .toHaveLength(2 * PER_LAW - count);
 }
 
 async function scrollingEnded(app: Driver) {
   let last: number | undefined;
   await expect
-    .poll(async () => last === (last = await scrollTopOf(app.shown('favorites'))), { intervals: [400] })
+    .poll(
+      async () => last === (last = await scrollTopOf(app.shown('favorites'))),
+      { intervals: [400] },
+    )
     .toBe(true);
 }
 
-test('a double tap on a star, on 撤销 and on a toast’s × is one action each', async ({ app, page }) => {
+test('a double tap on a star, on 撤销 and on a toast’s × is one action each', async ({
+  app,
+  page,
+}) => {
   await openFavorites(app);
   const star = app.control('取消收藏，民法典第一条');
   await app.doubleTap(star);
@@ -48,7 +56,10 @@ test('a double tap on a star, on 撤销 and on a toast’s × is one action each
   await expect(page).toHaveURL('/favorites');
 });
 
-test('a double tap on 我已了解 or a copy choice hits nothing beneath, and one on 下一条 turns twice', async ({ app, page }) => {
+test('a double tap on 我已了解 or a copy choice hits nothing beneath, and one on 下一条 turns twice', async ({
+  app,
+  page,
+}) => {
   await page.goto('/articles/labor-contract-39');
   await app.doubleTap(app.control('我已了解'));
   await expect(page).toHaveURL('/articles/labor-contract-39');
@@ -80,10 +91,14 @@ test('two swipes share one undo', async ({ app, page }) => {
   await expect.poll(() => stored(page, 'favorites')).toEqual(before);
 });
 
-test('every row answers taps after a half swipe and flicks 20° off vertical', async ({ app, page }) => {
+test('every row answers taps after a half swipe and flicks 20° off vertical', async ({
+  app,
+  page,
+}) => {
   await openFavorites(app);
   await app.swipe([300, 400], [265, 400]);
-  for (const slant of [-146, 146, -146]) await app.swipe([200, 650], [200 + slant, 250]);
+  for (const slant of [-146, 146, -146])
+    await app.swipe([200, 650], [200 + slant, 250]);
   await scrollingEnded(app);
   expect(await scrollTopOf(app.shown('favorites'))).toBeGreaterThan(800);
   await expectRemoved(app, 0);
@@ -98,13 +113,18 @@ test('every row answers taps after a half swipe and flicks 20° off vertical', a
   }
 });
 
-test('a scrolled list keeps its law’s heading in view, which opens that law’s favorites together', async ({ app, page }) => {
+test('a scrolled list keeps its law’s heading in view, which opens that law’s favorites together', async ({
+  app,
+  page,
+}) => {
   await openFavorites(app);
   const pinned = app.shown('pinned-law');
   await expect(pinned).toBeHidden();
   await app.shown('favorites').evaluate(list => (list.scrollTop = 1500));
   await expect(pinned).toContainText('民法典 · 40');
-  await app.shown('favorites').evaluate(list => (list.scrollTop = list.scrollHeight));
+  await app
+    .shown('favorites')
+    .evaluate(list => (list.scrollTop = list.scrollHeight));
   await expect(pinned).toContainText('公司法 · 40');
   await expect(pinned).toBeInViewport({ ratio: 1 });
   await inspect(page, 'a pinned heading');

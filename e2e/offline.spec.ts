@@ -126,7 +126,9 @@ test('the policy stops inline scripts, inline styles and other origins', async (
     .toEqual(['connect-src', 'script-src-elem', 'style-src-elem']);
 });
 
-test('it asks the browser to keep its storage at the first favorite, and not before', async ({ app }) => {
+test('it asks the browser to keep its storage at the first favorite, and not before', async ({
+  app,
+}) => {
   await app.page.addInitScript(() => {
     navigator.storage.persist = async () => {
       sessionStorage.setItem('asked', 'yes');
@@ -167,31 +169,43 @@ test.describe('under a sub-path', () => {
     await expectEveryAddressToLoad(app, site.url);
   });
 
-  test('an offline copy that a failed request left incomplete is mentioned and retried', async ({ app, site }) => {
+  test('an offline copy that a failed request left incomplete is mentioned and retried', async ({
+    app,
+    site,
+  }) => {
     const { page } = app;
     site.failing.push('search-index');
     await app.launch(site.url);
     await expect(page.getByText('离线副本未存全')).toBeVisible();
     site.failing.pop();
-    await expect(page.getByText('全部离线可读')).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByText('全部离线可读')).toBeVisible({
+      timeout: 60_000,
+    });
     site.stop();
     await page.reload();
     await expectSearchToWork(app);
   });
 
-  test('an offline copy that was deleted is saved again', async ({ app, site }) => {
+  test('an offline copy that was deleted is saved again', async ({
+    app,
+    site,
+  }) => {
     const { page } = app;
     await visitOnce(app, site.url);
     await page.evaluate(async () => caches.delete((await caches.keys())[0]!));
     site.failing.push('search-index');
     for (let visit = 0; visit < 2; visit++) {
-      const failure = page.waitForEvent('console', line => line.text().includes('offline copy failed'));
+      const failure = page.waitForEvent('console', line =>
+        line.text().includes('offline copy failed'),
+      );
       await page.reload();
       await failure;
       await expect(page.getByText('离线副本未存全')).toBeVisible();
     }
     site.failing.pop();
-    await expect(page.getByText('全部离线可读')).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByText('全部离线可读')).toBeVisible({
+      timeout: 60_000,
+    });
     site.stop();
     await page.reload();
     await expectSearchToWork(app);

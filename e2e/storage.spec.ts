@@ -18,7 +18,10 @@ async function readOnlyAfter(app: Driver, cause: string) {
   await expect(app.page.getByText('都不会保存')).toBeVisible();
 }
 
-test('a dropped IndexedDB connection is opened again', async ({ app, page }) => {
+test('a dropped IndexedDB connection is opened again', async ({
+  app,
+  page,
+}) => {
   await page.addInitScript(() => {
     const { transaction } = IDBDatabase.prototype;
     IDBDatabase.prototype.transaction = function (...args) {
@@ -32,12 +35,17 @@ test('a dropped IndexedDB connection is opened again', async ({ app, page }) => 
 });
 
 test('it saves without BroadcastChannel', async ({ app, page }) => {
-  await page.addInitScript(() => Reflect.deleteProperty(window, 'BroadcastChannel'));
+  await page.addInitScript(() =>
+    Reflect.deleteProperty(window, 'BroadcastChannel'),
+  );
   await app.launch(ARTICLE);
   await expectStarToBeSaved(app);
 });
 
-test('over plain HTTP it reads, saves and copies', async ({ page, baseURL }) => {
+test('over plain HTTP it reads, saves and copies', async ({
+  page,
+  baseURL,
+}) => {
   const origin = 'http://laws.test';
   await page.route('**', async route => {
     const url = route.request().url().replace(origin, baseURL!);
@@ -52,7 +60,10 @@ test('over plain HTTP it reads, saves and copies', async ({ page, baseURL }) => 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('without IndexedDB it says so, and 仅阅读 opens the article', async ({ app, page }) => {
+test('without IndexedDB it says so, and 仅阅读 opens the article', async ({
+  app,
+  page,
+}) => {
   await page.addInitScript(() => Reflect.deleteProperty(window, 'indexedDB'));
   await page.goto(ARTICLE);
   await app.press('详情');
@@ -64,15 +75,24 @@ test('without IndexedDB it says so, and 仅阅读 opens the article', async ({ a
   await inspect(page, 'only reading');
 });
 
-test('blocked site data is named', async ({ playwright, launchOptions, baseURL }, testInfo) => {
+test('blocked site data is named', async ({
+  playwright,
+  launchOptions,
+  baseURL,
+}, testInfo) => {
   const dir = testInfo.outputPath('profile');
   const BLOCK = 2;
   mkdirSync(`${dir}/Default`, { recursive: true });
   writeFileSync(
     `${dir}/Default/Preferences`,
-    JSON.stringify({ profile: { default_content_setting_values: { cookies: BLOCK } } }),
+    JSON.stringify({
+      profile: { default_content_setting_values: { cookies: BLOCK } },
+    }),
   );
-  const profile = await playwright.chromium.launchPersistentContext(dir, launchOptions);
+  const profile = await playwright.chromium.launchPersistentContext(
+    dir,
+    launchOptions,
+  );
   const app = new Driver(await profile.newPage());
   await app.page.goto(baseURL!);
   await readOnlyAfter(app, '禁止本站保存数据');
@@ -81,16 +101,28 @@ test('blocked site data is named', async ({ playwright, launchOptions, baseURL }
   await profile.close();
 });
 
-test('a full disk is named, and 仅阅读 opens the article', async ({ app, page, context, baseURL }) => {
+test('a full disk is named, and 仅阅读 opens the article', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
   const devTools = await context.newCDPSession(page);
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 100_000 });
+  await devTools.send('Storage.overrideQuotaForOrigin', {
+    origin: baseURL!,
+    quotaSize: 100_000,
+  });
   await page.goto(ARTICLE);
   await readOnlyAfter(app, '空间不足');
   await app.press('我已了解');
   await expect(app.heading(/^第三十九条/)).toBeVisible();
 });
 
-test('sharing copies the same text where the clipboard and the share sheet are refused', async ({ app, page, context }) => {
+test('sharing copies the same text where the clipboard and the share sheet are refused', async ({
+  app,
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.addInitScript(() => {
     navigator.share = navigator.clipboard.writeText = () =>
@@ -99,7 +131,9 @@ test('sharing copies the same text where the clipboard and the share sheet are r
   const pasted = () => page.evaluate(() => navigator.clipboard.readText());
   await app.launch(ARTICLE);
   await app.press('分享');
-  await expect.poll(pasted).toMatch(/^《.*》第三十九条\n(.+\n){7}—— 离线快照.*为准$/);
+  await expect
+    .poll(pasted)
+    .toMatch(/^《.*》第三十九条\n(.+\n){7}—— 离线快照.*为准$/);
   await app.press('复制');
   await page.getByRole('dialog').getByRole('button').last().click();
   await expect.poll(pasted).toMatch(/^《.*》第三十九条.*六.*项/);

@@ -8,7 +8,9 @@ const LONGEST_RETRY_MS = 300_000;
 async function install(script: string): Promise<void> {
   const { active, waiting, installing } =
     await navigator.serviceWorker.register(script);
-  const worker = [active, waiting, installing].find(it => it?.scriptURL.endsWith(script));
+  const worker = [active, waiting, installing].find(it =>
+    it?.scriptURL.endsWith(script),
+  );
   if (worker?.state === 'installing') {
     await new Promise(resolve => (worker.onstatechange = resolve));
   }

@@ -1,3 +1,5 @@
+import { inTime } from '../src/utils/deadline';
+
 /** Every open tab shares this lock, so it is free only when there is none. */
 const OPEN_TABS = `tabs of ${document.baseURI}`;
 
@@ -46,6 +48,8 @@ async function takeUpUpdate(): Promise<void> {
 
 /**
  * Settles when the app may draw. A page that a new version replaces reloads instead, still blank.
- * A browser that refuses service workers still runs the app online.
+ * A browser that refuses service workers, or does not answer, still runs the app online.
  */
-export const mayDraw: Promise<void> = takeUpUpdate().catch(console.warn);
+export const mayDraw: Promise<void> = inTime(takeUpUpdate()).catch(
+  console.warn,
+);

@@ -1,5 +1,5 @@
 /** How long storage may take before the user hears of it. */
-export const PATIENCE_MS = 3000;
+const PATIENCE_MS = 3000;
 
 /** Rejects when the work takes too long. The work itself goes on. */
 export function inTime<T>(work: Promise<T>): Promise<T> {
