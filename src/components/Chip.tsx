@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { AppText } from './AppText';
 import type { TextVariant } from './AppText';
 import { choiceState } from './spokenState';
@@ -31,14 +31,16 @@ export function Chip({
       {...(isChosen !== undefined && choiceState('radio', isChosen))}
       {...props}
     >
-      <View style={[styles.pill, isChosen && styles.chosen]}>
-        <AppText variant={variant} tone={isChosen ? 'surface' : 'text'}>
-          {title}
-          {note !== undefined && (
-            <AppText variant="caption" tone="muted">{`  ${note}`}</AppText>
-          )}
-        </AppText>
-      </View>
+      <AppText
+        variant={variant}
+        tone={isChosen ? 'surface' : 'text'}
+        style={[styles.pill, isChosen && styles.chosen]}
+      >
+        {title}
+        {note !== undefined && (
+          <AppText variant="caption" tone="muted">{`  ${note}`}</AppText>
+        )}
+      </AppText>
     </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { SearchEngine } from '../services/search';
+import { describeError, logError } from '../utils/errors';
 import { useLibrary } from './hooks';
 import { useAssets } from './StoreProvider';
 
@@ -25,7 +26,10 @@ export function useSearchEngine(): EngineState {
         loaded.search({ query: '合同 第一条', lawId: null, order: 'statute' });
         setEngine(loaded);
       })
-      .catch((error: unknown) => setFailure(String(error)));
+      .catch((error: unknown) => {
+        logError('Loading search', error);
+        setFailure(describeError(error));
+      });
   }, [assets, library, failure]);
   return { engine, failure, retry: () => setFailure(undefined) };
 }

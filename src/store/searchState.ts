@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type {
   ArticleOrder,
   DirectHit,
+  SearchRequest,
   SearchResult,
 } from '../utils/searchTypes';
 import { useActions } from './hooks';
@@ -9,17 +10,18 @@ import { useSearchEngine, type EngineState } from './searchEngine';
 
 const DEBOUNCE_MS = 250;
 
+export interface Answer extends SearchRequest {
+  result: SearchResult;
+}
+
 interface Search extends Omit<EngineState, 'engine'> {
   /** The field's text, as typed. */
   query: string;
-  /** The text that `result` answers. */
-  searched: string;
   lawId: string | null;
-  order: ArticleOrder;
-  /** Null while the searched text is blank or the index is loading. */
-  result: SearchResult | null;
-  /** A search is waiting for the index. */
-  isWaiting: boolean;
+  /** There is nothing to search for. */
+  isBlank: boolean;
+  /** The latest search. It outlasts a blank field, so that its list can serve the next. */
+  answer?: Answer;
   type(query: string): void;
   /** Searches without waiting for the debounce. */
   show(query: string, lawId: string | null): void;
@@ -53,19 +55,20 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
     return () => clearTimeout(timer);
   }, [query]);
 
-  // Paging and the announcement go by the result's identity.
-  const result = useMemo(
-    () =>
-      engine && searched.trim()
-        ? engine.search({ query: searched, lawId, order })
-        : null,
-    [engine, searched, lawId, order],
-  );
+  const isBlank = searched.trim() === '';
+  // Paging and the announcement go by its identity.
+  const current = useMemo(() => {
+    if (!engine || isBlank) return undefined;
+    const request = { query: searched, lawId, order };
+    return { ...request, result: engine.search(request) };
+  }, [engine, isBlank, searched, lawId, order]);
+  const [answer, setAnswer] = useState(current);
+  if (current && current !== answer) setAnswer(current);
 
   // A submit may come before the index has loaded, so it waits here for its result.
   const [submission, setSubmission] = useState<object | null>(null);
   const answerSubmission = useEffectEvent(() => {
-    const hit = result && plainAnswer(result);
+    const hit = current && plainAnswer(current.result);
     if (hit) onPlainAnswer(hit);
   });
   useEffect(() => {
@@ -91,11 +94,9 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
 
   return {
     query,
-    searched,
     lawId,
-    order,
-    result,
-    isWaiting: !engine && searched.trim() !== '',
+    isBlank,
+    answer,
     failure,
     type,
     show,

@@ -1,12 +1,12 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { SectionHeader } from '../../components/Headers';
-import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import type { Action } from '../../components/Message';
 import { useActions, useLibrary } from '../../store';
+import type { Answer } from '../../store/searchState';
 import { spoken } from '../../utils/format';
-import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
+import type { SearchResult } from '../../utils/searchTypes';
 import { ui } from '../../utils/wording/ui';
 import { useTabList } from '../navigation/useTabList';
 import { DirectActions } from './DirectActions';
@@ -14,6 +14,7 @@ import { OrderSwitch } from './OrderSwitch';
 import type { OrderSwitchProps } from './OrderSwitch';
 import { ResultEntry } from './ResultEntry';
 import type { Leave } from './ResultEntry';
+import { ResultList } from './ResultList';
 import { ResultRemark } from './ResultRemark';
 import { countOf, remarksOn, resultRows } from './resultRows';
 import type { ResultRow } from './resultRows';
@@ -21,8 +22,8 @@ import type { ResultRow } from './resultRows';
 const PAGE_SIZE = 50;
 const words = ui.search;
 
-interface ResultsProps extends SearchRequest, OrderSwitchProps {
-  result: SearchResult;
+interface ResultsProps extends Answer, OrderSwitchProps {
+  isShown: boolean;
   onSearch(query: string, lawId: string | null): void;
   leave: Leave;
 }
@@ -42,6 +43,7 @@ export function Results({
   query,
   lawId,
   order,
+  isShown,
   onSearch,
   onOrder,
   leave,
@@ -57,7 +59,10 @@ export function Results({
   };
 
   // Not for a new order, so that its switch stays under the finger.
-  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
+  useLayoutEffect(
+    () => list.current?.scrollToTop(),
+    [list, query, lawId, isShown],
+  );
   useEffect(() => announce(summaryOf(result)), [announce, result]);
 
   const clearFilter: Action = {
@@ -106,11 +111,9 @@ export function Results({
   };
 
   return (
-    <List
+    <ResultList
       ref={list}
       testID="results"
-      // A keyboard must be able to scroll a long notice, which holds no control.
-      tabIndex={0}
       data={resultRows(result, shownCount)}
       renderItem={renderItem}
       onEndReached={showMore}

@@ -13,6 +13,7 @@ import { useSearch } from '../../store/searchState';
 import { ui } from '../../utils/wording/ui';
 import { useOpen } from '../navigation/useOpen';
 import { LawFilter } from './LawFilter';
+import { Pane } from './Pane';
 import type { Leave } from './ResultEntry';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
@@ -24,11 +25,9 @@ export function SearchScreen(): ReactElement {
   const open = useOpen();
   const {
     query,
-    searched,
     lawId,
-    order,
-    result,
-    isWaiting,
+    answer,
+    isBlank,
     failure,
     type,
     show,
@@ -59,30 +58,36 @@ export function SearchScreen(): ReactElement {
     />
   );
 
-  let body = <Suggestions onRepeat={submit} onTry={show} />;
+  let body = (
+    <View style={styles.panes}>
+      <Pane isShown={isBlank}>
+        <Suggestions onRepeat={submit} onTry={show} />
+      </Pane>
+      <Pane isShown={!isBlank}>
+        {answer && (
+          <Results
+            {...answer}
+            isShown={!isBlank}
+            onSearch={show}
+            onOrder={setOrder}
+            leave={leave}
+          />
+        )}
+      </Pane>
+    </View>
+  );
   if (failure !== undefined) {
     body = (
       <MessagePage
         icon="alert"
         title={ui.search.failed}
         hint={ui.search.failedHint}
+        details={failure}
         action={{ title: ui.retry, onPress: retry }}
       />
     );
-  } else if (isWaiting) {
+  } else if (!isBlank && !answer) {
     body = <Spinner label={ui.search.loading} />;
-  } else if (result) {
-    body = (
-      <Results
-        result={result}
-        query={searched}
-        lawId={lawId}
-        order={order}
-        onSearch={show}
-        onOrder={setOrder}
-        leave={leave}
-      />
-    );
   }
 
   return (
@@ -107,7 +112,7 @@ export function SearchScreen(): ReactElement {
       </View>
       <LawFilter
         lawId={lawId}
-        counts={result?.countByLaw}
+        counts={isBlank ? undefined : answer?.result.countByLaw}
         onChange={setLawId}
       />
       {body}
@@ -116,6 +121,7 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1 },
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   field: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 12 },
 });

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/Headers';
+import { SCROLLER_PROPS } from '../../components/List';
 import { GUTTER } from '../../components/theme/tokens';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
@@ -26,14 +27,7 @@ export function Suggestions({
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
   return (
-    <ScrollView
-      ref={page}
-      testID="suggestions"
-      keyboardShouldPersistTaps="handled"
-      // The web would take any scroll for a drag, and leave the field.
-      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      automaticallyAdjustKeyboardInsets
-    >
+    <ScrollView ref={page} testID="suggestions" {...SCROLLER_PROPS}>
       <RecentSearches onPick={onRepeat} />
       <SectionHeader title={words.examplesTitle} />
       <ChipRows>

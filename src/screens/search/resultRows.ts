@@ -89,12 +89,11 @@ function group(
   ];
 }
 
-/** A query that was refused, or whose remark leads on, needs no "nothing found" as well. */
+/** A query that was refused, or whose notice leads on, needs no "nothing found" as well. */
 function miss(result: SearchResult): ResultRow[] {
-  const { countByLaw, notices, elsewhere } = result;
-  const wasSearched = countByLaw.size > 0;
-  const leadsOn = elsewhere.length > 0 || notices.some(({ action }) => action);
-  return countOf(result) === 0 && wasSearched && !leadsOn
+  const { isRefused, notices } = result;
+  const leadsOn = notices.some(({ action }) => action);
+  return countOf(result) === 0 && !isRefused && !leadsOn
     ? [{ kind: 'nothing', key: 'nothing', isExplained: notices.length > 0 }]
     : [];
 }

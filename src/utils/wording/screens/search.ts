@@ -16,7 +16,7 @@ export const searchWords = {
     related: '相关条文',
     relatedCaveat: '以下为近似匹配，仅供参考，不构成法律意见。',
     elsewhere: (titles: string[]): string =>
-      `这个问题主要见${titles.map(title => `《${title.replace(/《/g, '〈').replace(/》/g, '〉')}》`).join('、')}`,
+      `这个问题主要见${titles.map(title => `《${title.replace(/《/g, '〈').replace(/》/g, '〉')}》`).join('')}`,
     notHeld: (hasRows: boolean): string =>
       hasRows
         ? '本应用未收录，下列条文可能回答不了这个问题。'
