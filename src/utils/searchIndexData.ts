@@ -18,6 +18,8 @@ export interface ArticleIndexData {
   searchTerms: string[];
   /** From an everyday word to its statutory words, joined by spaces. */
   everydayWords: Lexicon;
+  /** Per article, the number of its field: its 编, or its law where that has none. */
+  fields: number[];
   generalRules: GeneralRule[];
 }
 

@@ -79,7 +79,7 @@ test('lines of the word table that share a word add up', () => {
 test('of two equal articles, the more needed leads', () => {
   const terms = `${first} | - | 鸳鸯\n${second} | - | 鸳鸯`;
   expect(relatedIds(build(terms), '鸳鸯')).toEqual([first, second]);
-  expect(relatedIds(build(terms, '', `${lawId} | 1 | 2`), '鸳鸯')).toEqual([
+  expect(relatedIds(build(terms, '', `${lawId} | 3 | 2`), '鸳鸯')).toEqual([
     second,
     first,
   ]);

@@ -27,7 +27,7 @@ export function indexStatutes(
   const ids = statutes.articles.map(article => article.id);
 
   const articles = statutes.articles.map(article => {
-    const { id, caption, text, searchText, tocNodeId } = article;
+    const { id, number, caption, text, searchText, tocNodeId } = article;
     const { names = [], situations = [], need = 0 } = termsById.get(id) ?? {};
     const defined = [...(definedById.get(id) ?? [])];
     const headings = library.pathTo(tocNodeId).map(node => node.name);
@@ -43,10 +43,16 @@ export function indexStatutes(
       titles: titles.join('\n'),
       names: asQueried(names.join('\n')),
       situations: asQueried(situations.join('\n')),
-      need,
+      // A heading's first article mostly states its main rule.
+      need: need + Number(library.node(tocNodeId)?.firstArticleNo === number),
       termLines: ['', ...lines.map(termLine), ''].join('\n'),
     };
   });
+  const fieldIds = statutes.articles.map(({ lawId, tocNodeId }) => {
+    const [top] = library.pathTo(tocNodeId);
+    return top?.level === 'part' ? top.id : lawId;
+  });
+  const distinctFields = [...new Set(fieldIds)];
   const words = [...everydayWords].map(
     ([word, statutory]) =>
       [asQueried(word), asQueried(statutory.join(' '))] as const,
@@ -55,6 +61,7 @@ export function indexStatutes(
     ...packRows(weighGrams(articles)),
     searchTerms: articles.map(article => article.termLines),
     everydayWords: packLexicon(new Map(words)),
+    fields: fieldIds.map(id => distinctFields.indexOf(id)),
     generalRules: [...termsById]
       .filter(([, { particulars }]) => particulars.length > 0)
       .map(([id, { particulars }]) => ({

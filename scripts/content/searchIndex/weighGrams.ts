@@ -7,15 +7,15 @@ import type { PostingTable } from './packRows';
 // BM25F: each field's count is damped by its length, weighted, summed, then saturated.
 const SATURATION = 2;
 const FIELDS = [
-  { name: 'text', weight: 0.5, lengthDamping: 0.75 },
+  { name: 'text', weight: 0.45, lengthDamping: 0.9 },
   { name: 'headings', weight: 0.7, lengthDamping: 0 },
   // The caption, and the terms that the article defines.
-  { name: 'titles', weight: 2.4, lengthDamping: 0.3 },
+  { name: 'titles', weight: 2.4, lengthDamping: 0.5 },
   { name: 'names', weight: 1.6, lengthDamping: 0 },
   { name: 'situations', weight: 1.3, lengthDamping: 0 },
 ] as const;
 /** By level of need: the articles that people need most win close calls. */
-const NEED_WEIGHTS = [0.82, 0.88, 0.94, 1];
+const NEED_WEIGHTS = [0.79, 0.86, 0.93, 1];
 
 type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
   searchText: string;

@@ -2,7 +2,7 @@ import type { GramIndex, PostingList } from './gramIndex';
 import { gramsOf, isLatin } from './grams';
 
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
-const POSTING_BUDGET = 3;
+const POSTING_BUDGET = 5;
 /** What a story says twice is likelier to be its point. */
 const REPEAT_BOOST = 1.35;
 /** An ideograph alone is a word when it is as rare as 狗, and not when it is as common as 人. */

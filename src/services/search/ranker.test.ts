@@ -49,7 +49,7 @@ describeRealText('related articles', () => {
   });
 
   test('take no chance pair of characters for a reason', () => {
-    const reasons = search('请假被扣钱').related.map(hit => hit.via);
+    const reasons = search('放假被扣钱').related.map(hit => hit.via);
     expect(reasons).toContainEqual(expect.stringContaining('扣钱'));
     expect(reasons).not.toContainEqual(expect.stringContaining('造假'));
   });
@@ -72,6 +72,9 @@ describeRealText('related articles', () => {
 
   test('follow a citation only when it comes with a question, and do not repeat it', () => {
     expect(relatedIds('民法典第1077条')).toEqual([]);
+    expect(
+      relatedIds('本院认为，根据《民法典》第577条的规定，判决如下：'),
+    ).toEqual([]);
     const ids = relatedIds('民法典第1077条，对方不同意离婚怎么办');
     expect(ids[0]).toBe('civil-code-1079');
     expect(ids).not.toContain('civil-code-1077');

@@ -1,6 +1,7 @@
 import type { Article, Law } from '../../utils/statute/entities';
 import type { ArticleIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
+import { favourLikeliestField, pullGeneralRules, putFirst } from './boosts';
 import { scoreArticles } from './clues';
 import type { GramIndex } from './gramIndex';
 import { namesOf } from './queryScope';
@@ -13,17 +14,11 @@ import { isOnTopic } from './topicGate';
 const MIN_SHARE_OF_BEST = 0.35;
 const MAX_CANDIDATES = 120;
 const NAMED_LAW_BOOST = 1.5;
-/** An article whose caption, defined term or search term is the whole query leads the best other by so much. */
-const NAMESAKE_LEAD = 1.1;
-/** Its own score then counts just enough to order several such articles. */
-const NAMESAKE_OWN_SHARE = 0.05;
 /** Where another law governs, an article that lacks its topic needs this score for the rest of a subject this long. */
 const STRONG_SCORE = 7;
 const LONG_SUBJECT = 12;
 /** No article scores this for a word as empty as 应当. */
 const MIN_LEADING_SCORE = 1.5;
-/** A general rule makes up this much of its gap to the best particular rule that rests on it. */
-const GENERAL_RULE_PULL = 0.6;
 
 /** What ranking makes of one query, whatever the filter. Articles are given by their positions in the library. */
 export interface Ranking {
@@ -50,7 +45,7 @@ export class Ranker {
     namedLaws: readonly Law[],
     otherTopics: readonly string[],
   ): Ranking {
-    const { everydayWords, searchTerms } = this.data;
+    const { everydayWords, searchTerms, fields, generalRules } = this.data;
     const lawNames = namedLaws
       .flatMap(namesOf)
       .sort((a, b) => b.length - a.length);
@@ -64,27 +59,22 @@ export class Ranker {
       MAX_CANDIDATES,
     );
     const best = scores[positions[0] ?? -1] ?? 0;
-
-    const holdsSubject = (at: number): boolean =>
-      this.holds(at, question.subject);
-    // 凶宅 and N+1 are unfamiliar, yet some article's search terms hold each whole.
-    const isAnswerable =
-      isOnTopic(question, best) || positions.some(holdsSubject);
-    const required = otherTopics.flatMap(subjectOf);
-    const isLong = question.subject.join('').length >= LONG_SUBJECT;
-    const candidates = (isAnswerable ? positions : []).filter(
-      at =>
-        required.length === 0 ||
-        (isLong && (scores[at] ?? 0) >= STRONG_SCORE) ||
-        this.holds(at, required),
+    const candidates = this.keepOnSubject(
+      positions,
+      question,
+      otherTopics,
+      scores,
     );
 
     const namesakes = this.namesakes(candidates, question.phrases.join(''));
-    namesakes.forEach(at => {
-      scores[at] =
-        best * NAMESAKE_LEAD + (scores[at] ?? 0) * NAMESAKE_OWN_SHARE;
-    });
-    if (namesakes.length === 0) this.pullGeneralRules(scores, candidates);
+    if (namesakes.length > 0) {
+      putFirst(scores, namesakes, best);
+    } else {
+      if (namedLaws.length === 0) {
+        favourLikeliestField(scores, candidates, fields);
+      }
+      pullGeneralRules(scores, candidates, generalRules);
+    }
     namedLaws.forEach(({ id }) =>
       candidates
         .filter(at => this.articles[at]?.lawId === id)
@@ -97,13 +87,36 @@ export class Ranker {
       candidates: bestFirst(candidates, scores),
       canLead: at =>
         namesakes.includes(at) ||
-        ((scores[at] ?? 0) >= MIN_LEADING_SCORE && holdsSubject(at)),
+        ((scores[at] ?? 0) >= MIN_LEADING_SCORE &&
+          this.holds(at, question.subject)),
       explain: at => {
         const article = this.articles[at];
         const hit = article && explain(article, searchTerms[at] ?? '', reasons);
         return hit ? [hit] : [];
       },
     };
+  }
+
+  /** `positions` come best first. */
+  private keepOnSubject(
+    positions: number[],
+    question: Question,
+    otherTopics: readonly string[],
+    scores: Float64Array,
+  ): number[] {
+    const isAnswerable =
+      isOnTopic(question, scores[positions[0] ?? -1] ?? 0) ||
+      // 凶宅 and N+1 are unfamiliar, yet some article's search terms hold each whole.
+      positions.some(at => this.holds(at, question.subject));
+    if (!isAnswerable) return [];
+    const required = otherTopics.flatMap(subjectOf);
+    if (required.length === 0) return positions;
+    const isLong = question.subject.join('').length >= LONG_SUBJECT;
+    return positions.filter(
+      at =>
+        this.holds(at, required) ||
+        (isLong && (scores[at] ?? 0) >= STRONG_SCORE),
+    );
   }
 
   private holds(position: number, words: readonly string[]): boolean {
@@ -118,6 +131,7 @@ export class Ranker {
     );
   }
 
+  /** The articles that have the whole query for a caption, a defined term or a search term. */
   private namesakes(positions: readonly number[], name: string): number[] {
     const line = `\n${name}\n`;
     return positions.filter(
@@ -125,18 +139,5 @@ export class Ranker {
         this.articles[at]?.caption === name ||
         this.data.searchTerms[at]?.includes(line),
     );
-  }
-
-  private pullGeneralRules(
-    scores: Float64Array,
-    candidates: readonly number[],
-  ): void {
-    const before = scores.slice();
-    this.data.generalRules.forEach(({ general, particulars }) => {
-      if (!candidates.includes(general)) return;
-      const own = before[general] ?? 0;
-      const top = Math.max(own, ...particulars.map(at => before[at] ?? 0));
-      scores[general] = own + GENERAL_RULE_PULL * (top - own);
-    });
   }
 }
