@@ -11,10 +11,15 @@ import {
 } from '../content/searchIndex/searchTerms';
 import type { Row } from './sets';
 
-/** The ids of the articles on screen, from the top. */
-export type Engine = (row: Row) => string[];
+export interface Screen {
+  /** The articles, from the top. */
+  ids: string[];
+  elsewhere: string[];
+}
 
-function ours(statutes: Statutes, index: SearchIndexData): Engine {
+export type Engine = (row: Row) => Screen;
+
+export function ours(statutes: Statutes, index: SearchIndexData): Engine {
   const engine = new SearchEngine(new Library(statutes), index);
   return ({ query, law }) => {
     const result = engine.search({ query, lawId: law, order: 'statute' });
@@ -24,7 +29,7 @@ function ours(statutes: Statutes, index: SearchIndexData): Engine {
       ...result.articles.map(article => article.id),
       ...result.related.map(hit => hit.article.id),
     ];
-    return [...new Set(ids)];
+    return { ids: [...new Set(ids)], elsewhere: result.elsewhere };
   };
 }
 
@@ -51,8 +56,10 @@ export function engines(
   const peer = miniSearchRanker(statutes.articles);
 
   return {
-    'MiniSearch 7, character pairs': ({ query }) =>
-      (peer(query) as { id: string }[]).map(hit => hit.id),
+    'MiniSearch 7, character pairs': ({ query }) => ({
+      ids: (peer(query) as { id: string }[]).map(hit => hit.id),
+      elsewhere: [],
+    }),
     'Ours: text and headings': rebuilt(bare, new Map(), new Map()),
     '+ captions and definitions': rebuilt(statutes, new Map(), new Map()),
     '+ word table': rebuilt(statutes, new Map(), words),

@@ -5,7 +5,7 @@ import { z } from 'zod';
 const rowSchema = z.object({
   query: z.string(),
   law: z.string().nullable().default(null),
-  expected: z.array(z.string()),
+  expected: z.array(z.string()).default([]),
 });
 
 export type Row = z.infer<typeof rowSchema>;
@@ -14,7 +14,7 @@ export type Row = z.infer<typeof rowSchema>;
 export function readSet(
   dir: string,
   name: string,
-): { tuning: Row[]; heldOut: Row[] } {
+): [tuning: Row[], heldOut: Row[]] {
   const file = join(dir, `${name}.jsonl`);
   const rows = readFileSync(file, 'utf8')
     .split('\n')
@@ -24,12 +24,12 @@ export function readSet(
         return rowSchema.parse(JSON.parse(line.trim()));
       } catch {
         throw new Error(
-          `${file}:${at + 1}: expected {"query": text, "expected": article ids}`,
+          `${file}:${at + 1}: expected {"query": text, "expected": [texts]}`,
         );
       }
     });
-  return {
-    tuning: rows.filter((_, at) => at % 3 !== 2),
-    heldOut: rows.filter((_, at) => at % 3 === 2),
-  };
+  return [
+    rows.filter((_, at) => at % 3 !== 2),
+    rows.filter((_, at) => at % 3 === 2),
+  ];
 }

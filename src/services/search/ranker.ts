@@ -5,7 +5,7 @@ import { favourLikeliestField, pullGeneralRules, putFirst } from './boosts';
 import { scoreArticles } from './clues';
 import type { GramIndex } from './gramIndex';
 import { namesOf } from './queryScope';
-import { readQuestion, subjectOf } from './question';
+import { type Question, readQuestion, subjectOf } from './question';
 import { explain, reasonsAmong } from './reasons';
 import { bestFirst, nearTheBest } from './scores';
 import { isOnTopic } from './topicGate';
