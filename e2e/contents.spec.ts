@@ -30,6 +30,13 @@ async function atRest(app: Driver): Promise<Locator> {
   return list;
 }
 
+async function scrollUntilDrawn(list: Locator, row: Locator) {
+  await expect(async () => {
+    await list.evaluate(element => (element.scrollTop += 400));
+    await expect(row).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 async function expectAtTop(app: Driver, node: TocNode) {
   const list = await atRest(app);
   const row = rowOf(app, node);
@@ -121,9 +128,12 @@ test('a heading result lands at twice the text size', async ({ app }) => {
     '有限责任公司的股权转让',
     '建筑物和物件损害责任',
   ]) {
+    await app.search('');
     await app.search(name);
     const node = library.tocNodes.find(candidate => candidate.name === name)!;
-    await app.press(new RegExp(`^${node.title}，`));
+    const result = app.control(new RegExp(`^${node.title}，`));
+    await scrollUntilDrawn(app.shown('results'), result);
+    await result.click();
     await expectAtTop(app, node);
     await app.press('返回');
   }
@@ -159,10 +169,7 @@ for (const scale of [1, 3.5]) {
       [/^第十二章/, /^第二百二十九条/],
       [/^第十五章/, /^第二百六十五条/],
     ]) {
-      await expect(async () => {
-        await app.shown('contents').evaluate(list => (list.scrollTop += 400));
-        expect(await app.control(node).count()).toBe(1);
-      }).toPass({ intervals: [50] });
+      await scrollUntilDrawn(app.shown('contents'), app.control(node));
       await app.control(node).evaluate(row => row.scrollIntoView(false));
       await atRest(app);
       await app.control(node).tap();

@@ -47,7 +47,7 @@ describeRealText('Contents', () => {
     expect(labels(/^第一百七十[一二]条/).sort()).toEqual([
       expect.stringMatching(/^第一百七十一条，无权代理，行为人/),
       expect.stringMatching(
-        /^第一百七十二条，表见代理，当前条文，已收藏，行为人/,
+        /^第一百七十二条，当前条文，表见代理，已收藏，行为人/,
       ),
     ]);
   });
