@@ -45,12 +45,15 @@ for (const { colorScheme, width, scale } of SETTINGS) {
     await app.press('取消');
 
     await app.press('搜索', 'tab');
-    await at('查条文');
+    await at('可以这样搜');
     for (const [query, heading] of [
       ['74', /^条号直达/],
       ['公司法', /^法律/],
       ['一般规定', /^目录/],
-      ['试用期', /^条文/],
+      ['试用期', /^最相关/],
+      ['加班费怎么算', /^这个问题主要见/],
+      ['订金', /^相关条文/],
+      ['试用期 录用', /^条文/],
       ['离婚冷静期', /^相关条文/],
       ['劳动法第41条', '未找到相关条文'],
     ] as const) {

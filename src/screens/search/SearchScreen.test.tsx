@@ -175,6 +175,27 @@ describeRealText('the Search screen', () => {
     expect(environment.storage.dataOf('favorites')).toHaveLength(11);
   });
 
+  test('a key redraws no row, and the next search reuses one screenful of views', async () => {
+    const rows = () => screen.getAllByRole('button', { name: /^第.+条，/ });
+    await type('三十日');
+    const first = rows();
+    const drawn = first.map(row => row.props);
+    expect(first.length).toBeLessThan(12);
+    fireEvent.changeText(screen.getByLabelText('搜索法条'), '三十');
+    expect(rows().filter(row => !drawn.includes(row.props))).toHaveLength(0);
+    await press('清除输入');
+    expect(screen.queryByTestId('results')).toBeNull();
+    await type('六十日');
+    expect(rows().filter(row => !first.includes(row)).length).toBeLessThan(3);
+  });
+
+  test('the keyboard covers no suggestion, and a drag puts it away', () => {
+    expect(screen.getByTestId('suggestions').props).toMatchObject({
+      automaticallyAdjustKeyboardInsets: true,
+      keyboardDismissMode: 'on-drag',
+    });
+  });
+
   test('a number that no law has does not advise clearing the filter', async () => {
     await press('民法典');
     await type('1261');
