@@ -292,3 +292,11 @@ test('in landscape the text has most of the height', async ({ app, page }) => {
     expect(height).toBeGreaterThan(0.8 * 320);
   }
 });
+
+test('通读 starts at the article turned to', async ({ app }) => {
+  await app.launch('/articles/civil-code-1199');
+  await app.press('下一条');
+  await app.control('从本条起通读').tap();
+  await expect(app.heading('第一千二百零一条')).toBeInViewport();
+  await expect(app.heading('第一千二百条')).toBeInViewport();
+});

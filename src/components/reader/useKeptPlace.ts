@@ -22,7 +22,7 @@ interface KeptPlace {
 }
 
 /** Brings the sought words into a scroll view, and keeps its place when the text's size or width changes. */
-export function useKeptPlace(textSize = 1): KeptPlace {
+export function useKeptPlace(textSize: number): KeptPlace {
   const { columnWidth, fontScale } = useTheme();
   const view = useRef<ScrollView>(null);
   const content = useRef<View>(null);

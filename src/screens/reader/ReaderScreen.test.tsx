@@ -71,6 +71,16 @@ describeRealText('the Reader', () => {
     ]);
   });
 
+  test('a Reader under 通读 records nothing', async () => {
+    const { storage } = await launch();
+    await openArticle('民法典', 2);
+    await press('从本条起通读');
+    await press('第三条', 'heading');
+    await press('返回');
+    expectHeading('第二条');
+    expect(storage.dataOf('recentReads')[0].articleId).toBe('civil-code-3');
+  });
+
   test('shows the version and the caption, and shares no caption', async () => {
     const { platform } = await launch();
     await openArticle('民法典', 172);

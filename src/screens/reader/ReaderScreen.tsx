@@ -11,16 +11,15 @@ import { ReadingView } from './ReadingView';
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const open = useOpen();
   const { start, onMove } = useMirror(route);
-  const isLatest = useNavigationState(
-    ({ routes }) =>
-      routes.filter(({ name }) => name === route.name).pop()?.key === route.key,
+  const isOnTop = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === route.key,
   );
   const article = useLibrary().article(start.articleId);
   if (!article) return <NotFoundScreen />;
   return (
     <ReadingView
       start={{ ...start, article }}
-      isLatest={isLatest}
+      isOnTop={isOnTop}
       open={open}
       onMove={onMove}
     />

@@ -32,15 +32,15 @@ function Count({ position }: { position: Position }): ReactElement {
 
 interface ReadingViewProps {
   start: Page;
-  /** False while an article that was looked up from this one is open. */
-  isLatest: boolean;
+  /** Nothing is open over it in its own tab, whichever tab is shown. */
+  isOnTop: boolean;
   open: Open;
   onMove(articleId: string): void;
 }
 
 export function ReadingView({
   start,
-  isLatest,
+  isOnTop,
   open,
   onMove,
 }: ReadingViewProps): ReactElement {
@@ -58,7 +58,7 @@ export function ReadingView({
   );
   const { follow, showCiting, sheet } = usePreview(open);
 
-  useRecording(position, isAdmitted && isLatest);
+  useRecording(position, isAdmitted && isOnTop);
   useAnnouncing(position, isAdmitted && isShown);
   useArrowKeys(isShown, position.turn);
   useEffect(
