@@ -181,6 +181,15 @@ test('a change of theme or text size keeps the article', async ({
   await expect(app.control('下一条')).toHaveText('');
 });
 
+test('a tap straight after a swipe counts', async ({ app, page }) => {
+  await app.launch('/articles/labor-contract-35');
+  const star = (await app.control('收藏').boundingBox())!;
+  await app.swipe([320, 500], [60, 500]);
+  await page.touchscreen.tap(star.x + 24, star.y + 24);
+  await expect(app.heading('第三十六条')).toBeVisible();
+  await expect(app.control('取消收藏')).toBeVisible();
+});
+
 test('a diagonal drag either scrolls or turns', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 560 });
   await app.launch(LONG_ARTICLE);
@@ -254,6 +263,16 @@ test('a double tap on a link or a copy choice is one action', async ({
   await doubleTap(app.control(/^仅复制出处/));
   await expect(app.shown('toast')).toContainText('已复制');
   await expect(app.heading('第一千一百零四条')).toBeVisible();
+});
+
+test('a tap outside a sheet closes it, and presses nothing beneath', async ({ app, page }) => {
+  await app.launch('/articles/civil-code-3');
+  const star = (await app.control('收藏').boundingBox())!;
+  await app.press('复制');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.touchscreen.tap(star.x + 24, star.y + 24);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.control('收藏')).toBeVisible();
 });
 
 test('the place survives Aa and rotation', async ({ app, page }) => {

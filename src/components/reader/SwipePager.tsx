@@ -11,6 +11,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { swipeArea } from '../platform/swipeArea';
 import { MOTION_MS } from '../theme/tokens';
 
 const TURN_DISTANCE = 72;
@@ -63,7 +64,7 @@ export function SwipePager({
     transform: [{ translateX: offset.get() }],
   }));
   return (
-    <View style={styles.frame}>
+    <View ref={swipeArea} style={styles.frame}>
       <GestureDetector
         gesture={pan}
         touchAction="pan-y"
