@@ -265,7 +265,10 @@ test('a double tap on a link or a copy choice is one action', async ({
   await expect(app.heading('第一千一百零四条')).toBeVisible();
 });
 
-test('a tap outside a sheet closes it, and presses nothing beneath', async ({ app, page }) => {
+test('a tap outside a sheet closes it, and presses nothing beneath', async ({
+  app,
+  page,
+}) => {
   await app.launch('/articles/civil-code-3');
   const star = (await app.control('收藏').boundingBox())!;
   await app.press('复制');
