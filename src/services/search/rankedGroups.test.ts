@@ -61,7 +61,7 @@ describeRealText('the best articles', () => {
     },
   );
 
-  test.each(['竞业限制', '房东不退押金'])(
+  test.each(['竞业限制', '房东不退押金', '试用期 录用'])(
     'are none for %s, whose leaders are at the top anyway',
     query => {
       const result = search(query);

@@ -44,7 +44,9 @@ export function rankedGroups(
   const top = matches
     .concat(further)
     .slice(0, Math.max(TOP_ROWS, leaders.length));
-  const best = leaders.every(at => top.includes(at)) ? [] : leaders;
+  const areBuried =
+    matches.length >= TOP_ROWS && leaders.some(at => !top.includes(at));
+  const best = areBuried ? leaders : [];
   return {
     best: best.flatMap(explain),
     related: further.filter(at => !best.includes(at)).flatMap(explain),
