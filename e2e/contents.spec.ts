@@ -219,3 +219,13 @@ test('通读 opens at its node, and its place outlasts a look-up', async ({
   await app.press('接着通读 第二十九条');
   await expect(page).toHaveURL('/read/company-29');
 });
+
+test('Tab reaches rows beyond the first screenful', async ({ app, page }) => {
+  await app.launch('/laws/company');
+  await app.control(/^第一章/).press('Enter');
+  for (let step = 0; step < 30; step++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toBeInViewport();
+  }
+  await expect(app.control(/^第二章/)).toBeFocused();
+});
