@@ -7,6 +7,11 @@ export const scrollsAtOnce: typeof Native.scrollsAtOnce = true;
 function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
   const { key, shiftKey, target, currentTarget: list } = event;
   if (key === 'Escape') list.focus();
+  if (key === 'Home' || key === 'End') {
+    // The browser would glide to an offset that is no longer the end when it arrives.
+    event.preventDefault();
+    list.scrollTop = key === 'End' ? list.scrollHeight : 0;
+  }
   if (key !== 'Tab' || shiftKey || target !== list) return;
   const { top } = list.getBoundingClientRect();
   const first = [...list.querySelectorAll<HTMLElement>('[tabindex="0"]')].find(

@@ -75,7 +75,8 @@ export class ListPlace {
     const row = this.list.getLayout(index);
     if (!row?.height) return false;
     this.index = index;
-    this.share = (offset - row.y) / row.height;
+    // An unmeasured row's guessed height may be less than the room that it was given.
+    this.share = Math.min((offset - row.y) / row.height, 1);
     this.row = { ...row };
     return true;
   }
