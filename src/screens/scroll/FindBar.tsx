@@ -11,7 +11,6 @@ import { useActions } from '../../store';
 import type { Find, Found } from '../../store/findState';
 import { spoken } from '../../utils/format';
 import { scrollWords } from '../../utils/wording/screens/scroll';
-import { ui } from '../../utils/wording/ui';
 
 const words = scrollWords.find;
 /** Typing is not talked over. */

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { ArticleFrame, Tick } from '../../components/scroll/ScrollRows';
 import { spoken } from '../../utils/format';
@@ -73,7 +74,11 @@ export const ScrollArticle = memo(function ScrollArticle({
             ...linksOf(article),
             ...(terms ? foundMarks(text, terms, current?.nth) : []),
           ]}
-          accessory={<FavoriteStar article={article} named />}
+          accessory={
+            <View style={styles.star}>
+              <FavoriteStar article={article} named />
+            </View>
+          }
           onLabel={() => onOpen({ articleId: id })}
           onLink={onLink}
           onSoughtLayout={current && onCurrentLayout}
@@ -82,3 +87,5 @@ export const ScrollArticle = memo(function ScrollArticle({
     </ArticleFrame>
   );
 });
+
+const styles = StyleSheet.create({ star: { marginRight: -12 } });
