@@ -8,6 +8,7 @@ import type {
   EarlierTexts,
 } from '../utils/statute/earlierLaws';
 import type { Article } from '../utils/statute/entities';
+import { logError } from '../utils/errors';
 import { useLibrary } from './hooks';
 import { Observable } from './observable';
 import { useAssets } from './StoreProvider';
@@ -40,7 +41,10 @@ function request(assets: Assets): void {
   load.set({ status: 'loading' });
   assets.earlierTexts().then(
     texts => load.set({ status: 'ready', texts }),
-    () => load.set({ status: 'failed' }),
+    error => {
+      logError('Loading the earlier laws', error);
+      load.set({ status: 'failed' });
+    },
   );
 }
 

@@ -66,16 +66,12 @@ export const NodeRow = memo(function NodeRow({
     </>
   );
   return (
-    <View ref={row} style={[styles.row, !isCramped && styles.sideBySide]}>
+    <View ref={row} style={styles.row}>
       <Tappable
         label={spoken(node.title, range, ui.contents.level(depth))}
         {...expandedState(isExpanded)}
         onPress={() => onToggle(node, isExpanded ? null : row.current)}
-        style={[
-          styles.node,
-          isCramped ? styles.fullWidth : styles.words,
-          { paddingLeft: useIndent(depth) },
-        ]}
+        style={[styles.node, { paddingLeft: useIndent(depth) }]}
       >
         <MotionView
           style={[
@@ -90,9 +86,9 @@ export const NodeRow = memo(function NodeRow({
       <Tappable
         label={spoken(ui.contents.read, node.title)}
         onPress={() => onRead(node)}
-        style={[styles.read, isCramped && styles.readBelow]}
+        style={styles.read}
       >
-        <AppText variant="small" tone="accent">
+        <AppText variant="barChip" tone="accent">
           {ui.contents.read}
         </AppText>
       </Tappable>
@@ -139,12 +135,13 @@ export function PinnedHeading({ path }: { path: TocNode[] }): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   row: {
+    flexDirection: 'row',
     borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  sideBySide: { flexDirection: 'row' },
   node: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
@@ -165,9 +162,7 @@ const useStyles = themedStyles(colors => ({
   turned: { transform: [{ rotate: '45deg' }] },
   turning: TURNING,
   words: { flex: 1 },
-  fullWidth: { paddingRight: 8 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
-  readBelow: { alignSelf: 'flex-end' },
   pinned: {
     position: 'absolute',
     zIndex: 1,
