@@ -36,6 +36,7 @@ const SERIF: TextStyle = { fontFamily: fonts.serif };
 const SERIF_BOLD: TextStyle = { fontFamily: fonts.serifBold };
 const BOLD: TextStyle = { fontWeight: '700' };
 
+export const ROW_LINE = 23;
 const STATUTE_SIZE = 18;
 const STATUTE_LINE = 31.5;
 
@@ -54,7 +55,7 @@ const VARIANTS = {
   subtitle: typeStyle(18, 28, SERIF_BOLD, 2.75),
   statute: typeStyle(STATUTE_SIZE, STATUTE_LINE, SERIF),
   snippet: typeStyle(15, 24, SERIF),
-  rowTitle: typeStyle(15, 23, BOLD),
+  rowTitle: typeStyle(15, ROW_LINE, BOLD),
   rowSnippet: typeStyle(14, 22, SERIF),
   strong: typeStyle(16, 24, BOLD),
   body: typeStyle(16, 24),

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { spoken } from '../../utils/format';
 import type { MarkedText } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
-import { AppText } from '../AppText';
+import { AppText, ROW_LINE } from '../AppText';
 import { MarkedWords } from '../article/MarkedWords';
 import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
@@ -11,6 +11,13 @@ import { themedStyles, useTheme } from '../theme/Theme';
 import { fonts, GUTTER, TOUCH_TARGET } from '../theme/tokens';
 
 const SNIPPET_SIZE = 14;
+const PADDING = 9;
+const BORDER = 1;
+
+/** The height of a row with a title and one line more. */
+export function leastRowHeight(fontScale: number): number {
+  return BORDER + 2 * (PADDING + ROW_LINE * fontScale);
+}
 
 type Words = MarkedText | string;
 
@@ -132,12 +139,16 @@ export function EntryRow({
 
 const useStyles = themedStyles(colors => ({
   frame: {
-    borderTopWidth: 1,
+    borderTopWidth: BORDER,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
   current: { backgroundColor: colors.softAccent },
-  entry: { paddingLeft: GUTTER, paddingRight: GUTTER, paddingVertical: 9 },
+  entry: {
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER,
+    paddingVertical: PADDING,
+  },
   pair: { flexDirection: 'row', alignItems: 'center' },
   beside: { flex: 1, paddingRight: 0 },
   label: { color: colors.accent },

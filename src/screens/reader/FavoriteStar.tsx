@@ -7,7 +7,7 @@ import { ui } from '../../utils/wording/ui';
 
 interface FavoriteStarProps {
   article: Article;
-  /** Among several stars, each speaks its article's label. */
+  /** Among several stars, each is quieter and speaks its article's label. */
   named?: boolean;
 }
 
@@ -17,10 +17,11 @@ export function FavoriteStar({
 }: FavoriteStarProps): ReactElement {
   const isFavorite = useIsFavorite(article.id);
   const { addFavorite, removeFavorite } = useActions();
+  const emptyTone = named ? 'muted' : 'text';
   return (
     <IconButton
       name="star"
-      tone={isFavorite ? 'accent' : 'text'}
+      tone={isFavorite ? 'accent' : emptyTone}
       filled={isFavorite}
       label={spoken(
         isFavorite ? ui.reader.unfavorite : ui.reader.favorite,

@@ -22,6 +22,7 @@ export function PreviewSheet({
   title,
   passages,
   isHere,
+  lawTitle = '',
   onOpen,
   onClose,
 }: PreviewSheetProps): ReactElement {
@@ -42,7 +43,7 @@ export function PreviewSheet({
         <View key={`heading ${article.id}`} style={styles.heading}>
           <ArticleHeading
             look="pinned"
-            label={article.label}
+            label={lawTitle + article.label}
             caption={article.caption}
             accessory={
               !isHere && (
@@ -50,7 +51,7 @@ export function PreviewSheet({
                   look="soft"
                   variant="barChip"
                   title={ui.reader.open}
-                  label={ui.reader.open + article.label}
+                  label={ui.reader.open + lawTitle + article.label}
                   onPress={() => onOpen({ articleId: article.id, parts })}
                 />
               )

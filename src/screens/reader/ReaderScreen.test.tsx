@@ -102,6 +102,13 @@ describeRealText('the Reader', () => {
     expect(screen.getByTestId('marked-part')).toHaveTextContent(/^（一）/);
   });
 
+  test('a definition from another law names that law', async () => {
+    await launch();
+    await openArticle('公司法', 182);
+    await press('近亲属', 'link');
+    expectHeading('民法典第一千零四十五条');
+  });
+
   test('a term that its own article defines offers nothing to open', async () => {
     await launch();
     await openArticle('劳动合同法', 47);

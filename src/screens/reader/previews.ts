@@ -16,6 +16,8 @@ export interface Preview {
   passages: Passage[];
   /** It shows the article being read, so there is nothing to open. */
   isHere?: boolean;
+  /** Given where the passages are not of the law being read. */
+  lawTitle?: string;
 }
 
 export function citedPreview(
@@ -33,12 +35,17 @@ export function citedPreview(
 
 export function definitionPreview(
   library: Library,
-  { term, definition, isDefinedHere }: Extract<Link, { kind: 'term' }>,
+  { term, definition, usedIn }: Extract<Link, { kind: 'term' }>,
 ): Preview {
+  const { passages } = citedPreview(library, [definition]);
+  const foreign = passages.find(
+    ({ article }) => article.lawId !== usedIn.lawId,
+  );
   return {
-    ...citedPreview(library, [definition]),
     title: ui.reader.definitionOf(term),
-    isHere: isDefinedHere,
+    passages,
+    isHere: definition.articleId === usedIn.id,
+    lawTitle: foreign && library.lawOf(foreign.article).shortTitle,
   };
 }
 

@@ -4,7 +4,7 @@ import type { Article, Reference, Span, TermUse } from './entities';
 /** A mark that can be pressed. Links never overlap each other. */
 export type Link =
   | (Reference & { kind: 'reference' })
-  | (TermUse & { kind: 'term'; term: string; isDefinedHere: boolean });
+  | (TermUse & { kind: 'term'; term: string; usedIn: Article });
 
 /** A mark that changes how words look. Where two overlap, the later in the list shows. */
 export interface Tint extends Span {
@@ -32,12 +32,8 @@ export function overlaps(a: Span, b: Span): boolean {
 }
 
 /** An article's references and defined terms. */
-export function linksOf({
-  id,
-  text,
-  references = [],
-  terms = [],
-}: Article): Link[] {
+export function linksOf(article: Article): Link[] {
+  const { text, references = [], terms = [] } = article;
   return [
     ...references.map((reference): Link => ({
       ...reference,
@@ -47,7 +43,7 @@ export function linksOf({
       ...use,
       kind: 'term',
       term: text.slice(use.start, use.end),
-      isDefinedHere: use.definition.articleId === id,
+      usedIn: article,
     })),
   ];
 }
