@@ -128,6 +128,6 @@ test('a scrolled list keeps its law’s heading in view, which opens that law’
   await expect(pinned).toContainText('公司法 · 40');
   await expect(pinned).toBeInViewport({ ratio: 1 });
   await inspect(page, 'a pinned heading');
-  await pinned.getByText('一起查看').tap();
+  await pinned.getByText('一起打开').tap();
   await expect(app.heading(/^第二条/)).toBeVisible();
 });

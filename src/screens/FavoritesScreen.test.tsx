@@ -34,7 +34,7 @@ test('one tap shares the whole list as citations', async () => {
 
 test('one tap opens a law’s favorites together, in the law’s order', async () => {
   await openFavorites();
-  await press(`一起查看，${law.shortTitle}`);
+  await press(`一起打开，${law.shortTitle}`);
   const headings = screen.getAllByRole('heading', { name: /^第.条/ });
   expect(headings).toHaveLength(2);
   expect(headings[0]).toHaveTextContent(/^第一条/);

@@ -41,10 +41,7 @@ function LawHeading({
 }: Section & { isPinned: boolean }): ReactElement {
   const styles = useStyles();
   const open = useOpen();
-  function openTogether(): void {
-    const inOrder = [...articles].sort((a, b) => a.number - b.number);
-    open.articleSet({ articleIds: inOrder.map(({ id }) => id) });
-  }
+  const articleIds = articles.map(({ id }) => id);
   return (
     <View
       aria-hidden={isPinned}
@@ -63,10 +60,10 @@ function LawHeading({
         <Button
           look="plain"
           variant="barLabel"
-          title={ui.favorites.openTogether}
-          label={spoken(ui.favorites.openTogether, law.shortTitle)}
+          title={ui.search.openTogether}
+          label={spoken(ui.search.openTogether, law.shortTitle)}
           tabIndex={isPinned ? -1 : 0}
-          onPress={openTogether}
+          onPress={() => open.articleSet({ articleIds })}
         />
       )}
     </View>

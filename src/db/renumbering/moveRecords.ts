@@ -17,7 +17,7 @@ export interface Edition {
 export type OldEdition = Omit<Edition, 'name'> & { name?: string };
 
 /** Release 1.0.0 named no edition in its records, and had only this one. */
-export const FIRST_EDITION = '9a950e2188c7d7a2';
+const FIRST_EDITION = '9a950e2188c7d7a2';
 
 const ARTICLE_FORMATS = Object.values(FORMATS).filter(
   format => format.namesArticles,

@@ -4,7 +4,6 @@ export const recordsWords = {
     empty: '暂无收藏',
     emptyHint: '阅读时点按星标，条文就会保存在这里。',
     toLibrary: '去法库',
-    openTogether: '一起查看',
     shareAll: '分享全部',
     savedOn: (date: string): string => `收藏于 ${date}`,
   },
