@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,9 @@ import { ArticleChangesSheet } from './ArticleChangesSheet';
 import { Banners } from './Banners';
 import { ToastHost } from './ToastHost';
 
+/** A usual launch is over sooner, and a spinner would only flash and slow it. */
+const SPINNER_AFTER_MS = 500;
+
 function Failure(props: Omit<MessageProps, 'icon'>): ReactElement {
   return (
     <Scene isActive>
@@ -30,8 +33,14 @@ function Failure(props: Omit<MessageProps, 'icon'>): ReactElement {
   );
 }
 
-function Loading(): ReactElement {
+function Loading(): ReactElement | null {
   const styles = useStyles();
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isDue) return null;
   return (
     <View role="main" style={styles.loading}>
       <AppText variant="display" headingLevel={1}>
