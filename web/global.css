@@ -35,6 +35,8 @@ body {
   overflow: hidden;
   background: var(--background);
   -webkit-tap-highlight-color: transparent;
+  /* By default an underline cuts through the feet of Chinese characters. */
+  text-underline-offset: 0.3em;
 }
 
 #root {
