@@ -8,13 +8,8 @@ import { citationWording as wording } from '../../utils/wording/citations';
 import type { Citation } from './attribution';
 import { lastOf, type Cited, type Pinpoint } from './grammar';
 import { Ranges, resolvePath, resolvePinpoints, toPaths } from './resolve';
-import {
-  amendedSince,
-  earlierLaw,
-  heldLaw,
-  lawsOf,
-  type Source,
-} from './source';
+import { amendedSince, earlierLaw, heldLaw, lawsOf } from './source';
+import type { Source } from './source';
 import { trueAuthorOf, type FindText } from './wording';
 
 /** What the citations of one text come to, within a law filter. */
@@ -38,13 +33,13 @@ export class Answer {
   ) {}
 
   add(citation: Citation): void {
-    const { source, articles, start, end } = citation;
+    const { source, articles } = citation;
     const laws = lawsOf(source, this.library.laws);
     if (laws.length > 0 || (articles.length > 0 && earlierLaw(source))) {
       articles.forEach(cited => this.addArticles(laws, source, cited));
       this.addHeadings(laws, citation);
     } else if (source.kind !== 'unnamed') this.addUnheld(source);
-    else this.unnamed.push(this.page.after(start, end));
+    else this.unnamed.push(this.written(citation));
   }
 
   addUnheld(source: Source): void {
@@ -59,18 +54,12 @@ export class Answer {
   }
 
   /** Adds the article that a citation quotes, where it cites another. */
-  addQuoted({ source, articles, quotation }: Citation, find: FindText): void {
-    const cited = lastOf(articles);
-    if (!cited || source.kind === 'paper') return;
-    const author = trueAuthorOf(
-      quotation,
-      source,
-      cited.last,
-      this.library,
-      find,
-    );
+  addQuoted(citation: Citation, find: FindText): void {
+    const cited = lastOf(citation.articles);
+    if (!cited || citation.source.kind === 'paper') return;
+    const author = trueAuthorOf(citation, cited.last, this.library, find);
     if (!author || this.found.has(author)) return;
-    const written = (source.name ?? '') + this.written(cited);
+    const written = (citation.source.name ?? '') + this.written(cited);
     const law = this.library.lawOf(author);
     this.found.set(author, []);
     this.quoted.set(author, wording.quoted(written, law, author.label));
@@ -107,7 +96,7 @@ export class Answer {
     return [...this.told.values()];
   }
 
-  private written({ start, end }: Cited): string {
+  private written({ start, end }: Cited | Citation): string {
     return this.page.after(start, end);
   }
 
@@ -133,22 +122,18 @@ export class Answer {
   private addEarlier(source: Source, cited: Cited): void {
     const law = earlierLaw(source);
     if (!law) return;
-    const { first, last } = cited;
     const isAssumed = !!heldLaw(source);
-    const numbers = this.ranges.unseen(
-      law.id + isAssumed,
-      cited,
-      law.articleCount,
-    );
+    const key = isAssumed ? `${law.id}?` : law.id;
+    const numbers = this.ranges.unseen(key, cited, law.articleCount);
     // Its card says that the law never had such a number.
-    if (!isAssumed && first > law.articleCount) numbers.push(first);
+    if (!isAssumed && cited.first > law.articleCount) numbers.push(cited.first);
     for (const number of numbers) {
       const id = articleIdOf(law.id, number);
       if (isAssumed && this.earlier.has(id)) continue;
       this.earlier.set(id, { law, number, isAssumed });
     }
     for (const number of amendedSince(law, source.version?.year))
-      if (first <= number && number <= last)
+      if (cited.first <= number && number <= cited.last)
         this.tell(wording.amended(law, number));
   }
 

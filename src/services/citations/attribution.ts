@@ -5,10 +5,10 @@ import { findRuns, lastOf, type Run } from './grammar';
 import type { LawNames } from './lawNames';
 import { guessed, Mentions, noted, type Mention } from './mentions';
 import { Scopes } from './scopes';
-import { Setting, type Landmark } from './setting';
+import { LONGEST_PAPER, Setting, type Landmark } from './setting';
 import { heldLaw, lawsOf, titled, type Source } from './source';
 import { qualifiersEnding, versionOf } from './versions';
-import { BEFORE_A_TITLE } from './vocabulary';
+import { BEFORE_A_TITLE, onlyCites } from './vocabulary';
 import { authorOf, isAbout } from './wording';
 
 export interface Citation extends Run {
@@ -55,6 +55,7 @@ export class Attribution {
         this.last = { end: name.end, kind: 'name' };
         name = this.mentions.all[++upcoming];
       }
+      // In "Art. 13 PIPL" the name is free to own the run; in "Art. 13, PIPL Art. 14" it is not.
       const next = runs[index + 1];
       const toNext = name && next && page.after(name.end, next.start);
       const isFree = toNext === undefined || /[\w一-鿿、;。]/.test(toNext);
@@ -72,15 +73,13 @@ export class Attribution {
     source = noted(isOwned ? nextName.source : source, at.notes);
     source = this.amongOthers(source, !!isOwned);
     this.dateRenumbered(run, source);
-    if (at.opensSentence)
-      this.pasted = at.isLabel && !heldLaw(source) ? source : undefined;
+    const isPasted = at.isLabel(!!this.pasted) && !heldLaw(source);
+    if (at.opensSentence) this.pasted = isPasted ? source : undefined;
     this.record(at, source);
   }
 
-  private record(
-    { run, lead, followsName, quotation }: Setting,
-    source: Source,
-  ): void {
+  private record(at: Setting, source: Source): void {
+    const { run, number, lead, followsName, quotation } = at;
     const kind = run.headings.length > 0 ? 'heading' : 'article';
     // The words of a title belong to the citation, not to the rest of the text.
     const isTitled =
@@ -94,29 +93,32 @@ export class Attribution {
     }
     this.citations.push(Object.assign(run, { source, quotation }));
     this.scopes.cite(source);
-    this.last = { end: run.end, kind };
+    this.last = { end: run.end, kind, number };
   }
 
   private cites(at: Setting, nextName?: Mention): boolean {
     if (at.plainlyCites(nextName) || (this.expectsNumber && at.opensText))
       return true;
-    if (at.mayCite && this.clipped(at)) return true;
-    return at.mayCite && this.about(at.run, at.lead + at.after).length > 0;
+    const topic = at.lead + at.after;
+    return at.mayCite && !!(this.clipped(at) ?? this.about(at.run, topic)[0]);
   }
 
   /** The first rule that applies decides. */
   private sourceOf(at: Setting): Source {
     const { current } = this.scopes;
     const isNamed = current.kind !== 'any' && current.kind !== 'unnamed';
-    if (at.followsName && isNamed)
-      return (this.last.kind === 'heading' && this.quoted(at)) || current;
+    if (at.followsName && isNamed) {
+      if (this.last.kind === 'heading') return this.quoted(at) ?? current;
+      // 民法典婚姻法第1079条 calls a part of the code by its old name.
+      return (!this.citations[0] && this.outgrown(at)) || current;
+    }
     return (
       this.pointedAt(at) ??
       this.clipped(at) ??
       this.quoted(at) ??
       this.titleBefore(at) ??
       (AGREES.test(at.after) ? { kind: 'paper' } : undefined) ??
-      (at.isLabel ? this.labelled(at) : this.inForce(at))
+      (at.isLabel(!!this.pasted) ? this.labelled(at) : this.inForce(at))
     );
   }
 
@@ -128,9 +130,7 @@ export class Attribution {
     const stem = lead.replace(/(?:法|条文|[改变]?[为是])$/, '');
     const version = versionOf(qualifiersEnding(stem));
     if (!version) return this.mentions.definedEnding(lead);
-    const source = lead.endsWith('法')
-      ? scopes.pointedAt(lead)
-      : scopes.current;
+    const source = /法$/.test(lead) ? scopes.pointedAt(lead) : scopes.current;
     const { law, isRepealed } = source;
     const isToday = !version.isFormer && !version.year;
     if (law && isRepealed && isToday) return { ...titled(law.shortTitle), law };
@@ -159,13 +159,14 @@ export class Attribution {
     const title = guessed(lead);
     if (!title || isTopic === 'no' || !this.scopes.current.law) return title;
     if (isTopic === 'yes' && !LIKE_A_LAW.test(lead)) return undefined;
-    return this.about(run, lead).length > 0 ? undefined : title;
+    const topic = lead.replace(/^中?(?:关于|有关)(.+)的规定$/, '$1');
+    return this.about(run, topic).length > 0 ? undefined : title;
   }
 
   /** A pasted provision is of our law only if it retells the article, or is not set as official texts are. */
-  private labelled({ run, written, quotation }: Setting): Source {
+  private labelled({ run, written, isGlued, quotation }: Setting): Source {
     const { current } = this.scopes;
-    const isInformal = !this.page.hasGap(run.end) || /\d/.test(written);
+    const isInformal = isGlued || /\d/.test(written);
     const goesOn = heldLaw(current)
       ? isInformal || authorOf(quotation, this.articlesOf(run, current), 0.4)
       : current.kind !== 'any';
@@ -173,11 +174,28 @@ export class Attribution {
   }
 
   /** What is struck out or rewritten is not today's article. With none in force, a topic leaves the laws whose article is about it: 竞业限制第24条. */
-  private inForce({ run, before, lead, after }: Setting): Source {
+  private inForce(at: Setting): Source {
+    const { run, before, lead, after } = at;
+    const { current } = this.scopes;
     if (STRIKES_OUT.test(before) || /^修?改为/.test(after)) return UNNAMED;
-    if (this.scopes.current.kind !== 'any') return this.scopes.current;
+    const mayBeOurs = current.law || current.kind === 'any';
+    if (mayBeOurs && at.isDoubtful) {
+      const beside = [lead, at.quotation.replace(/第.*/, '')];
+      if (!beside.some(words => this.about(run, words)[0])) return UNNAMED;
+    }
+    if (current.kind !== 'any') return this.outgrown(at) ?? current;
     const topic = run.form === 'loose' ? lead + after : lead;
     return { kind: 'any', among: this.about(run, topic).map(it => it.lawId) };
+  }
+
+  /** A number too high for the paper or repealed law in force goes back to our law. */
+  private outgrown({ number }: Setting): Source | undefined {
+    const { current, ours } = this.scopes;
+    const { name, isRepealed, earlier } = current;
+    const isTooHigh = name
+      ? isRepealed && earlier && number > earlier.articleCount
+      : number > (this.last.number ?? number) + LONGEST_PAPER;
+    return isTooHigh ? ours : undefined;
   }
 
   /** The articles of ours that a run's last number may be. */
@@ -190,7 +208,8 @@ export class Attribution {
   }
 
   private about(run: Run, topic: string): Article[] {
-    const articles = topic ? this.articlesOf(run, this.scopes.current) : [];
+    if (onlyCites(topic)) return [];
+    const articles = this.articlesOf(run, this.scopes.current);
     return articles.filter(it => isAbout(this.names.library, it, topic));
   }
 

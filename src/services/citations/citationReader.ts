@@ -79,11 +79,9 @@ export class CitationReader {
       answer.add(citation);
       if (find) answer.addQuoted(citation, find);
     }
-    const sources = (citations[0] ? citations : mentions.all).map(
-      it => it.source,
-    );
+    const bareNames = citations.length === 0 ? mentions.all : [];
     // Without a number, only a law's name earns a notice: 《三体》 does not.
-    for (const source of citations[0] ? [] : sources) {
+    for (const { source } of bareNames) {
       const { kind, name = '', part } = source;
       const isLaw = kind === 'law' || /法|条例|解释|纪要/.test(name);
       if (isLaw && !heldLaw(source)) answer.addUnheld(source);
@@ -91,11 +89,11 @@ export class CitationReader {
     }
     const direct = answer.hits(true);
     const earlier = [...answer.earlier.values()];
-    const named = new Set(sources.map(heldLaw));
-    const replacing = new Set(earlier.map(({ law }) => law.replacedBy));
-    const hidden = laws.filter(
-      law => !answer.shows(law.id) && (named.has(law) || replacing.has(law.id)),
-    );
+    const named = [...citations, ...bareNames].map(it => heldLaw(it.source));
+    const namedLaws = laws.filter(law => named.includes(law));
+    const isWanted = (law: Law): boolean =>
+      named.includes(law) || earlier.some(it => it.law.replacedBy === law.id);
+    const hidden = laws.filter(law => !answer.shows(law.id) && isWanted(law));
     if (hidden[0])
       answer.tell(wording.hiddenByFilter(hidden), { kind: 'clearFilter' });
     const meant = citations.filter(citation => !isIncidental(page, citation));
@@ -105,7 +103,7 @@ export class CitationReader {
       direct,
       hidden: answer.hits(false),
       contents: [...answer.contents],
-      namedLaws: laws.filter(law => named.has(law)),
+      namedLaws,
       earlier,
       rest: hasRest ? wordsOutside(page, [...mentions.all, ...meant]) : text,
       notices: answer.notices(direct),
@@ -116,10 +114,8 @@ export class CitationReader {
   jump(typed: string, lawId: string): Jump {
     const { library } = this;
     const law = library.law(lawId);
-    const page = new Page(
-      foldQuery(typed, library.meta.variants),
-      this.highest,
-    );
+    const text = foldQuery(typed, library.meta.variants);
+    const page = new Page(text, this.highest);
     if (page.text === '') return { error: wording.jump.empty };
     if (!law) return { error: wording.noSuchArticle };
     const { citations } = new Attribution(page, this.names, true);

@@ -30,14 +30,13 @@ export interface Run extends Span {
 }
 
 const LEVELS = ['part', 'subpart', 'chapter', 'section'];
-const PINPOINT_UNITS = ['paragraph', 'item', 'subitem'];
 const MAX_PINPOINT = 30;
 
 export const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
 /** From 0 for a 编 down to 3 for a 节; -1 for what is no heading. */
 export const depthOf = (unit?: Unit): number => LEVELS.indexOf(unit ?? '');
 const isPinpoint = (term: Term): boolean =>
-  PINPOINT_UNITS.includes(term.unit ?? '');
+  ['paragraph', 'item', 'subitem'].includes(term.unit ?? '');
 
 function pinpointUnit(term: Term, before: Term): Unit | 'vague' | undefined {
   if (term.joiner === 'dot' && !before.hasOwnUnit && !term.opening)

@@ -18,7 +18,7 @@ const TITLE_TAIL = words.startingWith(`
 /** What stands around the name in 关于适用《民法典》总则编若干问题的解释. */
 const TITLE_HEAD = /(?:最高人民法院)?关于(?:适用|贯彻执行)$/;
 const TITLE_REST = RegExp(
-  `^[》〉>]?([^,;。第]{3,30}?(?:解释|规定|意见)${SERIAL})`,
+  `^[》〉>]?([^,;。第]{3,30}?(?:解释|意见|(?:若干|问题的?)规定)${SERIAL})`,
 );
 const PLACE_BEFORE = RegExp(
   `(${words.PLACE})(?:普通)?$|^\\W?在(${words.PLACE}),$`,
@@ -40,6 +40,8 @@ const CLOSING_MARK = /^[」』”"'’)\]】](?![、和及与或,;。])/;
 const NEAR = 12;
 /** No qualifier or place reaches back over a stop, a number or 根据. */
 const OUT_OF_REACH = /^.*(?=[。;条据照]|,[^《])/;
+/** It is said of the law before, not of the next: 合同法已废止 民法典第577条. */
+const FATE = /^条?现?已[^,]*?(?:废止|失效|修[订正改])(?!的)/;
 
 /** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
 export function noted(source: Source, notes: string[], beside = ''): Source {
@@ -117,7 +119,8 @@ export class Mentions {
     if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
     if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
     const last = lastOf(this.all);
-    const lead = page.before(start, last?.end).replace(OUT_OF_REACH, '');
+    const near = page.before(start, last?.end).replace(OUT_OF_REACH, '');
+    const lead = last ? near.replace(FATE, '') : near;
     const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
     start -= prefix.length;
     const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
@@ -137,7 +140,11 @@ export class Mentions {
     // 合同编 belongs to the code named before it, whichever that is.
     const { part } = source;
     if (part && last?.end === start) source = { ...last.source, part };
-    return this.withNotes({ start, end }, source, prefix + written);
+    // A law that was never amended has no former text: 离婚时适用的民法典.
+    const { shortTitle, versionLabel = '' } = source.law ?? {};
+    const hasOneText = written === shortTitle && versionLabel.endsWith('通过');
+    const beside = hasOneText ? versions.withoutFormer(prefix) : prefix;
+    return this.withNotes({ start, end }, source, beside + written);
   }
 
   /** Extends a name over its closing marks and notes, and learns the short name that these give it. */
@@ -145,13 +152,9 @@ export class Mentions {
     const { page } = this;
     const notes: string[] = [];
     for (let match; (match = AFTER_A_NAME.exec(page.after(end)));) {
-      notes.push(
-        ...(match
-          .slice(1)
-          .join('')
-          .match(/[^,;、]+/g) ?? []),
-      );
-      end += match[0].length;
+      const [written, ...groups] = match;
+      notes.push(...(groups.join('').match(/[^,;、]+/g) ?? []));
+      end += written.length;
     }
     const shortNames = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
     const source = noted(named, notes, [name, ...shortNames].join());

@@ -65,23 +65,18 @@ export function resolvePath(
   });
 }
 
-/** Gives each number of a law once, in time that overlapping ranges do not multiply. */
+/** Gives each number of a law once, however many ranges overlap. */
 export class Ranges {
-  /** By law, then by a number already given: where to go on. */
-  private readonly skips = new Map<string, Map<number, number>>();
+  private readonly given = new Map<string, Uint8Array>();
 
   /** The range's numbers that were not given before, cut to the law's length. */
   unseen(law: string, { first, last }: Cited, length: number): number[] {
-    const skips = this.skips.get(law) ?? new Map<number, number>();
-    this.skips.set(law, skips);
+    const given = this.given.get(law) ?? new Uint8Array(length + 1);
+    const range = given.subarray(0, last + 1);
     const numbers: number[] = [];
-    const end = Math.min(last, length) + 1;
-    for (let number = Math.max(first, 1); number < end;) {
-      const next = skips.get(number);
-      if (!next) numbers.push(number);
-      skips.set(number, Math.max(next ?? 0, end));
-      number = next ?? number + 1;
-    }
+    for (let at = first || 1; (at = range.indexOf(0, at)) > 0; at += 1)
+      numbers.push(at);
+    this.given.set(law, given.fill(1, first, last + 1));
     return numbers;
   }
 }

@@ -1,6 +1,6 @@
 import type { Page } from '../../utils/page';
 import type { Mention } from './mentions';
-import type { Source } from './source';
+import { heldLaw, type Source } from './source';
 import { endingIn, REFERRING_VERB } from './vocabulary';
 
 interface Scope {
@@ -17,11 +17,14 @@ const CLOSERS = ')]】〕”’」』"';
 const STOPS = '。;!?';
 /** The comma of “，其中” parts nothing. */
 const MARK = /[()[\]【】〔〕“”‘’「」『』"。;!?]|,(?!其)/g;
-const OPENS_CLAUSE = /(?:^|[,;:。!?(“"])(?:[而但且另又在据]|根据|至于)*$/;
+/** What stands before a name that opens its clause. */
+const SUBJECT = /(?:^|[,;:。!?(“"])(?:[而但且另又在据]|根据|至于)*$/;
 const REFERS = endingIn(REFERRING_VERB);
 
 /** Tracks the document in force. Brackets and quotations open a scope, and restore the outer one when they close. */
 export class Scopes {
+  /** The law of ours that was in force last. */
+  ours?: Source;
   private scope: Scope = {};
   private readonly outer: Scope[] = [];
   private position = 0;
@@ -40,9 +43,8 @@ export class Scopes {
   pointedAt(pointer: string): Source {
     const { inForce, law } = this.scope;
     const mayBeLaw = inForce?.kind === 'law' || inForce?.kind === 'unnamed';
-    return mayBeLaw && pointer.includes('本法')
-      ? inForce
-      : (law ?? this.current);
+    if (mayBeLaw && pointer.includes('本法')) return inForce;
+    return law ?? this.current;
   }
 
   advanceTo(end: number): void {
@@ -65,9 +67,7 @@ export class Scopes {
     this.advanceTo(end);
     const { scope, isQuoting, lastCited } = this;
     const before = this.page.before(start, start - 8);
-    const isObject = isQuoting
-      ? !OPENS_CLAUSE.test(before)
-      : REFERS.test(before);
+    const isObject = isQuoting ? !SUBJECT.test(before) : REFERS.test(before);
     const isListed = before.endsWith('、') || this.page.text[end] === '、';
     if (!lastCited || !(isObject || isListed)) return this.takeOver(source);
     scope.aside = { source, until: isQuoting ? `,${STOPS}` : STOPS };
@@ -83,5 +83,6 @@ export class Scopes {
   private takeOver(inForce: Source): void {
     const law = inForce.kind === 'law' ? inForce : this.scope.law;
     this.scope = { closer: this.scope.closer, inForce, law };
+    if (heldLaw(inForce)) this.ours = inForce;
   }
 }

@@ -7,40 +7,59 @@ import * as words from './vocabulary';
 import { quotationIn } from './wording';
 
 /** The name or citation before a run. */
-export type Landmark = { end: number; kind?: 'name' | 'heading' | 'article' };
+export interface Landmark {
+  end: number;
+  kind?: 'name' | 'heading' | 'article';
+  number?: number;
+}
 
 const PARTICLES =
-  /当中|里面|条文|法条|全文|原文|部分|如下|(?:[有相]关|明确)?规定|[的中里之内在于其]/g;
+  /当中|里面|条文|法条|全文|原文|部分|如下|[有相]关|明[确文]|最新|具体|法律|规定|[的中里之内在于其]/g;
 /** What a law is said to do before its number comes: 种子法关于赔偿的第73条, 种子法规定，第73条. */
 const PREDICATE =
   /(法|条例|解释)(?:中?(?:关于|有关|对)[^,;。]*|的?规定[,:]?|:)$/;
-const FILLER = /(?:\([^()]*\)|当中|里面|,其中?|[的中里之内在于 》〉>”"*(【])$/;
-const CLAUSE_MARK = /[,;:。!?、“”"()【】]/;
+const FILLER =
+  /(?:\([^()]*\)|当中|里面|,其中?|[则也还又]在|[的中里之内在于 》〉>”"*(【])$/;
 /** 74, 39(2) and 七十四. But 三十 and 第三 are words, and 12.5 is an amount. */
-const PLAIN_NUMBER = /^第?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
+const PLAIN_NUMBER =
+  /^第?(?:1,\d\d)?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
 const AFTER_A_VERB = words.endingIn(words.CITING_VERB);
 const AFTER_COUNTED =
   /^(?:$|[^一-鿿]|规定|[的之是说讲和与及怎]|内容|原文|如何|什么)/;
-const LARGEST_COUNT = 30;
+const MAX_COUNT = 30;
 const IN_ALL = /共[有计]?(?:.{1,3}[编章][,、]?)*$/;
 const PLAINLY_A_TOPIC = RegExp(
   `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|协议|遗嘱|条款|规则|标准|政策)$`,
 );
 const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
-/** A statement of which the number before it is no part. */
+/** The sentence goes on to speak of the article. */
+const PROVIDES =
+  /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])/;
+/** A statement, and no user's question or story. */
 const PROVISION =
-  /^(?!(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])|[,;。、)])(?![^。]*(?:[?吗呢]|[怎什]么|我(?!国)))(?:[^。]{6,}[,;:。]|.{40})/;
+  /^(?![,;。、)]|[^。]*(?:[?吗呢]|[怎什]么|我(?!国)))(?:[^。]{6,}[,;:。]|.{40})/;
 /** A text no longer than this is a typed query, in which a space parts words. */
 const LONGEST_QUERY = 30;
+/** Few papers have more clauses, and few lists more points. */
+export const LONGEST_PAPER = 100;
+const LONGEST_LIST = 10;
 
 function lastClause(text: string): string {
   const filler = text.search(FILLER);
   if (filler >= 0) return lastClause(text.slice(0, filler));
-  return text.split(CLAUSE_MARK).pop() ?? '';
+  return text.split(/[,;:。!?、“”"()【】]/).pop() ?? '';
+}
+
+function onlyJoins(text: string, names: LawNames): boolean {
+  if (/[。;、]$/.test(text)) return false;
+  const rest = lettersOf(text.replace(PARTICLES, ''));
+  return !rest || names.isHeading(rest) || names.isHeading(lettersOf(text));
 }
 
 export class Setting {
   readonly written: string;
+  /** Of its first article or range; 0 for a heading. */
+  readonly number: number;
   /** The text back to the landmark, within reach. */
   readonly before: string;
   readonly after: string;
@@ -48,8 +67,10 @@ export class Setting {
   readonly followsName: boolean;
   /** The words of its clause before it, without the particles and notes that end them. */
   readonly lead: string;
-  readonly quotation: string;
   readonly isQuery: boolean;
+  /** Whether white space stood before it, and whether none stood after it. */
+  private readonly isApart: boolean;
+  readonly isGlued: boolean;
 
   constructor(
     private readonly page: Page,
@@ -60,38 +81,54 @@ export class Setting {
     const before = (this.before = page.before(run.start, last.end));
     this.written = page.after(run.start, run.end);
     this.after = page.after(run.end);
-    this.quotation = quotationIn(this.after);
+    this.number = run.articles[0]?.last ?? 0;
     this.isQuery = page.text.length <= LONGEST_QUERY;
-    const rest = lettersOf(before.replace(PARTICLES, ''));
-    this.followsName =
-      (last.kind === 'name' || last.kind === 'heading') &&
-      !/[。;、]$/.test(before) &&
-      (!rest || names.isHeading(rest) || names.isHeading(lettersOf(before)));
+    this.isApart = page.hasGap(run.start);
+    this.isGlued = !page.hasGap(run.end);
+    const isAfterName = last.kind === 'name' || last.kind === 'heading';
+    this.followsName = isAfterName && onlyJoins(before, names);
     const lead = this.followsName ? '' : before.replace(PREDICATE, '$1');
     this.lead = lastClause(lead);
   }
 
+  get quotation(): string {
+    return quotationIn(this.after);
+  }
+
+  /** It may be a point in a list (第一条，重婚), or follow a name that we do not know (厂规第3条). */
+  get isDoubtful(): boolean {
+    const { last, number, before, lead, after } = this;
+    if (!number || number > LONGEST_PAPER || this.followsVerb) return false;
+    const startsAnew = number <= LONGEST_LIST && number < (last.number ?? 0);
+    if (startsAnew && !PROVIDES.test(after)) return true;
+    const isLinked = /[在于]$/.test(before) || words.LINKING_WORD.test(lead);
+    const mayBeTopic = last.kind ? this.isTopic !== 'no' : lead.length > 2;
+    return !isLinked && !mayBeTopic && !this.isApart;
+  }
+
   /** Whether the lead stands where a topic does: alone between the landmark and the run. */
   get isTopic(): 'yes' | 'maybe' | 'no' {
-    const { page, run, before } = this;
+    const { before } = this;
     if (/^(?:[和及与或、]|以及)|[,;。]/.test(before)) return 'no';
-    if (page.hasGap(run.start) || /[(【”"]$/.test(before)) return 'yes';
+    if (this.isApart || /[(【”"]$/.test(before)) return 'yes';
     if (this.last.kind === 'article' || before[0] === '的') return 'no';
     return PLAINLY_A_TOPIC.test(before) ? 'yes' : 'maybe';
   }
 
   /** It opens a sentence, or is set off as at the start of a line. */
   get opensSentence(): boolean {
-    const { page, run } = this;
-    const mark = page.text.charAt(run.start - 1);
+    const mark = this.page.text.charAt(this.run.start - 1);
     if ('。;:!?“”"*'.includes(mark)) return true;
-    return page.hasGap(run.end) && (page.hasGap(run.start) || mark === '》');
+    return !this.isGlued && (this.isApart || mark === '》');
   }
 
-  /** It stands as a pasted provision's own number does. */
-  get isLabel(): boolean {
-    const isOneArticle = /^第[^条、]+条$/.test(this.written);
-    return isOneArticle && this.opensSentence && PROVISION.test(this.after);
+  /** It stands as a pasted provision's own number does. For a first clause or a further one, a space after it is enough. */
+  isLabel(isPasting: boolean): boolean {
+    const { written, number, after, opensSentence } = this;
+    const isOneArticle = /^第[^条、]+条$/.test(written);
+    if (!isOneArticle || !opensSentence || PROVIDES.test(after)) return false;
+    const isClause = isPasting || (number === 1 && !this.isQuery);
+    return (isClause && !this.isGlued) || PROVISION.test(after);
   }
 
   /** The clauses in the brackets of 第16条（2018年修正）. */
@@ -109,9 +146,7 @@ export class Setting {
 
   /** Whether the run cites, by its form and place alone. */
   plainlyCites(nameAfter?: Mention): boolean {
-    const { page, run, written, before, after, followsName } = this;
-    const number = run.articles[0]?.last ?? 0;
-    const isGlued = !page.hasGap(run.end);
+    const { page, run, written, number, before, after, followsName } = this;
     if (run.form === 'explicit') return followsName || !this.isCount;
     if (this.isCount) return false;
     // The 三 of 规定三 numbers a document.
@@ -122,10 +157,14 @@ export class Setting {
     if (this.opensText && words.onlyCites(page.after(run.end, end)))
       return PLAIN_NUMBER.test(written);
     if (run.form === 'loose' || number < 10) return false;
-    if (AFTER_A_VERB.test(this.lead)) return true;
-    const isApart = this.isQuery && page.hasGap(run.start);
-    const isIntroduced = isApart || /(?:^|[和与及或])$/.test(this.lead);
-    return isIntroduced && (!isGlued || AFTER_COUNTED.test(after));
+    if (this.followsVerb) return true;
+    const isListed = /(?:^|[和与及或])$/.test(this.lead);
+    const isIntroduced = isListed || (this.isQuery && this.isApart);
+    return isIntroduced && (!this.isGlued || AFTER_COUNTED.test(after));
+  }
+
+  private get followsVerb(): boolean {
+    return AFTER_A_VERB.test(this.lead) || AFTER_A_VERB.test(this.before);
   }
 
   get opensText(): boolean {
@@ -134,17 +173,15 @@ export class Setting {
 
   /** It cites if the article is about the words beside it: 1077 离婚. Round numbers are amounts. */
   get mayCite(): boolean {
-    const { written, isQuery, isCount } = this;
-    const isNumber =
-      /^第?(?!\d+00$)\d/.test(written) && PLAIN_NUMBER.test(written);
-    return isQuery && isNumber && !isCount;
+    const { written, isQuery } = this;
+    if (!isQuery || !PLAIN_NUMBER.test(written)) return false;
+    return /^第?(?!\d+00$)\d/.test(written) && !this.isCount;
   }
 
   /** 十条常识, 共7编、1260条 */
   private get isCount(): boolean {
-    const { page, run, after } = this;
+    const { page, run, number, after, isGlued } = this;
     if (IN_ALL.test(page.before(run.start))) return run.form !== 'explicit';
-    const isSmall = (run.articles[0]?.last ?? 0) <= LARGEST_COUNT;
-    return isSmall && !page.hasGap(run.end) && words.COUNTED_THING.test(after);
+    return number <= MAX_COUNT && isGlued && words.COUNTED_THING.test(after);
   }
 }

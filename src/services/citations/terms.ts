@@ -36,13 +36,14 @@ const UNITS: [Unit, RegExp][] = [
 const LABEL =
   '§§?|¶|\\b(?:art|article|para|(?:sub)?paragraph|item|book|ch|chapter|sec|section)s?';
 const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
+const DIGITS = `\\d${CHINESE_NUMERAL_CHARS}`;
 const NUMBER = `1,\\d{3}(?![\\d,])|\\d+|${NUMERAL}+`;
 const DATE = '(?:19|20)\\d\\d(?:[-./]\\d\\d?){1,2}(?!\\d)';
 const FRACTION = '\\d/\\d(?!\\d{0,3}[条款项/])|\\d\\.\\d+(?![\\d条])';
 const NO_UNIT = '条件|章程|节[课日假约]|编[号辑]|篇[文论]|项目|目[的前标录]';
 const TERM = RegExp(
   // Hermes tries every alternative at every character, unless told what may come first.
-  `(?=[第弟前§¶a-z([【〔\\d${CHINESE_NUMERAL_CHARS}])` +
+  `(?=[第弟前§¶a-z([【〔${DIGITS}])` +
     `(?:${DATE}|${FRACTION}|(前条)(?![件款例])|(?:([第弟])|(${LABEL})\\.? ?)?` +
     `(?:[([【〔](${NUMBER})[)\\]】〕]|(${NUMBER}))` +
     // A doubled 条 is a slip of the pen, and 条款 is one word.
@@ -50,6 +51,9 @@ const TERM = RegExp(
     `(?:之(?:${NUMERAL}|\\d)(?!${NUMERAL}|[\\d款项般]))?)`,
   'g',
 );
+const NO_SIGN = `[^${DIGITS}第条法典§、a-z]{1,12}`;
+/** Fifty numbers in a row with no sign of a citation are a table, which is skipped. */
+const FIGURES = RegExp(`${NO_SIGN}(?:[${DIGITS}]{1,20}${NO_SIGN}){50}`, 'y');
 
 const AND = '(?:[、/\\\\&+和及与或跟]|以及|或者|还有|and|or)';
 const JOINERS = [
@@ -62,6 +66,7 @@ const JOINERS = [
   ['within', /^,?[的中之里([【〔]{1,3}$/],
   ['words', RegExp(`^[的之]?(?:规定|所[列称])[^,;:。法条]{0,20}${AND}$`)],
 ] as const;
+const ANY_WORD = /^(?![和及与或至到第的])[一-鿿]/;
 
 function isQuantity(term: Term, page: Page): boolean {
   if (term.unit || term.isBracketed) return false;
@@ -69,9 +74,7 @@ function isQuantity(term: Term, page: Page): boolean {
   // A digit may number a document (解释三第13条) or a line of a list (1. 离婚).
   const serial = page.hasGap(term.start) ? /^[.、)]\D/ : /^\W?第[^款项]{1,7}条/;
   if (term.value < 10 && !term.opening && serial.test(after)) return true;
-  const glued = term.isArabic
-    ? GLUED_MEASURE
-    : /^(?![和及与或至到第的])[一-鿿]/;
+  const glued = term.isArabic ? GLUED_MEASURE : ANY_WORD;
   return MEASURE.test(after) || (!page.hasGap(term.end) && glued.test(after));
 }
 
@@ -100,17 +103,19 @@ function termOf(match: RegExpExecArray): Term | null {
 function shareBackwards(next: Term, term: Term): Term {
   const { joiner, opening } = next;
   const isRange = joiner === 'to' || joiner === 'dot';
-  if (!term.unit && (isRange || joiner === 'and' || joiner === 'comma')) {
-    if (opening !== 'label' && (term.opening || !opening))
-      term.unit = next.unit;
-    if (isRange) term.isQuantity ||= next.isQuantity;
-  }
+  const isList = joiner === 'and' || joiner === 'comma';
+  const isSpaced = joiner === 'space' && term.opening;
+  if (term.unit || !(isRange || isList || isSpaced)) return term;
+  if (opening !== 'label' && (term.opening || !opening)) term.unit = next.unit;
+  if (isRange) term.isQuantity ||= next.isQuantity;
   return term;
 }
 
 export function readTerms(page: Page): Term[] {
   const terms: Term[] = [];
   for (let match; (match = TERM.exec(page.text));) {
+    FIGURES.lastIndex = TERM.lastIndex;
+    if (FIGURES.test(page.text)) TERM.lastIndex = FIGURES.lastIndex;
     const term = termOf(match);
     if (!term) continue;
     const last = terms[terms.length - 1];

@@ -17,7 +17,7 @@ const CHINA = anyOf(
   'people.?s\\srepublic\\sof\\schina p\\.?r\\.?c\\.? china(?:.s)? chinese',
 );
 const FORMER = anyOf(`
-  原[来先有]的? [旧原老] ${AMENDED}[之以]?前 (?:施行|实施|生效)[之以]?前的 [以之此先从]前的 过去的 (?:[当彼]|行为|发生)时(?:有效|的)
+  原[来先有]的? [旧原老] ${AMENDED}[之以]?前 (?:施行|实施|生效)[之以]?前的 [以之此先从]前的 过去的 [当彼]时(?:有效|适用)? (?:行为|发生)时(?:有效|的)
   时(?:有效|适用|${ENACTED})的
   已经?(?:于${DATE})?被?(?:${AMENDED}|废止|失效) (?:废止|失效)的 \\b(?:old|former|previous|repealed|pre)\\b
 `);
@@ -26,7 +26,7 @@ const CURRENT = anyOf(
 );
 const QUALIFIER = anyOf(`
   ${FORMER} ${CURRENT} ${DATE}(?:[之以]?前)? \\d\\d年?版 (?:^|[,;。据照按])\\d\\d年 ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
-  版本? [的之の起并] ${STATE} [中我]国 大陆 内地 \\b(?:of|the|revised|revision|amended|${CHINA})(?![a-z])
+  版本? [的之の起并最] ${STATE} [中我]国 大陆 内地 \\b(?:of|the|revised|revision|amended|${CHINA})(?![a-z])
 `);
 
 const QUALIFIERS = RegExp(`(?:${QUALIFIER}|[ 《〈<«「『“"'‘([【*·-])+`, 'g');
@@ -50,18 +50,17 @@ export const AFTER = anyOf(`
 export function qualifiersEnding(text: string, isApart = false): string {
   const last = text.match(QUALIFIERS)?.pop() ?? '';
   const at = text.length - (text.endsWith(last) ? last.length : 0);
-  if (
-    isApart &&
-    WORD_END.test(text.slice(at - 1)) &&
-    !CITES.test(text.slice(0, at))
-  )
-    return '';
+  const endsWord = isApart && WORD_END.test(text.slice(at - 1));
+  if (endsWord && !CITES.test(text.slice(0, at))) return '';
   return text.slice(LOOK_ALIKE.test(text.slice(at - 1)) ? at + 1 : at);
 }
 
 /** 2018年修正 dates a law, and 2018年的借款 does not. */
 export const isQualifier = (note: string): boolean =>
   NOTE_FRAME.test(note.replace(QUALIFIERS, ''));
+
+export const withoutFormer = (qualifiers: string): string =>
+  qualifiers.split(IS_FORMER).join();
 
 function fullYear(written: string): number {
   const year = parseNumeral(written) ?? 0;

@@ -28,12 +28,12 @@ export const COUNTED_THING = startingWith(`
 export const REFERRING_VERB = anyOf('依照 按照 参照 适用 违反 符合 遵守');
 
 export const CITING_VERB = anyOf(`
-  ${REFERRING_VERB} 根据 依据 遵照 对照 引用 援引 违背 触犯 属于 构成 履行 承担 对于 基于 结合 参见 详见 参考
-  请问 查询 查看 查找 查阅 搜索 打开 看看 一下 理解 解读 学习 对应 相当于 知道 认为 [按见查搜依]
+  ${REFERRING_VERB} 根据 依据 遵[照循] 对照 引用 援引 违背 触犯 属于 构成 履行 承担 对于 基于 结合 参见 详见 参考
+  请问 查询 查看 查找 查阅 搜索 打开 看看 一下 [理了]解 解读 学习 对应 相当于 知道 认为 [按见查搜依找]
 `);
 
 const CITING_WORD = anyOf(`
-  [^a-z0-9一-鿿] ${CITING_VERB} 以及 或者 [该本同]法 帮我 规定 条文 法条 内容 原文 全文 什么 怎么 如何 意思
+  [^a-z0-9一-鿿] ${CITING_VERB} 以及 或者 [该本同]法 帮我 规定 条文 法[条律] 内容 原文 全文 什么 怎么 如何 意思
   [的之了和及与或等中是说讲有啥吗呢请看原现] \\b(?:of|the|and|see|under|vs)\\b
 `);
 const CITING_WORDS = RegExp(`^${CITING_WORD}{0,30}`);
@@ -41,6 +41,13 @@ const CITING_WORDS = RegExp(`^${CITING_WORD}{0,30}`);
 /** Whether some words only cite, or ask for what is cited. */
 export const onlyCites = (text: string): boolean =>
   !text.replace(CITING_WORDS, '');
+
+/** Words that lead up to a number and cannot end a document's name. */
+export const LINKING_WORD = endingIn(`
+  ^ ${CITING_WORD} [而但且并则即如若故因由以据于为从对将把到至跟同比除用提引指写依另还也又再仅只该这那其编章节]
+  同时 [此另]外 [因对据为]此 [虽既]然 尽管 无论 如果 那么 [不通经]过 [然随最之]后 首先 其次 接着 尤其 相应地? [上前]述
+  包括 主张 满足 具[备有] 涉及 排除 行使 享有 请求 要求 支付 [作超]出 新增 增[加设] 保留 针对 配合 类推 援用 注意
+`);
 
 /** The state's name in a title, with the slips that people make in it. */
 export const STATE = '中[华国]?人[民名]共和国{0,2}';
@@ -85,7 +92,7 @@ export const NEXT_WORD = startingWith(
 /** How the titles of laws and other official documents end. */
 export const TITLE_ENDING = endingIn(`
   .法 法典 条例 解释 细则 草案 修正案 [见议审]稿 纪要 公约 条约 协定 批复 通则 .规定 规则 规章 规程 规范 制度 意见 通知
-  决定 决议 标准 准则 指引 指南 公告 方案 纲要 答复 解答 复函 安排 判决书? 裁定书? 法规 令 号文? [民刑行]诉 九民 道交
+  决定 决议 标准 准则 指引 指南 公告 方案 纲要 新规 答复 解答 复函 安排 判决书? 裁定书? 法规 令 号文? [民刑行]诉 九民 道交
 `);
 
 export const NO_TITLE = endingIn(`
@@ -100,5 +107,6 @@ export const BEFORE_A_TITLE = RegExp(
 
 /** The user's own papers, whose clauses are numbered like articles. */
 export const PAPER_ENDING = endingIn(`
-  合同(?:书|文本)? 协议书? 合约 契约 规约 约定 章程 手册 守则 (?:规章|管理|考勤)制度 公司规定 条款 保单 遗嘱 须知 政策 声明 附件 清单 承诺[书函]
+  合同(?:书|文本)? 协议书? 合约 契约 规约 约定 章程 手册 守则 (?:规章|管理|考勤)制度 公司规定 条款 保单 遗嘱 须知 政策 声明 附件 清单
+  [借欠]条 告示 文件 [诉辩]状 (?:承诺|担保|保证|通知|告知|调解|裁决|认定|确认)[书函]
 `);

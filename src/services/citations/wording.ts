@@ -43,8 +43,7 @@ export function authorOf(
 
 /** The article that a long quotation is from, if not the cited one. Less likeness will do under the same number. */
 export function trueAuthorOf(
-  quotation: string,
-  source: Source,
+  { quotation, source }: { quotation: string; source: Source },
   number: number,
   library: Library,
   find: FindText,
@@ -76,6 +75,9 @@ export function isAbout(
   const headings = library.pathTo(article.tocNodeId).map(({ name }) => name);
   const subject = [article.caption, article.searchText, ...headings].join();
   const words = lettersOf(topic);
-  const isShortened = words.length > 1 && shareIn(subject, words, 1) === 1;
+  const [, ...followers] = subject.split(words.charAt(0));
+  const isShortened = followers.some(
+    text => shareIn(text.slice(0, 2 * words.length), words.slice(1), 1) === 1,
+  );
   return isShortened || shareIn(subject, words, 2) >= 0.5;
 }
