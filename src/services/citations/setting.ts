@@ -35,6 +35,7 @@ const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
 /** The sentence goes on to speak of the article. */
 const PROVIDES =
   /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])/;
+const REQUIRES = /^[则也还又]?(?:要求|确[立定认]|明确|指出|强调|禁止|赋予)/;
 /** A statement, and no user's question or story. */
 const PROVISION =
   /^(?![,;。、)]|[^。]*(?:[?吗呢]|[怎什]么|我(?!国)))(?:[^。]{6,}[,;:。]|.{40})/;
@@ -100,7 +101,8 @@ export class Setting {
     const { last, number, before, lead, after } = this;
     if (!number || number > LONGEST_PAPER || this.followsVerb) return false;
     const startsAnew = number <= LONGEST_LIST && number < (last.number ?? 0);
-    if (startsAnew && !PROVIDES.test(after)) return true;
+    const isArticle = PROVIDES.test(after) || REQUIRES.test(after);
+    if (startsAnew && !isArticle && (after || !this.opensSentence)) return true;
     const isLinked = /[在于]$/.test(before) || words.LINKING_WORD.test(lead);
     const mayBeTopic = last.kind ? this.isTopic !== 'no' : lead.length > 2;
     return !isLinked && !mayBeTopic && !this.isApart;
