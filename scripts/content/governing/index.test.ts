@@ -2,13 +2,15 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findOtherLaws } from '../../../src/services/governing';
-import { DECISIVE } from '../../../src/utils/governingData';
+import { FIRST_OTHER_LAW } from '../../../src/utils/governingData';
 import { CONTENT_DIR, tempDir } from '../../../testing/contentFixtures';
 import { buildGoverning } from '.';
 import { readOtherLaws } from './otherLaws';
 
 const IN_FORCE = '../shared/eval/in-force.tsv';
-const laws = [...readOtherLaws(CONTENT_DIR).topicsByTitle].slice(DECISIVE + 1);
+const laws = [...readOtherLaws(CONTENT_DIR).topicsByTitle].slice(
+  FIRST_OTHER_LAW,
+);
 
 function build(lines: string) {
   const dir = tempDir();
@@ -37,6 +39,24 @@ test('each word that is enough alone names its law', () => {
     words.filter(word => !findOtherLaws(data, word).titles.includes(title)),
   );
   expect(lost).toEqual([]);
+});
+
+test('no unrelated word is also part of a topic, which would undo it', () => {
+  const { topicsByTitle, unrelated } = readOtherLaws(CONTENT_DIR);
+  const inTopics = new Set(
+    [...topicsByTitle.values()].flatMap(({ words, pairs }) => [
+      ...words,
+      ...pairs.flat(2),
+    ]),
+  );
+  expect(unrelated.filter(word => inTopics.has(word))).toEqual([]);
+});
+
+test('each entry of 自有救济 starts a title', () => {
+  const unknown = readOtherLaws(CONTENT_DIR).meetDemands.filter(
+    start => !laws.some(([title]) => title.startsWith(start)),
+  );
+  expect(unknown).toEqual([]);
 });
 
 (existsSync(IN_FORCE) ? test : test.skip)(

@@ -4,7 +4,7 @@ import { packNumber } from '../../../src/utils/packedNumbers';
 import { readOtherLaws } from './otherLaws';
 
 export function buildGoverning(contentDir: string): GoverningData {
-  const { topicsByTitle, unrelated } = readOtherLaws(contentDir);
+  const { topicsByTitle, unrelated, meetDemands } = readOtherLaws(contentDir);
   // A law's lone words make one topic, with all of them on both sides.
   const topics = [...topicsByTitle.values()].flatMap(({ words, pairs }, law) =>
     [[words, words], ...pairs].map(sides => ({ law, sides })),
@@ -17,8 +17,12 @@ export function buildGoverning(contentDir: string): GoverningData {
         sidesOfWord.set(word, (sidesOfWord.get(word) ?? '') + packNumber(side));
       }
     });
+  const titles = [...topicsByTitle.keys()];
   return {
-    titles: [...topicsByTitle.keys()],
+    titles,
+    meetDemands: titles.flatMap((title, law) =>
+      meetDemands.some(start => title.startsWith(start)) ? [law] : [],
+    ),
     lawOfTopic: topics.map(({ law }) => packNumber(law)).join(''),
     words: packLexicon(sidesOfWord),
   };

@@ -11,15 +11,19 @@ interface Topics {
 }
 
 interface OtherLawTable {
-  /** Ours and the decisive ones first, then in the table's order. */
+  /** Those of the marks first, then in the table's order. */
   topicsByTitle: Map<string, Topics>;
   /** Words that only happen to hold a topic's word, as 保险箱 does. */
   unrelated: string[];
+  /** How the titles start of the laws that answer demands themselves. */
+  meetDemands: string[];
 }
 
 // These stand in the table where a title would.
 const OURS = '已收录';
 const DECISIVE = '优先';
+const DEMANDS = '诉求';
+const MEETS_DEMANDS = '自有救济';
 export const UNRELATED = '无关';
 
 const FORMAT = 'title | topics';
@@ -28,7 +32,10 @@ const FORMAT = 'title | topics';
 export function readOtherLaws(contentDir: string): OtherLawTable {
   const dir = join(contentDir, 'other-laws');
   const table = new Map<string, Topics>(
-    [OURS, DECISIVE, UNRELATED].map(mark => [mark, { words: [], pairs: [] }]),
+    [OURS, DECISIVE, DEMANDS, MEETS_DEMANDS, UNRELATED].map(mark => [
+      mark,
+      { words: [], pairs: [] },
+    ]),
   );
   const lines = readdirSync(dir)
     .filter(name => name.endsWith('.txt'))
@@ -57,7 +64,14 @@ export function readOtherLaws(contentDir: string): OtherLawTable {
       }
     }
   }
-  const unrelated = table.get(UNRELATED)?.words ?? [];
-  table.delete(UNRELATED);
-  return { topicsByTitle: table, unrelated };
+  const takeOut = (mark: string): string[] => {
+    const words = table.get(mark)?.words ?? [];
+    table.delete(mark);
+    return words;
+  };
+  return {
+    unrelated: takeOut(UNRELATED),
+    meetDemands: takeOut(MEETS_DEMANDS),
+    topicsByTitle: table,
+  };
 }

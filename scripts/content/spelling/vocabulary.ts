@@ -1,4 +1,4 @@
-import { DECISIVE } from '../../../src/utils/governingData';
+import { FIRST_OTHER_LAW } from '../../../src/utils/governingData';
 import { foldWidthAndCase } from '../../../src/utils/normalize';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { readOtherLaws } from '../governing/otherLaws';
@@ -46,7 +46,7 @@ export function gatherVocabulary(
       ...meta.earlierLaws.map(law => law.shortTitle),
     ].filter(name => SHORT_TITLE.test(name)),
     otherLaws: [...topicsByTitle.keys()]
-      .slice(DECISIVE + 1)
+      .slice(FIRST_OTHER_LAW)
       .filter(title => title.length > 2 && SHORT_TITLE.test(title)),
     names: [
       ...tocNodes.map(node => node.name),

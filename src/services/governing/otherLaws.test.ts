@@ -58,6 +58,23 @@ test.each([
   expect(titlesFor(query)).toEqual([]);
 });
 
+test.each([
+  ['无人机', '撞碎了玻璃谁赔'],
+  ['行政拘留', '期间被辞退'],
+  ['划拨用地', '能抵押吗'],
+])('%s is only the setting of the demand %s', (setting, demand) => {
+  expect(titlesFor(setting)).not.toEqual([]);
+  expect(titlesFor(setting + demand)).toEqual([]);
+});
+
+test.each([
+  ['车险不赔', '保险法'],
+  ['没休成年假有赔偿吗', '职工带薪年休假条例'],
+  ['复议时能一并要求赔偿吗', '行政复议法'],
+])('a law that answers the demand itself is named: %s', (query, title) => {
+  expect(titlesFor(query)).toEqual([title]);
+});
+
 test('a question of crime, court or tax is theirs whatever its subject', () => {
   const subject = '融资租赁合同的承租人转租';
   expect(titlesFor(`${subject}会坐牢吗`)).toEqual(['刑法']);

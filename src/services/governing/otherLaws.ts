@@ -1,5 +1,7 @@
 import {
   DECISIVE,
+  DEMANDS,
+  FIRST_OTHER_LAW,
   type GoverningData,
   OUR_LAWS,
 } from '../../utils/governingData';
@@ -10,6 +12,8 @@ import type { Span } from '../../utils/statute/entities';
 const MAX_NAMED = 2;
 /** Below this share of a query, a topic is an aside in a longer story. */
 const MIN_SHARE_OF_QUERY = 0.06;
+/** In characters: enough to outweigh a word or two of setting, such as 无人机 in 无人机撞人谁赔. */
+const DEMAND_WEIGHT = 5;
 /** These do not bind the next character: 被扣分 holds 扣分 as much as 被扣. */
 const STANDS_ALONE = '被不没未会能要的';
 
@@ -73,7 +77,7 @@ function coveredLength(claims: Claim[] = []): number {
 /** The other laws whose claims cover most. */
 function leaders(claimsByLaw: Map<number, Claim[]>): number[] {
   return [...claimsByLaw]
-    .filter(([law]) => law !== OUR_LAWS && law !== DECISIVE)
+    .filter(([law]) => law >= FIRST_OTHER_LAW)
     .map(([law, claims]) => ({ law, length: coveredLength(claims) }))
     .sort((a, b) => b.length - a.length || a.law - b.law)
     .slice(0, MAX_NAMED)
@@ -91,8 +95,14 @@ export function findOtherLaws(data: GoverningData, query: string): OtherLaws {
   });
   const named = leaders(claimsByLaw);
   const theirs = claims.filter(claim => named.includes(claim.law));
+  const isOnlySetting =
+    claimsByLaw.has(DEMANDS) &&
+    !named.some(law => data.meetDemands.includes(law));
+  const ours =
+    coveredLength(claimsByLaw.get(OUR_LAWS)) +
+    (isOnlySetting ? DEMAND_WEIGHT : 0);
   const bar = Math.max(
-    claimsByLaw.has(DECISIVE) ? 0 : coveredLength(claimsByLaw.get(OUR_LAWS)),
+    claimsByLaw.has(DECISIVE) ? 0 : ours,
     query.length * MIN_SHARE_OF_QUERY,
   );
   if (coveredLength(theirs) <= bar) return { titles: [], words: [] };
