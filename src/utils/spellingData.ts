@@ -3,6 +3,8 @@ import { numberAt, packNumber } from './packedNumbers';
 
 export const FIRST_IDEOGRAPH = 0x4e00;
 export const LAST_IDEOGRAPH = 0x9fa5;
+/** Words of one character that stand beside a number, as in 第20条 and 7天. */
+export const COUNTERS = ['第', '条', '款', '天', '年'];
 const STEPS_PER_COST = 4;
 
 /** How the words that the app knows sound. A sound is toneless pinyin, with v for ü. */

@@ -1,13 +1,14 @@
 import { packLexicon } from '../../../src/utils/lexicon';
 import { packNumber } from '../../../src/utils/packedNumbers';
 import {
+  COUNTERS,
   type KnownWord,
   packWords,
   type SpellingData,
 } from '../../../src/utils/spellingData';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { findCorrectPairs } from './homophones';
-import { countWords } from './knownWords';
+import { addTo, countWords } from './knownWords';
 import { readLookAlikes } from './lookAlikes';
 import { IDEOGRAPHS, soundsOf, usualSound } from './sounds';
 import { gatherVocabulary } from './vocabulary';
@@ -15,6 +16,9 @@ import { gatherVocabulary } from './vocabulary';
 /** A law's name counts as a word used this often, so gsf is 公司法 before it is 关税法. */
 const OUR_LAW_COUNT = 200;
 const OTHER_LAW_COUNT = 20;
+/** Queries use these far more than the texts do. */
+const ASKING_WORD_BONUS = 40;
+const COUNTER_BONUS = 400;
 
 const initialsOf = (name: string): string =>
   [...name].map(char => usualSound(char).charAt(0)).join('');
@@ -48,11 +52,13 @@ export function buildSpelling(
   statutes: Statutes,
   contentDir: string,
 ): SpellingData {
-  const { ourLaws, otherLaws, names, prose } = gatherVocabulary(
+  const { ourLaws, otherLaws, names, prose, askingWords } = gatherVocabulary(
     statutes,
     contentDir,
   );
   const counts = countWords(names, prose);
+  askingWords.forEach(word => addTo(counts, word, ASKING_WORD_BONUS));
+  COUNTERS.forEach(word => addTo(counts, word, COUNTER_BONUS));
   otherLaws.forEach(name => counts.set(name, OTHER_LAW_COUNT));
   ourLaws.forEach(name => counts.set(name, OUR_LAW_COUNT));
   const lawNames = new Set([...ourLaws, ...otherLaws]);

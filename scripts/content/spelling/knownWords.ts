@@ -23,7 +23,11 @@ function compoundsAt(segments: string[], start: number): string[][] {
     .filter(run => run.join('').length <= MAX_COMPOUND_LENGTH);
 }
 
-function addTo(counts: Map<string, number>, word: string, count: number): void {
+export function addTo(
+  counts: Map<string, number>,
+  word: string,
+  count: number,
+): void {
   counts.set(word, (counts.get(word) ?? 0) + count);
 }
 

@@ -4,8 +4,21 @@ import {
   LAST_IDEOGRAPH,
 } from '../../../src/utils/spellingData';
 
-/** Characters whose two readings are both common in law, and which pinyin-pro may misread, as in 还款 and 行纪. */
-const TWO_READINGS = '还行长重调';
+const FURTHER_READINGS: Record<string, string[]> = {
+  // Both are common, and pinyin-pro may take the wrong one, as in 还款 and 行纪.
+  还: ['hai', 'huan'],
+  行: ['xing', 'hang'],
+  长: ['chang', 'zhang'],
+  重: ['zhong', 'chong'],
+  调: ['tiao', 'diao'],
+  见: ['jian', 'xian'],
+  谁: ['shui', 'shei'],
+  // People read these as a character of like shape: 租凭, 瞻养, 派遗, 责务.
+  赁: ['ping', 'pin'],
+  赡: ['zhan'],
+  遣: ['yi'],
+  债: ['ze'],
+};
 const OPTIONS = { toneType: 'none', type: 'array', v: true } as const;
 
 export const IDEOGRAPHS = Array.from(
@@ -30,9 +43,7 @@ export function soundsOf(word: string): string[] {
       const readings = [
         usualSound(char),
         inContext[at] ?? char,
-        ...(TWO_READINGS.includes(char)
-          ? pinyin(char, { ...OPTIONS, multiple: true }).slice(0, 2)
-          : []),
+        ...(FURTHER_READINGS[char] ?? []),
       ].flatMap(reading => [reading, reading.replace(/(?<=[ln])v/, 'u')]);
       return [...new Set(readings)].flatMap(reading =>
         heads.map(head => head + reading),

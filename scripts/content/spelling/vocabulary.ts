@@ -1,7 +1,9 @@
+import { join } from 'node:path';
 import { FIRST_OTHER_LAW } from '../../../src/utils/governingData';
 import { foldWidthAndCase } from '../../../src/utils/normalize';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { readOtherLaws } from '../governing/otherLaws';
+import { readContentLines } from '../searchIndex/contentLines';
 import { readEverydayWords } from '../searchIndex/everydayWords';
 import { readSearchTerms } from '../searchIndex/searchTerms';
 
@@ -18,6 +20,8 @@ interface Vocabulary {
   /** What people search for as a whole: headings, captions, defined terms, usual names, everyday words and topics. */
   names: string[];
   prose: string[];
+  /** What frames a question, such as 怎么办. */
+  askingWords: string[];
 }
 
 const phrasesIn = (text: string): string[] =>
@@ -61,5 +65,9 @@ export function gatherVocabulary(
       ...searchTerms.flatMap(terms => terms.situations),
       ...topics.flatMap(({ pairs }) => pairs.flat(2)),
     ].flatMap(phrasesIn),
+    askingWords: readContentLines(
+      join(contentDir, 'asking-words.txt'),
+      'words',
+    ).flatMap(({ columns }) => columns.flat()),
   };
 }

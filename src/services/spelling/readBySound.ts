@@ -5,6 +5,7 @@ import {
   unpackWords,
 } from '../../utils/spellingData';
 import { changesLookAlike } from './lookAlikes';
+import { nearNamesAt } from './nearSounds';
 import { type Key, soundOut } from './sounds';
 
 /** About 30 characters. A longer question has words enough to be found despite a slip. */
@@ -100,6 +101,11 @@ export function readBySound(data: SpellingData, query: string): Reading[] {
       const typed = chars.slice(from, to);
       const asTyped = words.find(({ word }) => word === typed);
       (asTyped ? [asTyped] : words).forEach(known => offer(to, known));
+    });
+    nearNamesAt(data.words, sound, start).forEach(({ end, name }) => {
+      const to = keysUpTo.get(end);
+      // Two ideographs that only nearly sound like a name are mostly a word of their own.
+      if (to !== undefined && to - from > 2) offer(to, name);
     });
   });
   return paths[keys.length]?.readings ?? [];

@@ -22,6 +22,7 @@ test.each([
   'manage',
   'change',
   'machine',
+  'size',
   'i like you',
   'civil code 1077',
   '华为mate手机',
@@ -71,6 +72,9 @@ describeRealText('the words of our laws', () => {
     ['xf 55', '消法 55'],
     ['htf52', '合同法52'],
     ['zuijia', '醉驾'],
+    ['minfadiandi20tiao', '民法典第20条'],
+    ['woxiangcizhi', '我想辞职'],
+    ['haiziguishei', '孩子归谁'],
   ])('pinyin: %s is %s', (typed, meant) => {
     expect(respelled(typed)).toBe(meant);
   });
@@ -83,8 +87,19 @@ describeRealText('the words of our laws', () => {
     ['静夜限制', '竞业限制'],
     ['劳动合同发39', '劳动合同法39'],
     ['还宽', '还款'],
+    ['租凭合同', '租赁合同'],
     ['老板脱欠工资怎么办', '老板拖欠工资怎么办'],
   ])('a slip: %s is %s', (typed, meant) => {
+    expect(respelled(typed)).toBe(meant);
+  });
+
+  test.each([
+    ['siyongqi', '试用期'],
+    ['gongshifa', '公司法'],
+    ['jinyexianzhi', '竞业限制'],
+    ['weiyuejing', '违约金'],
+    ['名法典20', '民法典20'],
+  ])('a near sound: %s is %s', (typed, meant) => {
     expect(respelled(typed)).toBe(meant);
   });
 
@@ -98,6 +113,7 @@ describeRealText('the words of our laws', () => {
     '基金会要设理事会吗',
     '食物',
     '一组',
+    '彝族',
   ])('what is correct as typed is no slip: %s', query => {
     expect(respelled(query)).toBeUndefined();
   });

@@ -1,15 +1,16 @@
-import type { SpellingData } from '../../utils/spellingData';
+import { COUNTERS, type SpellingData } from '../../utils/spellingData';
 import { LETTER, readBySound, type Reading } from './readBySound';
-
-/** English and gibberish that happen to be syllables (da ma ge) fall apart into single characters. */
-const MAX_SHARE_OF_SINGLES = 0.3;
 
 const SPACE = /\s/;
 
+/** English and gibberish that happen to be syllables (da ma ge) fall apart into single characters. */
 function formsWords(changes: Reading[]): boolean {
   const words = changes.map(({ word }) => word);
-  const singles = words.filter(word => word.length === 1);
-  return singles.length < words.join('').length * MAX_SHARE_OF_SINGLES;
+  const inWords = words.filter(word => word.length > 1).join('');
+  const singles = words.filter(
+    word => word.length === 1 && !COUNTERS.includes(word),
+  );
+  return inWords.length > singles.length + 1;
 }
 
 /** Spaces between words part terms, but not from someone who puts one after every syllable. */
