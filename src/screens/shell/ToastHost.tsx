@@ -8,8 +8,8 @@ import { useDismissToast, usePlatform, useToast } from '../../store';
 import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 
-/** Clears the tab bar and the Reader's page bar at their tallest. */
-const ABOVE_BARS = 126;
+/** Clears the tab bar and the page or selection bar at their tallest. */
+const ABOVE_BARS = 140;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToast();
