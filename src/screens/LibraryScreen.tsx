@@ -8,7 +8,7 @@ import { TabHeader } from '../components/Headers';
 import { ArticleRow } from '../components/rows/ArticleRow';
 import { LawRow } from '../components/rows/LawRow';
 import { themedStyles } from '../components/theme/Theme';
-import { GUTTER, RADIUS } from '../components/theme/tokens';
+import { CARD_INSET, GUTTER, RADIUS } from '../components/theme/tokens';
 import {
   useLatestProgress,
   useLatestScrollPlace,
@@ -19,9 +19,6 @@ import { ui } from '../utils/wording/ui';
 import { DisclaimerSheet } from './DisclaimerSheet';
 import { useOpen } from './navigation/useOpen';
 import { useResumptions } from './useResumptions';
-
-/** A card's margins and borders. */
-const CARD_INSET = 2 * (GUTTER + 1);
 
 function ContinueCard(): ReactElement | null {
   const styles = useStyles();

@@ -3,6 +3,7 @@ import {
   withRecentRead,
   withRecentSearch,
 } from '../db/operations';
+import { MAX_QUESTION_LENGTH } from '../utils/queryLimits';
 import type { Article } from '../utils/statute/entities';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
@@ -22,9 +23,6 @@ export interface RecordActions {
   acknowledgeArticleChanges(): void;
   noteHomeScreenAdvised(): void;
 }
-
-// Anything longer is a pasted document, which may name people.
-const MAX_REMEMBERED_QUERY = 500;
 
 export function createRecordActions(
   { storage, now }: Environment,
@@ -73,7 +71,7 @@ export function createRecordActions(
 
     rememberSearch(typed, lawFilter) {
       const query = typed.trim();
-      if (query === '' || query.length > MAX_REMEMBERED_QUERY) return;
+      if (query === '' || query.length > MAX_QUESTION_LENGTH) return;
       const search = { query, lawFilter, searchedAt: now().toISOString() };
       saveInPassing(
         [recentSearches.edit(withRecentSearch(search))],

@@ -4,9 +4,6 @@ import { AppText } from '../AppText';
 import { themedStyles } from '../theme/Theme';
 import { GUTTER, RADIUS } from '../theme/tokens';
 
-/** How much narrower than the screen's column the inside of a frame is. */
-export const FRAME_INSET = 2 * (GUTTER + 1);
-
 interface EarlierFrameProps {
   title: string;
   status: string;

@@ -30,6 +30,8 @@ export const fonts = {
 };
 
 export const GUTTER = 16;
+/** A card's margins and borders: how much narrower than the screen's column its inside is. */
+export const CARD_INSET = 2 * (GUTTER + 1);
 export const RADIUS = 14;
 export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 720;

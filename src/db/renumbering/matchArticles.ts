@@ -1,3 +1,4 @@
+import { characterPairs } from '../../utils/characterPairs';
 import type { Article } from '../../utils/statute/entities';
 
 export type Wording = Pick<Article, 'number' | 'text'>;
@@ -6,13 +7,8 @@ export type Wording = Pick<Article, 'number' | 'text'>;
 const ALIKE_ELSEWHERE = 0.5;
 const ALIKE_IN_PLACE = 0.3;
 
-function pairsOf({ text }: Wording): Set<string> {
-  const pairs = new Set<string>();
-  for (let end = 2; end <= text.length; end++) {
-    pairs.add(text.slice(end - 2, end));
-  }
-  return pairs;
-}
+const pairsOf = ({ text }: Wording): Set<string> =>
+  new Set(characterPairs(text));
 
 /** Finds the candidate most like an article, if any is like it enough. */
 function likestOf(

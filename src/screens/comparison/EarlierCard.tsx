@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import {
-  EarlierFrame,
-  FRAME_INSET,
-} from '../../components/earlier/EarlierFrame';
+import { EarlierFrame } from '../../components/earlier/EarlierFrame';
 import { SectionHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
 import { ArticleRow } from '../../components/rows/ArticleRow';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../components/theme/Theme';
-import { GUTTER } from '../../components/theme/tokens';
+import { CARD_INSET, GUTTER } from '../../components/theme/tokens';
 import { useEarlierText } from '../../store/earlierLaws';
 import { excerpt, spoken } from '../../utils/format';
 import type { EarlierHit } from '../../utils/searchTypes';
@@ -53,7 +50,7 @@ export function EarlierCard({
           key={article.id}
           article={article}
           context={words.inForce}
-          inset={FRAME_INSET}
+          inset={CARD_INSET}
           onPress={() => onOpen(article)}
         />
       ))}

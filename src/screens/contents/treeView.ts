@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { leastRowHeight } from '../../components/rows/EntryRow';
 import type { TreeRow } from './contentsTree';
 import type { Tree } from './useTree';
 
@@ -16,5 +17,5 @@ export interface TreeViewProps {
 
 /** A row's height when none of its lines wraps. */
 export function leastHeight(row: TreeRow, fontScale: number): number {
-  return row.kind === 'node' ? 25 + 24 * fontScale : 19 + 46 * fontScale;
+  return row.kind === 'node' ? 25 + 24 * fontScale : leastRowHeight(fontScale);
 }

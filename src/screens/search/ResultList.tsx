@@ -3,18 +3,18 @@ import { Fragment, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { List } from '../../components/List';
+import { leastRowHeight } from '../../components/rows/EntryRow';
 import { useTheme } from '../../components/theme/Theme';
 import { TOUCH_TARGET } from '../../components/theme/tokens';
 import type { ResultRow } from './resultRows';
 
 /** The field, the filter and the tabs. */
 const BARS = 3 * TOUCH_TARGET;
-const LINE = 23;
 
 /** No row is lower than this: one line, or two and their padding where it can be opened. */
 function leastHeight({ kind }: ResultRow, fontScale: number): number {
   const isOneLine = kind === 'group' || kind === 'note';
-  return isOneLine ? 12 + 20 * fontScale : 19 + 2 * LINE * fontScale;
+  return isOneLine ? 12 + 20 * fontScale : leastRowHeight(fontScale);
 }
 
 function rowsToFill(

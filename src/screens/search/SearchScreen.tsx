@@ -10,6 +10,7 @@ import { Spinner } from '../../components/Spinner';
 import { TextField } from '../../components/TextField';
 import { GUTTER } from '../../components/theme/tokens';
 import { useSearch } from '../../store/searchState';
+import { MAX_DOCUMENT_LENGTH } from '../../utils/queryLimits';
 import { ui } from '../../utils/wording/ui';
 import { useOpen } from '../navigation/useOpen';
 import { LawFilter } from './LawFilter';
@@ -19,7 +20,7 @@ import { Results } from './Results';
 import { Suggestions } from './Suggestions';
 
 /** Far past what search accepts, so that no default of the system cuts a paste in silence. */
-const FIELD_LENGTH = 200_000;
+const FIELD_LENGTH = 4 * MAX_DOCUMENT_LENGTH;
 
 export function SearchScreen(): ReactElement {
   const open = useOpen();

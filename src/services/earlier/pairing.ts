@@ -1,3 +1,4 @@
+import { characterPairs } from '../../utils/characterPairs';
 import { normalize } from '../../utils/normalize';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
@@ -12,14 +13,7 @@ const SENTENCE = /[^。；]*[。；]|.+/g;
 /** The share of a sentence that a paragraph must hold to be its counterpart. */
 const LEAST_FOUND = 0.4;
 
-function pairsOf(text: string): string[] {
-  const words = normalize(text);
-  const pairs: string[] = [];
-  for (let end = 2; end <= words.length; end++) {
-    pairs.push(words.slice(end - 2, end));
-  }
-  return pairs;
-}
+const pairsOf = (text: string): string[] => characterPairs(normalize(text));
 
 function countIn(paragraph: Set<string>, pairs: string[]): number {
   return pairs.filter(pair => paragraph.has(pair)).length;
