@@ -25,10 +25,10 @@ export function MarkedWords({
   const whole = span ?? { start: 0, end: text.length };
   const tints = marks.filter(isTint);
   const tinted = (stretch: Span): ReactNode[] =>
-    runsOf(stretch, tints).map(({ start, end, mark }) =>
+    runsOf(stretch, tints).map(({ start, end, mark }, index) =>
       mark ? (
         <Text
-          key={start}
+          key={index}
           testID={mark.kind === 'match' ? 'highlight' : mark.kind}
           style={styles[mark.kind]}
         >
@@ -40,13 +40,13 @@ export function MarkedWords({
     );
   if (!onLink) return tinted(whole);
 
-  return runsOf(whole, marks.filter(isLink)).map(run => {
+  return runsOf(whole, marks.filter(isLink)).map((run, index) => {
     const link = run.mark;
     if (!link) return tinted(run);
     const follow = (): void => onLink(link);
     return (
       <Text
-        key={run.start}
+        key={index}
         role="link"
         onPress={event => {
           if (!isStrayTap(event)) follow();

@@ -14,9 +14,9 @@ const SNIPPET_SIZE = 14;
 const PADDING = 9;
 const BORDER = 1;
 
-/** The height of a row with a title and one line more. */
-export function leastRowHeight(fontScale: number): number {
-  return BORDER + 2 * (PADDING + ROW_LINE * fontScale);
+/** The height of a row whose lines do not wrap. */
+export function leastRowHeight(fontScale: number, lines = 2): number {
+  return BORDER + 2 * PADDING + lines * ROW_LINE * fontScale;
 }
 
 type Words = MarkedText | string;

@@ -3,30 +3,31 @@ import { Fragment, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { List } from '../../components/List';
-import { leastRowHeight } from '../../components/rows/EntryRow';
+import { leastRowHeight, useLineLength } from '../../components/rows/EntryRow';
 import { useTheme } from '../../components/theme/Theme';
 import { TOUCH_TARGET } from '../../components/theme/tokens';
 import type { ResultRow } from './resultRows';
 
 /** The field, the filter and the tabs. */
 const BARS = 3 * TOUCH_TARGET;
+const ROOM_BELOW = { paddingBottom: 600 };
 
-/** No row is lower than this: one line, or two and their padding where it can be opened. */
-function leastHeight({ kind }: ResultRow, fontScale: number): number {
-  const isOneLine = kind === 'group' || kind === 'note';
-  return isOneLine ? 12 + 20 * fontScale : leastRowHeight(fontScale);
-}
-
-function rowsToFill(
-  height: number,
-  rows: ResultRow[],
-  fontScale: number,
-): number {
-  let filled = 0;
-  const last = rows.findIndex(
-    row => (filled += leastHeight(row, fontScale)) > height,
-  );
-  return last < 0 ? rows.length : last + 1;
+/** How many of the first rows fill the window, going by the lines that each has at least. */
+function useScreenful(rows: ResultRow[]): number {
+  const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
+  const lineLength = useLineLength({});
+  let filled = BARS;
+  let count = 0;
+  for (const row of rows) {
+    if (filled > height) break;
+    const wraps =
+      row.kind === 'article' && row.article.text.length > lineLength;
+    const isOneLine = row.kind === 'group' || row.kind === 'note';
+    filled += leastRowHeight(fontScale, isOneLine ? 1 : wraps ? 3 : 2);
+    count += 1;
+  }
+  return count;
 }
 
 interface ResultListProps {
@@ -46,10 +47,9 @@ export function ResultList({
   renderItem,
   ...props
 }: ResultListProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const { fontScale } = useTheme();
   const [isScrolled, setScrolled] = useState(false);
-  const screenful = rowsToFill(height - BARS, data, fontScale);
+  const screenful = useScreenful(data);
+  const rest = data.slice(screenful);
   return (
     <List
       {...props}
@@ -62,7 +62,11 @@ export function ResultList({
           ))}
         </>
       }
-      data={isScrolled ? data.slice(screenful) : null}
+      data={isScrolled ? rest : null}
+      // Room to scroll into, should the screenful fall short.
+      contentContainerStyle={
+        !isScrolled && rest.length > 0 ? ROOM_BELOW : undefined
+      }
       renderItem={renderItem}
       onScroll={({ nativeEvent }) =>
         setScrolled(nativeEvent.contentOffset.y > 0)
