@@ -9,6 +9,7 @@ import { useActions } from './hooks';
 import { useSearchEngine, type EngineState } from './searchEngine';
 
 const DEBOUNCE_MS = 250;
+const LONGEST_TYPED_CITATION = 50;
 
 export interface Answer extends SearchRequest {
   result: SearchResult;
@@ -41,6 +42,13 @@ function plainAnswer(result: SearchResult): DirectHit | undefined {
   return isPlain ? direct[0] : undefined;
 }
 
+/** A passage from a document may name people, however short it is. */
+function isPassage({ query, result }: Answer): boolean {
+  const cites =
+    result.direct.length + result.earlier.length + result.notices.length > 0;
+  return cites && query.length > LONGEST_TYPED_CITATION;
+}
+
 /** The result is derived from the latest request, so an old one can never replace it. */
 export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   const { rememberSearch } = useActions();
@@ -65,9 +73,15 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   const [answer, setAnswer] = useState(current);
   if (current && current !== answer) setAnswer(current);
 
+  const remember = (): void => {
+    if (current && !isPassage(current))
+      rememberSearch(current.query, current.lawId);
+  };
+
   // A submit may come before the index has loaded, so it waits here for its result.
   const [submission, setSubmission] = useState<object | null>(null);
   const answerSubmission = useEffectEvent(() => {
+    remember();
     const hit = current && plainAnswer(current.result);
     if (hit) onPlainAnswer(hit);
   });
@@ -87,10 +101,8 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   };
   const submit: Search['submit'] = (text, filter) => {
     show(text, filter);
-    rememberSearch(text, filter);
     setSubmission({});
   };
-  const remember = (): void => rememberSearch(searched, lawId);
 
   return {
     query,

@@ -54,6 +54,7 @@ export function ResultEntry({
         <ArticleRow
           article={article}
           parts={row.hit.parts}
+          footnote={row.warning}
           context={`${law.shortTitle} · ${law.versionLabel}`}
           onPress={() => leave().reader(row.hit)}
         />

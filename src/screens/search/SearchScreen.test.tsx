@@ -145,11 +145,27 @@ describeRealText('the Search screen', () => {
     expectHeading('新旧对照');
   });
 
+  test('in an old judgment, a hit whose number has moved says so, and its card comes first', async () => {
+    await type('依照合同法第107条、劳动合同法第39条、公司法第71条');
+    expect(labels(/以前的材料指的是旧条文/)).toEqual([
+      expect.stringMatching(/^第七十一条/),
+    ]);
+    expect(labels(/^对照新旧条文/)[0]).toContain('《公司法》');
+  });
+
   test('a pasted document is searched for citations only, and never stored', async () => {
     await submit(`${'原告张某诉称被告拖欠货款。'.repeat(50)}依照民法典第577条`);
     expect(screen.getByText(/只查找其中引用的条文/)).toBeOnTheScreen();
     await press(/^第五百七十七条/);
     expect(screen.getByText('577 / 1260')).toBeOnTheScreen();
+    expect(environment.storage.dataOf('recentSearches')).toBeUndefined();
+  });
+
+  test('nor is a short passage of one', async () => {
+    await submit(
+      '原告张某（电话13800000000）与被告李某离婚纠纷一案，本院依照《民法典》第一千零七十九条之规定，判决如下',
+    );
+    expect(screen.getByText('1079 / 1260')).toBeOnTheScreen();
     expect(environment.storage.dataOf('recentSearches')).toBeUndefined();
   });
 

@@ -8,12 +8,13 @@ import type {
   SearchResult,
 } from '../../utils/searchTypes';
 import type { Law, TocNode } from '../../utils/statute/entities';
+import { articleIdOf } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import { ui } from '../../utils/wording/ui';
 
 /** What can be opened. */
 export type Entry =
-  | { kind: 'direct'; hit: DirectHit }
+  | { kind: 'direct'; hit: DirectHit; warning?: string }
   | { kind: 'earlier'; hit: EarlierHit }
   | { kind: 'law'; law: Law }
   | { kind: 'heading'; node: TocNode; terms: string[] }
@@ -98,6 +99,34 @@ function miss(result: SearchResult): ResultRow[] {
     : [];
 }
 
+/** Among several hits, the card that says a number may have meant another rule can be far below. */
+function directEntries({ direct, earlier }: SearchResult): Entry[] {
+  const warnings = new Map(
+    earlier
+      .filter(({ isAssumed }) => isAssumed && direct.length > 1)
+      .map(({ law, number }) => [
+        articleIdOf(law.replacedBy, number),
+        earlierWords.mayMeanEarlier(law),
+      ]),
+  );
+  return direct.map(hit => ({
+    kind: 'direct',
+    hit,
+    warning: warnings.get(hit.articleId),
+  }));
+}
+
+/** The cards that bear on a direct hit come first, next to it. */
+function earlierCards({ earlier }: SearchResult): (Entry | Remark)[] {
+  const cards = [true, false]
+    .flatMap(isAssumed => earlier.filter(hit => hit.isAssumed === isAssumed))
+    .map((hit): Entry => ({ kind: 'earlier', hit }));
+  const usesTable = earlier.some(
+    ({ law, number }) => number <= law.articleCount,
+  );
+  return usesTable ? [...cards, note(earlierWords.caveat)] : cards;
+}
+
 const articleEntry = (hit: RelatedHit): Entry => ({ kind: 'article', ...hit });
 
 /** A result as the rows of one list, with `shownCount` of its articles paged in. */
@@ -105,20 +134,11 @@ export function resultRows(
   result: SearchResult,
   shownCount: number,
 ): ResultRow[] {
-  const { direct, earlier, best, laws, contents, articles, related, terms } =
-    result;
+  const { direct, best, laws, contents, articles, related, terms } = result;
   return [
     ...keyed('remark', remarksOn(result)),
-    ...group(
-      words.direct,
-      direct.length,
-      direct.map(hit => ({ kind: 'direct', hit })),
-      'together',
-    ),
-    ...keyed('earlier', [
-      ...earlier.map((hit): Entry => ({ kind: 'earlier', hit })),
-      ...(earlier.length > 0 ? [note(earlierWords.caveat)] : []),
-    ]),
+    ...group(words.direct, direct.length, directEntries(result), 'together'),
+    ...keyed('earlier', earlierCards(result)),
     ...group(words.best, best.length, best.map(articleEntry)),
     ...group(
       words.laws,

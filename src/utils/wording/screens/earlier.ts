@@ -14,6 +14,8 @@ export const earlierWords = {
   unchanged: '沿用旧条文的文字。',
   rewritten: '文字改动较大，未逐字标注，请与旧条文对照阅读。',
   legend: { removed: '删去的文字', added: '新增的文字' },
+  mayMeanEarlier: ({ replacedOn }: EarlierLaw): string =>
+    `${formatDate(replacedOn)}以前的材料指的是旧条文，见下文`,
   caveat:
     '新旧对应关系由模型整理，并非官方对照，未经律师审核。新法施行前发生的事，仍可能适用当时的法律。',
 } as const;
