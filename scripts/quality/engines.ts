@@ -65,14 +65,14 @@ export function engines(
     '+ word table': rebuilt(statutes, new Map(), words),
     '+ search terms': rebuilt(
       statutes,
-      termsWith({ need: 0, particulars: [] }),
+      termsWith({ need: 0, questions: [] }),
       words,
     ),
     '+ most needed articles': rebuilt(
       statutes,
-      termsWith({ particulars: [] }),
+      termsWith({ questions: [] }),
       words,
     ),
-    '+ general rules, as shipped': ours(statutes, shipped),
+    '+ questions, as shipped': ours(statutes, shipped),
   };
 }

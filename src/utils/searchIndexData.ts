@@ -2,12 +2,6 @@ import type { GoverningData } from './governingData';
 import type { Lexicon } from './lexicon';
 import type { SpellingData } from './spellingData';
 
-/** An article that states a general rule, and those that apply it, by their positions in the library. */
-export interface GeneralRule {
-  general: number;
-  particulars: number[];
-}
-
 /** What text matching and ranking read. */
 export interface ArticleIndexData {
   /** Every indexed ideograph and Latin word, commonest first, joined by spaces. */
@@ -20,7 +14,6 @@ export interface ArticleIndexData {
   everydayWords: Lexicon;
   /** Per article, the number of its field: its 编, or its law where that has none. */
   fields: number[];
-  generalRules: GeneralRule[];
 }
 
 /**

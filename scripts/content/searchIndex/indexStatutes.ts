@@ -1,4 +1,5 @@
 import { phrasesOf } from '../../../src/services/search/phrases';
+import { QUESTION_WORD } from '../../../src/services/search/questionWords';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { Library } from '../../../src/utils/statute/library';
 import { packLexicon } from '../../../src/utils/lexicon';
@@ -24,11 +25,15 @@ export function indexStatutes(
   };
 
   const definedById = definedTerms(statutes.articles);
-  const ids = statutes.articles.map(article => article.id);
 
   const articles = statutes.articles.map(article => {
     const { id, number, caption, text, searchText, tocNodeId } = article;
-    const { names = [], situations = [], need = 0 } = termsById.get(id) ?? {};
+    const {
+      names = [],
+      situations = [],
+      questions = [],
+      need = 0,
+    } = termsById.get(id) ?? {};
     const defined = [...(definedById.get(id) ?? [])];
     const headings = library.pathTo(tocNodeId).map(node => node.name);
     const titles = [
@@ -43,6 +48,9 @@ export function indexStatutes(
       titles: titles.join('\n'),
       names: asQueried(names.join('\n')),
       situations: asQueried(situations.join('\n')),
+      questions: asQueried(questions.join('\n'))
+        .split(QUESTION_WORD)
+        .join('\n'),
       // A heading's first article mostly states its main rule.
       need: need + Number(library.node(tocNodeId)?.firstArticleNo === number),
       termLines: ['', ...lines.map(termLine), ''].join('\n'),
@@ -62,11 +70,5 @@ export function indexStatutes(
     searchTerms: articles.map(article => article.termLines),
     everydayWords: packLexicon(new Map(words)),
     fields: fieldIds.map(id => distinctFields.indexOf(id)),
-    generalRules: [...termsById]
-      .filter(([, { particulars }]) => particulars.length > 0)
-      .map(([id, { particulars }]) => ({
-        general: ids.indexOf(id),
-        particulars: particulars.map(particular => ids.indexOf(particular)),
-      })),
   };
 }

@@ -8,21 +8,20 @@ import { type ContentLine, readContentLines } from './contentLines';
 export interface SearchTerms {
   names: string[];
   situations: string[];
+  /** Questions that it answers. Only their words are indexed. */
+  questions: string[];
   /** How often people need it, from 0 to 3. */
   need: number;
-  /** For a general rule, the ids of the articles that apply it. */
-  particulars: string[];
 }
 
 interface NumberLine extends Pick<ContentLine, 'fail'> {
-  key: string;
+  keys: string[];
   ids: string[];
-  idOf(number: string | number): string;
 }
 
 const NO_NAMES = '-';
 
-/** Reads lines of a law's id, a key, and numbers or ranges of that law's articles. */
+/** Reads lines of a law's id, keys, and numbers or ranges of that law's articles. */
 function readNumberLines(
   file: string,
   keyName: string,
@@ -30,9 +29,9 @@ function readNumberLines(
 ): NumberLine[] {
   const known = new Set(articles.map(article => article.id));
   const lines = readContentLines(file, `law id | ${keyName} | numbers`);
-  return lines.map(({ columns: [law = [], key = [], ranges = []], fail }) => {
-    const idOf = (number: string | number): string => {
-      const id = articleIdOf(law.join(), Number(number));
+  return lines.map(({ columns: [law = [], keys = [], ranges = []], fail }) => {
+    const idOf = (number: number): string => {
+      const id = articleIdOf(law.join(), number);
       return known.has(id) ? id : fail(`${law} has no article "${number}"`);
     };
     const ids = ranges.flatMap(range => {
@@ -42,7 +41,7 @@ function readNumberLines(
         ? Array.from({ length }, (_, at) => idOf(Number(first) + at))
         : fail(`"${range}" is neither a number nor a range such as 3-5`);
     });
-    return { key: key.join(), ids, idOf, fail };
+    return { keys, ids, fail };
   });
 }
 
@@ -52,27 +51,28 @@ function readNeeds(
 ): Map<string, number> {
   const file = join(contentDir, 'most-needed.txt');
   const needs = new Map<string, number>();
-  for (const { key, ids, fail } of readNumberLines(file, 'level', articles)) {
-    if (!/^[123]$/.test(key)) fail('the level must be 1, 2 or 3');
+  for (const { keys, ids, fail } of readNumberLines(file, 'level', articles)) {
+    if (!/^[123]$/.test(keys.join())) fail('the level must be 1, 2 or 3');
     for (const id of ids) {
       if (needs.has(id)) fail(`${id} already has a level`);
-      needs.set(id, Number(key));
+      needs.set(id, Number(keys[0]));
     }
   }
   return needs;
 }
 
-function readParticulars(
+function readQuestions(
   contentDir: string,
   articles: readonly Article[],
 ): Map<string, string[]> {
-  const file = join(contentDir, 'general-rules.txt');
-  const particulars = new Map<string, string[]>();
-  for (const { key, ids, idOf } of readNumberLines(file, 'rule', articles)) {
-    const id = idOf(key);
-    particulars.set(id, [...(particulars.get(id) ?? []), ...ids]);
+  const file = join(contentDir, 'questions.txt');
+  const questions = new Map<string, string[]>();
+  for (const { keys, ids } of readNumberLines(file, 'questions', articles)) {
+    for (const id of ids) {
+      questions.set(id, [...(questions.get(id) ?? []), ...keys]);
+    }
   }
-  return particulars;
+  return questions;
 }
 
 /** Search terms by article id. An article may have none. */
@@ -81,7 +81,7 @@ export function readSearchTerms(
   articles: readonly Article[],
 ): Map<string, SearchTerms> {
   const needs = readNeeds(contentDir, articles);
-  const particulars = readParticulars(contentDir, articles);
+  const questions = readQuestions(contentDir, articles);
   const lines = readArticleLines(
     join(contentDir, 'search-terms'),
     'article id | usual names | everyday words and situations',
@@ -94,8 +94,8 @@ export function readSearchTerms(
       const terms: SearchTerms = {
         names: names.filter(name => name !== NO_NAMES),
         situations,
+        questions: questions.get(id) ?? [],
         need: needs.get(id) ?? 0,
-        particulars: particulars.get(id) ?? [],
       };
       return [id, terms];
     }),

@@ -13,6 +13,7 @@ const FIELDS = [
   { name: 'titles', weight: 2.4, lengthDamping: 0.5 },
   { name: 'names', weight: 1.6, lengthDamping: 0 },
   { name: 'situations', weight: 1.3, lengthDamping: 0 },
+  { name: 'questions', weight: 0.45, lengthDamping: 0.1 },
 ] as const;
 /** By level of need: the articles that people need most win close calls. */
 const NEED_WEIGHTS = [0.79, 0.86, 0.93, 1];

@@ -1,5 +1,4 @@
 // What changes the candidates' scores after BM25. Each function works on the scores in place.
-import type { GeneralRule } from '../../utils/searchIndexData';
 
 /** A namesake leads the best other article by so much, */
 const NAMESAKE_LEAD = 1.1;
@@ -9,8 +8,6 @@ const NAMESAKE_OWN_SHARE = 0.05;
 const FIELD_GAIN = 0.4;
 /** An article's vote is its score to this power, so that a few good matches outvote many poor ones. */
 const VOTE_POWER = 4;
-/** A general rule makes up this much of its gap to the best particular rule that rests on it. */
-const GENERAL_RULE_PULL = 0.5;
 
 export function putFirst(
   scores: Float64Array,
@@ -39,19 +36,5 @@ export function favourLikeliestField(
   candidates.forEach(at => {
     const share = (votes[fields[at] ?? 0] ?? 0) / total;
     scores[at] = (scores[at] ?? 0) * (1 + FIELD_GAIN * share);
-  });
-}
-
-export function pullGeneralRules(
-  scores: Float64Array,
-  candidates: readonly number[],
-  rules: readonly GeneralRule[],
-): void {
-  const before = scores.slice();
-  rules.forEach(({ general, particulars }) => {
-    if (!candidates.includes(general)) return;
-    const own = before[general] ?? 0;
-    const top = Math.max(own, ...particulars.map(at => before[at] ?? 0));
-    scores[general] = own + GENERAL_RULE_PULL * (top - own);
   });
 }

@@ -3,8 +3,6 @@ import { gramsOf, isLatin } from './grams';
 
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
 const POSTING_BUDGET = 5;
-/** What a story says twice is likelier to be its point. */
-const REPEAT_BOOST = 1.35;
 /** An ideograph alone is a word when it is as rare as 狗, and not when it is as common as 人. */
 const MAX_SHARE_FOR_IDEOGRAPH = 0.1;
 /** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
@@ -46,16 +44,11 @@ export function findClues(
   phrases: readonly WeightedPhrase[],
 ): Clue[] {
   const seen = new Set<string>();
-  const repeated = new Set<string>();
   const clues: Clue[] = [];
   phrases.forEach(({ phrase, subject, weight }) =>
     gramsOf(phrase).forEach(gram => {
       const text = gram.first + gram.second;
-      const isTyped = weight === TYPED_WEIGHT;
-      if (seen.has(text)) {
-        if (isTyped) repeated.add(text);
-        return;
-      }
+      if (seen.has(text)) return;
       seen.add(text);
       const list = index.list(gram);
       if (!list) return;
@@ -73,14 +66,11 @@ export function findClues(
           !PARTICLE.test(text),
         weight:
           weight * Math.log((index.articleCount + 1) / (list.count + 0.5)),
-        isTyped,
+        isTyped: weight === TYPED_WEIGHT,
         list,
       });
     }),
   );
-  clues.forEach(clue => {
-    if (repeated.has(clue.text)) clue.weight *= REPEAT_BOOST;
-  });
   return clues.sort((a, b) => b.weight - a.weight);
 }
 

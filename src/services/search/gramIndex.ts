@@ -1,14 +1,6 @@
 import type { ArticleIndexData } from '../../utils/searchIndexData';
 import type { Gram } from './grams';
-import {
-  COUNT_WIDTH,
-  HIGH_BASE,
-  LOW_BASE,
-  pairKey,
-  unpackCount,
-  WEIGHT_LEVELS,
-  ZERO,
-} from './packing';
+import { HIGH_BASE, LOW_BASE, pairKey, WEIGHT_LEVELS, ZERO } from './packing';
 
 /** The articles that hold one gram, read in place from its packed row. */
 export class PostingList {
@@ -17,9 +9,15 @@ export class PostingList {
   private readonly start: number;
 
   constructor(row: string, offset: number) {
-    this.count = unpackCount(row, offset);
+    let at = offset;
+    let high = 0;
+    let digit = row.charCodeAt(at++) - ZERO;
+    for (; digit >= LOW_BASE; digit = row.charCodeAt(at++) - ZERO) {
+      high = high * HIGH_BASE + digit - LOW_BASE;
+    }
+    this.count = high * LOW_BASE + digit;
     this.row = row;
-    this.start = offset + COUNT_WIDTH;
+    this.start = at;
   }
 
   /** Positions of the articles whose own text holds the gram, ascending. */

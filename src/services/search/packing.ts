@@ -5,12 +5,11 @@
 //   list    = count, then for each article: gap from the last article, impact
 //   impact  = one character: 2 × weight level, plus 1 when the gram is in the text
 //
-// An id or a gap is any high digits (base 28) and one low digit (base 64). A count is three low digits.
+// An id, a count or a gap is any high digits (base 28) and one low digit (base 64).
 
 export const ZERO = '#'.charCodeAt(0);
 export const LOW_BASE = 64;
 export const HIGH_BASE = 28;
-export const COUNT_WIDTH = 3;
 export const WEIGHT_LEVELS = 45;
 
 export interface Posting {
@@ -34,18 +33,6 @@ function packNumber(value: number): string {
   return packed;
 }
 
-function packCount(count: number): string {
-  return [2, 1, 0]
-    .map(power => digit(Math.floor(count / LOW_BASE ** power) % LOW_BASE))
-    .join('');
-}
-
-export function unpackCount(row: string, at: number): number {
-  const high =
-    (row.charCodeAt(at) - ZERO) * LOW_BASE + row.charCodeAt(at + 1) - ZERO;
-  return high * LOW_BASE + row.charCodeAt(at + 2) - ZERO;
-}
-
 export function pairKey(secondUnitId: number): string {
   return ` ${packNumber(secondUnitId)}`;
 }
@@ -56,5 +43,5 @@ export function packList(postings: readonly Posting[]): string {
     const level = Math.round(weight * WEIGHT_LEVELS);
     return packNumber(gap) + digit(2 * level + Number(inText));
   });
-  return packCount(postings.length) + packed.join('');
+  return packNumber(postings.length) + packed.join('');
 }

@@ -11,7 +11,7 @@ import { ASPECT_WORD, QUESTION_WORD } from './questionWords';
 import { translate, type Translation } from './wordTable';
 
 /** What a statutory word from the table weighs beside a word that was typed. */
-const TRANSLATION_WEIGHT = 0.4;
+const TRANSLATION_WEIGHT = 0.35;
 
 /** A query in everyday words. */
 export interface Question {

@@ -41,11 +41,10 @@ export function rankedGroups(
   const leaders = clearLeaders(ranked, scores)
     .filter(canLead)
     .slice(0, MAX_BEST);
-  const top = matches
-    .concat(further)
-    .slice(0, Math.max(TOP_ROWS, leaders.length));
-  const areBuried =
-    matches.length >= TOP_ROWS && leaders.some(at => !top.includes(at));
+  const rows = matches.concat(further);
+  const isBuried = (at: number, place: number): boolean =>
+    !rows.slice(0, Math.max(TOP_ROWS, place + 1)).includes(at);
+  const areBuried = matches.length >= TOP_ROWS && leaders.some(isBuried);
   const best = areBuried ? leaders : [];
   return {
     best: best.flatMap(explain),

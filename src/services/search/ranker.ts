@@ -1,11 +1,11 @@
 import type { Article, Law } from '../../utils/statute/entities';
 import type { ArticleIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
-import { favourLikeliestField, pullGeneralRules, putFirst } from './boosts';
+import { favourLikeliestField, putFirst } from './boosts';
 import { scoreArticles } from './clues';
 import type { GramIndex } from './gramIndex';
 import { namesOf } from './queryScope';
-import { type Question, readQuestion, subjectOf } from './question';
+import { readQuestion, subjectOf } from './question';
 import { explain, reasonsAmong } from './reasons';
 import { bestFirst, nearTheBest } from './scores';
 import { isOnTopic } from './topicGate';
@@ -14,9 +14,10 @@ import { isOnTopic } from './topicGate';
 const MIN_SHARE_OF_BEST = 0.35;
 const MAX_CANDIDATES = 120;
 const NAMED_LAW_BOOST = 1.5;
-/** Where another law governs, an article that lacks its topic needs this score for the rest of a subject this long. */
+/** Where another law governs, an article that lacks its topic needs this score, */
 const STRONG_SCORE = 7;
-const LONG_SUBJECT = 12;
+/** with this much of it from the subject, since 有效期几年 alone scores well. */
+const STRONG_SUBJECT_SCORE = 1.5;
 /** No article scores this for a word as empty as 应当. */
 const MIN_LEADING_SCORE = 1.5;
 
@@ -45,7 +46,7 @@ export class Ranker {
     namedLaws: readonly Law[],
     otherTopics: readonly string[],
   ): Ranking {
-    const { everydayWords, searchTerms, fields, generalRules } = this.data;
+    const { everydayWords, searchTerms, fields } = this.data;
     const lawNames = namedLaws
       .flatMap(namesOf)
       .sort((a, b) => b.length - a.length);
@@ -59,21 +60,32 @@ export class Ranker {
       MAX_CANDIDATES,
     );
     const best = scores[positions[0] ?? -1] ?? 0;
-    const candidates = this.keepOnSubject(
-      positions,
-      question,
-      otherTopics,
-      scores,
-    );
+    const reasons = reasonsAmong(question.clues);
+    const hitsAt = (at: number): RelatedHit[] => {
+      const article = this.articles[at];
+      const hit = article && explain(article, searchTerms[at] ?? '', reasons);
+      return hit ? [hit] : [];
+    };
+
+    const isAnswerable =
+      isOnTopic(question, best) ||
+      // 凶宅 and N+1 are unfamiliar, yet some article's search terms hold each whole.
+      positions.some(at => this.holds(at, question.subject));
+    const theirTopic = otherTopics.flatMap(subjectOf);
+    const bearsOnTheirTopic = (at: number): boolean =>
+      theirTopic.length === 0 ||
+      ((scores[at] ?? 0) >= STRONG_SCORE &&
+        (subject[at] ?? 0) >= STRONG_SUBJECT_SCORE) ||
+      // A search term may mention 醉驾 in passing, so the statute's own words must match too.
+      (this.holds(at, theirTopic) &&
+        hitsAt(at).some(hit => hit.terms.length > 0));
+    const candidates = isAnswerable ? positions.filter(bearsOnTheirTopic) : [];
 
     const namesakes = this.namesakes(candidates, question.phrases.join(''));
     if (namesakes.length > 0) {
       putFirst(scores, namesakes, best);
-    } else {
-      if (namedLaws.length === 0) {
-        favourLikeliestField(scores, candidates, fields);
-      }
-      pullGeneralRules(scores, candidates, generalRules);
+    } else if (namedLaws.length === 0) {
+      favourLikeliestField(scores, candidates, fields);
     }
     namedLaws.forEach(({ id }) =>
       candidates
@@ -81,7 +93,6 @@ export class Ranker {
         .forEach(at => (scores[at] = (scores[at] ?? 0) * NAMED_LAW_BOOST)),
     );
 
-    const reasons = reasonsAmong(question.clues);
     return {
       scores,
       candidates: bestFirst(candidates, scores),
@@ -89,34 +100,8 @@ export class Ranker {
         namesakes.includes(at) ||
         ((scores[at] ?? 0) >= MIN_LEADING_SCORE &&
           this.holds(at, question.subject)),
-      explain: at => {
-        const article = this.articles[at];
-        const hit = article && explain(article, searchTerms[at] ?? '', reasons);
-        return hit ? [hit] : [];
-      },
+      explain: hitsAt,
     };
-  }
-
-  /** `positions` come best first. */
-  private keepOnSubject(
-    positions: number[],
-    question: Question,
-    otherTopics: readonly string[],
-    scores: Float64Array,
-  ): number[] {
-    const isAnswerable =
-      isOnTopic(question, scores[positions[0] ?? -1] ?? 0) ||
-      // 凶宅 and N+1 are unfamiliar, yet some article's search terms hold each whole.
-      positions.some(at => this.holds(at, question.subject));
-    if (!isAnswerable) return [];
-    const required = otherTopics.flatMap(subjectOf);
-    if (required.length === 0) return positions;
-    const isLong = question.subject.join('').length >= LONG_SUBJECT;
-    return positions.filter(
-      at =>
-        this.holds(at, required) ||
-        (isLong && (scores[at] ?? 0) >= STRONG_SCORE),
-    );
   }
 
   private holds(position: number, words: readonly string[]): boolean {

@@ -1,5 +1,9 @@
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
+import {
+  MAX_DOCUMENT_LENGTH,
+  MAX_QUESTION_LENGTH,
+} from '../../utils/queryLimits';
 import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
@@ -15,9 +19,6 @@ import { Ranker } from './ranker';
 import { byRelevance, matchText } from './textMatch';
 import { TitleIndex } from './titleIndex';
 
-/** A longer query is a pasted document, and is searched for citations only. */
-const MAX_QUESTION_LENGTH = 500;
-const MAX_DOCUMENT_LENGTH = 50_000;
 const COURT = '最高人民法院';
 
 /** A folded query, with what it cites and what it matches in the whole library. */

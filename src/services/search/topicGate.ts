@@ -1,7 +1,7 @@
 import type { Question } from './question';
 
 /** Evidence is the best article's score times the question's familiarity. */
-const MIN_EVIDENCE = 10;
+const MIN_EVIDENCE = 11;
 /** Familiarity is that of the best stretch this long, so that detail around it cannot lower it. */
 const STRETCH = 4;
 /** A word of the word table is as familiar as one that this many articles hold. */
