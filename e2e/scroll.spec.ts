@@ -131,6 +131,33 @@ for (const scale of [1, 3.5]) {
         });
       }
     });
+
+    test('查找 shows text, captions and labels, and closing it returns to the place', async ({
+      app,
+      page,
+    }) => {
+      await app.launch('/read/civil-code-152');
+      await expectAtTop(app, '第一百五十二条');
+      await scrollTo(app, '第一百五十二条', 0.3);
+      for (const words of [
+        '离婚登记',
+        '撤销权的消灭',
+        '表见代理',
+        '第一百七十二条',
+        '第二十条',
+      ]) {
+        await app.press('查找');
+        await app.control('查找字词', 'searchbox').fill(words);
+        await expect(app.shown('currentMatch')).toHaveText(words);
+        await expect(app.shown('currentMatch')).toBeInViewport({ ratio: 1 });
+        await app.press('关闭查找');
+        await expectAtTop(app, '第一百五十二条', 0.3);
+      }
+      await scrollTo(app, '第一百五十二条', 0.5);
+      await expect(page).toHaveURL('/read/civil-code-152');
+      await scrollTo(app, '第一百五十三条');
+      await expect(page).toHaveURL('/read/civil-code-153');
+    });
   });
 }
 

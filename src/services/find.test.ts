@@ -19,15 +19,31 @@ test('an article must hold every term', () => {
   expect(findMatches(articles, [])).toEqual([]);
 });
 
+test('terms may lie in the label and the caption, but none runs from one into the other', () => {
+  const article = { ...articles[0], label: '第九条', caption: '甲、乙ＡＢ' };
+  const fields = terms =>
+    findMatches([article], terms).map(({ field }) => field);
+  expect(fields(['甲乙ab', '第九条'])).toEqual(['label', 'caption']);
+  expect(fields(['条甲'])).toEqual([]);
+});
+
 test('each counted match is an occurrence that can be marked', () => {
   const places = fc.array(fc.nat(), { minLength: 1, maxLength: 3 });
   fc.assert(
     fc.property(fc.constantFrom(...articles), places, (article, starts) => {
-      const { text } = article;
+      const fields = ['label', 'caption', 'text'];
+      const text = fields.map(field => article[field]).join('');
       const typed = starts.map(at => text.slice(at % text.length).slice(0, 2));
       const terms = termsOf(typed.join(' '), meta.variants);
-      expect(findMatches([article], terms)).toHaveLength(
-        findOccurrences(text, terms).flat().length,
+      const marked = words =>
+        fields.flatMap(field =>
+          findOccurrences(article[field], words)
+            .flat()
+            .map((_, nth) => ({ article, field, nth })),
+        );
+      const holdsAll = terms.every(term => marked([term]).length > 0);
+      expect(findMatches([article], terms)).toEqual(
+        holdsAll ? marked(terms) : [],
       );
     }),
     { seed: 16, numRuns: 300 },

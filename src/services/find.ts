@@ -2,9 +2,15 @@ import { normalize } from '../utils/normalize';
 import type { Article, ContentMeta } from '../utils/statute/entities';
 import { foldQuery } from './citations';
 
+/** What an article shows, in reading order. */
+const FIELDS = ['label', 'caption', 'text'] as const;
+
+export type Field = (typeof FIELDS)[number];
+
 export interface Match {
   article: Article;
-  /** Which of the article's occurrences it is, from 0 in text order. */
+  field: Field;
+  /** Which of the field's occurrences it is, from 0 in text order. */
   nth: number;
 }
 
@@ -16,6 +22,9 @@ export function termsOf(
   return [...new Set(words)].filter(term => term !== '');
 }
 
+/** Normalizing leaves ideographs alone, so a keystroke need not put every caption through it. */
+const NOT_IDEOGRAPHS = /[^\u4e00-\u9fff]+/g;
+
 /** Every occurrence of a term, in the articles that hold all the terms. */
 export function findMatches(
   articles: readonly Article[],
@@ -23,14 +32,22 @@ export function findMatches(
 ): Match[] {
   const matches: Match[] = [];
   articles.forEach(article => {
-    const { searchText } = article;
-    if (!terms.every(term => searchText.includes(term))) return;
-    let nth = 0;
-    terms.forEach(term => {
-      let at = searchText.indexOf(term);
-      for (; at >= 0; at = searchText.indexOf(term, at + 1)) {
-        matches.push({ article, nth: nth++ });
-      }
+    const words: Record<Field, string> = {
+      label: article.label,
+      caption: article.caption.replace(NOT_IDEOGRAPHS, normalize),
+      text: article.searchText,
+    };
+    const isHeld = (term: string): boolean =>
+      FIELDS.some(field => words[field].includes(term));
+    if (!terms.every(isHeld)) return;
+    FIELDS.forEach(field => {
+      let nth = 0;
+      terms.forEach(term => {
+        let at = words[field].indexOf(term);
+        for (; at >= 0; at = words[field].indexOf(term, at + 1)) {
+          matches.push({ article, field, nth: nth++ });
+        }
+      });
     });
   });
   return matches;

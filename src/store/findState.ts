@@ -5,6 +5,8 @@ import type { Article, TocNode } from '../utils/statute/entities';
 import { useLibrary } from './hooks';
 import type { Observable } from './observable';
 
+export type { Field } from '../services/find';
+
 export interface Found {
   query: string;
   terms: string[];

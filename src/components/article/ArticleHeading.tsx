@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spoken } from '../../utils/format';
+import type { Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 import { TOUCH_TARGET } from '../theme/tokens';
+import { MarkedWords } from './MarkedWords';
 
 const LOOKS = {
   page: { level: 1, label: 'title', caption: 'small' },
@@ -14,7 +16,9 @@ const LOOKS = {
 
 export interface ArticleHeadingProps {
   label: string;
+  labelMarks?: readonly Mark[];
   caption?: string;
+  captionMarks?: readonly Mark[];
   /** The one article of a page, one among several, or fixed above scrolling text. */
   look?: keyof typeof LOOKS;
   /** Before the label, such as a tick. */
@@ -24,9 +28,15 @@ export interface ArticleHeadingProps {
   onLabel?(): void;
 }
 
+function marked(text: string, marks?: readonly Mark[]): ReactNode {
+  return marks?.length ? <MarkedWords text={text} marks={marks} /> : text;
+}
+
 export function ArticleHeading({
   label,
+  labelMarks,
   caption,
+  captionMarks,
   look = 'listed',
   leading,
   accessory,
@@ -40,11 +50,11 @@ export function ArticleHeading({
         headingLevel={type.level}
         accessibilityHint={onLabel && ui.reader.opensAlone}
       >
-        {label}
+        {marked(label, labelMarks)}
       </AppText>
       {!!caption && (
         <AppText selectable={false} variant={type.caption} tone="muted">
-          {caption}
+          {marked(caption, captionMarks)}
         </AppText>
       )}
     </>

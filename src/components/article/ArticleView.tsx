@@ -12,7 +12,9 @@ interface ArticleViewProps extends ArticleHeadingProps, ArticleTextProps {
 /** An article in full. It has no view of its own, and needs 8 points of its parent's padding at each side. */
 export function ArticleView({
   label,
+  labelMarks,
   caption,
+  captionMarks,
   look,
   leading,
   accessory,
@@ -24,7 +26,9 @@ export function ArticleView({
     <>
       <ArticleHeading
         label={label}
+        labelMarks={labelMarks}
         caption={caption}
+        captionMarks={captionMarks}
         look={look}
         leading={leading}
         accessory={accessory}

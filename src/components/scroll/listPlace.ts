@@ -36,6 +36,7 @@ export class ListPlace {
   private row: RowLayout = { y: 0, height: 0 };
   private hold?: ReturnType<typeof setTimeout>;
   private soughtIndex?: number;
+  private bookmark?: { index: number; share: number };
 
   constructor(public index: number) {}
 
@@ -98,14 +99,19 @@ export class ListPlace {
     this.hold = undefined;
   }
 
+  setBookmark(): void {
+    this.bookmark ??= { index: this.index, share: this.share };
+  }
+
+  returnToBookmark(): void {
+    if (this.bookmark) this.moveTo(this.bookmark.index, this.bookmark.share);
+    this.bookmark = undefined;
+  }
+
   /** Gets a row drawn. It then reports through `reveal` where in it the sought words are. */
   seek(index: number): void {
-    if (!this.list) return;
     this.soughtIndex = index;
-    const { startIndex, endIndex } = this.list.computeVisibleIndices();
-    if (index >= startIndex && index <= endIndex) return;
-    this.list.scrollToIndex({ index, animated: false });
-    this.moveTo(index, 0);
+    if (!this.isInView(index)) this.moveTo(index, 0);
   }
 
   reveal(yInRow: number): void {
@@ -121,10 +127,20 @@ export class ListPlace {
     this.moveTo(index, passed / row.height);
   }
 
-  private moveTo(index: number, share: number): void {
+  moveTo(index: number, share: number): void {
+    if (this.list && !this.isInView(index)) {
+      // It ends with a scroll of its own, so it has to know of the share.
+      const viewOffset = share * (this.list.getLayout(index)?.height ?? 0);
+      this.list.scrollToIndex({ index, viewOffset, animated: false });
+    }
     this.index = index;
     this.share = share;
     this.restore();
+  }
+
+  private isInView(index: number): boolean {
+    const shown = this.list?.computeVisibleIndices();
+    return !!shown && index >= shown.startIndex && index <= shown.endIndex;
   }
 
   private offset(): number {

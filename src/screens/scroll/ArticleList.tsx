@@ -43,11 +43,20 @@ export function ArticleList({
   const [place] = useState(() => new ListPlace(indexOf(rows, startKey)));
   const reveal = (y: number): void => place.reveal(y);
 
+  const isFinding = !!found;
+  useLayoutEffect(() => {
+    if (isFinding) return place.setBookmark();
+    place.returnToBookmark();
+    const row = rows[place.index];
+    if (row) inView.set(row.article);
+  }, [inView, isFinding, place, rows]);
+
   const match = found?.matches[found.index];
   const matchRow = match ? indexOf(rows, match.article.id) : -1;
   useLayoutEffect(() => {
     if (!match) return;
-    place.seek(matchRow);
+    if (match.field === 'text') place.seek(matchRow);
+    else place.moveTo(matchRow, 0);
     inView.set(match.article);
   }, [found?.turn, inView, match, matchRow, place]);
   const matching = new Set(found?.matches.map(({ article }) => article));
@@ -63,7 +72,7 @@ export function ArticleList({
         terms={matching.has(row.article) ? found?.terms : undefined}
         current={
           found && match?.article === row.article
-            ? { nth: match.nth, turn: found.turn }
+            ? { field: match.field, nth: match.nth, turn: found.turn }
             : undefined
         }
         onOpen={open.reader}

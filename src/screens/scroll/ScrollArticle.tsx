@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { ArticleFrame, Tick } from '../../components/scroll/ScrollRows';
+import type { Field } from '../../store/findState';
 import { spoken } from '../../utils/format';
 import { findHighlights, findOccurrences } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
@@ -19,7 +20,7 @@ interface ScrollArticleProps {
   isChosen?: boolean;
   /** What 查找 found here, and which occurrence it is at. */
   terms?: readonly string[];
-  current?: { nth: number; turn: number };
+  current?: { field: Field; nth: number; turn: number };
   onOpen: Open['reader'];
   onLink(link: Link): void;
   onToggle(article: Article): void;
@@ -55,6 +56,14 @@ export const ScrollArticle = memo(function ScrollArticle({
       ? undefined
       : { isChosen, onToggle: () => onToggle(article) };
   const words = { label, caption, text, textSize };
+  const foundIn = (field: Field): Mark[] =>
+    terms
+      ? foundMarks(
+          article[field],
+          terms,
+          current?.field === field ? current.nth : undefined,
+        )
+      : [];
   return (
     <ArticleFrame choice={choice}>
       {choice ? (
@@ -70,10 +79,9 @@ export const ScrollArticle = memo(function ScrollArticle({
           // Only a new view reports its layout.
           key={current?.turn}
           {...words}
-          marks={[
-            ...linksOf(article),
-            ...(terms ? foundMarks(text, terms, current?.nth) : []),
-          ]}
+          labelMarks={foundIn('label')}
+          captionMarks={foundIn('caption')}
+          marks={[...linksOf(article), ...foundIn('text')]}
           accessory={
             <View style={styles.star}>
               <FavoriteStar article={article} named />
@@ -81,7 +89,9 @@ export const ScrollArticle = memo(function ScrollArticle({
           }
           onLabel={() => onOpen({ articleId: id })}
           onLink={onLink}
-          onSoughtLayout={current && onCurrentLayout}
+          onSoughtLayout={
+            current?.field === 'text' ? onCurrentLayout : undefined
+          }
         />
       )}
     </ArticleFrame>

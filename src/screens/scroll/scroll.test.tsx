@@ -168,7 +168,11 @@ describeRealText('查找', () => {
         ({ lawId, number }) =>
           lawId === 'labor-contract' && number >= first && number <= last,
       )
-      .reduce((sum, { text }) => sum + text.split(word).length - 1, 0);
+      .reduce(
+        (sum, { caption, text }) =>
+          sum + `${caption} ${text}`.split(word).length - 1,
+        0,
+      );
 
   test('counts in the law or the chapter, starts from the place and goes round', async () => {
     const { platform } = await readFrom('劳动合同法', 36);
@@ -195,6 +199,33 @@ describeRealText('查找', () => {
     await find('(.*宇宙');
     expectHeading('未找到');
     expect(control('下一处')).toBeDisabled();
+  });
+
+  test('finds and marks captions and labels, and a marked label opens the Reader', async () => {
+    await readFrom('民法典', 144);
+    await press('查找');
+    for (const words of ['撤销权的消灭', '表见代理', '第一百七十二条']) {
+      await find(words);
+      await scrollPast(0);
+      expectHeading(/^1 \/ \d 处$/);
+      expect(screen.getByTestId('currentMatch')).toHaveTextContent(words);
+    }
+    await press('第一百七十二条', 'heading');
+    expect(screen.getByText('172 / 1260')).toBeOnTheScreen();
+  });
+
+  test('closing it returns to where it was opened, and reading goes on from there', async () => {
+    const { saved } = await readFrom('民法典', 152);
+    await press('查找');
+    await find('离婚登记');
+    await scrollPast(1);
+    expect(crumb()).toContain('离婚');
+    await press('关闭查找');
+    expect(crumb()).toContain('15条中的第10条');
+    await settle(400);
+    await scrollPast(1);
+    await settle(400);
+    expect(saved('scrollPlaces')).toEqual(['civil-code-153']);
   });
 });
 
