@@ -7,6 +7,7 @@ import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer } from './answer';
 import { Attribution, type Citation } from './attribution';
+import { dated } from './dating';
 import { LawNames } from './lawNames';
 import { heldLaw } from './source';
 import { onlyCites } from './vocabulary';
@@ -34,8 +35,8 @@ export interface CitationReading {
 function isIncidental(page: Page, citation: Citation): boolean {
   const { source, form, start, articles } = citation;
   if (form !== 'loose' || source.kind === 'any') return false;
-  const law = heldLaw(source) ?? source.earlier;
-  if (!law) return page.hasGap(start);
+  const law = heldLaw(source);
+  if (!law) return !source.earlier && page.hasGap(start);
   return articles.every(({ first }) => first > law.articleCount);
 }
 
@@ -73,7 +74,8 @@ export class CitationReader {
   read(text: string, lawId: string | null, find?: FindText): CitationReading {
     const { laws } = this.library;
     const page = new Page(text, this.highest);
-    const { mentions, citations } = new Attribution(page, this.names);
+    const { mentions, citations: written } = new Attribution(page, this.names);
+    const citations = dated(written, this.library);
     const answer = new Answer(this.library, page, id => id === (lawId ?? id));
     for (const citation of citations) {
       answer.add(citation);

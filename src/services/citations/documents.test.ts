@@ -191,6 +191,15 @@ describeRealText('citations as documents write them', () => {
     ]);
   });
 
+  test.each([
+    '民法典合同编通则解释',
+    '民法典婚姻家庭编解释一',
+    '民法典担保制度解释',
+    '合同编通则解释',
+  ])('the notice gives all of %s', title => {
+    expect(messages(`${title}第65条`)).toEqual([`本应用未收录《${title}》`]);
+  });
+
   test('one notice gathers what we do not hold, and puts only sure titles in 《》', () => {
     expect(
       messages(
@@ -248,6 +257,11 @@ describeRealText('earlier laws', () => {
       '合同法52 合同法53 合同法54 合同法500 物权法106',
       [],
     ],
+    [
+      '民总188，民通135、《民通》第136条',
+      '民法总则188 民法通则135 民法通则136',
+      [],
+    ],
     ['侵权法第6条', '侵权责任法6', []],
     ['收养法第33-99条', '收养法33 收养法34', []],
     ['1986年《民法通则》第106条', '民法通则106', []],
@@ -284,6 +298,21 @@ describeRealText('earlier laws', () => {
   test('a bare number and a version that we lack give none', () => {
     expect(earlier('第71条') + earlier('2005年公司法第71条')).toBe('');
   });
+
+  test.each(['居民通过决议', '村民总100人', '民通意见第68条'])(
+    '%s names none',
+    text => {
+      expect(earlier(text)).toBe('');
+      expect(messages(text).join()).not.toContain('废止');
+    },
+  );
+
+  test.each(['合同法500', '婚姻法99', '合同法 500'])(
+    '%s leaves no words to search for',
+    text => {
+      expect(read(text)).toMatchObject({ isCitation: true, rest: '' });
+    },
+  );
 
   test('says that article 142 of 2013 is not that of 2018', () => {
     expect(messages('2013年公司法第142条')).toEqual([

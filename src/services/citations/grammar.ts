@@ -4,7 +4,7 @@
 // headings := term(编 | 分编 | 章 | 节)+
 import type { Span } from '../../utils/statute/entities';
 import type { Page } from '../../utils/page';
-import { readTerms, type Term, type Unit } from './terms';
+import { readTerms, type Term, type Unit } from '../../utils/numberTerms';
 
 export interface Pinpoint {
   paragraph: number | null;

@@ -1,11 +1,13 @@
 import type { Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { normalize } from '../../utils/normalize';
+import { CHINESE_NUMERAL_CHARS } from '../../utils/numerals';
 import type { Source } from './source';
 import { ENGLISH_TITLE, OTHER_LAWS, STATE } from './vocabulary';
 
 const STATE_PREFIX = RegExp(`^${STATE}`);
 const TITLE = '《((?:[^《》。]|《[^《》。]{1,40}》){1,80})》';
+const BEFORE_A_NUMBER = `(?=[第§\\d${CHINESE_NUMERAL_CHARS}])`;
 
 export const withoutState = (title: string): string =>
   title.replace(STATE_PREFIX, '');
@@ -67,6 +69,9 @@ export class LawNames {
       const name = withoutState(quoted.slice(1, -1));
       const source = { ...this.sourceOf(name, law), isRepealed: true };
       this.add([name, name.replace(/^(..).+法$/, '$1法')], source);
+      // 民总 and 民通 also stand in 居民通过 and 民通意见.
+      if (name.endsWith('则'))
+        this.add([name.replace(/[法则]/g, '')], source, BEFORE_A_NUMBER);
     }
   }
 
@@ -76,8 +81,8 @@ export class LawNames {
     return { kind: 'law', name: `《${name}》`, law, earlier };
   }
 
-  private add(names: string[], source: Source): void {
+  private add(names: string[], source: Source, ahead = ''): void {
     names.forEach(name => this.byName.set(normalize(name), source));
-    names.forEach(name => this.patterns.add(patternOf(name)));
+    names.forEach(name => this.patterns.add(patternOf(name) + ahead));
   }
 }

@@ -1,6 +1,7 @@
 // One of our names is ours, unless a longer title, a place or a version says otherwise.
 import type { Span } from '../../utils/statute/entities';
 import { lettersOf, type Page } from '../../utils/page';
+import { startingWith } from '../../utils/wordPatterns';
 import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
 import { titled, type Source } from './source';
@@ -11,8 +12,10 @@ import * as words from './vocabulary';
 export type Mention = Span & { source: Source };
 
 const SERIAL = '(?:\\([一二三四五六]\\)|[一二三四五六](?![十百千条]))?';
-const TITLE_TAIL = words.startingWith(`
-  》?((?:(?:司法)?解释(?!一?下|说明|规则)|(?:实施)?(?:条例|细则|办法)|(?:修[订正])?草案|修正案|时间效力规定)${SERIAL})
+/** The portion of a law that an interpretation is of: 合同编通则. */
+const PORTION = '(?:(?:(?![和及与或的第条])[一-鿿]){2,4}编)?(?:通则|担保制度)?';
+const TITLE_TAIL = startingWith(`
+  》?((?:${PORTION}(?:司法)?解释(?!一?下|说明|规则)|(?:实施)?(?:条例|细则|办法)|(?:修[订正])?草案|修正案|时间效力规定)${SERIAL})
   规定[一二三四五](?=第) \\([一二三四五六]\\)
 `);
 /** What stands around the name in 关于适用《民法典》总则编若干问题的解释. */

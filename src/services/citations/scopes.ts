@@ -1,7 +1,8 @@
 import type { Page } from '../../utils/page';
+import { endingIn } from '../../utils/wordPatterns';
 import type { Mention } from './mentions';
 import { heldLaw, type Source } from './source';
-import { endingIn, REFERRING_VERB } from './vocabulary';
+import { REFERRING_VERB } from './vocabulary';
 
 interface Scope {
   closer?: string;

@@ -1,10 +1,12 @@
 // What the words around one run say about it.
+import { COUNTED_THING } from '../../utils/amounts';
 import { lettersOf, type Page } from '../../utils/page';
+import { quotationIn } from '../../utils/quotation';
+import { endingIn } from '../../utils/wordPatterns';
 import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
 import type { Mention } from './mentions';
 import * as words from './vocabulary';
-import { quotationIn } from './wording';
 
 /** The name or citation before a run. */
 export interface Landmark {
@@ -23,7 +25,7 @@ const FILLER =
 /** 74, 39(2) and 七十四. But 三十 and 第三 are words, and 12.5 is an amount. */
 const PLAIN_NUMBER =
   /^第?(?:1,\d\d)?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
-const AFTER_A_VERB = words.endingIn(words.CITING_VERB);
+const AFTER_A_VERB = endingIn(words.CITING_VERB);
 const AFTER_COUNTED =
   /^(?:$|[^一-鿿]|规定|[的之是说讲和与及怎]|内容|原文|如何|什么)/;
 const MAX_COUNT = 30;
@@ -184,6 +186,6 @@ export class Setting {
   private get isCount(): boolean {
     const { page, run, number, after, isGlued } = this;
     if (IN_ALL.test(page.before(run.start))) return run.form !== 'explicit';
-    return number <= MAX_COUNT && isGlued && words.COUNTED_THING.test(after);
+    return number <= MAX_COUNT && isGlued && COUNTED_THING.test(after);
   }
 }

@@ -20,13 +20,18 @@ export interface Source {
   among?: string[];
 }
 
-/** Earlier texts that kept the numbers of an older version, and the articles whose rule changed. */
+/** Texts that kept the numbers of an older version, and the articles whose rule changed. */
 const SAME_NUMBERS = new Map([
   ['company-2018', { since: 2013, amended: [142] }],
   ['civil-principles-2009', { since: 1986, amended: [] }],
+  ['labor-contract', { since: 2007, amended: [57, 63, 66, 92] }],
 ]);
 
 const yearOf = (law: Law | EarlierLaw): number => parseInt(law.adoptedOn, 10);
+
+/** The first year in which a text had its numbers. */
+export const numberedSince = (law: Law | EarlierLaw): number =>
+  SAME_NUMBERS.get(law.id)?.since ?? yearOf(law);
 
 /** The law, if the source is the text that we hold. */
 export function heldLaw({ law, isRepealed, version }: Source): Law | undefined {
@@ -45,12 +50,12 @@ export function lawsOf(source: Source, laws: readonly Law[]): Law[] {
 export function earlierLaw(source: Source): EarlierLaw | undefined {
   const { earlier, version } = source;
   if (!earlier || (version && heldLaw(source))) return undefined;
-  const since = SAME_NUMBERS.get(earlier.id)?.since ?? yearOf(earlier);
+  const since = numberedSince(earlier);
   return (version?.year ?? since) >= since ? earlier : undefined;
 }
 
-/** The articles of an earlier text that read otherwise in the cited year. */
-export function amendedSince(law: EarlierLaw, year = Infinity): number[] {
+/** The articles of a text that read otherwise in the cited year. */
+export function amendedSince(law: Law | EarlierLaw, year = Infinity): number[] {
   return (year < yearOf(law) && SAME_NUMBERS.get(law.id)?.amended) || [];
 }
 

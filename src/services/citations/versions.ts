@@ -1,6 +1,7 @@
 // The words beside a name or a number that say which version of a law is meant.
 import { parseNumeral } from '../../utils/numerals';
-import { anyOf, CITING_VERB, STATE } from './vocabulary';
+import { anyOf } from '../../utils/wordPatterns';
+import { CITING_VERB, STATE } from './vocabulary';
 
 /** With neither a year nor `isFormer`, it is today's: 新, 现行. */
 export interface Version {

@@ -1,28 +1,10 @@
 // The word lists. Each entry is a regular expression over a page's text.
-
-const wordsIn = (words: string): string[] => words.trim().split(/\s+/);
-export const anyOf = (words: string): string =>
-  `(?:${wordsIn(words).join('|')})`;
-export const startingWith = (words: string): RegExp =>
-  RegExp(`^${anyOf(words)}`);
-export const endingIn = (words: string): RegExp => RegExp(`${anyOf(words)}$`);
-
-/** After a number, it makes the number an amount. */
-export const MEASURE = startingWith(`
-  [%‰月周岁倍元块万亿] 年(?![假休终度]) [日天](?![常然]) 人(?![格身体]) 个(?![保信人体]) 小时 星期 以[上下内] 左右
-  \\s?(?:[nkw]|(?:day|week|month|year|hour|time|percent|yuan|rmb)s?)\\b(?![+倍])
-`);
-
-/** The same, but only with no space before it: 3分, but not 1087 分割. */
-export const GLUED_MEASURE = startingWith(`
-  [a-z千百名位次号点分成折级期届版种类份家件楼层米斤薪工字问题讲审胎孩多余险大条方者页] \\+n :\\d 个人(?!信息) 顺[序位] 赔[\\d一三十]
-`);
-
-/** After 三条 or 十条, it makes a count of things. */
-export const COUNTED_THING = startingWith(`
-  [狗鱼命路街线河船腿烟龙裤裙] 毛巾 项链 道路 短信 微信 消息 评论 差评 视频 朋友圈
-  常识 要点 亮点 重点 干货 知识 变化 新规 建议 红线 经验 硬核 必知 (?:[上申]诉|诉讼|[抗答]辩)?(?:理由|意见) 证据
-`);
+import {
+  anyOf,
+  endingIn,
+  startingWith,
+  wordsIn,
+} from '../../utils/wordPatterns';
 
 /** The verbs with which a provision points to another law. */
 export const REFERRING_VERB = anyOf('依照 按照 参照 适用 违反 符合 遵守');
@@ -80,7 +62,7 @@ export const ENGLISH_TITLE =
 
 /** A known name that is only the end of a longer word or title. */
 export const LONGER_WORD = endingIn(`
-  [人公农居村移难]民法 [取抵]消法 (?:经济|技术)合同法 集体劳动合同法 金融消费者.{2,4}法 (?:儿童|未成年人)个人信息保护法
+  [人公农居村移难]民[法总通] [市股网选全便惠]民[总通] [取抵]消法 (?:经济|技术)合同法 集体劳动合同法 金融消费者.{2,4}法 (?:儿童|未成年人)个人信息保护法
   (?:股份|有限|有限责任|上市|外资|国有|独资|合资|控股|集团|一人|商事|证券|保险)公司法 [量缓]刑法
 `);
 

@@ -2,34 +2,20 @@
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { lettersOf } from '../../utils/page';
+import { shareIn } from '../../utils/quotation';
 import { earlierLaw, heldLaw, type Source } from './source';
 
 /** The positions in `library.articles` of the articles whose `searchText` holds a phrase. */
 export type FindText = (phrase: string) => number[];
 
-/** A caption, then 规定 or the like, before the quoted words. */
-const INTRODUCTION =
-  /^(?:[(【][^()【】]{0,24}[)】])?(?:[^,;:。]{0,6}?(?:规定|指出)了?)?[,:“"「『‘]*/;
 const SHORTEST_MISCITED = 16;
-const LONGEST_QUOTATION = 39;
 const PROBE_LENGTH = 6;
 /** A phrase that more articles hold tells none apart. */
 const MAX_HOLDERS = 8;
 
-/** The share of the words, cut into pieces, that a text holds. */
-function shareIn(text: string, words: string, size: number, step = 1): number {
-  let [pieces, found] = [0, 0];
-  for (let at = 0; at + size <= words.length; at += step, pieces += 1)
-    if (text.includes(words.slice(at, at + size))) found += 1;
-  return pieces && found / pieces;
-}
-
-/** The opening that the text after a number gives as its wording: a sentence, or two short ones. */
-export function quotationIn(after: string): string {
-  const words = after.replace(INTRODUCTION, '');
-  const opening = words.replace(/^、.*|^(.{10,}?)[。”」』].*/, '$1');
-  return lettersOf(opening.replace(/。第.*/, '')).slice(0, LONGEST_QUOTATION);
-}
+/** The share of a quotation that an article holds. */
+export const likeness = (quotation: string, article: Article): number =>
+  shareIn(article.searchText, quotation, 3, 3);
 
 /** Of some articles, the one that holds most of a quotation, if it holds enough. */
 export function authorOf(
@@ -37,7 +23,7 @@ export function authorOf(
   articles: Article[],
   enough = 0.8,
 ): Article | undefined {
-  const shares = articles.map(it => shareIn(it.searchText, quotation, 3, 3));
+  const shares = articles.map(it => likeness(quotation, it));
   return articles[shares.indexOf(Math.max(enough, ...shares))];
 }
 
