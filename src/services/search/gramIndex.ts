@@ -38,18 +38,24 @@ export class PostingList {
     let found = 0;
     let at = this.start;
     let position = 0;
+    let textBit = 1;
     for (let left = this.count; left > 0; left--) {
       let high = 0;
       let digit = row.charCodeAt(at++) - zero;
       for (; digit >= lowBase; digit = row.charCodeAt(at++) - zero) {
         high = high * HIGH_BASE + digit - lowBase;
       }
-      position += high * lowBase + digit;
       const impact = row.charCodeAt(at++) - zero;
+      if ((impact & 1) !== textBit) {
+        if (!scores) break;
+        textBit = 0;
+        position = 0;
+      }
+      position += high * lowBase + digit;
       if (scores)
         scores[position] =
           (scores[position] as number) + (impact >> 1) * perLevel;
-      else if (impact & 1) inText[found++] = position;
+      else inText[found++] = position;
     }
     return inText;
   }

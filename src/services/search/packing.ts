@@ -5,6 +5,8 @@
 //   list    = count, then for each article: gap from the last article, impact
 //   impact  = one character: 2 × weight level, plus 1 when the gram is in the text
 //
+// The articles with the gram in their text come first, so that text matching reads
+// no others. The gaps then start again from 0.
 // An id, a count or a gap is any high digits (base 28) and one low digit (base 64).
 
 export const ZERO = '#'.charCodeAt(0);
@@ -37,11 +39,19 @@ export function pairKey(secondUnitId: number): string {
   return ` ${packNumber(secondUnitId)}`;
 }
 
-export function packList(postings: readonly Posting[]): string {
+function packRun(postings: readonly Posting[]): string {
   const packed = postings.map(({ position, weight, inText }, at) => {
     const gap = position - (postings[at - 1]?.position ?? 0);
     const level = Math.round(weight * WEIGHT_LEVELS);
     return packNumber(gap) + digit(2 * level + Number(inText));
   });
-  return packNumber(postings.length) + packed.join('');
+  return packed.join('');
+}
+
+export function packList(postings: readonly Posting[]): string {
+  return (
+    packNumber(postings.length) +
+    packRun(postings.filter(posting => posting.inText)) +
+    packRun(postings.filter(posting => !posting.inText))
+  );
 }
