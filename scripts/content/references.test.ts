@@ -73,13 +73,11 @@ describe('a small statute', () => {
         articles: [
           ...articles,
           ...['older', 'newer'].flatMap(lawId =>
-            articles
-              .slice(0, 3)
-              .map(article => ({
-                ...article,
-                lawId,
-                id: `${lawId}-${article.number}`,
-              })),
+            articles.slice(0, 3).map(article => ({
+              ...article,
+              lawId,
+              id: `${lawId}-${article.number}`,
+            })),
           ),
         ],
       }),

@@ -17,7 +17,7 @@ const range = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 /** The characters of GB 2312's rows, which hold those in common use on the mainland. */
-function gb2312Rows(firstRow: number, lastRow: number): Set<string> {
+export function gb2312Rows(firstRow: number, lastRow: number): Set<string> {
   const bytes = range(0xa0 + firstRow, 0xa0 + lastRow).flatMap(row =>
     range(0xa1, 0xfe).flatMap(cell => [row, cell]),
   );

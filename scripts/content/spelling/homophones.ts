@@ -1,16 +1,11 @@
 import type { SpellingData } from '../../../src/utils/spellingData';
+import { characterPairs } from '../../../src/utils/characterPairs';
+import { gb2312Rows } from '../variants';
 import { segmentsOf } from './knownWords';
 import { usualSound } from './sounds';
 
-/** The 3,755 commonest characters: the first level of GB 2312, in its rows 0xB0 to 0xD7 of 94 each. */
-const COMMON_CHARACTERS = new TextDecoder('gbk').decode(
-  Uint8Array.from(
-    Array.from({ length: 3755 }, (_, at) => [
-      0xb0 + Math.floor(at / 94),
-      0xa1 + (at % 94),
-    ]).flat(),
-  ),
-);
+/** The first level of GB 2312. */
+const COMMON_CHARACTERS = gb2312Rows(16, 55);
 
 /** What one same-sound slip makes of the words of two characters. */
 function slipsOf(words: Iterable<string>): Set<string> {
@@ -36,9 +31,7 @@ export function findCorrectPairs(
   names: string[],
   prose: string[],
 ): Pick<SpellingData, 'homophones' | 'neighbours'> {
-  const pairsOfPhrases = [...names, ...prose].map(phrase =>
-    Array.from(phrase.slice(1), (_, at) => phrase.slice(at, at + 2)),
-  );
+  const pairsOfPhrases = [...names, ...prose].map(characterPairs);
   const anywhere = new Set(pairsOfPhrases.flat());
   const atEdges = new Set(
     pairsOfPhrases.flatMap(pairs => [pairs[0], pairs.at(-1)]),
