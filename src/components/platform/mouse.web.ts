@@ -5,7 +5,14 @@ const SAME_EVENT_MS = 50;
 let down: PointerEvent | undefined;
 let last: (Native.MouseClick & { time: number }) | undefined;
 
-addEventListener('pointerdown', event => (down = event), true);
+addEventListener(
+  'pointerdown',
+  event => {
+    down = event;
+    last = undefined;
+  },
+  true,
+);
 addEventListener(
   'mouseup',
   ({ pageX, pageY, detail: count, timeStamp: time }) => {
