@@ -5,6 +5,8 @@ export const basePath: typeof Native.basePath = new URL(document.baseURI)
 
 /** Safari throws when the address changes more than 100 times in 30 seconds. */
 const BETWEEN_CHANGES_MS = 400;
+/** The article is painted first. */
+const AFTER_PAINT_MS = 50;
 
 /**
  * React Navigation knows a history entry by the address that it gave it, and
@@ -33,7 +35,7 @@ export const mirror: typeof Native.mirror = move => {
   };
   clearTimeout(waiting);
   const wait = changedAt + BETWEEN_CHANGES_MS - performance.now();
-  waiting = setTimeout(show, Math.max(wait, 0));
+  waiting = setTimeout(show, Math.max(wait, AFTER_PAINT_MS));
 };
 
 export const mirrored: typeof Native.mirrored = route => ({
