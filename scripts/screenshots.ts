@@ -15,21 +15,26 @@ async function main(): Promise<void> {
     });
     const app = new Driver(page);
     const save = async (name: string): Promise<void> => {
-      await page.evaluate(() => document.fonts.ready);
+      await page.waitForTimeout(1000);
       await page.screenshot({ path: `docs/screenshots/${name}.png` });
     };
     await app.launch(server.resolvedUrls?.local[0]);
-    await save('library');
-    await app.press(/^民法典/);
-    await app.press(/^第一编/);
-    await app.press(/^第二章/);
+    for (const row of [/^民法典/, /^第一编/, /^第七章/, /^第二节/])
+      await app.press(row);
+    await page.mouse.wheel(0, 380);
     await save('contents');
+    await app.press(/^通读，第二节/);
+    await save('scroll');
     await app.search('试用期');
-    await app.heading(/^条文/).waitFor();
     await save('search');
-    await app.search('试用期 录用');
-    await app.heading('条文 · 1').waitFor();
-    await app.press(/^第三十九条/);
+    await app.search('公司法第71条');
+    await save('earlier');
+    await app.search('担保法第19条');
+    await app.press(/^对照新旧条文，《担保法》/);
+    await save('comparison');
+    await app.press('返回');
+    await app.search('新公司法180');
+    await app.press(/^第一百八十条/);
     await page.emulateMedia({ colorScheme: 'dark' });
     await app.press('收藏');
     await save('reader');
