@@ -17,7 +17,8 @@ async function main(): Promise<void> {
         await user.visits('articles/civil-code-1077');
         await user.sees('1077 / 1260');
       };
-      for (const [job, run] of Object.entries({ ...JOBS, offline })) {
+      const jobs: typeof JOBS = { ...JOBS, offline };
+      for (const [job, run] of Object.entries(jobs)) {
         try {
           await run(user);
           console.log(`${browser}: ${job}: ok`);
