@@ -3,12 +3,12 @@ import {
   type Cited,
   type Run,
 } from '../../src/services/citations/grammar';
-import { Page } from '../../src/utils/page';
+import { Page } from '../../src/services/citations/page';
 import {
   resolvePath,
   resolvePinpoints,
   toPaths,
-} from '../../src/services/citations/resolve';
+} from '../../src/services/citations/locate';
 import type {
   Article,
   Law,

@@ -2,13 +2,13 @@
 import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Article, Law, TocNode } from '../../utils/statute/entities';
 import { articleIdOf, type Library } from '../../utils/statute/library';
-import type { Page } from '../../utils/page';
-import { Ranges } from '../../utils/ranges';
+import type { Page } from './page';
+import { Ranges } from './ranges';
 import type { DirectHit, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import type { Citation } from './attribution';
 import { lastOf, type Cited, type Pinpoint } from './grammar';
-import { resolvePath, resolvePinpoints, toPaths } from './resolve';
+import { resolvePath, resolvePinpoints, toPaths } from './locate';
 import { amendedSince, earlierLaw, heldLaw, lawsOf } from './source';
 import type { Source } from './source';
 import { trueAuthorOf, type FindText } from './wording';

@@ -1,6 +1,6 @@
 // One pass over a text's names and numbers, which decides whose each number is. docs/citations.md states its rules.
 import type { Article } from '../../utils/statute/entities';
-import type { Page } from '../../utils/page';
+import type { Page } from './page';
 import { findRuns, lastOf, type Run } from './grammar';
 import type { LawNames } from './lawNames';
 import { guessed, Mentions, noted, type Mention } from './mentions';

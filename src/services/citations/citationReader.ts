@@ -2,7 +2,7 @@ import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { foldQuery } from '../../utils/foldQuery';
-import { Page } from '../../utils/page';
+import { Page } from './page';
 import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { Answer } from './answer';

@@ -3,8 +3,8 @@
 // article  := term(条) (term(款) | term(项))*
 // headings := term(编 | 分编 | 章 | 节)+
 import type { Span } from '../../utils/statute/entities';
-import type { Page } from '../../utils/page';
-import { readTerms, type Term, type Unit } from '../../utils/numberTerms';
+import type { Page } from './page';
+import { readTerms, type Term, type Unit } from './numberTerms';
 
 export interface Pinpoint {
   paragraph: number | null;

@@ -1,7 +1,7 @@
 // One of our names is ours, unless a longer title, a place or a version says otherwise.
 import type { Span } from '../../utils/statute/entities';
-import { lettersOf, type Page } from '../../utils/page';
-import { startingWith } from '../../utils/wordPatterns';
+import { lettersOf, type Page } from './page';
+import { startingWith } from './wordPatterns';
 import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
 import { titled, type Source } from './source';

@@ -1,5 +1,5 @@
-import type { Page } from '../../utils/page';
-import { endingIn } from '../../utils/wordPatterns';
+import type { Page } from './page';
+import { endingIn } from './wordPatterns';
 import type { Mention } from './mentions';
 import { heldLaw, type Source } from './source';
 import { REFERRING_VERB } from './vocabulary';

@@ -1,8 +1,8 @@
 // What the words around one run say about it.
-import { COUNTED_THING } from '../../utils/amounts';
-import { lettersOf, type Page } from '../../utils/page';
-import { quotationIn } from '../../utils/quotation';
-import { endingIn } from '../../utils/wordPatterns';
+import { COUNTED_THING } from './amounts';
+import { lettersOf, type Page } from './page';
+import { quotationIn } from './quotation';
+import { endingIn } from './wordPatterns';
 import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
 import type { Mention } from './mentions';

@@ -1,6 +1,6 @@
 // The words beside a name or a number that say which version of a law is meant.
 import { parseNumeral } from '../../utils/numerals';
-import { anyOf } from '../../utils/wordPatterns';
+import { anyOf } from './wordPatterns';
 import { CITING_VERB, STATE } from './vocabulary';
 
 /** With neither a year nor `isFormer`, it is today's: 新, 现行. */

@@ -1,10 +1,5 @@
 // The word lists. Each entry is a regular expression over a page's text.
-import {
-  anyOf,
-  endingIn,
-  startingWith,
-  wordsIn,
-} from '../../utils/wordPatterns';
+import { anyOf, endingIn, startingWith, wordsIn } from './wordPatterns';
 
 /** The verbs with which a provision points to another law. */
 export const REFERRING_VERB = anyOf('依照 按照 参照 适用 违反 符合 遵守');

@@ -1,8 +1,8 @@
 // Compares the words beside a number with the text that we hold.
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { lettersOf } from '../../utils/page';
-import { shareIn } from '../../utils/quotation';
+import { lettersOf } from './page';
+import { shareIn } from './quotation';
 import { earlierLaw, heldLaw, type Source } from './source';
 
 /** The positions in `library.articles` of the articles whose `searchText` holds a phrase. */

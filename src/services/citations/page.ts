@@ -1,5 +1,5 @@
-import type { Span } from './statute/entities';
-import { CHINESE_NUMERAL_CHARS, parseNumeral } from './numerals';
+import type { Span } from '../../utils/statute/entities';
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;
