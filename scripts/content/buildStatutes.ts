@@ -7,6 +7,7 @@ import { sha256 } from './files';
 import { parseLaw } from './parseLaw';
 import { addReferences } from './references';
 import { readEarlierLaws } from './successors';
+import { readTopics } from './topics';
 import { buildVariants } from './variants';
 
 export function buildStatutes(source: LibrarySource): Statutes {
@@ -26,6 +27,7 @@ export function buildStatutes(source: LibrarySource): Statutes {
     isSample,
     variants: buildVariants(statuteCharacters(content)),
     earlierLaws: readEarlierLaws(source, content.laws),
+    topics: readTopics(aidsDir, content.articles),
   };
   const statutes = addAids(addReferences({ meta, ...content }), aidsDir);
   // Taken last, so that a phone's stored copy is replaced when anything in it changes.

@@ -79,6 +79,17 @@ export interface Article {
   terms?: TermUse[];
 }
 
+/** A subject as people name it. A model-written aid: a title and a list, never advice. */
+export interface Topic {
+  /** No two topics share one. */
+  title: string;
+  field: string;
+  /** In reading order, across laws; none when only other laws govern it. */
+  articleIds: string[];
+  /** Titles of up to two laws that govern it and that the library does not hold. */
+  otherLaws: string[];
+}
+
 export interface ContentMeta {
   contentVersion: string;
   totalArticles: number;
@@ -87,6 +98,7 @@ export interface ContentMeta {
   /** Two strings of equal length: each traditional character, and its simplified form. */
   variants: { traditional: string; simplified: string };
   earlierLaws: EarlierLaw[];
+  topics: Topic[];
 }
 
 /** Laws in order; nodes and articles in law order, then reading order. */
