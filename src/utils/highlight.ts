@@ -1,4 +1,5 @@
 import type { Span } from './statute/entities';
+import { cutsNumber, spellingsOf } from './figures';
 import { normalize } from './normalize';
 import type { MarkedText, Tint } from './statute/marks';
 
@@ -63,18 +64,25 @@ export function findOccurrences(
     const start = piece.start + offset - piece.normalizedStart;
     return piece.verbatim ? { start, end: start + 1 } : piece;
   };
+  const occurrencesOf = (words: string): Occurrence[] => {
+    const found: Occurrence[] = [];
+    let at = words === '' ? -1 : normalized.indexOf(words);
+    for (; at >= 0; at = normalized.indexOf(words, at + 1)) {
+      const { start } = sourceOf(at);
+      const { end } = sourceOf(at + words.length - 1);
+      found.push({ start, end, broken: end - start > words.length });
+    }
+    return found;
+  };
   return terms
-    .filter(term => term !== '' && normalized.includes(term))
-    .map(term => {
-      const found: Occurrence[] = [];
-      let at = normalized.indexOf(term);
-      for (; at >= 0; at = normalized.indexOf(term, at + 1)) {
-        const { start } = sourceOf(at);
-        const { end } = sourceOf(at + term.length - 1);
-        found.push({ start, end, broken: end - start > term.length });
-      }
-      return found;
-    });
+    .map(term =>
+      spellingsOf(term).flatMap(words =>
+        occurrencesOf(words).filter(
+          span => words === term || !cutsNumber(text, span),
+        ),
+      ),
+    )
+    .filter(found => found.length > 0);
 }
 
 /** Sorts spans, and joins those at most `gap` apart. */

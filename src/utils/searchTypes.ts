@@ -52,7 +52,7 @@ export interface SearchResult {
   related: RelatedHit[];
   /** The normalized terms that `articles` matched. */
   terms: string[];
-  /** What was searched in place of pinyin or a same-sound slip. */
+  /** What was searched in place of pinyin, a same-sound slip or a figure. */
   searchedInstead?: string;
   relatedWords: RelatedWord[];
   /** The cited headings to which the query's other words were confined. */

@@ -1,4 +1,5 @@
 import type { Law, TocNode } from '../../utils/statute/entities';
+import { wordsOf } from '../../utils/figures';
 import { normalize } from '../../utils/normalize';
 import { isLatin } from './grams';
 
@@ -13,7 +14,6 @@ export interface QueryScope {
   wording: string;
 }
 
-const SPACE = /[\s\u0085]+/;
 const LATIN_WORDS = /[a-z]+(?:\s+[a-z]+)+/g;
 
 /**
@@ -24,14 +24,11 @@ export function scopeOf(
   query: string,
   lawNamed: (term: string) => Law | undefined,
 ): QueryScope {
-  const words = query
-    .replace(LATIN_WORDS, run =>
+  const words = wordsOf(
+    query.replace(LATIN_WORDS, run =>
       lawNamed(normalize(run)) ? normalize(run) : run,
-    )
-    .split(SPACE)
-    .map(typed => ({ typed, term: normalize(typed) }))
-    .filter(({ term }) => term !== '')
-    .map(word => ({ ...word, law: lawNamed(word.term) }));
+    ),
+  ).map(word => ({ ...word, law: lawNamed(word.term) }));
   const others = words.filter(({ law }) => !law);
   const isNarrowed = others.length > 0;
   return {

@@ -1,3 +1,4 @@
+import { searchedAs } from '../../utils/figures';
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import {
@@ -131,7 +132,7 @@ export class SearchEngine {
     return scopeOf(text, term => this.citations.lawNamed(term));
   }
 
-  /** Words beside a cited heading are sought within it, unless some article holds the query as it stands. */
+  /** Words beside a heading's number or name are sought within it, unless some article holds the query as it stands. */
   private read(text: string, lawId: string | null): ReadQuery {
     const { articles } = this.library;
     const reading = this.readCitations(text, lawId);
@@ -143,9 +144,21 @@ export class SearchEngine {
     const scope = this.scopeOf(text);
     const beside = rest === text ? scope : this.scopeOf(rest);
     const whole = match({ ...scope, wording: beside.wording });
-    return whole.matches.length === 0 && headings.length > 0 && beside.wording
-      ? match({ ...beside, headings })
-      : whole;
+    if (whole.matches.length > 0 || !beside.wording) return whole;
+    if (headings.length > 0) return match({ ...beside, headings });
+    // A heading's name is also a plain word, so it narrows only to where the others stand.
+    const narrowed = this.withinNamed(scope).map(match);
+    return narrowed.find(({ matches }) => matches.length > 0) ?? whole;
+  }
+
+  /** For each term that names headings, the other terms within those. */
+  private withinNamed(scope: QueryScope): QueryScope[] {
+    return scope.terms.flatMap(term => {
+      const headings = this.titles.named(term, scope);
+      if (headings.length === 0) return [];
+      const terms = scope.terms.filter(other => other !== term);
+      return { ...scope, terms, headings };
+    });
   }
 
   private keepWithin(scope: QueryScope, positions: number[]): number[] {
@@ -214,6 +227,7 @@ export class SearchEngine {
       reading.isCitation ? [] : namedLaws,
     );
     const headings = this.titles.findHeadings(scope, reading.contents);
+    const articles = ordered.map(at => this.articleAt(at));
 
     return {
       ...this.cited(reading, lawId),
@@ -221,8 +235,9 @@ export class SearchEngine {
       elsewhere: other.titles,
       laws: laws.filter(law => isShown(law.id)),
       contents: headings.filter(node => isShown(node.lawId)),
-      articles: ordered.map(at => this.articleAt(at)),
+      articles,
       terms,
+      searchedInstead: searchedAs(terms, articles),
       relatedWords: relatedWordsIn(this.index.spelling, scope.wording),
       within: scope.headings,
       countByLaw: countByLaw(this.library, reading, matches, [

@@ -1,3 +1,5 @@
+import { spellingsOf } from '../../utils/figures';
+import { findOccurrences } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';
@@ -44,13 +46,11 @@ function keepHolding(
   return kept;
 }
 
-/** Positions, ascending, of the articles whose normalized text holds every term. */
-export function matchText(
+function matchAsTyped(
   index: GramIndex,
   articles: readonly Article[],
   terms: readonly string[],
 ): number[] {
-  if (terms.length === 0) return [];
   const list = rarestList(index, terms);
   if (list === null) return [];
   const candidates = list?.positionsInText() ?? articles.map((_, at) => at);
@@ -61,6 +61,34 @@ export function matchText(
         (left, term) => keepHolding(articles, left, term),
         candidates,
       );
+}
+
+function keepHoldingFigure(
+  articles: readonly Article[],
+  positions: number[],
+  term: string,
+): number[] {
+  const spelled = spellingsOf(term).flatMap(spelling =>
+    keepHolding(articles, positions, spelling),
+  );
+  return [...new Set(spelled)]
+    .filter(at => findOccurrences(articles[at]?.text ?? '', [term]).length > 0)
+    .sort((a, b) => a - b);
+}
+
+/** Positions, ascending, of the articles whose text holds every term. */
+export function matchText(
+  index: GramIndex,
+  articles: readonly Article[],
+  terms: readonly string[],
+): number[] {
+  if (terms.length === 0) return [];
+  const figures = terms.filter(term => spellingsOf(term).length > 1);
+  const words = terms.filter(term => !figures.includes(term));
+  return figures.reduce(
+    (left, term) => keepHoldingFigure(articles, left, term),
+    matchAsTyped(index, articles, words),
+  );
 }
 
 /** Text matches, best first; those that match only across punctuation come last. */

@@ -10,13 +10,14 @@ function holdsAll(text: string, terms: readonly string[]): boolean {
 /** Matches laws' names and contents headings by the same rule as article text. */
 export class TitleIndex {
   private readonly laws: { law: Law; names: string[] }[];
-  private readonly headings: { node: TocNode; title: string }[];
+  private readonly headings: { node: TocNode; title: string; name: string }[];
 
   constructor({ laws, tocNodes }: Library) {
     this.laws = laws.map(law => ({ law, names: namesOf(law) }));
     this.headings = tocNodes.map(node => ({
       node,
       title: normalize(node.title),
+      name: normalize(node.name),
     }));
   }
 
@@ -30,6 +31,14 @@ export class TitleIndex {
       )
       .map(({ law }) => law)
       .filter(law => covers(scope, law.id, 1, law.articleCount));
+  }
+
+  /** The headings of this name in the scope's laws. */
+  named(term: string, scope: QueryScope): TocNode[] {
+    return this.headings
+      .filter(({ name }) => name === term)
+      .map(({ node }) => node)
+      .filter(node => covers(scope, node.lawId, node.firstArticleNo));
   }
 
   /** The cited nodes, led by those that hold every term; then the other headings that do. */
