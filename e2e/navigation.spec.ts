@@ -51,6 +51,20 @@ test('Back returns to the tab before, also from an article that a link opened', 
   await expect(app.heading('第五条')).toBeVisible();
 });
 
+test('Back from the breadcrumb of a definition returns to the article that uses it', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/articles/company-182');
+  await app.press('近亲属', 'link');
+  await app.press(/^打开/);
+  await app.press(/^第五编/, 'link');
+  await expect(page).toHaveURL('/laws/civil-code');
+  await expectSteps(page, 'goBack', ['/articles/company-182']);
+  await expect(app.heading('第一百八十二条')).toBeVisible();
+  await expectSteps(page, 'goForward', ['/laws/civil-code']);
+});
+
 test('the address and title follow the page through tabs, Back, Forward and a reload', async ({
   app,
   page,

@@ -21,6 +21,8 @@ export type StackParams = {
     terms?: string[];
     /** Cited paragraphs and items to mark. */
     parts?: number[];
+    /** An article whose citations here are marked. */
+    citedId?: string;
     notice?: string;
   };
   /** The article's whole law. With `nodeId`, it opens at that heading above the article. */

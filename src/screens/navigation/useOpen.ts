@@ -7,7 +7,7 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { Article } from '../../utils/statute/entities';
 import { TABS } from './routes';
-import type { StackParams } from './routes';
+import type { StackParams, StackRoute } from './routes';
 
 export interface Open {
   reader(page: StackParams['Reader']): void;
@@ -16,7 +16,7 @@ export interface Open {
   comparison(pair: StackParams['Comparison']): void;
   contents(place: StackParams['Contents']): void;
   lawInfo(law: StackParams['LawInfo']): void;
-  /** Follows an article's breadcrumb back to Contents: to a node, or to the law's top. */
+  /** Follows an article's breadcrumb to a node of Contents, or to the law's top. It leaves this screen and no other. */
   crumb(article: Article, nodeId?: string): void;
   /** The list of laws, from any tab, whatever the Library tab last showed. */
   library(): void;
@@ -42,8 +42,16 @@ export function useOpen(): Open {
       comparison: push('Comparison'),
       contents: push('Contents'),
       lawInfo: push('LawInfo'),
-      crumb: ({ id: articleId, lawId }, nodeId) =>
-        go(StackActions.popTo('Contents', { lawId, nodeId, articleId })),
+      crumb({ id: articleId, lawId }, nodeId) {
+        const { routes = [], index = 0 } = navigation.getState() ?? {};
+        const below = routes[index - 1] as StackRoute | undefined;
+        const isBelow =
+          below?.name === 'Contents' && below.params.lawId === lawId;
+        const { popTo, replace } = StackActions;
+        go(
+          (isBelow ? popTo : replace)('Contents', { lawId, nodeId, articleId }),
+        );
+      },
       library: () =>
         go(CommonActions.navigate(libraryTab, { screen: home, pop: true })),
       back: () => go(CommonActions.goBack()),

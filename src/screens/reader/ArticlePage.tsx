@@ -13,7 +13,7 @@ import { useLibrary, useTextSize } from '../../store';
 import { spoken } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
-import { citedMarks, linksOf } from '../../utils/statute/marks';
+import { citedMarks, citingMarks, linksOf } from '../../utils/statute/marks';
 import type { Link } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { Predecessors } from '../comparison/Predecessors';
@@ -53,7 +53,10 @@ function Body({
 }: ArticlePageProps & { onSoughtLayout(y: number): void }): ReactElement {
   const library = useLibrary();
   const textSize = useTextSize();
-  const { article, terms, parts, notice } = usePosition(position, page => page);
+  const { article, terms, parts, citedId, notice } = usePosition(
+    position,
+    page => page,
+  );
   const { label, caption, text } = article;
   return (
     <>
@@ -65,6 +68,7 @@ function Body({
         marks={[
           ...linksOf(article),
           ...(parts ? citedMarks(text, parts) : []),
+          ...(citedId ? citingMarks(article, citedId) : []),
           ...(terms ? findHighlights(text, terms) : []),
         ]}
         textSize={textSize}

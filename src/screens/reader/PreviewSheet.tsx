@@ -8,12 +8,12 @@ import { Sheet } from '../../components/Sheet';
 import { themedStyles } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
-import type { ArticleTarget } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
+import type { Open } from '../navigation/useOpen';
 import type { Preview } from './previews';
 
 interface PreviewSheetProps extends Preview {
-  onOpen(target: ArticleTarget): void;
+  onOpen: Open['reader'];
   onClose(): void;
 }
 
@@ -39,7 +39,7 @@ export function PreviewSheet({
         stickyHeaderIndices: passages.map((_, index) => 2 * index),
       }}
     >
-      {passages.flatMap(({ article, parts, marks }, index) => [
+      {passages.flatMap(({ article, marks, page }, index) => [
         <View key={`heading ${article.id}`} style={styles.heading}>
           <ArticleHeading
             look="pinned"
@@ -52,7 +52,7 @@ export function PreviewSheet({
                   variant="barChip"
                   title={ui.reader.open}
                   label={ui.reader.open + lawTitle + article.label}
-                  onPress={() => onOpen({ articleId: article.id, parts })}
+                  onPress={() => onOpen(page)}
                 />
               )
             }

@@ -181,7 +181,30 @@ describeRealText('the Reader', () => {
     ]);
     await press(/^第十四条/);
     expect(screen.getByTestId('citing')).toHaveTextContent('第三十九条');
+    await press('打开第十四条');
+    expectHeading('第十四条');
+    expect(screen.getByTestId('citing')).toHaveTextContent('第三十九条');
   });
+
+  test.each([
+    ['another law', 182, '近亲属', '第一百八十二条'],
+    ['the same law', 180, '高级管理人员', '第一百八十条'],
+  ])(
+    'the breadcrumb of an article opened in %s keeps the way back',
+    async (_, number, term, label) => {
+      await launch();
+      await openArticle('公司法', number);
+      await press(term, 'link');
+      await press(/^打开/);
+      await press(/^第.+章 /, 'link');
+      expect(control('关于此版本')).toBeOnTheScreen();
+      await press('返回');
+      expectHeading(label);
+      await press(/^第八章/, 'link');
+      await press('返回');
+      expectHeading('法库');
+    },
+  );
 
   test('a link to a section opens Contents, and Back returns', async () => {
     await launch();

@@ -8,6 +8,7 @@ export interface Page {
   article: Article;
   terms?: string[];
   parts?: number[];
+  citedId?: string;
   notice?: string;
 }
 

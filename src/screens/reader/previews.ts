@@ -1,14 +1,15 @@
 import type { Article, ArticleTarget } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { citedMarks } from '../../utils/statute/marks';
+import { citedMarks, citingMarks } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
+import type { StackParams } from '../navigation/routes';
 
 interface Passage {
   article: Article;
-  /** What stays marked when the article is opened. */
-  parts: number[];
   marks: Mark[];
+  /** Opens the article with the same marks. */
+  page: StackParams['Reader'];
 }
 
 export interface Preview {
@@ -24,10 +25,10 @@ export function citedPreview(
   library: Library,
   targets: ArticleTarget[],
 ): Preview {
-  const passages = targets.flatMap(({ articleId, parts }) => {
-    const article = library.article(articleId);
+  const passages = targets.flatMap(page => {
+    const article = library.article(page.articleId);
     return article
-      ? { article, parts, marks: citedMarks(article.text, parts) }
+      ? { article, marks: citedMarks(article.text, page.parts), page }
       : [];
   });
   return { title: ui.reader.citedText, passages };
@@ -50,15 +51,7 @@ export function definitionPreview(
 }
 
 export function citingPreview(article: Article, cited: Article): Preview {
-  const marks = (article.references ?? [])
-    .filter(
-      reference =>
-        'targets' in reference &&
-        reference.targets.some(({ articleId }) => articleId === cited.id),
-    )
-    .map(({ start, end }): Mark => ({ kind: 'citing', start, end }));
-  return {
-    title: ui.reader.citedText,
-    passages: [{ article, parts: [], marks }],
-  };
+  const marks = citingMarks(article, cited.id);
+  const page = { articleId: article.id, citedId: cited.id };
+  return { title: ui.reader.citedText, passages: [{ article, marks, page }] };
 }

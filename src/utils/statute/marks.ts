@@ -54,6 +54,17 @@ export function citedMarks(text: string, parts: readonly number[]): Mark[] {
     .map(({ start, end }) => ({ kind: 'cited', start, end }));
 }
 
+/** The words with which an article cites another. */
+export function citingMarks(article: Article, citedId: string): Mark[] {
+  return (article.references ?? [])
+    .filter(
+      reference =>
+        'targets' in reference &&
+        reference.targets.some(({ articleId }) => articleId === citedId),
+    )
+    .map(({ start, end }) => ({ kind: 'citing', start, end }));
+}
+
 interface Run<M> extends Span {
   mark?: M;
 }
