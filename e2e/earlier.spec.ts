@@ -46,6 +46,31 @@ for (const { colorScheme, width, scale } of SETTINGS) {
   });
 }
 
+test('wide, old stands beside new, and the arrow keys turn the page', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.launch('/earlier/company-2018-71');
+  const earlier = app.shown('earlier').last();
+  const today = app.shown('today').last();
+  await expect(earlier).toHaveText(/^公司章程对股权转让/);
+  await expect(today).toHaveText(/^公司章程对股权转让/);
+  const [left, right] = [
+    await earlier.boundingBox(),
+    await today.boundingBox(),
+  ];
+  expect(left!.y).toBe(right!.y);
+  expect(left!.x + left!.width).toBeLessThanOrEqual(right!.x + 1);
+  await expect(app.shown('earlier').getByTestId('added')).toHaveCount(0);
+  await expect(app.shown('today').getByTestId('removed')).toHaveCount(0);
+  await inspect(page, 'side by side');
+
+  await page.keyboard.press('ArrowRight');
+  await expect(app.heading('第八十五条')).toBeVisible();
+  await expect(page).toHaveURL('/earlier/company-2018-72');
+});
+
 test('the old wording is there offline, though it was never opened online', async ({
   app,
   page,

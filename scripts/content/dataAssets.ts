@@ -4,6 +4,7 @@ import type { LibrarySource } from './chooseSource';
 import { readLaw } from './parseLaw';
 import { buildSearchIndex } from './searchIndex';
 import type { Outputs } from './upToDate';
+import { buildWordList } from './wordList';
 
 export function buildDataAssets(
   source: LibrarySource,
@@ -20,6 +21,7 @@ export function buildDataAssets(
   return {
     'statutes.json': JSON.stringify(statutes),
     'earlier-texts.json': JSON.stringify(earlierTexts),
+    'words.json': JSON.stringify(buildWordList(statutes, earlierTexts)),
     'version.json': JSON.stringify({ contentVersion }),
     'search-index.json': JSON.stringify(buildSearchIndex(statutes, contentDir)),
   };

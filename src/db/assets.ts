@@ -1,3 +1,4 @@
+import type { Lexicon } from '../utils/lexicon';
 import type { SearchIndexData } from '../utils/searchIndexData';
 import type { EarlierTexts } from '../utils/statute/earlierLaws';
 
@@ -5,6 +6,8 @@ import type { EarlierTexts } from '../utils/statute/earlierLaws';
 export interface Assets {
   searchIndex(): Promise<SearchIndexData>;
   earlierTexts(): Promise<EarlierTexts>;
+  /** The words of the laws, by which a comparison marks changes. */
+  words(): Promise<Lexicon>;
 }
 
 export const bundledAssets: Assets = {
@@ -12,4 +15,5 @@ export const bundledAssets: Assets = {
     (await import('./generated/search-index.json')).default,
   earlierTexts: async () =>
     (await import('./generated/earlier-texts.json')).default,
+  words: async () => (await import('./generated/words.json')).default,
 };

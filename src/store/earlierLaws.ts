@@ -1,6 +1,12 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import type { Assets } from '../db/assets';
-import { compare, predecessorsOf, successorsOf } from '../services/earlier';
+import {
+  compare,
+  comparisonText,
+  isNew,
+  predecessorsOf,
+  successorsOf,
+} from '../services/earlier';
 import type {
   Comparison,
   EarlierArticle,
@@ -9,6 +15,7 @@ import type {
 } from '../utils/statute/earlierLaws';
 import type { Article } from '../utils/statute/entities';
 import { logError } from '../utils/errors';
+import type { Lexicon } from '../utils/lexicon';
 import { useLibrary } from './hooks';
 import { Observable } from './observable';
 import { useAssets } from './StoreProvider';
@@ -16,12 +23,14 @@ import { useAssets } from './StoreProvider';
 interface Load {
   status: 'idle' | 'loading' | 'failed' | 'ready';
   texts?: EarlierTexts;
+  words?: Lexicon;
 }
 
 interface EarlierText {
   status: Load['status'];
   /** Still missing when ready, in a build without the old wording. */
   text: string | undefined;
+  words: Lexicon | undefined;
   retry(): void;
 }
 
@@ -39,8 +48,8 @@ function request(assets: Assets): void {
   const { status } = load.get();
   if (status === 'loading' || status === 'ready') return;
   load.set({ status: 'loading' });
-  assets.earlierTexts().then(
-    texts => load.set({ status: 'ready', texts }),
+  Promise.all([assets.earlierTexts(), assets.words()]).then(
+    ([texts, words]) => load.set({ status: 'ready', texts, words }),
     error => {
       logError('Loading the earlier laws', error);
       load.set({ status: 'failed' });
@@ -51,38 +60,57 @@ function request(assets: Assets): void {
 export function useEarlierText(law: EarlierLaw, number: number): EarlierText {
   const assets = useAssets();
   const load = loadOf(assets);
-  const { status, texts } = useSyncExternalStore(load.subscribe, () =>
+  const { status, texts, words } = useSyncExternalStore(load.subscribe, () =>
     load.get(),
   );
   useEffect(() => request(assets), [assets]);
   return {
     status,
     text: texts?.[law.id]?.[number - 1],
+    words,
     retry: () => request(assets),
   };
 }
 
-export function usePredecessors(article: Article): EarlierArticle[] {
-  return predecessorsOf(useLibrary(), article);
+interface Origin {
+  predecessors: EarlierArticle[];
+  isNew: boolean;
 }
 
-interface ComparisonState extends Omit<EarlierText, 'text'> {
+export function useOrigin(article: Article): Origin {
+  const library = useLibrary();
+  return {
+    predecessors: predecessorsOf(library, article),
+    isNew: isNew(library, article),
+  };
+}
+
+export interface ComparisonState extends Pick<EarlierText, 'status' | 'retry'> {
   successors: Article[];
   comparison: Comparison | undefined;
+  /** Both versions as plain text, once there is an old wording. */
+  copy: string | undefined;
 }
 
 /** `firstId` is the successor that the user came from, which is listed first. */
 export function useComparison(
-  { law, number }: EarlierArticle,
+  earlier: EarlierArticle,
   firstId?: string,
 ): ComparisonState {
-  const { status, text, retry } = useEarlierText(law, number);
-  const all = successorsOf(useLibrary(), law, number);
+  const library = useLibrary();
+  const { law, number } = earlier;
+  const { status, text, words, retry } = useEarlierText(law, number);
+  const all = successorsOf(library, law, number);
   const successors = [
     ...all.filter(({ id }) => id === firstId),
     ...all.filter(({ id }) => id !== firstId),
   ];
   const todayTexts = successors.map(article => article.text);
-  const comparison = text ? compare(text, todayTexts) : undefined;
-  return { status, retry, successors, comparison };
+  return {
+    status,
+    retry,
+    successors,
+    comparison: text && words ? compare(text, todayTexts, words) : undefined,
+    copy: text && comparisonText(library, earlier, text, successors),
+  };
 }

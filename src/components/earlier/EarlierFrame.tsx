@@ -4,40 +4,54 @@ import { AppText } from '../AppText';
 import { themedStyles } from '../theme/Theme';
 import { GUTTER, RADIUS } from '../theme/tokens';
 
-interface EarlierFrameProps {
+interface EarlierHeadingProps {
   title: string;
   status: string;
   /** When it was replaced, and by what. */
   replacement: string;
+}
+
+/** Repealed text is shown only under this heading, so never without its status and date. */
+export function EarlierHeading({
+  title,
+  status,
+  replacement,
+}: EarlierHeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.heading}>
+        <AppText variant="rowTitle" headingLevel={2} style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.status}>
+          <AppText variant="caption">{status}</AppText>
+        </View>
+      </View>
+      <AppText variant="caption" tone="muted" style={styles.replacement}>
+        {replacement}
+      </AppText>
+    </>
+  );
+}
+
+interface EarlierFrameProps extends EarlierHeadingProps {
   /** The old wording. */
   children?: ReactNode;
   /** Rows below it, from edge to edge. */
   footer?: ReactNode;
 }
 
-/** Repealed text is shown only in this frame, so never without its status and date. */
 export function EarlierFrame({
-  title,
-  status,
-  replacement,
   children,
   footer,
+  ...heading
 }: EarlierFrameProps): ReactElement {
   const styles = useStyles();
   return (
     <View testID="earlier" style={styles.frame}>
       <View style={styles.body}>
-        <View style={styles.heading}>
-          <AppText variant="rowTitle" headingLevel={2} style={styles.title}>
-            {title}
-          </AppText>
-          <View style={styles.status}>
-            <AppText variant="caption">{status}</AppText>
-          </View>
-        </View>
-        <AppText variant="caption" tone="muted" style={styles.replacement}>
-          {replacement}
-        </AppText>
+        <EarlierHeading {...heading} />
         {children}
       </View>
       {footer}

@@ -35,6 +35,8 @@ export const CARD_INSET = 2 * (GUTTER + 1);
 export const RADIUS = 14;
 export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 720;
+/** The width at which old and new wording fit side by side, at the usual text size. */
+export const TWO_COLUMNS_FROM = 600;
 export const MOTION_MS = 180;
 
 /** Text in fixed bars grows only this much, or the bars would leave no room for the law. */

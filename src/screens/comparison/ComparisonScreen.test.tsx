@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import {
+  control,
   expectHeading,
   labels,
   launch,
@@ -9,7 +10,11 @@ import {
   type,
 } from '../../../testing/app';
 import { createTestEnvironment } from '../../../testing/environment';
-import { describeEarlierText, earlierTexts } from '../../../testing/statutes';
+import {
+  describeEarlierText,
+  earlierTexts,
+  library,
+} from '../../../testing/statutes';
 import type { EarlierTexts } from '../../utils/statute/earlierLaws';
 
 async function launchWith(
@@ -81,6 +86,48 @@ describeEarlierText('the comparison', () => {
     await press(/^对照新旧条文/);
     expect(page().getByText(/未附旧条文/)).toBeOnTheScreen();
     expectHeading('第六百八十六条');
+  });
+});
+
+describeEarlierText('around the comparison', () => {
+  test('it turns through the earlier law and stops at its first article', async () => {
+    await launchWith();
+    await search('担保法第2条');
+    await press(/^对照新旧条文/);
+    await press('下一条');
+    expectHeading('《担保法》第三条');
+    await press('上一条');
+    await press('上一条');
+    expectHeading('《担保法》第一条');
+    expect(control('上一条')).toBeDisabled();
+    await press('返回');
+    expect(screen.queryByTestId('comparison')).toBeNull();
+  });
+
+  test('a copy names both versions and holds each text whole', async () => {
+    const { platform } = await launch();
+    await compareFrom686();
+    await press('复制对照');
+    expect(platform.copied).toEqual([
+      [
+        '【已废止，2021年1月1日起由《民法典》取代】《中华人民共和国担保法》（1995年通过）第十九条',
+        earlierTexts['guarantee-1995']![18],
+        '',
+        '【现行】《中华人民共和国民法典》（2020年通过）第六百八十六条',
+        library.article('civil-code-686')!.text,
+        '',
+        '—— 新旧对应关系由模型整理，并非官方对照',
+        `—— 离线快照，获取于${library.law('civil-code')!.retrievedOn}，请以官方现行文本为准`,
+      ].join('\n'),
+    ]);
+  });
+
+  test('the Reader says that an article is new', async () => {
+    await launch();
+    await openArticle('公司法', 54);
+    expect(screen.getByText(/^新增：/)).toBeOnTheScreen();
+    await press('下一条');
+    expect(screen.queryByText(/^新增：/)).toBeNull();
   });
 });
 

@@ -1,96 +1,121 @@
+import { use } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ArticleText } from '../../components/article/ArticleText';
-import { EarlierFrame } from '../../components/earlier/EarlierFrame';
-import { Legend } from '../../components/earlier/Legend';
-import { BackHeader, SectionHeader } from '../../components/Headers';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/Button';
+import { BackHeader } from '../../components/Headers';
+import { IsShown } from '../../components/IsShown';
+import { useArrowKeys } from '../../components/platform/keyboard';
+import { PageBar } from '../../components/reader/PageBar';
+import { SwipePager } from '../../components/reader/SwipePager';
 import { useKeptPlace } from '../../components/reader/useKeptPlace';
-import { Spinner } from '../../components/Spinner';
-import { GUTTER } from '../../components/theme/tokens';
-import { useLibrary, useTextSize } from '../../store';
+import { useTheme } from '../../components/theme/Theme';
+import { GUTTER, TWO_COLUMNS_FROM } from '../../components/theme/tokens';
+import { useActions, useLibrary, useTextSize } from '../../store';
 import { useComparison } from '../../store/earlierLaws';
 import { earlierArticleOf } from '../../utils/statute/earlierLaws';
 import type { EarlierArticle } from '../../utils/statute/earlierLaws';
+import { articleIdOf } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
-import { ui } from '../../utils/wording/ui';
 import type { ScreenProps } from '../navigation/routes';
 import { useOpen } from '../navigation/useOpen';
 import { NotFoundScreen } from '../NotFoundScreen';
-import { Successor } from './Successor';
+import { TextSizeButton } from '../reader/TextSizeButton';
+import { SideBySide } from './SideBySide';
+import { Stacked } from './Stacked';
 import { useSuccessionWords } from './useSuccessionWords';
 
 export function ComparisonScreen({
+  navigation,
   route: { params },
 }: ScreenProps<'Comparison'>): ReactElement {
   const { earlierLaws } = useLibrary().meta;
   const earlier = earlierArticleOf(earlierLaws, params.earlierId);
   if (!earlier) return <NotFoundScreen />;
-  return <ComparisonPage earlier={earlier} firstId={params.articleId} />;
+  return (
+    <ComparisonPage
+      earlier={earlier}
+      firstId={params.articleId}
+      onMove={earlierId => navigation.replaceParams({ earlierId })}
+    />
+  );
 }
 
 interface ComparisonPageProps {
   earlier: EarlierArticle;
   firstId?: string;
+  onMove(earlierId: string): void;
 }
 
 function ComparisonPage({
   earlier,
   firstId,
+  onMove,
 }: ComparisonPageProps): ReactElement {
+  const { law, number } = earlier;
   const open = useOpen();
+  const { copyText, announce } = useActions();
+  const { columnWidth, fontScale, isShort } = useTheme();
   const textSize = useTextSize();
-  const { scrollProps } = useKeptPlace(textSize);
-  const words = useSuccessionWords(earlier.law);
-  const { status, retry, successors, comparison } = useComparison(
-    earlier,
-    firstId,
+  const { scrollProps, toTop } = useKeptPlace(textSize);
+  const words = useSuccessionWords(law);
+  const state = useComparison(earlier, firstId);
+  const { comparison, successors, copy } = state;
+
+  const turn = (step: -1 | 1): void => {
+    const next = number + step;
+    if (next < 1 || next > law.articleCount) return;
+    toTop();
+    onMove(articleIdOf(law.id, next));
+    announce(words.article(next));
+  };
+  useArrowKeys(use(IsShown), turn);
+  const pager = {
+    hasPrevious: number > 1,
+    hasNext: number < law.articleCount,
+    onTurn: turn,
+  };
+  const pageBar = (
+    <PageBar {...pager}>
+      {copy !== undefined && (
+        <Button
+          look="plain"
+          variant="barLabel"
+          title={earlierWords.copy}
+          onPress={() => copyText(copy)}
+        />
+      )}
+    </PageBar>
   );
-  const texts = comparison ? [comparison.earlier, ...comparison.today] : [];
+  const hasTwoColumns =
+    !isShort && columnWidth >= TWO_COLUMNS_FROM * fontScale * textSize;
   return (
     <>
-      <BackHeader title={earlierWords.title} onBack={open.back} />
-      <ScrollView testID="comparison" tabIndex={0} {...scrollProps}>
-        <EarlierFrame
-          title={words.article(earlier.number)}
-          status={words.status}
-          replacement={words.replacement}
-        >
-          {comparison ? (
-            <ArticleText {...comparison.earlier} textSize={textSize} />
-          ) : status === 'ready' ? (
-            <Notice message={earlierWords.notBundled} />
-          ) : status === 'failed' ? (
-            <Notice
-              message={earlierWords.failed}
-              action={{ title: ui.retry, onPress: retry }}
+      <BackHeader title={earlierWords.title} onBack={open.back}>
+        {isShort && pageBar}
+        <TextSizeButton />
+      </BackHeader>
+      <SwipePager {...pager}>
+        <ScrollView testID="comparison" tabIndex={0} {...scrollProps}>
+          {hasTwoColumns && comparison && successors.length > 0 ? (
+            <SideBySide
+              earlier={earlier}
+              successors={successors}
+              comparison={comparison}
             />
           ) : (
-            <Spinner label={earlierWords.loading} />
+            <Stacked earlier={earlier} {...state} />
           )}
-        </EarlierFrame>
-        <SectionHeader title={words.inForce}>
-          {texts.some(({ marks }) => marks.length > 0) && <Legend />}
-        </SectionHeader>
-        {successors.map((article, index) => (
-          <Successor
-            key={article.id}
-            article={article}
-            compared={comparison?.today[index]}
-          />
-        ))}
-        {successors.length === 0 && (
-          <AppText style={styles.remark}>{words.noCounterpart}</AppText>
-        )}
-        <AppText variant="caption" tone="muted" style={styles.remark}>
-          {earlierWords.caveat}
-        </AppText>
-      </ScrollView>
+          <AppText variant="caption" tone="muted" style={styles.caveat}>
+            {earlierWords.caveat}
+          </AppText>
+        </ScrollView>
+      </SwipePager>
+      {!isShort && pageBar}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  remark: { paddingHorizontal: GUTTER, paddingBottom: 24 },
+  caveat: { paddingHorizontal: GUTTER, paddingBottom: 24 },
 });

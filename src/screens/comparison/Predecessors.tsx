@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/reader/ChipGroup';
 import { useLibrary } from '../../store';
-import { usePredecessors } from '../../store/earlierLaws';
+import { useOrigin } from '../../store/earlierLaws';
 import { spoken } from '../../utils/format';
 import type { Article } from '../../utils/statute/entities';
 import { earlierWords, formerly } from '../../utils/wording/screens/earlier';
@@ -13,13 +15,20 @@ interface PredecessorsProps {
   onCompare(pair: StackParams['Comparison']): void;
 }
 
-/** Under an article: the earlier articles that it came from. */
+/** Under an article: the earlier articles that it came from, or that it is new. */
 export function Predecessors({
   article,
   onCompare,
 }: PredecessorsProps): ReactElement {
   const today = useLibrary().lawOf(article);
-  const predecessors = usePredecessors(article);
+  const { predecessors, isNew } = useOrigin(article);
+  if (isNew) {
+    return (
+      <AppText variant="caption" tone="muted" style={styles.note}>
+        {earlierWords.isNew(today)}
+      </AppText>
+    );
+  }
   return (
     <ChipGroup title={earlierWords.predecessors}>
       {predecessors.map((earlier, index) => {
@@ -39,3 +48,5 @@ export function Predecessors({
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingTop: 20 } });

@@ -4,7 +4,5 @@ import { successionWords } from '../../utils/wording/screens/earlier';
 import type { SuccessionWords } from '../../utils/wording/screens/earlier';
 
 export function useSuccessionWords(law: EarlierLaw): SuccessionWords {
-  const today = useLibrary().law(law.replacedBy);
-  if (!today) throw new Error(`The library lacks the law ${law.replacedBy}`);
-  return successionWords(law, today);
+  return successionWords(law, useLibrary().lawOf({ lawId: law.replacedBy }));
 }

@@ -1,4 +1,6 @@
 import { diffArrays } from 'diff';
+import type { Lexicon } from '../../utils/lexicon';
+import { splitWords } from './words';
 
 /** Words that were replaced, then words that were kept. Any of the three may be empty. */
 export interface Edit {
@@ -7,29 +9,48 @@ export interface Edit {
   kept: string;
 }
 
-/** A number changes as a whole: 二十 to 三十, not 二 to 三. */
-const TOKEN = /[\d零一二三四五六七八九十百千万]+|./gu;
+/** Up to this many characters that two rewordings share are chance, and would cut them to pieces. */
+const MOST_BY_CHANCE = 4;
 
-export function editsBetween(before: string, after: string): Edit[] {
-  const changes = diffArrays<string>(
-    before.match(TOKEN) ?? [],
-    after.match(TOKEN) ?? [],
+const sizeOf = ({ removed, added }: Edit): number =>
+  Math.max(removed.length, added.length);
+
+export function editsBetween(
+  before: string,
+  after: string,
+  words: Lexicon,
+): Edit[] {
+  const changes = diffArrays(
+    splitWords(before, words),
+    splitWords(after, words),
   );
   let edit: Edit = { removed: '', added: '', kept: '' };
   const edits = [edit];
-  changes.forEach(({ value, added, removed }, index) => {
-    const words = value.join('');
-    // A lone character that two rewordings share is chance, and would cut them to pieces.
-    const isChance =
-      words.length === 1 && index > 0 && index < changes.length - 1;
-    if (added || removed || isChance) {
-      if (!added) edit.removed += words;
-      if (!removed) edit.added += words;
-    } else {
-      edit.kept = words;
-      edit = { removed: '', added: '', kept: '' };
-      edits.push(edit);
-    }
-  });
+  for (const { value, added, removed } of changes) {
+    if (edit.kept) edits.push((edit = { removed: '', added: '', kept: '' }));
+    edit[added ? 'added' : removed ? 'removed' : 'kept'] = value.join('');
+  }
   return edits;
+}
+
+/** Joins changes that only a word or two part, unless those are longer than the changes. */
+export function asPhrases(edits: Edit[]): Edit[] {
+  const phrases: Edit[] = [];
+  for (let edit of edits) {
+    let last = phrases[phrases.length - 1];
+    while (
+      last &&
+      last.kept.length <= Math.min(sizeOf(last), sizeOf(edit), MOST_BY_CHANCE)
+    ) {
+      edit = {
+        removed: last.removed + last.kept + edit.removed,
+        added: last.added + last.kept + edit.added,
+        kept: edit.kept,
+      };
+      phrases.pop();
+      last = phrases[phrases.length - 1];
+    }
+    phrases.push(edit);
+  }
+  return phrases;
 }

@@ -1,2 +1,3 @@
 export { compare } from './comparison';
-export { predecessorsOf, successorsOf } from './succession';
+export { comparisonText } from './comparisonText';
+export { isNew, predecessorsOf, successorsOf } from './succession';

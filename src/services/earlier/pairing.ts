@@ -5,6 +5,8 @@ import type { Span } from '../../utils/statute/entities';
 
 /** A sentence of the earlier text. */
 export interface PairedSentence extends Span {
+  /** Which line of the earlier text holds it. */
+  line: number;
   /** Which of today's paragraphs it is compared with, if any. */
   paragraph: number | undefined;
 }
@@ -28,7 +30,10 @@ export function pairSentences(
   paragraphs: string[],
 ): PairedSentence[] {
   const candidates = paragraphs.map(text => new Set(pairsOf(text)));
-  return splitParts(earlierText).flatMap(part => {
+  // A paragraph that stands in the earlier text as it is has taken in nothing else.
+  const isClosedTo = (sentence: string, paragraph = ''): boolean =>
+    earlierText.includes(paragraph) && !paragraph.includes(sentence);
+  return splitParts(earlierText).flatMap((part, line) => {
     let end = part.start + part.marker.length;
     const body = earlierText.slice(end, part.end);
     const bodyPairs = pairsOf(body);
@@ -41,7 +46,9 @@ export function pairSentences(
       const pairs = pairsOf(sentence);
       const scores = candidates.map((candidate, index) => {
         const found = countIn(candidate, pairs) / pairs.length;
-        return found >= LEAST_FOUND ? found + (likeness[index] ?? 0) : 0;
+        return found >= LEAST_FOUND && !isClosedTo(sentence, paragraphs[index])
+          ? found + (likeness[index] ?? 0)
+          : 0;
       });
       const best = Math.max(...scores);
       return best > 0 ? scores.indexOf(best) : undefined;
@@ -51,7 +58,7 @@ export function pairSentences(
     return sentences.map((sentence, index) => {
       paragraph = homes[index] ?? paragraph;
       end += sentence.length;
-      return { start: end - sentence.length, end, paragraph };
+      return { start: end - sentence.length, end, line, paragraph };
     });
   });
 }

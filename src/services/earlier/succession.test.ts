@@ -1,6 +1,6 @@
 import { describeRealText, library } from '../../../testing/statutes';
 import { earlierArticleOf } from '../../utils/statute/earlierLaws';
-import { predecessorsOf, successorsOf } from './succession';
+import { isNew, predecessorsOf, successorsOf } from './succession';
 
 const { earlierLaws } = library.meta;
 
@@ -43,12 +43,26 @@ describeRealText('the table', () => {
     ['a rule inside a longer article', 'company-2018-35', [53]],
     ['a twin of the merger rule', 'company-2018-177', [224]],
     ["a twin of the next chapter's", 'contract-1999-423', [960]],
+    ['a rule that lives on', 'civil-principles-2009-108', [579, 577]],
+    ['a rule that lives on', 'civil-principles-2009-90', [667, 675]],
+    ['a rule that lives on', 'contract-1999-198', [387]],
     ['a dropped rule', 'company-2018-58', []],
   ])('follows %s: %s', (_, id, numbers) => {
     const { law, number } = earlierArticleOf(earlierLaws, id)!;
     expect(successorsOf(library, law, number)).toEqual(
       numbers.map(today => library.articleByNumber(law.replacedBy, today)),
     );
+  });
+
+  test.each([
+    ['company-54', true],
+    ['civil-code-1077', true],
+    // It repeats 民法总则 111, which also became 111.
+    ['civil-code-1034', false],
+    ['civil-code-1260', false],
+    ['labor-contract-4', false],
+  ])('%s is new: %s', (id, expected) => {
+    expect(isNew(library, library.article(id)!)).toBe(expected);
   });
 
   test('names the principal predecessor first, and none for a new rule', () => {

@@ -35,3 +35,12 @@ export function predecessorsOf(
   }
   return [...principal, ...others];
 }
+
+/** Its law replaced others, and none of them had its rule. The article that repeals them is no rule. */
+export function isNew(library: Library, article: Article): boolean {
+  return (
+    library.meta.earlierLaws.some(law => law.replacedBy === article.lawId) &&
+    article.number !== library.lawOf(article).repealingArticleNo &&
+    predecessorsOf(library, article).length === 0
+  );
+}

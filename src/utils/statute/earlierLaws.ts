@@ -37,6 +37,14 @@ export interface EarlierCitation {
 export interface ComparedText extends MarkedText {
   /** It differs too much for marks to help, and has none. */
   isRewritten: boolean;
+  /** The same beside the earlier text, which the rows of all articles hold once, in its own order. */
+  rows: ComparisonRow[];
+}
+
+/** Paragraphs that stand beside each other. Each side holds its own words only, and may be empty. */
+export interface ComparisonRow {
+  earlier: MarkedText;
+  today: MarkedText;
 }
 
 export interface Comparison {

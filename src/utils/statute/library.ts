@@ -47,7 +47,7 @@ export class Library {
     return this.article(articleIdOf(lawId, number));
   }
 
-  lawOf({ lawId }: Article | TocNode): Law {
+  lawOf({ lawId }: { lawId: string }): Law {
     const law = this.law(lawId);
     if (!law) throw new Error(`The library lacks the law ${lawId}`);
     return law;

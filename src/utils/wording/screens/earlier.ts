@@ -8,6 +8,12 @@ export const earlierWords = {
   compare: '对照新旧条文',
   read: '查看旧条文',
   predecessors: '本条的前身',
+  isNew: (today: Law): string =>
+    `新增：现行${today.shortTitle}所取代的法律中没有对应的条文。`,
+  copy: '复制对照',
+  copiedCaveat: '—— 新旧对应关系由模型整理，并非官方对照',
+  former: '旧条文',
+  current: '现行',
   loading: '正在载入旧条文',
   failed: '旧条文载入失败，暂时只能显示现行条文。',
   notBundled: '本版本未附旧条文的文字，原文请查阅国家法律法规数据库。',
@@ -25,6 +31,7 @@ export interface SuccessionWords {
   replacement: string;
   ifEarlier: string;
   inForce: string;
+  inForceVersion: string;
   noCounterpart: string;
   article(number: number): string;
   neverHad(number: number): string;
@@ -49,6 +56,7 @@ export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
     replacement: `${date}起由${todayName}取代`,
     ifEarlier: `如果引自${date}以前的材料`,
     inForce: `现行${today.shortTitle}`,
+    inForceVersion: `现行${today.shortTitle}（${today.versionLabel}）`,
     noCounterpart: `${todayName}中没有对应的条文。这条规定可能已被删去，或改由其他法律规定。`,
     article: number => `${name}第${toChineseNumeral(number)}条`,
     neverHad: number => `${name}共${law.articleCount}条，没有第${number}条。`,

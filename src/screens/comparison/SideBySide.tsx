@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ArticleText } from '../../components/article/ArticleText';
+import { Columns } from '../../components/earlier/Columns';
+import { EarlierHeading } from '../../components/earlier/EarlierFrame';
+import { Legend } from '../../components/earlier/Legend';
+import { GUTTER } from '../../components/theme/tokens';
+import { useTextSize } from '../../store';
+import type {
+  Comparison,
+  EarlierArticle,
+} from '../../utils/statute/earlierLaws';
+import type { Article } from '../../utils/statute/entities';
+import type { MarkedText } from '../../utils/statute/marks';
+import { SuccessorHeading } from './SuccessorHeading';
+import { useSuccessionWords } from './useSuccessionWords';
+
+interface SideBySideProps {
+  earlier: EarlierArticle;
+  successors: Article[];
+  comparison: Comparison;
+}
+
+/** The old wording beside today's, paragraph against paragraph. */
+export function SideBySide({
+  earlier: { law, number },
+  successors,
+  comparison: { today },
+}: SideBySideProps): ReactElement {
+  const textSize = useTextSize();
+  const words = useSuccessionWords(law);
+  const hasMarks = today.some(({ rows }) =>
+    rows.some(row => row.earlier.marks.length + row.today.marks.length > 0),
+  );
+  const textOf = (
+    side: MarkedText,
+    selectable: boolean,
+  ): ReactElement | null =>
+    side.text ? (
+      <ArticleText {...side} textSize={textSize} selectable={selectable} />
+    ) : null;
+  const heading = (
+    <EarlierHeading
+      title={words.article(number)}
+      status={words.status}
+      replacement={words.replacement}
+    />
+  );
+  return (
+    <>
+      {successors.map((article, index) => (
+        <View key={article.id} testID="successor">
+          <Columns
+            isRuled={index > 0}
+            earlier={index === 0 ? heading : null}
+            today={
+              <>
+                <AppText variant="caption" tone="muted">
+                  {words.inForceVersion}
+                </AppText>
+                <SuccessorHeading article={article} compared={today[index]} />
+              </>
+            }
+          />
+          {today[index]?.rows.map((row, at) => (
+            <Columns
+              key={at}
+              isRuled={at > 0}
+              // A selection runs across both columns, and must hold today's law alone.
+              earlier={textOf(row.earlier, false)}
+              today={textOf(row.today, true)}
+            />
+          ))}
+        </View>
+      ))}
+      <View style={styles.legend}>{hasMarks && <Legend />}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { paddingVertical: GUTTER / 2 },
+});
