@@ -1,3 +1,4 @@
+import { normalize } from '../../src/utils/normalize';
 import type { EarlierTexts } from '../../src/utils/statute/earlierLaws';
 import { buildStatutes } from './buildStatutes';
 import type { LibrarySource } from './chooseSource';
@@ -18,11 +19,17 @@ export function buildDataAssets(
       readLaw(earlier).texts,
     ]),
   );
+  const earlierWording = Object.fromEntries(
+    statutes.meta.earlierLaws
+      .filter(({ title }) => statutes.laws.some(law => law.title === title))
+      .map(({ id }) => [id, earlierTexts[id]?.map(normalize)]),
+  );
+  const index = { ...buildSearchIndex(statutes, contentDir), earlierWording };
   return {
     'statutes.json': JSON.stringify(statutes),
     'earlier-texts.json': JSON.stringify(earlierTexts),
     'words.json': JSON.stringify(buildWordList(statutes, earlierTexts)),
     'version.json': JSON.stringify({ contentVersion }),
-    'search-index.json': JSON.stringify(buildSearchIndex(statutes, contentDir)),
+    'search-index.json': JSON.stringify(index),
   };
 }

@@ -1,6 +1,7 @@
 import type { GoverningData } from './governingData';
 import type { Lexicon } from './lexicon';
 import type { SpellingData } from './spellingData';
+import type { EarlierTexts } from './statute/earlierLaws';
 
 /** What text matching and ranking read. */
 export interface ArticleIndexData {
@@ -23,4 +24,6 @@ export interface ArticleIndexData {
 export interface SearchIndexData extends ArticleIndexData {
   governing: GoverningData;
   spelling: SpellingData;
+  /** The normalized articles of each earlier law that has the name of today's, by which quotations are dated. */
+  earlierWording?: EarlierTexts;
 }

@@ -1,3 +1,4 @@
+import type { DocumentReading } from './documentTypes';
 import type { EarlierCitation } from './statute/earlierLaws';
 import type { Article, ArticleTarget, Law, TocNode } from './statute/entities';
 
@@ -7,6 +8,8 @@ export interface SearchRequest {
   query: string;
   lawId: string | null;
   order: ArticleOrder;
+  /** The date as of which to read a document, in place of its own. */
+  asOf?: string;
 }
 
 export interface SearchNotice {
@@ -58,11 +61,13 @@ export interface SearchResult {
   /** The cited headings to which the query's other words were confined. */
   within: TocNode[];
   /**
-   * Direct hits and text matches per law id, whatever the filter. Zero means that the
+   * Cited articles and text matches per law id, whatever the filter. Zero means that the
    * law's filter shows no row at all; a law with rows of other kinds only has no entry.
    */
   countByLaw: ReadonlyMap<string, number>;
   notices: SearchNotice[];
+  /** For a pasted document, `direct` and `earlier` as one list. It is searched for nothing else. */
+  document?: DocumentReading;
   /** Nothing was searched, and the notice says why. */
   isRefused: boolean;
 }

@@ -144,9 +144,17 @@ describeEarlierText('the card', () => {
     await launchWith();
     await search('合同法第500条');
     expect(
-      screen.getByText('《合同法》共428条，没有第500条。'),
+      screen.getByText('《合同法》（1999年通过）共428条，没有第500条'),
     ).toBeOnTheScreen();
     expect(labels(/^(对照新|查看)旧条文/)).toEqual([]);
+  });
+
+  test('of a 2005 number says whose wording it shows', async () => {
+    await launchWith();
+    await search('2005年公司法第72条');
+    expectHeading('《公司法》（2005年修订）第七十二条');
+    expect(screen.getByText(/2018年修正文本的第71条/)).toBeOnTheScreen();
+    expect(labels(/^第八十四条/)).toHaveLength(1);
   });
 
   test('says when a Company Law number meant another article', async () => {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EarlierFrame } from '../../components/earlier/EarlierFrame';
 import { SectionHeader } from '../../components/Headers';
-import { Notice } from '../../components/Notice';
 import { ArticleRow } from '../../components/rows/ArticleRow';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../components/theme/Theme';
@@ -25,22 +23,14 @@ interface EarlierCardProps {
 
 /** A search result: a cited article of an earlier law, and where its rule is today. */
 export function EarlierCard({
-  hit: { law, number, isAssumed, successors },
+  hit: { law, number, citedAs, isAssumed, successors },
   onOpen,
   onCompare,
 }: EarlierCardProps): ReactElement {
   const styles = useStyles();
   const words = useSuccessionWords(law);
   const { text } = useEarlierText(law, number);
-  if (number < 1 || number > law.articleCount) {
-    return (
-      <View style={styles.notice}>
-        <Notice message={words.neverHad(number)} />
-      </View>
-    );
-  }
-
-  const title = words.article(number);
+  const title = words.article(citedAs?.number ?? number, citedAs?.versionLabel);
   const isDropped = successors.length === 0;
   const action = isDropped ? earlierWords.read : earlierWords.compare;
   const footer = (
@@ -79,6 +69,11 @@ export function EarlierCard({
         replacement={words.replacement}
         footer={footer}
       >
+        {citedAs && (
+          <AppText variant="small" tone="muted">
+            {earlierWords.shownAs({ law, number })}
+          </AppText>
+        )}
         {text !== undefined && (
           <AppText variant="rowSnippet" tone="muted">
             {excerpt(text)}
@@ -90,7 +85,6 @@ export function EarlierCard({
 }
 
 const useStyles = themedStyles(colors => ({
-  notice: { paddingHorizontal: GUTTER },
   row: {
     paddingHorizontal: GUTTER,
     paddingVertical: 12,

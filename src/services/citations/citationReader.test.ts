@@ -3,6 +3,7 @@ import { read, reader } from '../../../testing/citations';
 import { describeRealText, library } from '../../../testing/statutes';
 import { splitParts } from '../../utils/statute/articleParts';
 import { toChineseNumeral } from '../../utils/numerals';
+import { jump as jumpIn } from './jump';
 
 const ids = hits => hits.map(hit => hit.articleId);
 const messages = (query, filter = null) =>
@@ -26,7 +27,7 @@ describe('any library', () => {
       const hit = { articleId: article.id, parts: [] };
       expect(read(`《${title}》${article.label}`).direct).toEqual([hit]);
       expect(read(`${shortTitle}${article.number}`).direct).toEqual([hit]);
-      expect(reader.jump(toChineseNumeral(article.number), id)).toEqual({
+      expect(jumpIn(library, toChineseNumeral(article.number), id)).toEqual({
         target: hit,
       });
     }
@@ -76,7 +77,7 @@ describe('any library', () => {
         );
       expect(direct.every(isSound)).toBe(true);
       expect(new Set(ids(direct)).size).toBe(direct.length);
-      const jump = reader.jump(text, library.laws[0].id);
+      const jump = jumpIn(library, text, library.laws[0].id);
       expect(
         jump.error ?? library.article(jump.target.articleId).lawId,
       ).toBeTruthy();
@@ -320,7 +321,7 @@ describeRealText('pasted text and names', () => {
 });
 
 describeRealText('jump', () => {
-  const jump = text => reader.jump(text, 'civil-code');
+  const jump = text => jumpIn(library, text, 'civil-code');
 
   test.each([
     '1077',

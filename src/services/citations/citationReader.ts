@@ -1,41 +1,52 @@
-import type { EarlierCitation } from '../../utils/statute/earlierLaws';
+import type { DocumentReading } from '../../utils/documentTypes';
+import type * as search from '../../utils/searchTypes';
+import type { EarlierTexts } from '../../utils/statute/earlierLaws';
 import type { Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { foldQuery } from '../../utils/foldQuery';
-import { Page } from './page';
-import type { DirectHit, Jump, SearchNotice } from '../../utils/searchTypes';
-import { citationWording as wording } from '../../utils/wording/citations';
-import { Answer } from './answer';
-import { Attribution, type Citation } from './attribution';
-import { dated } from './dating';
+import { attribute } from './attribution';
+import { dated, type Dated } from './dating';
+import { documentOf, isDocument } from './document';
+import { findDate } from './documentDate';
+import { find } from './find';
+import { directHit, earlierHit, lawIdOf } from './hits';
 import { LawNames } from './lawNames';
-import { heldLaw } from './source';
+import { noticesOn, unheldNotice } from './notices';
+import type { Page } from './page';
+import { resolve, type Place } from './resolve';
+import type { Shelf } from './shelf';
+import { ourLaw } from './source';
 import { onlyCites } from './vocabulary';
-import type { FindText } from './wording';
 
 export interface CitationReading {
   /** It cites some article or heading, ours or not. */
   isCitation: boolean;
   /** Each article once, in order of first mention. */
-  direct: DirectHit[];
+  direct: search.DirectHit[];
   /** The hits that the filter hides. */
-  hidden: DirectHit[];
+  hidden: search.DirectHit[];
   /** The cited headings, whatever the filter. */
   contents: TocNode[];
   /** Our laws that it names. */
   namedLaws: Law[];
-  /** The cited numbers of earlier laws, each once and in order, whatever the filter. */
-  earlier: EarlierCitation[];
+  /** The cited articles of earlier laws, each once and in order, whatever the filter. */
+  earlier: search.EarlierHit[];
   /** The words outside any citation, but for those that only cite or ask. */
   rest: string;
-  notices: SearchNotice[];
+  notices: search.SearchNotice[];
+  /** Where the text is a pasted document, which is searched for nothing else. */
+  document?: DocumentReading;
+}
+
+interface Options extends Pick<search.SearchRequest, 'lawId' | 'asOf'> {
+  /** Too long for a question. */
+  isLong?: boolean;
 }
 
 /** 劳动法 996 and 消法315 are questions more than citations: they earn their notice, but stay open to a search by meaning. */
-function isIncidental(page: Page, citation: Citation): boolean {
-  const { source, form, start, articles } = citation;
-  if (form !== 'loose' || source.kind === 'any') return false;
-  const law = heldLaw(source);
+function isIncidental(page: Page, citation: Dated): boolean {
+  const { source, edition, form, start, articles } = citation;
+  if (form !== 'loose' || source.kind === 'any') return form === 'name';
+  const law = edition.today;
   if (!law) return !source.earlier && page.hasGap(start);
   return articles.every(({ first }) => first > law.articleCount);
 }
@@ -45,93 +56,64 @@ function wordsOutside(page: Page, spans: Span[]): string {
   return words.map(it => it.replace(/^[的之]规定,?|^规定[,:]/, '')).join(' ');
 }
 
-const readers = new WeakMap<Library, CitationReader>();
-
 /** Reads citations as people type them and as documents write them. */
 export class CitationReader {
-  private readonly names: LawNames;
-  private readonly highest: number;
+  private readonly shelf: Shelf;
 
-  constructor(private readonly library: Library) {
-    this.names = new LawNames(library);
-    this.highest = Math.max(...library.laws.map(law => law.articleCount));
-  }
-
-  /** The library's one reader, since compiling its names takes longer than most searches. */
-  static of(library: Library): CitationReader {
-    const reader = readers.get(library) ?? new CitationReader(library);
-    readers.set(library, reader);
-    return reader;
+  constructor(library: Library, earlierWording: EarlierTexts = {}) {
+    this.shelf = { library, names: LawNames.of(library), earlierWording };
   }
 
   /** The law of which a normalized, simplified term is wholly a name or alias. */
   lawNamed(term: string): Law | undefined {
-    const source = this.names.get(term);
-    return source && !source.part ? heldLaw(source) : undefined;
+    const source = this.shelf.names.get(term);
+    return source && !source.part ? ourLaw(source) : undefined;
   }
 
-  /** Reads a text from `foldQuery`. With `find`, it also finds an article that is quoted under another's number. */
-  read(text: string, lawId: string | null, find?: FindText): CitationReading {
-    const { laws } = this.library;
-    const page = new Page(text, this.highest);
-    const { mentions, citations: written } = new Attribution(page, this.names);
-    const citations = dated(written, this.library);
-    const answer = new Answer(this.library, page, id => id === (lawId ?? id));
-    for (const citation of citations) {
-      answer.add(citation);
-      if (find) answer.addQuoted(citation, find);
-    }
-    const bareNames = citations.length === 0 ? mentions.all : [];
-    // Without a number, only a law's name earns a notice: 《三体》 does not.
-    for (const { source } of bareNames) {
-      const { kind, name = '', part } = source;
-      const isLaw = kind === 'law' || /法|条例|解释|纪要/.test(name);
-      if (isLaw && !heldLaw(source)) answer.addUnheld(source);
-      else if (part) answer.contents.add(part);
-    }
-    const direct = answer.hits(true);
-    const earlier = [...answer.earlier.values()];
-    const named = [...citations, ...bareNames].map(it => heldLaw(it.source));
-    const namedLaws = laws.filter(law => named.includes(law));
-    const isWanted = (law: Law): boolean =>
-      named.includes(law) || earlier.some(it => it.law.replacedBy === law.id);
-    const hidden = laws.filter(law => !answer.shows(law.id) && isWanted(law));
-    if (hidden[0])
-      answer.tell(wording.hiddenByFilter(hidden), { kind: 'clearFilter' });
-    const meant = citations.filter(citation => !isIncidental(page, citation));
-    const hasRest = meant.length + answer.contents.size > 0;
-    return {
+  /** Reads a text from `foldQuery`. */
+  read(text: string, { lawId, asOf, isLong }: Options): CitationReading {
+    const { shelf } = this;
+    const { library } = shelf;
+    const found = find(text, shelf);
+    const { page, mentions } = found;
+    const date = findDate(page, mentions);
+    const on = asOf ?? date?.on ?? '';
+    const citations = dated(attribute(found, shelf), on, page, shelf);
+    const resolved = resolve(citations, page, library);
+
+    const { places, headings } = resolved;
+    const shows = (id: string): boolean => id === (lawId ?? id);
+    const isShown = (place: Place): boolean => shows(lawIdOf(place));
+    const hitsAt = (some: Place[]): search.DirectHit[] =>
+      some.flatMap(place => directHit(place, library) ?? []);
+    const direct = hitsAt(places.filter(isShown));
+    const notices = noticesOn(resolved, direct, shows, library);
+    const meant = citations.filter(it => !isIncidental(page, it));
+    const reading = {
       isCitation: meant.length > 0,
       direct,
-      hidden: answer.hits(false),
-      contents: [...answer.contents],
-      namedLaws,
-      earlier,
-      rest: hasRest ? wordsOutside(page, [...mentions.all, ...meant]) : text,
-      notices: answer.notices(direct),
+      hidden: hitsAt(places.filter(place => !isShown(place))),
+      contents: [...new Set(headings.flatMap(it => it.nodes))],
+      namedLaws: library.laws.filter(law =>
+        citations.some(it => it.edition.today === law),
+      ),
+      earlier: places.flatMap(place => earlierHit(place, library) ?? []),
     };
-  }
-
-  /** The one article of this law that the Contents screen's field asks for. */
-  jump(typed: string, lawId: string): Jump {
-    const { library } = this;
-    const law = library.law(lawId);
-    const text = foldQuery(typed, library.meta.variants);
-    const page = new Page(text, this.highest);
-    if (page.text === '') return { error: wording.jump.empty };
-    if (!law) return { error: wording.noSuchArticle };
-    const { citations } = new Attribution(page, this.names, true);
-    const cited = citations.flatMap(({ articles }) => articles);
-    if (cited.length === 0) return { error: wording.jump.noNumber };
-    const isHere = ({ source }: Citation): boolean =>
-      source.kind === 'any' || heldLaw(source) === law;
-    if (!citations.every(isHere)) return { error: wording.jump.otherLaw(law) };
-    const numbers = new Set(cited.flatMap(({ first, last }) => [first, last]));
-    if (numbers.size > 1) return { error: wording.jump.several };
-    const answer = new Answer(library, page, () => true);
-    const source = { kind: 'law', law } as const;
-    citations.forEach(citation => answer.add({ ...citation, source }));
-    const [target] = answer.hits(true);
-    return target ? { target } : { error: wording.noSuchArticle };
+    if (isLong || isDocument(resolved, date)) {
+      const shown = { ...resolved, places: places.filter(isShown) };
+      const document = documentOf(shown, date, library);
+      return {
+        ...reading,
+        rest: '',
+        notices: [...notices, ...unheldNotice(resolved)],
+        document,
+      };
+    }
+    const spans = [...meant, ...headings];
+    return {
+      ...reading,
+      rest: spans[0] ? wordsOutside(page, [...mentions, ...spans]) : text,
+      notices: [...notices, ...unheldNotice(resolved)],
+    };
   }
 }

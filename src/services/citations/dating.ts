@@ -1,69 +1,101 @@
-// Settles which text of a law is meant, where what is cited says more than the name's date.
-import type { Library } from '../../utils/statute/library';
-import { successorsOf } from '../earlier';
+// The third step: which edition of its law each citation means.
 import type { Citation } from './attribution';
+import { editionMeant, editionsOf, type Edition } from './editions';
 import { lastOf } from './grammar';
-import { amendedSince, earlierLaw, heldLaw, numberedSince } from './source';
-import { likeness } from './wording';
+import { wordingOf, type Shelf } from './shelf';
+import type { Page } from './page';
+import { shareIn } from './quotation';
+import type { Source } from './source';
 
-/** An article was often reworded, so half the words will do. */
+export interface Dated extends Citation {
+  edition: Edition;
+  /** Nothing says whether today's edition is meant or the one before it. */
+  isAssumed: boolean;
+}
+
+/** Courts retell as often as they quote, so half the words will do. */
 const ENOUGH = 0.5;
-/** How many more characters a successor must hold. Fewer are a stock phrase: 有限责任公司的股东. */
-const MARGIN = 12;
+/** Fewer characters are a stock phrase: 有限责任公司的股东. */
+const FEWEST_QUOTED = 12;
+/** Between an article's old number and its new one, or the reverse. */
+const RENUMBERED =
+  /^(?:\([^()]*|,?(?:现|即|对应|相当于|.{0,3}[改变]为)[^,;。]*)$/;
 
 const numberOf = ({ articles }: Citation): number =>
   lastOf(articles)?.last ?? 0;
 
-/** Which text an undated citation quotes. The earlier wording is known by the articles that carry it today. */
-function textQuoted(
+/** The edition whose wording follows the number. To outrank `usual`, it must hold most of what that one lacks. */
+function editionQuoted(
   citation: Citation,
-  library: Library,
-): 'earlier' | 'today' | undefined {
+  usual: Edition,
+  shelf: Shelf,
+): Edition | undefined {
   const { source, quotation } = citation;
-  if (!source.earlier) return undefined;
-  const number = numberOf(citation);
-  const namesake = library.articleByNumber(source.earlier.replacedBy, number);
-  const today = namesake ? likeness(quotation, namesake) : 0;
-  const needed = Math.max(ENOUGH, today + MARGIN / quotation.length);
-  const isEarlier = successorsOf(library, source.earlier, number).some(
-    it => likeness(quotation, it) >= needed,
+  const { year, age } = source.version ?? {};
+  const isStated = year || age === 'new' || age === 'current';
+  if (isStated || !source.earlier || !(usual.today ?? usual.earlier)) return;
+  const rivals = editionsOf(source).filter(it => !(age && it.today));
+  const editions = [usual, ...rivals];
+  const shares = editions.map(it =>
+    shareIn(wordingOf(shelf, it, numberOf(citation)), quotation),
   );
-  if (isEarlier) return 'earlier';
-  return today >= ENOUGH ? 'today' : undefined;
+  const [own = 0] = shares;
+  const best = Math.max(...shares);
+  if (best < ENOUGH || best * quotation.length < FEWEST_QUOTED) return;
+  return best > (own + 1) / 2 ? editions[shares.indexOf(best)] : usual;
 }
 
-/** The earlier wording dates its number throughout the text, and the other numbers under the same name. */
-function ofEarlierText(citations: Citation[], library: Library): Set<Citation> {
-  const undated = citations
-    .filter(({ source }) => heldLaw(source) && earlierLaw(source))
-    .filter(it => textQuoted(it, library) !== 'today');
-  const numbers = new Set(
-    undated.filter(it => textQuoted(it, library) === 'earlier').map(numberOf),
-  );
-  const sources = new Set(
-    undated
-      .filter(({ articles }) => articles.some(({ last }) => numbers.has(last)))
-      .map(({ source }) => source),
-  );
-  return new Set(undated.filter(({ source }) => sources.has(source)));
+/** In 公司法第71条（现第84条）, and in 第84条（原第71条）, the aside dates the name before it. */
+function editionRenumbered(
+  { source, end }: Citation,
+  aside: Citation | undefined,
+  page: Page,
+  date: string,
+): Edition | undefined {
+  const { version, name } = aside?.source ?? {};
+  if (!aside || !version || source.version || name !== source.name) return;
+  if (!RENUMBERED.test(page.before(aside.start, end))) return;
+  const other = editionMeant(aside.source, date);
+  const editions = editionsOf(source);
+  return other.today || version.age === 'new' || version.age === 'current'
+    ? editions[editions.indexOf(other) + 1]
+    : editionMeant({ ...source, version: { age: 'new' } }, date);
 }
 
-/** It is dated before our text, but no amendment has moved or changed what it cites. */
-function isUnchanged({ source, articles }: Citation): boolean {
-  const { law, isRepealed, version } = source;
-  if (!law || isRepealed || !version?.year || version.isFormer) return false;
-  const isAmended = amendedSince(law, version.year).some(number =>
-    articles.some(({ first, last }) => first <= number && number <= last),
-  );
-  return version.year >= numberedSince(law) && !isAmended;
-}
+/** `date` is the document's, or '' if it has none. What a citation shows of itself also dates its like. */
+export function dated(
+  citations: Citation[],
+  date: string,
+  page: Page,
+  shelf: Shelf,
+): Dated[] {
+  const byNumber = new Map<string, Edition>();
+  const byName = new Map<Source, Edition>();
+  const keysOf = ({ source, articles }: Citation): string[] =>
+    articles.map(({ last }) => `${source.name}${last}`);
 
-export function dated(citations: Citation[], library: Library): Citation[] {
-  const earlier = ofEarlierText(citations, library);
-  return citations.map(citation => {
-    const isFormer = earlier.has(citation);
-    if (!isFormer && !isUnchanged(citation)) return citation;
-    const source = { ...citation.source, version: { isFormer } };
-    return { ...citation, source };
+  const own = citations.map((citation, at) => {
+    const { source } = citation;
+    const usual = editionMeant(source, date);
+    const shown =
+      editionRenumbered(citation, citations[at + 1], page, date) ??
+      editionQuoted(citation, usual, shelf);
+    const told = shown ?? (source.version?.year ? usual : undefined);
+    if (told?.earlier) {
+      keysOf(citation).forEach(key => byNumber.set(key, told));
+      byName.set(source, told);
+    }
+    return { citation, usual, shown };
+  });
+
+  return own.map(({ citation, usual, shown }) => {
+    const { source } = citation;
+    const alike = keysOf(citation).flatMap(key => byNumber.get(key) ?? []);
+    const told =
+      shown ?? (source.version ? usual : (byName.get(source) ?? alike[0]));
+    // A year alone may fall on either side of the change.
+    const since = usual.today?.effectiveOn;
+    const isAssumed = !told && since !== date && !!since?.startsWith(date);
+    return { ...citation, edition: told ?? usual, isAssumed };
   });
 }

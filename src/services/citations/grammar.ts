@@ -14,7 +14,10 @@ export interface Pinpoint {
 }
 
 /** One article or heading, or a range of them. */
-export interface Cited extends Pick<Term, keyof Span | 'unit' | 'isInserted'> {
+export interface Cited extends Pick<
+  Term,
+  keyof Span | 'unit' | 'isInserted' | 'isCutOff'
+> {
   first: number;
   last: number;
   /** They belong to the last article. */
@@ -85,12 +88,12 @@ function continuesArticles(term: Term, before: Term): boolean {
 }
 
 function add(run: Run, term: Term): void {
-  const { start, end, unit, value, isInserted } = term;
+  const { start, end, unit, value, isInserted, isCutOff } = term;
   const list = depthOf(unit) < 0 ? run.articles : run.headings;
-  const open = term.joiner === 'to' ? lastOf(list) : undefined;
+  const open = term.joiner === 'to' && !isCutOff ? lastOf(list) : undefined;
   if (!open || depthOf(open.unit) !== depthOf(unit)) {
-    const [first, last] = [value, value];
-    list.push({ start, end, unit, first, last, pinpoints: [], isInserted });
+    const numbers = { first: value, last: value, pinpoints: [] };
+    list.push({ start, end, unit, ...numbers, isInserted, isCutOff });
   } else if (value < open.first && !term.opening) {
     // 第19-1条 is another way to write 第十九条之一.
     Object.assign(open, { end, isInserted: true });

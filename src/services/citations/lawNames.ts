@@ -17,6 +17,8 @@ function patternOf(name: string): string {
   return /^[a-z]/i.test(name) ? `\\b${words}(?![a-z])` : normalize(name);
 }
 
+const compiled = new WeakMap<Library, LawNames>();
+
 /** The names that the library's data gives: its laws, their parts, and the laws they repealed. */
 export class LawNames {
   readonly known: RegExp;
@@ -26,7 +28,7 @@ export class LawNames {
   private readonly patterns = new Set<string>();
   private headings?: Set<string>;
 
-  constructor(readonly library: Library) {
+  private constructor(readonly library: Library) {
     library.laws.forEach(law => this.addLaw(law));
     const longestFirst = [...this.patterns].sort((a, b) => b.length - a.length);
     this.known = RegExp(longestFirst.join('|'));
@@ -40,7 +42,14 @@ export class LawNames {
     this.any = RegExp(`(?=[《a-z]|${ahead.join('')})(?:${any})`, 'g');
   }
 
-  /** A copy, since a text may go on to date it. */
+  /** The library's one set, since compiling it takes longer than most searches. */
+  static of(library: Library): LawNames {
+    const names = compiled.get(library) ?? new LawNames(library);
+    compiled.set(library, names);
+    return names;
+  }
+
+  /** A new source each time, so that dating one mention leaves the others alone. */
   get(letters: string): Source | undefined {
     const source = this.byName.get(letters);
     return source && { ...source };

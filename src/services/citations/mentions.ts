@@ -4,12 +4,29 @@ import { lettersOf, type Page } from './page';
 import { startingWith } from './wordPatterns';
 import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
-import { titled, type Source } from './source';
+import { ENGLISH_PLACE, placeEnding } from './places';
+import { PAPER, titled, type Source } from './source';
 import * as versions from './versions';
 import * as words from './vocabulary';
 
 /** A document's name, with its qualifiers, marks and notes. */
 export type Mention = Span & { source: Source };
+
+export interface Mentions {
+  /** In order. */
+  mentions: Mention[];
+  /** Those that the text defines with 以下简称. */
+  shortNames: ReadonlyMap<string, Source>;
+}
+
+/** The text, and what has been found in it so far. */
+interface Reading extends Mentions {
+  page: Page;
+  names: LawNames;
+}
+
+/** A mention, and the short names that its notes give it. */
+type Defining = Mention & { defines: string[] };
 
 const SERIAL = '(?:\\([一二三四五六]\\)|[一二三四五六](?![十百千条]))?';
 /** The portion of a law that an interpretation is of: 合同编通则. */
@@ -23,17 +40,12 @@ const TITLE_HEAD = /(?:最高人民法院)?关于(?:适用|贯彻执行)$/;
 const TITLE_REST = RegExp(
   `^[》〉>]?([^,;。第]{3,30}?(?:解释|意见|(?:若干|问题的?)规定)${SERIAL})`,
 );
-const PLACE_BEFORE = RegExp(
-  `(${words.PLACE})(?:普通)?$|^\\W?在(${words.PLACE}),$`,
-);
-const FOREIGN = RegExp(
-  `^(?:${words.PLACE}$|试行$|(?:司法)?解释.?$)|草案|[见议审]稿`,
-);
+const NOT_THE_LAW = /^(?:试行|(?:司法)?解释.?)$|草案|[见议审]稿/;
 /** Words in brackets that are not themselves a citation. */
 const NOTE =
   '[([【〔](?!(?:\\d{2,3}|1[0-8]\\d\\d)[)\\]】]|art|sec|ch[a.]|第.{1,4}[编章节])((?:[^()[\\]【】〔〕条§]|条[例款约]|\\([^()]{1,12}\\)|〔\\d+〕){1,50})[)\\]】〕]';
 const AFTER_A_NAME = RegExp(
-  `^(?:[》〉>»*]|${NOTE}|(${versions.AFTER})| of (?:the )?(${words.PLACE}))`,
+  `^(?:[》〉>»*]|${NOTE}|(${versions.AFTER})| of (?:the )?(${ENGLISH_PLACE}))`,
 );
 const DEFINITION = /(?:[简下统]称为?|^[“"])(.+)/;
 /** The marks around “民法典”第5条 open no scope. */
@@ -49,7 +61,9 @@ const FATE = /^条?现?已[^,]*?(?:废止|失效|修[订正改])(?!的)/;
 /** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
 export function noted(source: Source, notes: string[], beside = ''): Source {
   if (!source.law || !(notes[0] || beside)) return source;
-  const foreign = notes.find(note => FOREIGN.test(note));
+  const foreign = notes.find(
+    it => NOT_THE_LAW.test(it) || placeEnding(it) === it,
+  );
   if (foreign) return { kind: 'other', name: `${source.name}（${foreign}）` };
   const qualifiers = [beside, ...notes.filter(versions.isQualifier)];
   const version = versions.versionOf(qualifiers.join()) ?? source.version;
@@ -59,111 +73,128 @@ export function noted(source: Source, notes: string[], beside = ''): Source {
 /** The document that some words name, to go by their ending. Where its title starts is a guess, so it gets no 《》. */
 export function guessed(clause: string): Source | undefined {
   const ending = clause.replace(/[一二三四五六1-6]$/, '').slice(-6);
-  if (words.PAPER_ENDING.test(ending)) return { kind: 'paper' };
+  if (words.PAPER_ENDING.test(ending)) return PAPER;
   if (!words.TITLE_ENDING.test(ending) || words.NO_TITLE.test(ending)) return;
   return titled(clause.replace(words.BEFORE_A_TITLE, ''), '“”');
 }
 
-/** The documents that a text names, in order. */
-export class Mentions {
-  readonly all: Mention[] = [];
-  /** The short names that the text defines. */
-  private readonly defined = new Map<string, Source>();
+/** What the longest defined short name that ends some words stands for. */
+export function shortNameEnding(
+  shortNames: Mentions['shortNames'],
+  words: string,
+  shortest = 1,
+): Source | undefined {
+  if (shortNames.size === 0 || words.length < shortest) return undefined;
+  const rest = words.slice(1);
+  return shortNames.get(words) ?? shortNameEnding(shortNames, rest, shortest);
+}
 
-  constructor(
-    private readonly page: Page,
-    private readonly names: LawNames,
-  ) {
-    for (let match; (match = names.any.exec(page.text));) {
-      const { 0: written, 1: title, index: start } = match;
-      const span = { start, end: start + written.length };
-      const mention = title
-        ? this.title(span, title)
-        : this.name(span, written);
-      if (mention) this.all.push(mention);
-      names.any.lastIndex = mention?.end ?? start + 1;
-    }
-    const end = page.text.length;
-    const [last = ''] =
-      /[^\w条款项(]+(?:法|条例)$/.exec(page.before(end)) ?? [];
-    const source = this.all.length === 0 && last.length < NEAR && guessed(last);
-    if (source) this.all.push({ start: end - last.length, end, source });
-  }
+function sourceNamed({ names, shortNames }: Reading, name: string): Source {
+  const key = lettersOf(name);
+  const known = shortNames.get(key) ?? names.get(withoutState(key));
+  if (known) return known;
+  return words.PAPER_ENDING.test(key) ? PAPER : titled(withoutState(name));
+}
 
-  /** What a defined short name at the end of some words stands for. */
-  definedEnding(clause: string): Source | undefined {
-    if (this.defined.size === 0 || clause === '') return undefined;
-    return this.defined.get(clause) ?? this.definedEnding(clause.slice(1));
+/** Extends a name over its closing marks and notes. */
+function withNotes(
+  page: Page,
+  { start, end }: Span,
+  named: Source,
+  name = '',
+): Defining {
+  const notes: string[] = [];
+  for (let match; (match = AFTER_A_NAME.exec(page.after(end)));) {
+    const [written, ...groups] = match;
+    notes.push(...(groups.join('').match(/[^,;、]+/g) ?? []));
+    end += written.length;
   }
+  const defines = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
+  const source = noted(named, notes, [name, ...defines].join());
+  const isOpen = OPENING_MARK.test(page.text.charAt(start - 1) + name);
+  if (isOpen && CLOSING_MARK.test(page.after(end))) end += 1;
+  return { start, end, source, defines };
+}
 
-  private sourceNamed(name: string): Source {
-    const key = lettersOf(name);
-    const known = this.defined.get(key) ?? this.names.get(withoutState(key));
-    if (known) return known;
-    return words.PAPER_ENDING.test(key)
-      ? { kind: 'paper' }
-      : titled(withoutState(name));
-  }
+/** A known name with only qualifiers, a heading or a number is left to `readName`: 《公司法（2018修正）》, 《民法典第5条》. */
+function readTitle(
+  reading: Reading,
+  span: Span,
+  title: string,
+): Defining | undefined {
+  const { page, names } = reading;
+  const [before = '', ...after] = title.split(names.known);
+  const rest = lettersOf(after.join('').replace(/[(第\d].*/, ''));
+  const isKnown =
+    after.length > 0 &&
+    versions.qualifiersEnding(before) === before &&
+    (rest === '' || names.isHeading(rest));
+  if (!isKnown) return withNotes(page, span, sourceNamed(reading, title));
+}
 
-  /** A known name with only qualifiers, a heading or a number is left to `name`: 《公司法（2018修正）》, 《民法典第5条》. */
-  private title(span: Span, title: string): Mention | undefined {
-    const [before = '', ...after] = title.split(this.names.known);
-    const rest = lettersOf(after.join('').replace(/[(第\d].*/, ''));
-    const isKnown =
-      after.length > 0 &&
-      versions.qualifiersEnding(before) === before &&
-      (rest === '' || this.names.isHeading(rest));
-    return isKnown ? undefined : this.withNotes(span, this.sourceNamed(title));
+function readName(
+  reading: Reading,
+  { start, end }: Span,
+  written: string,
+): Defining | undefined {
+  const { page, mentions, shortNames } = reading;
+  const upToEnd = page.before(end, end - NEAR);
+  if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
+  if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
+  const last = lastOf(mentions);
+  const near = page.before(start, last?.end).replace(OUT_OF_REACH, '');
+  const lead = last ? near.replace(FATE, '') : near;
+  const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
+  start -= prefix.length;
+  const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
+  const head = TITLE_HEAD.exec(before)?.[0];
+  const tail = (head ? TITLE_REST : TITLE_TAIL).exec(page.after(end));
+  const place = placeEnding(before.replace(/^\W?在(.+),$/, '$1'));
+  if (tail || place) {
+    const name = head ? `${head}〈${written}〉` : withoutState(written);
+    const title =
+      place.replace(/\w$/, '$& ') + name + (tail?.[1] ?? tail?.[0] ?? '');
+    end += tail?.[0].length ?? 0;
+    return withNotes(page, { start, end }, titled(title), prefix);
   }
+  // The state's name keeps 中华人民共和国合同法 apart from a 合同法 that the text defined.
+  const state = /中华人民共和国$/.exec(prefix)?.[0] ?? '';
+  let source =
+    shortNameEnding(shortNames, upToEnd, written.length + 1) ??
+    sourceNamed(reading, state + written);
+  // 合同编 belongs to the code named before it, whichever that is.
+  const { part } = source;
+  if (part && last?.end === start) source = { ...last.source, part };
+  // A law that was never amended has no former text: 离婚时适用的民法典.
+  const { shortTitle, versionLabel = '' } = source.law ?? {};
+  const hasOneText = written === shortTitle && versionLabel.endsWith('通过');
+  const beside = hasOneText ? versions.withoutFormer(prefix) : prefix;
+  return withNotes(page, { start, end }, source, beside + written);
+}
 
-  private name({ start, end }: Span, written: string): Mention | undefined {
-    const { page } = this;
-    const upToEnd = page.before(end, end - NEAR);
-    if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
-    if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
-    const last = lastOf(this.all);
-    const near = page.before(start, last?.end).replace(OUT_OF_REACH, '');
-    const lead = last ? near.replace(FATE, '') : near;
-    const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
-    start -= prefix.length;
-    const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
-    const head = TITLE_HEAD.exec(before)?.[0];
-    const tail = (head ? TITLE_REST : TITLE_TAIL).exec(page.after(end));
-    const place = PLACE_BEFORE.exec(before)?.slice(1).join('') ?? '';
-    if (tail || place) {
-      const name = head ? `${head}〈${written}〉` : withoutState(written);
-      const title =
-        place.replace(/\w$/, '$& ') + name + (tail?.[1] ?? tail?.[0] ?? '');
-      end += tail?.[0].length ?? 0;
-      return this.withNotes({ start, end }, titled(title), prefix);
-    }
-    // The state's name keeps 中华人民共和国合同法 apart from a 合同法 that the text defined.
-    const state = /中华人民共和国$/.exec(prefix)?.[0] ?? '';
-    let source = this.sourceNamed(state + written);
-    // 合同编 belongs to the code named before it, whichever that is.
-    const { part } = source;
-    if (part && last?.end === start) source = { ...last.source, part };
-    // A law that was never amended has no former text: 离婚时适用的民法典.
-    const { shortTitle, versionLabel = '' } = source.law ?? {};
-    const hasOneText = written === shortTitle && versionLabel.endsWith('通过');
-    const beside = hasOneText ? versions.withoutFormer(prefix) : prefix;
-    return this.withNotes({ start, end }, source, beside + written);
-  }
+/** An unlisted title that ends a text with no other name: 第5条 种子法. */
+function closingTitle(page: Page): Mention[] {
+  const end = page.text.length;
+  const [last = ''] = /[^\w条款项(]+(?:法|条例)$/.exec(page.before(end)) ?? [];
+  const source = last.length < NEAR && guessed(last);
+  return source ? [{ start: end - last.length, end, source }] : [];
+}
 
-  /** Extends a name over its closing marks and notes, and learns the short name that these give it. */
-  private withNotes({ start, end }: Span, named: Source, name = ''): Mention {
-    const { page } = this;
-    const notes: string[] = [];
-    for (let match; (match = AFTER_A_NAME.exec(page.after(end)));) {
-      const [written, ...groups] = match;
-      notes.push(...(groups.join('').match(/[^,;、]+/g) ?? []));
-      end += written.length;
-    }
-    const shortNames = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
-    const source = noted(named, notes, [name, ...shortNames].join());
-    shortNames.forEach(short => this.defined.set(lettersOf(short), source));
-    const isOpen = OPENING_MARK.test(page.text.charAt(start - 1) + name);
-    if (isOpen && CLOSING_MARK.test(page.after(end))) end += 1;
-    return { start, end, source };
+export function findMentions(page: Page, names: LawNames): Mentions {
+  const mentions: Mention[] = [];
+  const shortNames = new Map<string, Source>();
+  const reading = { page, names, mentions, shortNames };
+  for (let match; (match = names.any.exec(page.text));) {
+    const { 0: written, 1: title, index: start } = match;
+    const span = { start, end: start + written.length };
+    const mention = title
+      ? readTitle(reading, span, title)
+      : readName(reading, span, written);
+    if (mention) mentions.push(mention);
+    mention?.defines.forEach(it =>
+      shortNames.set(lettersOf(it), mention.source),
+    );
+    names.any.lastIndex = mention?.end ?? start + 1;
   }
+  return { mentions: mentions[0] ? mentions : closingTitle(page), shortNames };
 }

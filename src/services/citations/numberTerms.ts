@@ -1,8 +1,8 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
 import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
-import type { Page } from './page';
-import { GLUED_MEASURE, MEASURE } from './amounts';
+import { lettersOf, type Page } from './page';
+import { GLUED_MEASURE, MEASURE } from './vocabulary';
 
 export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';
 
@@ -21,6 +21,8 @@ export interface Term extends Span {
   isInserted: boolean;
   /** It measures or belongs to the next word: 3年, 第三人. */
   isQuantity?: boolean;
+  /** The text ends before its 条, so its number may have gone on. */
+  isCutOff?: boolean;
 }
 
 const UNITS: [Unit, RegExp][] = [
@@ -111,6 +113,16 @@ function shareBackwards(next: Term, term: Term): Term {
   return term;
 }
 
+/** People type 民法典第1077 and 第39条、第40, but they do not spell numerals out and then leave off the 条. */
+function isCutOff(term: Term, last: Term | undefined, page: Page): boolean {
+  const endsText = !lettersOf(page.after(term.end));
+  if (term.opening !== 'ordinal' || term.hasOwnUnit || !endsText) return false;
+  const isListed = !!last?.hasOwnUnit && !!term.joiner;
+  return term.isArabic
+    ? isListed && last.unit === 'article' && term.value < last.value
+    : isListed || !page.isQuery;
+}
+
 export function readTerms(page: Page): Term[] {
   const terms: Term[] = [];
   for (let match; (match = TERM.exec(page.text));) {
@@ -126,6 +138,7 @@ export function readTerms(page: Page): Term[] {
     const isSection = term.opening === 'label' && term.unit === 'section';
     if (isSection && last?.unit !== 'chapter') term.unit = 'article';
     term.isQuantity = isQuantity(term, page);
+    term.isCutOff = isCutOff(term, last, page);
     terms.push(term);
   }
   if (terms.length > 0) terms.reduceRight(shareBackwards);

@@ -3,17 +3,39 @@ import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;
+/** A text no longer than this is a typed query, in which a space parts words. */
+const LONGEST_QUERY = 30;
 
 const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
-/** Footnote marks, page numbers and bullets. */
-const FURNITURE =
-  /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】|[第共] ?\d{1,4} ?页|\n ?[-—] ?\d{1,3} ?[-—](?= ?[\r\n])|\n {0,8}[-+] /g;
+const FOOTNOTE = /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】/g;
+/** 第 3 页, - 3 -, and a bare 3 before a number that is spelled out. Bullets before bare numbers are none. */
+const PAGE_NUMBER =
+  /[第共] ?\d{1,4} ?页|\s[-–—]\d{1,3}[-–—]\s|[-–—] \d{1,3} [-–—](?! ?\d+(?:$|[\s-]))|\s\d{1,2}\s+(?=第[一二三四五六七八九十])/g;
+/** A bullet, or the > of a quoted e-mail. */
+const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s/g;
+/** Without line breaks, bullets are dashes alike of which the first follows no number, or too many for a range. */
+const BULLETS = RegExp(
+  `(?:^|[^\\s\\d条款项)${CHINESE_NUMERAL_CHARS}])( ?[-–—] | ?[-–—](?=第))(?:[^-–—]{1,40}\\1)+|( [-–—] )(?:[^-–—、,和及]{1,30}\\2)+`,
+  'g',
+);
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
 const SPLIT_NUMERAL = new RegExp(
   `${NUMERAL}{1,7}(?: ${NUMERAL}{1,7}){1,6}`,
   'g',
 );
 const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
+
+function withoutLayout(folded: string): string {
+  return folded
+    .replace(/\r\n?|[\x85\u2028\u2029]/g, '\n')
+    .replace(FOOTNOTE, ' ')
+    .replace(PAGE_NUMBER, ' ')
+    .replace(LINE_OPENING, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(BULLETS, (list, opening, chained) =>
+      list.split(opening ?? chained).join(' '),
+    );
+}
 
 function joinNumeral(split: string): string {
   const joined = split.replace(/ /g, '');
@@ -41,7 +63,7 @@ export class Page {
   private readonly gaps = new Set<number>();
 
   constructor(folded: string, highestArticle = Infinity) {
-    const spaced = folded.replace(FURNITURE, ' ').replace(/[\s\x85]+/g, ' ');
+    const spaced = withoutLayout(folded);
     let length = 0;
     let before = '';
     this.text = joinNumbers(spaced.trim(), highestArticle)
@@ -54,6 +76,10 @@ export class Page {
         return space + word;
       })
       .join('');
+  }
+
+  get isQuery(): boolean {
+    return this.text.length <= LONGEST_QUERY;
   }
 
   /** Whether white space stood at this offset. */
@@ -76,7 +102,7 @@ export class Page {
     return isWhole && this.text.startsWith(word, at);
   }
 
-  /** The stretches that no span covers, with their gaps put back. */
+  /** The stretches that no span covers. */
   outside(spans: Span[]): string[] {
     const { length } = this.text;
     let from = 0;
@@ -89,7 +115,8 @@ export class Page {
       });
   }
 
-  private spaced(start: number, end: number): string {
+  /** A stretch with its gaps put back. */
+  spaced(start: number, end: number): string {
     const words: string[] = [];
     for (let from = start, at = start + 1; at <= end; at += 1) {
       if (at < end && !this.gaps.has(at)) continue;

@@ -1,7 +1,8 @@
 import type { Page } from './page';
 import { endingIn } from './wordPatterns';
 import type { Mention } from './mentions';
-import { heldLaw, type Source } from './source';
+import { ourLaw, type Source } from './source';
+import type { Passed, Surroundings } from './surroundings';
 import { REFERRING_VERB } from './vocabulary';
 
 interface Scope {
@@ -26,18 +27,23 @@ const REFERS = endingIn(REFERRING_VERB);
 export class Scopes {
   /** The law of ours that was in force last. */
   ours?: Source;
+  /** The last citation; the last of our laws or those that they replaced; and the last that led its sentence into a provision's wording. */
+  latest?: Passed;
+  latestOfLaw?: Passed;
+  provision?: Passed;
+  /** The document, none of ours, whose provisions are being pasted one after another. */
+  pasted?: Source;
+  /** The sentence of the last citation goes on, and so may be the cited wording. */
+  isQuoting = false;
   private scope: Scope = {};
   private readonly outer: Scope[] = [];
   private position = 0;
-  private lastCited?: Source;
-  /** The sentence of the last citation goes on, and so may be the cited wording. */
-  private isQuoting = false;
 
   constructor(private readonly page: Page) {}
 
   get current(): Source {
     const { aside, inForce } = this.scope;
-    return aside?.source ?? inForce ?? this.lastCited ?? { kind: 'any' };
+    return aside?.source ?? inForce ?? this.latest?.source ?? { kind: 'any' };
   }
 
   /** 本法 is the law in force; 该法 and the like are the law named last. */
@@ -66,24 +72,28 @@ export class Scopes {
   /** A name takes over, unless the wording of what was cited merely mentions it. */
   mention({ start, end, source }: Mention): void {
     this.advanceTo(end);
-    const { scope, isQuoting, lastCited } = this;
+    const { scope, isQuoting, latest } = this;
     const before = this.page.before(start, start - 8);
     const isObject = isQuoting ? !SUBJECT.test(before) : REFERS.test(before);
     const isListed = before.endsWith('、') || this.page.text[end] === '、';
-    if (!lastCited || !(isObject || isListed)) return this.takeOver(source);
+    if (!latest || !(isObject || isListed)) return this.takeOver(source);
     scope.aside = { source, until: isQuoting ? `,${STOPS}` : STOPS };
     if (source.kind === 'law') scope.law = source;
   }
 
-  cite(source: Source): void {
+  cite(source: Source, at: Surroundings): void {
     this.takeOver(source);
-    this.lastCited = source;
+    this.latest = { source, number: at.number, end: at.run.end };
+    if (source.law) this.latestOfLaw = this.latest;
+    if (at.introducesWording && !this.isQuoting) this.provision = this.latest;
+    const isPasted = at.isLabel(!!this.pasted) && !ourLaw(source);
+    if (at.opensSentence) this.pasted = isPasted ? source : undefined;
     this.isQuoting = true;
   }
 
   private takeOver(inForce: Source): void {
     const law = inForce.kind === 'law' ? inForce : this.scope.law;
     this.scope = { closer: this.scope.closer, inForce, law };
-    if (heldLaw(inForce)) this.ours = inForce;
+    if (ourLaw(inForce)) this.ours = inForce;
   }
 }

@@ -3,10 +3,10 @@ import { parseNumeral } from '../../utils/numerals';
 import { anyOf } from './wordPatterns';
 import { CITING_VERB, STATE } from './vocabulary';
 
-/** With neither a year nor `isFormer`, it is today's: 新, 现行. */
 export interface Version {
   year?: number;
-  isFormer: boolean;
+  /** 修订前, 原, 新 and 现行, each as of the text's own date. */
+  age?: (typeof AGES)[number][0];
 }
 
 const YEAR =
@@ -22,11 +22,10 @@ const FORMER = anyOf(`
   时(?:有效|适用|${ENACTED})的
   已经?(?:于${DATE})?被?(?:${AMENDED}|废止|失效) (?:废止|失效)的 \\b(?:old|former|previous|repealed|pre)\\b
 `);
-const CURRENT = anyOf(
-  `最?新 现(?:行有效|行|在)? ${AMENDED}后 \\b(?:new|current)\\b`,
-);
+const NEW = anyOf(`最?新 ${AMENDED}后 \\bnew\\b`);
+const CURRENT = anyOf('现(?:行有效|行|在)? \\bcurrent\\b');
 const QUALIFIER = anyOf(`
-  ${FORMER} ${CURRENT} ${DATE}(?:[之以]?前)? \\d\\d年?版 (?:^|[,;。据照按])\\d\\d年 ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
+  ${FORMER} ${NEW} ${CURRENT} ${DATE}(?:[之以]?前)? \\d\\d年?版 (?:^|[,;。据照按])\\d\\d年 ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
   版本? [的之の起并最] ${STATE} [中我]国 大陆 内地 \\b(?:of|the|revised|revision|amended|${CHINA})(?![a-z])
 `);
 
@@ -39,7 +38,12 @@ const CITES = RegExp(`(?:${CITING_VERB}了?|[和与及])$`);
 const NOTE_FRAME = /^(?:根据|[自即指系])?(?:法|条文|文?本)?$/;
 const YEARS = RegExp(`${YEAR}|\\d\\d(?=[年版])`, 'g');
 const IS_FORMER = RegExp(`${FORMER}|[年月日][之以]?前`);
-const IS_CURRENT = RegExp(CURRENT);
+const AGES = [
+  ['before', RegExp(`(?:${ENACTED}|[年月日])[之以]?前|\\bpre\\b`)],
+  ['former', IS_FORMER],
+  ['new', RegExp(NEW)],
+  ['current', RegExp(CURRENT)],
+] as const;
 
 /** A qualifier that follows a name without brackets: 公司法2018年修正版, but not 劳动合同法2008年入职. */
 export const AFTER = anyOf(`
@@ -70,7 +74,6 @@ function fullYear(written: string): number {
 
 export function versionOf(qualifiers: string): Version | undefined {
   const years = qualifiers.match(YEARS)?.map(fullYear);
-  const isFormer = IS_FORMER.test(qualifiers);
-  if (years) return { year: Math.max(...years), isFormer };
-  return isFormer || IS_CURRENT.test(qualifiers) ? { isFormer } : undefined;
+  const age = AGES.find(([, words]) => words.test(qualifiers))?.[0];
+  return years ? { year: Math.max(...years), age } : age && { age };
 }

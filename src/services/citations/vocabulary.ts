@@ -19,6 +19,9 @@ const CITING_WORDS = RegExp(`^${CITING_WORD}{0,30}`);
 export const onlyCites = (text: string): boolean =>
   !text.replace(CITING_WORDS, '');
 
+/** A user's question or story, and no document's statement. */
+export const ASKS = /[?吗呢]|[怎什]么|我(?![国方司院所])/;
+
 /** Words that lead up to a number and cannot end a document's name. */
 export const LINKING_WORD = endingIn(`
   ^ ${CITING_WORD} [而但且并则即如若故因由以据于为从对将把到至跟同比除用提引指写依另还也又再仅只该这那其编章节]
@@ -28,19 +31,6 @@ export const LINKING_WORD = endingIn(`
 
 /** The state's name in a title, with the slips that people make in it. */
 export const STATE = '中[华国]?人[民名]共和国{0,2}';
-
-/** Other countries and jurisdictions. */
-export const PLACE = anyOf(`
-  [德法美英韩泰俄外]国 [欧东]盟 (?:台湾|香港|澳门|港澳)(?:地区|特区|特别行政区)? [港台]版 民国 大清 伪满 日本 朝鲜 越南 蒙古国? 印度 印尼
-  缅甸 老挝 柬埔寨 新加坡 菲律宾 文莱 伊朗 伊拉克 以色列 土耳其 沙特 阿联酋 迪拜 卡塔尔 约旦 黎巴嫩 阿富汗 孟加拉 尼泊尔 斯坦
-  (?:马来|印度尼)西亚 (?:埃塞俄比|澳大利|哥伦比|罗马尼|保加利|爱沙尼|加利福尼|阿尔及利|尼日利|塞尔维|格鲁吉|肯尼)亚 埃及 南非 苏丹 刚果 加纳
-  瑞士 瑞典 挪威 丹麦 冰岛 [荷波芬]兰 (?:爱尔|乌克|新西|苏格|英格)兰 捷克 俄罗斯 联邦 [意义]大利 奥地利 匈牙利 比利时 卢森堡 西班牙
-  葡萄牙 希腊 马耳他 苏[联俄] 普鲁士 罗马 拿破仑 加拿大 魁北克 巴西 智利 秘鲁 古巴 巴拿马 墨西哥 阿根廷 [乌巴]拉圭 委内瑞拉
-  (?:开曼|维京)(?:群岛)? 百慕大 泽西岛? (?:特拉华|纽约|路易斯安那|内华达)州? [加亚]州 美国.{1,5}州 [欧澳]洲
-  \\b(?:uk|us|usa|eu|hk|bvi|(?:japan|taiwan|vietnam)(?:ese)?|(?:korea|california|russia|america|india|australia|austria)n?
-  germany?|france|french|italian|spanish|swiss|dutch|british|english|canadian|brazilian|european|thai
-  maca[ou]|kong|singapore|delaware|cayman|quebec|louisiana)
-`);
 
 /** Laws that are often cited beside ours without 《》, and whose names a notice can therefore give. */
 export const OTHER_LAWS = wordsIn(`
@@ -86,4 +76,21 @@ export const BEFORE_A_TITLE = RegExp(
 export const PAPER_ENDING = endingIn(`
   合同(?:书|文本)? 协议书? 合约 契约 规约 约定 章程 手册 守则 (?:规章|管理|考勤)制度 公司规定 条款 保单 遗嘱 须知 政策 声明 附件 清单
   [借欠]条 告示 文件 [诉辩]状 (?:承诺|担保|保证|通知|告知|调解|裁决|认定|确认)[书函]
+`);
+
+/** After a number, it makes the number an amount. */
+export const MEASURE = startingWith(`
+  [%‰月周岁倍元块万亿] 年(?![假休终度]) [日天](?![常然]) 人(?![格身体]) 个(?![保信人体]) 小时 星期 以[上下内] 左右
+  \\s?(?:[nkw]|(?:day|week|month|year|hour|time|percent|yuan|rmb)s?)\\b(?![+倍])
+`);
+
+/** The same, but only with no space before it: 3分, but not 1087 分割. */
+export const GLUED_MEASURE = startingWith(`
+  [a-z千百名位次号点分成折级期届版种类份家件楼层米斤薪工字问题讲审胎孩多余险大条方者页] \\+n :\\d 个人(?!信息) 顺[序位] 赔[\\d一三十]
+`);
+
+/** After 三条 or 十条, it makes a count of things. */
+export const COUNTED_THING = startingWith(`
+  [狗鱼命路街线河船腿烟龙裤裙] 毛巾 项链 道路 短信 微信 消息 评论 差评 视频 朋友圈
+  常识 要点 亮点 重点 干货 知识 变化 新规 建议 红线 经验 硬核 必知 (?:[上申]诉|诉讼|[抗答]辩)?(?:理由|意见) 证据
 `);

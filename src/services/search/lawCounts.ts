@@ -2,7 +2,7 @@ import type { Library } from '../../utils/statute/library';
 import type { CitationReading } from '../citations';
 
 /**
- * Direct hits and text matches per law id. A law with rows of other kinds only gets
+ * Cited articles, earlier ones too, and text matches per law id. A law with rows of other kinds only gets
  * no entry, since a zero would say that its filter shows nothing.
  */
 export function countByLaw(
@@ -11,12 +11,12 @@ export function countByLaw(
   matches: readonly number[] = [],
   lawsWithOtherRows: readonly string[] = [],
 ): Map<string, number> {
-  const cited = [...direct, ...hidden].map(
-    hit => library.article(hit.articleId)?.lawId,
-  );
+  const cited = [
+    ...[...direct, ...hidden].map(hit => library.article(hit.articleId)?.lawId),
+    ...earlier.filter(hit => !hit.isAssumed).map(hit => hit.law.replacedBy),
+  ];
   const withOtherRows = lawsWithOtherRows.concat(
     contents.map(node => node.lawId),
-    earlier.map(({ law }) => law.replacedBy),
   );
   const counts = new Map<string, number>();
   // The matches ascend, so each law's stand together.

@@ -9,9 +9,9 @@ import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
 import { CitationReader, type CitationReading, foldQuery } from '../citations';
-import { successorsOf } from '../earlier';
 import { findOtherLaws } from '../governing';
 import { relatedWordsIn, respell } from '../spelling';
+import { citedGroups } from './cited';
 import { GramIndex } from './gramIndex';
 import { countByLaw } from './lawCounts';
 import { covers, isTooShort, type QueryScope, scopeOf } from './queryScope';
@@ -75,7 +75,7 @@ export class SearchEngine {
     private readonly library: Library,
     private readonly index: SearchIndexData,
   ) {
-    this.citations = CitationReader.of(library);
+    this.citations = new CitationReader(library, index.earlierWording);
     this.grams = new GramIndex(index);
     this.titles = new TitleIndex(library);
     this.ranker = new Ranker(library.articles, this.grams, index);
@@ -88,12 +88,12 @@ export class SearchEngine {
       return refusal(searchWording.tooLong(MAX_DOCUMENT_LENGTH));
     }
     const text = foldQuery(typed, this.library.meta.variants);
-    if (isLongerThan(typed, MAX_QUESTION_LENGTH)) {
-      return this.searchDocument(text, request.lawId);
-    }
+    const isLong = isLongerThan(typed, MAX_QUESTION_LENGTH);
+    const reading = this.citations.read(text, { ...request, isLong });
+    if (reading.document) return this.cited(reading, request.lawId);
 
-    const query = this.read(text, request.lawId);
-    const { reading, scope } = query;
+    const query = this.read(text, reading);
+    const { scope } = query;
     if (scope.terms.length === 0) return refusal(searchWording.noWords);
     if (isTooShort(scope)) {
       return reading.isCitation
@@ -104,7 +104,10 @@ export class SearchEngine {
     if (!searchedInstead || this.hasExactMatch(query)) {
       return this.gather(query, request);
     }
-    const respelled = this.read(searchedInstead, request.lawId);
+    const respelled = this.read(
+      searchedInstead,
+      this.citations.read(searchedInstead, request),
+    );
     return { ...this.gather(respelled, request), searchedInstead };
   }
 
@@ -116,26 +119,13 @@ export class SearchEngine {
     );
   }
 
-  private searchDocument(text: string, lawId: string | null): SearchResult {
-    const result = this.cited(this.readCitations(text, lawId), lawId);
-    const message = searchWording.citationsOnly(MAX_QUESTION_LENGTH);
-    return { ...result, notices: [{ message }, ...result.notices] };
-  }
-
-  private readCitations(text: string, lawId: string | null): CitationReading {
-    return this.citations.read(text, lawId, phrase =>
-      matchText(this.grams, this.library.articles, [phrase]),
-    );
-  }
-
   private scopeOf(text: string): QueryScope {
     return scopeOf(text, term => this.citations.lawNamed(term));
   }
 
   /** Words beside a heading's number or name are sought within it, unless some article holds the query as it stands. */
-  private read(text: string, lawId: string | null): ReadQuery {
+  private read(text: string, reading: CitationReading): ReadQuery {
     const { articles } = this.library;
-    const reading = this.readCitations(text, lawId);
     const match = (scope: QueryScope): ReadQuery => {
       const matches = matchText(this.grams, articles, scope.terms);
       return { reading, scope, matches: this.keepWithin(scope, matches) };
@@ -175,20 +165,7 @@ export class SearchEngine {
 
   /** The result of the citations alone. */
   private cited(reading: CitationReading, lawId: string | null): SearchResult {
-    const isShown = passes(lawId);
-    return {
-      ...emptyResult(),
-      direct: reading.direct,
-      earlier: reading.earlier
-        .filter(({ law }) => isShown(law.replacedBy))
-        .map(citation => ({
-          ...citation,
-          successors: successorsOf(this.library, citation.law, citation.number),
-        })),
-      contents: reading.contents.filter(node => isShown(node.lawId)),
-      countByLaw: countByLaw(this.library, reading),
-      notices: reading.notices,
-    };
+    return { ...emptyResult(), ...citedGroups(this.library, reading, lawId) };
   }
 
   private gather(

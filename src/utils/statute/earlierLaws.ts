@@ -25,10 +25,11 @@ export interface EarlierArticle {
   number: number;
 }
 
-/** A cited number of an earlier law, which may be one that the law never had. */
 export interface EarlierCitation {
   law: EarlierLaw;
   number: number;
+  /** Where an older version was cited, whose wording may differ from the one that is shown. */
+  citedAs?: { versionLabel: string; number: number };
   /** The citation names no version, so it may as well mean today's law of the same name. */
   isAssumed: boolean;
 }

@@ -4,5 +4,7 @@ export const searchWording = {
     `搜索内容不能超过 ${limit} 个字，请删减后再试`,
   citationsOnly: (limit: number): string =>
     `内容超过 ${limit} 个字，只查找其中引用的条文`,
+  incompleteFavorites:
+    '这份收藏清单不完整，可能缺少部分条文。请重新复制整段文字',
   noWords: '标点和符号不参与搜索，请输入文字或条号',
 };

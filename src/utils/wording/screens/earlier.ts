@@ -22,6 +22,8 @@ export const earlierWords = {
   legend: { removed: '删去的文字', added: '新增的文字' },
   mayMeanEarlier: ({ replacedOn }: EarlierLaw): string =>
     `${formatDate(replacedOn)}以前的材料指的是旧条文，见下文`,
+  shownAs: ({ law, number }: Omit<EarlierArticle, 'id'>): string =>
+    `所示文字是${law.versionLabel}文本的第${number}条，可能与当时不同。`,
   caveat:
     '新旧对应关系由模型整理，并非官方对照，未经律师审核。新法施行前发生的事，仍可能适用当时的法律。',
 } as const;
@@ -33,8 +35,7 @@ export interface SuccessionWords {
   inForce: string;
   inForceVersion: string;
   noCounterpart: string;
-  article(number: number): string;
-  neverHad(number: number): string;
+  article(number: number, versionLabel?: string): string;
 }
 
 /** Two versions of one law are told apart by their years. */
@@ -48,7 +49,6 @@ export function formerly({ law, number }: EarlierArticle, today: Law): string {
 }
 
 export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
-  const name = nameOf(law, today);
   const todayName = nameOf(today, law);
   const date = formatDate(law.replacedOn);
   return {
@@ -58,7 +58,7 @@ export function successionWords(law: EarlierLaw, today: Law): SuccessionWords {
     inForce: `现行${today.shortTitle}`,
     inForceVersion: `现行${today.shortTitle}（${today.versionLabel}）`,
     noCounterpart: `${todayName}中没有对应的条文。这条规定可能已被删去，或改由其他法律规定。`,
-    article: number => `${name}第${toChineseNumeral(number)}条`,
-    neverHad: number => `${name}共${law.articleCount}条，没有第${number}条。`,
+    article: (number, versionLabel = law.versionLabel) =>
+      `${nameOf({ ...law, versionLabel }, today)}第${toChineseNumeral(number)}条`,
   };
 }

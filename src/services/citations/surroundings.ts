@@ -1,11 +1,11 @@
 // What the words around one run say about it.
-import { COUNTED_THING } from './amounts';
 import { lettersOf, type Page } from './page';
 import { quotationIn } from './quotation';
 import { endingIn } from './wordPatterns';
 import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
 import type { Mention } from './mentions';
+import type { Source } from './source';
 import * as words from './vocabulary';
 
 /** The name or citation before a run. */
@@ -13,6 +13,13 @@ export interface Landmark {
   end: number;
   kind?: 'name' | 'heading' | 'article';
   number?: number;
+}
+
+/** A citation that was passed. */
+export interface Passed {
+  source: Source;
+  number: number;
+  end: number;
 }
 
 const PARTICLES =
@@ -37,12 +44,13 @@ const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
 /** The sentence goes on to speak of the article. */
 const PROVIDES =
   /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])/;
+const INTRODUCES =
+  /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定(?![的。])|[,:])/;
 const REQUIRES = /^[则也还又]?(?:要求|确[立定认]|明确|指出|强调|禁止|赋予)/;
-/** A statement, and no user's question or story. */
-const PROVISION =
-  /^(?![,;。、)]|[^。]*(?:[?吗呢]|[怎什]么|我(?!国)))(?:[^。]{6,}[,;:。]|.{40})/;
-/** A text no longer than this is a typed query, in which a space parts words. */
-const LONGEST_QUERY = 30;
+const STATEMENT = /^(?![,;。、)])(?:[^。]{6,}[,;:。]|.{40})/;
+const LONGEST_QUOTATION = 120;
+/** How far a number may stand from the citation that it goes back to. */
+const SOON = 300;
 /** Few papers have more clauses, and few lists more points. */
 export const LONGEST_PAPER = 100;
 const LONGEST_LIST = 10;
@@ -59,7 +67,7 @@ function onlyJoins(text: string, names: LawNames): boolean {
   return !rest || names.isHeading(rest) || names.isHeading(lettersOf(text));
 }
 
-export class Setting {
+export class Surroundings {
   readonly written: string;
   /** Of its first article or range; 0 for a heading. */
   readonly number: number;
@@ -78,14 +86,14 @@ export class Setting {
   constructor(
     private readonly page: Page,
     readonly run: Run,
-    private readonly last: Landmark,
+    readonly last: Landmark,
     names: LawNames,
   ) {
     const before = (this.before = page.before(run.start, last.end));
     this.written = page.after(run.start, run.end);
     this.after = page.after(run.end);
     this.number = run.articles[0]?.last ?? 0;
-    this.isQuery = page.text.length <= LONGEST_QUERY;
+    this.isQuery = page.isQuery;
     this.isApart = page.hasGap(run.start);
     this.isGlued = !page.hasGap(run.end);
     const isAfterName = last.kind === 'name' || last.kind === 'heading';
@@ -95,7 +103,31 @@ export class Setting {
   }
 
   get quotation(): string {
-    return quotationIn(this.after);
+    const { end } = this.run;
+    return quotationIn(this.page.text.slice(end, end + LONGEST_QUOTATION));
+  }
+
+  /** The words of its sentence, within reach. */
+  get sentence(): string {
+    return `${this.before.replace(/.*。/, '')},${this.after.replace(/。.*/, '')}`;
+  }
+
+  /** The provision's words may follow: 第二十五条规定， */
+  get introducesWording(): boolean {
+    return INTRODUCES.test(this.after);
+  }
+
+  /** 根据第46条, 第19条之规定 */
+  get isReliedOn(): boolean {
+    return this.followsVerb || /^[的之](?:规定|要求)/.test(this.after);
+  }
+
+  stepFrom({ number }: Passed): number {
+    return Math.abs(this.number - number);
+  }
+
+  isSoonAfter({ end }: Passed): boolean {
+    return this.run.start - end <= SOON;
   }
 
   /** It may be a point in a list (第一条，重婚), or follow a name that we do not know (厂规第3条). */
@@ -126,13 +158,15 @@ export class Setting {
     return !this.isGlued && (this.isApart || mark === '》');
   }
 
-  /** It stands as a pasted provision's own number does. For a first clause or a further one, a space after it is enough. */
+  /** It stands as a pasted provision's own number does. For a first clause or a further one, a space or a colon after it is enough. */
   isLabel(isPasting: boolean): boolean {
     const { written, number, after, opensSentence } = this;
     const isOneArticle = /^第[^条、]+条$/.test(written);
     if (!isOneArticle || !opensSentence || PROVIDES.test(after)) return false;
     const isClause = isPasting || (number === 1 && !this.isQuery);
-    return (isClause && !this.isGlued) || PROVISION.test(after);
+    const isSetOff = !this.isGlued || /^[:、]/.test(after);
+    const asks = words.ASKS.test(after.replace(/。.*/, ''));
+    return (isClause && isSetOff) || (STATEMENT.test(after) && !asks);
   }
 
   /** The clauses in the brackets of 第16条（2018年修正）. */
@@ -186,6 +220,6 @@ export class Setting {
   private get isCount(): boolean {
     const { page, run, number, after, isGlued } = this;
     if (IN_ALL.test(page.before(run.start))) return run.form !== 'explicit';
-    return number <= MAX_COUNT && isGlued && COUNTED_THING.test(after);
+    return number <= MAX_COUNT && isGlued && words.COUNTED_THING.test(after);
   }
 }

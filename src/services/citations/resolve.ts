@@ -1,0 +1,167 @@
+// The last step: what dated citations come to in the library.
+import type { EarlierCitation } from '../../utils/statute/earlierLaws';
+import type { Article, Span, TocNode } from '../../utils/statute/entities';
+import { articleIdOf, type Library } from '../../utils/statute/library';
+import type { Dated } from './dating';
+import { lengthOf, shownNumber } from './editions';
+import type { Cited, Pinpoint } from './grammar';
+import { resolvePath, toPaths } from './locate';
+import type { Page } from './page';
+import { Ranges } from './ranges';
+import { highestNumber } from './shelf';
+import { lawsOf } from './source';
+
+/** Some words of a citation. */
+interface Words extends Span {
+  citation: Dated;
+}
+
+/** Today's article, an earlier one, or today's beside the earlier one that may be meant. */
+export interface Place extends Words {
+  id: string;
+  article?: Article;
+  earlier?: EarlierCitation;
+  pinpoints: Pinpoint[];
+}
+
+/** It spans the heading's name too, if that follows. */
+interface Heading extends Words {
+  nodes: TocNode[];
+}
+
+export interface Miss extends Words {
+  reason: 'noText' | 'absent' | 'deleted' | 'cutOff';
+}
+
+export interface Resolved {
+  page: Page;
+  citations: Dated[];
+  /** Each article once, where it is first cited, with the parts cited anywhere. */
+  places: Place[];
+  headings: Heading[];
+  misses: Miss[];
+}
+
+type Finding = Place | Heading | Miss;
+
+const isToday = ({ source, edition }: Dated): boolean =>
+  !!edition.today || source.kind === 'any';
+
+function findNumber(words: Words, number: number, library: Library): Finding[] {
+  const { source, edition, isAssumed } = words.citation;
+  const { earlier: law = source.earlier, versionLabel, deleted } = edition;
+  const isReworded = edition.reworded?.includes(number);
+  if (number === deleted) return [{ ...words, reason: 'deleted' }];
+  const shown = shownNumber(edition, number);
+  const citedAs = deleted || isReworded ? { versionLabel, number } : undefined;
+  const earlier =
+    law && shown <= law.articleCount
+      ? { law, number: shown, isAssumed, citedAs }
+      : undefined;
+  if (earlier && edition.earlier) {
+    const id = articleIdOf(earlier.law.id, shown);
+    return [{ ...words, id, earlier, pinpoints: [] }];
+  }
+  if (isReworded) return [{ ...words, reason: 'noText' }];
+  return lawsOf(source, library.laws)
+    .flatMap(({ id }) => library.articleByNumber(id, number) ?? [])
+    .map(article => ({
+      ...words,
+      id: article.id,
+      article,
+      earlier: isAssumed ? earlier : undefined,
+      pinpoints: [],
+    }));
+}
+
+function findArticles(
+  citation: Dated,
+  cited: Cited,
+  library: Library,
+  ranges: Ranges,
+): Finding[] {
+  const { source, edition, isAssumed } = citation;
+  const { start, end, first, last, pinpoints } = cited;
+  const words = { citation, start, end };
+  const length =
+    source.kind === 'any' ? highestNumber(library) : lengthOf(edition);
+  if (cited.isCutOff) return [{ ...words, reason: 'cutOff' }];
+  if (length === 0) return [{ ...words, reason: 'noText' }];
+  if (cited.isInserted || last === 0 || first > length)
+    return [{ ...words, reason: 'absent' }];
+  const text = [source.name, source.among, edition.adoptedOn, isAssumed].join();
+  const inner = ranges.unseen(text, { first, last: last - 1 }, length);
+  return [
+    ...inner.flatMap(number => findNumber(words, number, library)),
+    ...findNumber(words, last, library).map(it => ({ ...it, pinpoints })),
+  ];
+}
+
+function findHeadings(
+  citation: Dated,
+  page: Page,
+  library: Library,
+): Finding[] {
+  const { source, headings } = citation;
+  const lawIds = lawsOf(source, library.laws).map(law => law.id);
+  return toPaths(headings).map(path => {
+    const { start, end, steps } = path;
+    if (!isToday(citation)) return { citation, start, end, reason: 'noText' };
+    const scope = steps[0]?.unit === 'part' ? undefined : source.part;
+    const nodes = resolvePath(library, path, scope).filter(node =>
+      lawIds.includes(node.lawId),
+    );
+    // 第一节 夫妻关系 is the section of that name.
+    const named = nodes.filter(node => page.hasWord(node.name, end));
+    return named[0]
+      ? { citation, start, end: end + named[0].name.length, nodes: named }
+      : { citation, start, end, nodes };
+  });
+}
+
+/** Without a number, only a law's name earns a notice: 《三体》 does not. */
+function findName(citation: Dated): Finding[] {
+  const { start, end, source, edition } = citation;
+  const { kind, name = '', part } = source;
+  if (edition.today)
+    return part ? [{ citation, start, end, nodes: [part] }] : [];
+  const isLaw = kind === 'law' || /法|条例|解释|纪要/.test(name);
+  return isLaw ? [{ citation, start, end, reason: 'noText' }] : [];
+}
+
+function merged(places: Place[]): Place[] {
+  const byId = new Map<string, Place>();
+  for (const place of places) {
+    const first = byId.get(place.id) ?? { ...place, pinpoints: [] };
+    place.pinpoints.forEach(pinpoint => first.pinpoints.push(pinpoint));
+    byId.set(place.id, first);
+  }
+  // An earlier article that is cited outright needs no "it may be meant" as well.
+  return [...byId.values()].map(place => {
+    const { law, number, isAssumed } = place.earlier ?? {};
+    const isCited = law && number && byId.has(articleIdOf(law.id, number));
+    return isAssumed && isCited ? { ...place, earlier: undefined } : place;
+  });
+}
+
+export function resolve(
+  citations: Dated[],
+  page: Page,
+  library: Library,
+): Resolved {
+  const ranges = new Ranges();
+  const findings = citations.flatMap(citation => [
+    ...citation.articles.flatMap(cited =>
+      findArticles(citation, cited, library, ranges),
+    ),
+    ...findHeadings(citation, page, library),
+    ...(citation.form === 'name' ? findName(citation) : []),
+  ]);
+  return {
+    page,
+    citations,
+    places: merged(findings.filter(it => 'id' in it)),
+    headings: findings.filter(it => 'nodes' in it),
+    misses: findings.filter(it => 'reason' in it),
+  };
+}
