@@ -34,6 +34,28 @@ test('a dropped IndexedDB connection is opened again', async ({
   await expectStarToBeSaved(app);
 });
 
+test('a put that throws saves nothing of its transaction', async ({
+  app,
+  page,
+}) => {
+  await app.launch(ARTICLE);
+  const articleId = 'labor-contract-39';
+  await expect
+    .poll(() => stored(page, 'progress'))
+    .toMatchObject([{ articleId }]);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (key === 'recentReads')
+        throw new DOMException('Full', 'QuotaExceededError');
+      return put.call(this, value, key);
+    };
+  });
+  await app.press('下一条');
+  await expect(app.shown('toast')).toContainText('未能记录阅读位置');
+  expect(await stored(page, 'progress')).toMatchObject([{ articleId }]);
+});
+
 test('it saves without BroadcastChannel', async ({ app, page }) => {
   await page.addInitScript(() =>
     Reflect.deleteProperty(window, 'BroadcastChannel'),

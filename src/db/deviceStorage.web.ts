@@ -1,5 +1,5 @@
 // AsyncStorage's own database, opened directly: AsyncStorage cannot reopen a dropped connection.
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB, unwrap, type IDBPDatabase } from 'idb';
 import { inTime } from '../utils/deadline';
 import { DATABASE_NAME, type KeyValueStorage } from './storage';
 
@@ -68,10 +68,18 @@ export const deviceStorage: KeyValueStorage = {
 
   update: (keys, change) =>
     connected(async database => {
-      const { store, done } = database.transaction(TABLE, 'readwrite');
+      const transaction = database.transaction(TABLE, 'readwrite');
+      const { store, done } = transaction;
       const write = async (): Promise<string[]> => {
         const entries = Object.entries(change(await read(store, keys)));
-        await Promise.all(entries.map(([key, value]) => store.put(value, key)));
+        try {
+          // A put that fails later aborts the transaction itself, and `done` tells.
+          for (const [key, value] of entries) unwrap(store).put(value, key);
+        } catch (error) {
+          // One that throws would leave those before it to be committed.
+          transaction.abort();
+          throw error;
+        }
         return entries.map(([key]) => key);
       };
       const [written] = await Promise.all([write(), done]);
