@@ -31,10 +31,7 @@ function findLayoutFaults(): string[] {
     !element || /auto|scroll/.test(getComputedStyle(element).overflowY)
       ? element
       : scrollerOf(element.parentElement);
-  const blocks = controls.filter(
-    control =>
-      control.tagName !== 'SPAN' && !control.closest('[data-testid=toast]'),
-  );
+  const blocks = controls.filter(control => control.tagName !== 'SPAN');
   for (const control of controls) {
     const name = control.ariaLabel ?? control.textContent!;
     if (!/[\u4e00-\u9fff]/.test(name))

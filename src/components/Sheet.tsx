@@ -1,6 +1,6 @@
-import { use } from 'react';
+import { createContext, use, useState } from 'react';
 import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ui } from '../utils/wording/ui';
@@ -8,10 +8,12 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { IsShown } from './IsShown';
 import { useFocusReturn } from './platform/sheetFocus';
+import { useCountIn } from './presence';
 import { Reveal } from './Reveal';
 import { isStrayTap } from './strayTap';
 import { themedStyles } from './theme/Theme';
 import { column, GUTTER } from './theme/tokens';
+import { toastHolds } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -30,6 +32,9 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
+/** Closes the sheet around the caller, and does `next` once it has gone. */
+export const CloseSheet = createContext<(next?: () => void) => void>(() => {});
+
 /** A modal panel at the bottom of the screen, open for as long as it is rendered and its screen is shown. */
 export function Sheet({
   title,
@@ -42,16 +47,33 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShown = use(IsShown);
+  const [afterDismissal, setAfterDismissal] = useState<() => void>();
   useFocusReturn();
+  useCountIn(toastHolds, isShown);
+
+  function close(next?: () => void): void {
+    const finish = (): void => {
+      setAfterDismissal(undefined);
+      onClose?.();
+      next?.();
+    };
+    // iOS would present a share sheet or another modal on this one as it goes.
+    // Android reports no dismissal, and a browser shares and copies only within the tap.
+    if (Platform.OS === 'ios') setAfterDismissal(() => finish);
+    else finish();
+  }
+  const cancel = (): void => onClose && close();
+
   return (
     <Modal
       transparent
-      visible={isShown}
+      visible={isShown && !afterDismissal}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       aria-label={title}
-      onRequestClose={() => onClose?.()}
+      onRequestClose={cancel}
+      onDismiss={afterDismissal}
     >
       <View
         style={[
@@ -68,12 +90,12 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={event => {
-            if (!isStrayTap(event)) onClose?.();
+            if (!isStrayTap(event)) cancel();
           }}
         />
         <Reveal
           from="below"
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={cancel}
           style={[
             styles.panel,
             isClear && styles.raised,
@@ -86,13 +108,15 @@ export function Sheet({
               {title}
             </AppText>
             {onClose && (
-              <IconButton name="close" label={ui.close} onPress={onClose} />
+              <IconButton name="close" label={ui.close} onPress={cancel} />
             )}
           </View>
-          <ScrollView tabIndex={0} style={styles.body} {...scrollProps}>
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <CloseSheet value={close}>
+            <ScrollView tabIndex={0} style={styles.body} {...scrollProps}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </CloseSheet>
         </Reveal>
       </View>
     </Modal>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
-import { Button } from './Button';
-import type { Action } from './Message';
 import { Sheet } from './Sheet';
+import { SheetButton } from './SheetControls';
 import { GUTTER } from './theme/tokens';
 
 interface TextSheetProps {
   title: string;
   paragraphs: readonly string[];
-  confirm: Action;
+  /** It closes the sheet too. */
+  confirm: { title: string; onPress?(): void };
   cancelTitle?: string;
   onClose?(): void;
 }
@@ -24,16 +24,15 @@ export function TextSheet({
 }: TextSheetProps): ReactElement {
   const footer = (
     <>
-      {cancelTitle !== undefined && onClose && (
-        <Button
+      {cancelTitle !== undefined && (
+        <SheetButton
           title={cancelTitle}
-          onPress={onClose}
           look="soft"
           variant="barLabel"
           style={styles.button}
         />
       )}
-      <Button {...confirm} variant="barLabel" style={styles.button} />
+      <SheetButton {...confirm} variant="barLabel" style={styles.button} />
     </>
   );
   return (

@@ -54,6 +54,12 @@ export function withoutFavorite(articleId: string): Operation<Favorite[]> {
   };
 }
 
+/** Takes back what `withFavorites` added. One of another date was saved by another tap, and stays. */
+export function withoutFavorites(favorites: Favorite[]): Operation<Favorite[]> {
+  const dates = new Map(favorites.map(row => [row.articleId, row.createdAt]));
+  return rows => rows.filter(row => dates.get(row.articleId) !== row.createdAt);
+}
+
 // These lists go by order of use, not by time, so setting the clock back reorders nothing.
 function onTop<Row>(
   row: Row,

@@ -6,7 +6,6 @@ import { Button } from '../components/Button';
 import { TabHeader } from '../components/Headers';
 import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
-import { MessagePage } from '../components/Message';
 import { ArticleRow } from '../components/rows/ArticleRow';
 import { SwipeToRemove } from '../components/rows/SwipeToRemove';
 import { themedStyles } from '../components/theme/Theme';
@@ -18,6 +17,7 @@ import type { Article, Law } from '../utils/statute/entities';
 import { ui } from '../utils/wording/ui';
 import { useOpen } from './navigation/useOpen';
 import { useTabList } from './navigation/useTabList';
+import { NoRecords } from './NoRecords';
 
 interface Section {
   law: Law;
@@ -74,7 +74,7 @@ function FavoriteRow({ article, createdAt }: Saved): ReactElement {
   const { shortTitle } = useLibrary().lawOf(article);
   const { removeFavorite } = useActions();
   const open = useOpen();
-  const remove = (): void => removeFavorite(article, { undoable: true });
+  const remove = (): void => removeFavorite(article);
   return (
     <SwipeToRemove
       itemId={article.id}
@@ -107,7 +107,6 @@ export function FavoritesScreen(): ReactElement {
   const styles = useStyles();
   const { laws } = useLibrary();
   const favorites = useFavorites(useIsFocused());
-  const open = useOpen();
   const { shareFavorites } = useActions();
   const list = useTabList<Row>();
 
@@ -161,12 +160,7 @@ export function FavoritesScreen(): ReactElement {
           }
         />
       ) : (
-        <MessagePage
-          icon="star"
-          title={ui.favorites.empty}
-          hint={ui.favorites.emptyHint}
-          action={{ title: ui.favorites.toLibrary, onPress: open.library }}
-        />
+        <NoRecords icon="star" words={ui.favorites} />
       )}
     </>
   );

@@ -95,10 +95,7 @@ export function LawInfoScreen({ route }: ScreenProps<'LawInfo'>): ReactElement {
           cancelTitle={ui.cancel}
           confirm={{
             title: words.open,
-            onPress() {
-              setConfirming(false);
-              openLink(law.sourceUrl);
-            },
+            onPress: () => openLink(law.sourceUrl),
           }}
           onClose={() => setConfirming(false)}
         />

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { TabHeader } from '../components/Headers';
 import { List } from '../components/List';
-import { MessagePage } from '../components/Message';
 import { ArticleRow } from '../components/rows/ArticleRow';
 import { TextSheet } from '../components/TextSheet';
 import { useActions, useLibrary, useRecentReads } from '../store';
@@ -13,6 +12,7 @@ import { UNKNOWN_TIME } from '../utils/records';
 import { ui } from '../utils/wording/ui';
 import { useOpen } from './navigation/useOpen';
 import { useTabList } from './navigation/useTabList';
+import { NoRecords } from './NoRecords';
 
 export function RecentScreen(): ReactElement {
   const library = useLibrary();
@@ -59,25 +59,14 @@ export function RecentScreen(): ReactElement {
           )}
         />
       ) : (
-        <MessagePage
-          icon="clock"
-          title={ui.recent.empty}
-          hint={ui.recent.emptyHint}
-          action={{ title: ui.favorites.toLibrary, onPress: open.library }}
-        />
+        <NoRecords icon="clock" words={ui.recent} />
       )}
       {isConfirming && (
         <TextSheet
           title={ui.recent.confirm}
           paragraphs={[ui.recent.confirmHint]}
           cancelTitle={ui.cancel}
-          confirm={{
-            title: ui.clear,
-            onPress() {
-              setConfirming(false);
-              clearRecentReads();
-            },
-          }}
+          confirm={{ title: ui.clear, onPress: clearRecentReads }}
           onClose={() => setConfirming(false)}
         />
       )}

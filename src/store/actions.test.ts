@@ -40,7 +40,7 @@ describe('undo', () => {
     await settle();
     const before = app.storage.values.get('favorites');
 
-    app.actions.removeFavorite(second, { undoable: true });
+    app.actions.removeFavorite(second);
     expect(app.favoriteIds()).toEqual(['a-3', 'a-1']);
     const toast = app.toasts.current.get();
     expect(toast).toMatchObject({
@@ -53,9 +53,48 @@ describe('undo', () => {
     expect(app.storage.values.get('favorites')).toBe(before);
   });
 
+  describe('of adding several', () => {
+    beforeEach(async () => {
+      app.actions.addFavorite(second);
+      app.actions.addFavorites([first, second, third]);
+      await settle();
+    });
+
+    test('removes only those that were new', async () => {
+      toastNow().action.run();
+      expect(await storedField('favorites', 'articleId')).toEqual(['a-2']);
+      expect(await messages()).toEqual([]);
+    });
+
+    test('outlives a second tap, which adds nothing', async () => {
+      app.actions.addFavorites([first, second, third]);
+      expect(await messages()).toEqual(['这些条文已在收藏中', '已收藏 2 条']);
+    });
+
+    test('leaves one that has since been starred by itself', async () => {
+      const offer = toastNow();
+      app.actions.removeFavorite(first);
+      app.actions.addFavorite(first);
+      offer.action.run();
+      expect(await storedField('favorites', 'articleId')).toEqual([
+        'a-1',
+        'a-2',
+      ]);
+    });
+
+    test('that fails is offered again', async () => {
+      app.storage.failNextWrite();
+      toastNow().action.run();
+      expect(await messages()).toEqual([
+        storeWording.removeFavoriteFailed,
+        '已收藏 2 条',
+      ]);
+      expect(app.favoriteIds()).toHaveLength(3);
+    });
+  });
+
   describe('of several removals', () => {
-    const remove = article =>
-      app.actions.removeFavorite(article, { undoable: true });
+    const remove = article => app.actions.removeFavorite(article);
     let before;
     beforeEach(async () => {
       app.actions.addFavorites([first, second, third]);
@@ -77,6 +116,12 @@ describe('undo', () => {
       remove(second);
       toastNow().action.run();
       expect(app.favoriteIds()).toEqual(['a-2', 'a-3']);
+    });
+
+    test('is withdrawn for one that is starred again', () => {
+      [first, second].forEach(remove);
+      app.actions.addFavorite(first);
+      expect(app.readToasts()).toEqual([`已取消收藏：${nameOf(second)}`]);
     });
 
     test('is withdrawn for the one that failed', async () => {
@@ -146,7 +191,7 @@ test('several favorites are one write, which merges', async () => {
     { articleId: 'a-3' },
     { articleId: 'a-2', createdAt },
   ]);
-  expect(await messages()).toEqual(['已收藏 3 条']);
+  expect(await messages()).toEqual(['已收藏 2 条']);
 });
 
 test('a 通读 place saves progress and no history, and no look-up moves it', async () => {

@@ -2,6 +2,7 @@ import {
   withFavorite,
   withFavorites,
   withoutFavorite,
+  withoutFavorites,
   type Operation,
 } from '../db/operations';
 import type { Favorite } from '../utils/records';
@@ -15,15 +16,20 @@ import { UndoOffer } from './undoOffer';
 
 export interface FavoriteActions {
   addFavorite(article: Article): void;
-  /** One write, which merges, and a toast that says how it went. */
+  /** One write, which merges. Its 撤销 removes only those that were new. */
   addFavorites(articles: readonly Article[]): void;
-  removeFavorite(article: Article, options?: { undoable?: boolean }): void;
+  /** Offers 撤销. */
+  removeFavorite(article: Article): void;
 }
 
 interface Removal {
   favorite: Favorite;
   position: number;
   name: string;
+}
+
+function idsOf(rows: Favorite[]): Set<string> {
+  return new Set(rows.map(row => row.articleId));
 }
 
 /** A star that would be gone at the next launch is better not shown. */
@@ -52,16 +58,30 @@ export function createFavoriteActions(
     ]);
   }
 
-  async function add(articles: readonly Article[]): Promise<boolean> {
+  /** Resolves to the favorites that are new, or to nothing if they could not be saved. */
+  async function add(
+    articles: readonly Article[],
+  ): Promise<Favorite[] | undefined> {
     const createdAt = now().toISOString();
-    const saved = await save(
-      withFavorites(
-        articles.map(({ id, lawId }) => ({ articleId: id, lawId, createdAt })),
-      ),
-    );
-    if (saved) askForLastingStorage();
-    else toasts.fail(storeWording.addFavoriteFailed);
-    return saved;
+    const rows = articles.map(({ id, lawId }) => ({
+      articleId: id,
+      lawId,
+      createdAt,
+    }));
+    const [had, adding] = [idsOf(favorites.shown.get()), idsOf(rows)];
+    removed.withdraw(({ favorite }) => adding.has(favorite.articleId));
+    if (await save(withFavorites(rows))) {
+      askForLastingStorage();
+      return rows.filter(row => !had.has(row.articleId));
+    }
+    toasts.fail(storeWording.addFavoriteFailed);
+    return undefined;
+  }
+
+  async function takeBack(rows: Favorite[]): Promise<void> {
+    if (await save(withoutFavorites(rows))) return;
+    added.add(rows);
+    toasts.fail(storeWording.removeFavoriteFailed);
   }
 
   async function restore(removals: Removal[]): Promise<void> {
@@ -74,13 +94,18 @@ export function createFavoriteActions(
     );
     if (saved) return;
     // One whose removal failed too is still there.
-    const kept = new Set(favorites.shown.get().map(row => row.articleId));
+    const kept = idsOf(favorites.shown.get());
     unrestored.add(removals.filter(it => !kept.has(it.favorite.articleId)));
   }
 
   const namesOf = (removals: Removal[]): string[] => [
     ...new Set(removals.map(({ name }) => name)),
   ];
+  const added = new UndoOffer<Favorite>(
+    toasts,
+    rows => ({ message: storeWording.favoritesAdded(idsOf(rows).size) }),
+    takeBack,
+  );
   const removed = new UndoOffer<Removal>(
     toasts,
     items => ({ message: storeWording.favoritesRemoved(namesOf(items)) }),
@@ -108,16 +133,16 @@ export function createFavoriteActions(
     addFavorite: article => add([article]),
 
     async addFavorites(articles) {
-      if (await add(articles)) {
-        toasts.notify(storeWording.favoritesAdded(articles.length));
-      }
+      const rows = await add(articles);
+      if (rows?.length === 0) toasts.notify(storeWording.favoritesAlready);
+      else if (rows) added.add(rows);
     },
 
-    async removeFavorite(article, { undoable = false } = {}) {
-      const removal = undoable ? removalOf(article) : undefined;
+    async removeFavorite(article) {
+      const removal = removalOf(article);
       if (removal) removed.add([removal]);
       if (await save(withoutFavorite(article.id))) return;
-      if (removal) removed.withdraw(removal);
+      removed.withdraw(other => other === removal);
       toasts.fail(storeWording.removeFavoriteFailed);
     },
   };

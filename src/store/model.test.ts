@@ -101,11 +101,12 @@ async function run(steps) {
   const perform = {
     add(article) {
       app.actions.addFavorite(article);
+      offers.removed = without(article.id)(offers.removed);
       const row = { id: article.id, time };
       expectWrite({ favorites: rows => merge(rows, row) });
     },
     remove(article) {
-      app.actions.removeFavorite(article, { undoable: true });
+      app.actions.removeFavorite(article);
       const removal = {
         ...shown('favorites').find(row => row.id === article.id),
       };

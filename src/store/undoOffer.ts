@@ -18,9 +18,10 @@ export class UndoOffer<Item> {
     if (items.length > 0) this.offer([...this.open(), ...items]);
   }
 
-  withdraw(item: Item): void {
+  withdraw(isOutdated: (item: Item) => boolean): void {
     const open = this.open();
-    if (open.includes(item)) this.offer(open.filter(other => other !== item));
+    if (open.some(isOutdated))
+      this.offer(open.filter(item => !isOutdated(item)));
   }
 
   private open(): Item[] {

@@ -18,6 +18,7 @@ import { RecentScreen } from '../RecentScreen';
 import { ArticleSetScreen } from '../scroll/ArticleSetScreen';
 import { ScrollScreen } from '../scroll/ScrollScreen';
 import { SearchScreen } from '../search/SearchScreen';
+import { ToastRoom } from '../shell/ToastRoom';
 import { useBrowserBack } from './browserBack';
 import type { ScreenProps, StackParams, Tab } from './routes';
 
@@ -47,7 +48,10 @@ function Frame({ children, ...screen }: FrameProps): ReactElement {
   return (
     <Scene isActive={isFocused}>
       <View style={[styles.column, { paddingLeft: left, paddingRight: right }]}>
-        <IsShown value={isFocused}>{children}</IsShown>
+        <IsShown value={isFocused}>
+          {children}
+          <ToastRoom />
+        </IsShown>
       </View>
     </Scene>
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { EntryRow } from '../../components/rows/EntryRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetControls';
 import { useActions, useLibrary } from '../../store';
 import { excerpt } from '../../utils/format';
 import type { Article } from '../../utils/statute/entities';
@@ -14,7 +14,6 @@ export function CopyButton({ position }: { position: Position }): ReactElement {
   const library = useLibrary();
   const { copyText } = useActions();
   const [article, setArticle] = useState<Article>();
-  const close = (): void => setArticle(undefined);
   return (
     <>
       <IconButton
@@ -23,17 +22,14 @@ export function CopyButton({ position }: { position: Position }): ReactElement {
         onPress={() => setArticle(position.get().article)}
       />
       {article && (
-        <Sheet title={ui.reader.copy} onClose={close}>
+        <Sheet title={ui.reader.copy} onClose={() => setArticle(undefined)}>
           {copyChoices(library.lawOf(article), article).map(
             ({ title, preview, text }) => (
-              <EntryRow
+              <SheetRow
                 key={title}
                 title={title}
                 snippet={excerpt(preview)}
-                onPress={() => {
-                  copyText(text);
-                  close();
-                }}
+                onPress={() => copyText(text)}
               />
             ),
           )}

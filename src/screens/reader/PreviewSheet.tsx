@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ArticleHeading } from '../../components/article/ArticleHeading';
 import { ArticleText } from '../../components/article/ArticleText';
-import { Button } from '../../components/Button';
 import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { Sheet } from '../../components/Sheet';
+import { SheetButton } from '../../components/SheetControls';
 import { themedStyles } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
@@ -47,7 +47,7 @@ export function PreviewSheet({
             caption={article.caption}
             accessory={
               !isHere && (
-                <Button
+                <SheetButton
                   look="soft"
                   variant="barChip"
                   title={ui.reader.open}

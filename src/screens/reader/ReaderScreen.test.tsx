@@ -63,6 +63,7 @@ describeRealText('the Reader', () => {
     await press('返回');
     await press(/^清空/);
     fireEvent.press(screen.getByLabelText('清空'));
+    await settle();
     await press('法库', 'tab');
     expect(storage.dataOf('recentReads')).toEqual([]);
     await press('下一条');

@@ -10,6 +10,7 @@ import { useTheme } from '../../components/theme/Theme';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
 import { ui } from '../../utils/wording/ui';
 import type { Open } from '../navigation/useOpen';
+import { BottomBar } from '../shell/ToastRoom';
 import { ArticlePage } from './ArticlePage';
 import { useAnnouncing, useRecording } from './arrival';
 import { CopyButton } from './CopyButton';
@@ -93,7 +94,7 @@ export function ReadingView({
           onCiting={showCiting}
         />
       </SwipePager>
-      {!isShort && pageBar}
+      {!isShort && <BottomBar>{pageBar}</BottomBar>}
       {sheet}
     </>
   );

@@ -21,7 +21,6 @@ export function usePreview(
 ): Previewing {
   const library = useLibrary();
   const [preview, setPreview] = useState<Preview>();
-  const close = (): void => setPreview(undefined);
   const follow = (link: Link): void => {
     if (link.kind === 'term') {
       setPreview(definitionPreview(library, link));
@@ -38,11 +37,8 @@ export function usePreview(
     sheet: preview && (
       <PreviewSheet
         {...preview}
-        onClose={close}
-        onOpen={target => {
-          close();
-          open.reader(target);
-        }}
+        onClose={() => setPreview(undefined)}
+        onOpen={open.reader}
       />
     ),
   };

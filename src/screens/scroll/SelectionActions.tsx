@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EntryRow } from '../../components/rows/EntryRow';
 import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetControls';
 import { TextSheet } from '../../components/TextSheet';
 import { themedStyles, useTheme } from '../../components/theme/Theme';
 import { useActions, useLibrary } from '../../store';
@@ -13,6 +13,7 @@ import { citationsOf } from '../../utils/statute/citation';
 import type { Article } from '../../utils/statute/entities';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
+import { BottomBar } from '../shell/ToastRoom';
 
 const words = scrollWords.select;
 
@@ -28,21 +29,15 @@ function CopySheet({
   const citations = citationsOf(useLibrary(), articles);
   return (
     <Sheet title={ui.reader.copy} onClose={onClose}>
-      <EntryRow
+      <SheetRow
         title={ui.reader.copyArticle}
         snippet={scrollWords.setTitle(articles.length)}
-        onPress={() => {
-          copyArticles(articles);
-          onClose();
-        }}
+        onPress={() => copyArticles(articles)}
       />
-      <EntryRow
+      <SheetRow
         title={ui.reader.copyCitation}
         snippet={excerpt(citations)}
-        onPress={() => {
-          copyText(citations);
-          onClose();
-        }}
+        onPress={() => copyText(citations)}
       />
     </Sheet>
   );
@@ -61,25 +56,27 @@ export function SelectionActions({ articles }: Chosen): ReactElement {
     style: styles.button,
   } as const;
   return (
-    <View style={[styles.bar, isShort && styles.low]}>
-      <Button
-        {...button}
-        look="soft"
-        title={ui.reader.favorite}
-        label={words.favorite}
-        onPress={() => addFavorites(articles)}
-      />
-      <Button
-        {...button}
-        look="soft"
-        title={ui.reader.copy}
-        onPress={() => setCopying(true)}
-      />
-      <Button
-        {...button}
-        title={words.share(articles.length)}
-        onPress={() => setExcess(shareArticles(articles))}
-      />
+    <BottomBar>
+      <View style={[styles.bar, isShort && styles.low]}>
+        <Button
+          {...button}
+          look="soft"
+          title={ui.reader.favorite}
+          label={words.favorite}
+          onPress={() => addFavorites(articles)}
+        />
+        <Button
+          {...button}
+          look="soft"
+          title={ui.reader.copy}
+          onPress={() => setCopying(true)}
+        />
+        <Button
+          {...button}
+          title={words.share(articles.length)}
+          onPress={() => setExcess(shareArticles(articles))}
+        />
+      </View>
       {isCopying && (
         <CopySheet articles={articles} onClose={() => setCopying(false)} />
       )}
@@ -90,15 +87,12 @@ export function SelectionActions({ articles }: Chosen): ReactElement {
           cancelTitle={ui.cancel}
           confirm={{
             title: words.shareCitations,
-            onPress: () => {
-              setExcess(undefined);
-              shareCitations(articles);
-            },
+            onPress: () => shareCitations(articles),
           }}
           onClose={() => setExcess(undefined)}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }
 

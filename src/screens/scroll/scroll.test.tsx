@@ -275,7 +275,10 @@ describeRealText('several articles', () => {
     await press('全选');
     await press('分享 1260 条');
     expect(screen.getByText(/最多能分享 50000 字/)).toBeOnTheScreen();
-    await press('仅分享出处');
+    fireEvent.press(control('仅分享出处'));
+    // On iOS, not until the sheet has gone.
+    expect(platform.shared).toEqual([]);
+    await settle();
     expect(platform.shared).toEqual([
       '《中华人民共和国民法典》第一条至第一千二百六十条',
     ]);

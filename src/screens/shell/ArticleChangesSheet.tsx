@@ -30,7 +30,7 @@ export function ArticleChangesSheet({
     <TextSheet
       title={words.title}
       paragraphs={[words.intro, ...lines, ...more]}
-      confirm={{ title: words.accept, onPress: onClose }}
+      confirm={{ title: words.accept }}
       onClose={onClose}
     />
   );

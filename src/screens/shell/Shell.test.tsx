@@ -85,6 +85,21 @@ test.each([
   },
 );
 
+test('仅阅读 does not call records that it cannot read empty', async () => {
+  const { storage } = await launch();
+  await openArticle(law.shortTitle, 2);
+  await press('收藏');
+  screen.unmount();
+  storage.intercept = () => Promise.reject(new Error('I/O'));
+  await start(createTestEnvironment({ storage }));
+  await press('仅阅读');
+  await press('我已了解');
+  await press('收藏', 'tab');
+  expectHeading('无法读取收藏');
+  await press('最近', 'tab');
+  expectHeading('无法读取阅读记录');
+});
+
 test('a bundle that fails is named, and 仅阅读, which needs it, is not offered', async () => {
   const load = () => Promise.reject(new Error('404'));
   await start(createTestEnvironment({ bundle: { contentVersion: '1', load } }));
@@ -214,6 +229,33 @@ test('a second removal gets its own 4 s, and undo brings both back', async () =>
   expect(screen.getByTestId('toast')).toHaveTextContent(/已取消收藏 2 条/);
   await press('撤销');
   expect(labels(/^取消收藏，/)).toHaveLength(2);
+});
+
+test('a star in the Reader and in 通读 offers undo', async () => {
+  const { storage } = await launch();
+  await openArticle(law.shortTitle, 2);
+  await press('收藏');
+  const before = storage.dataOf('favorites');
+  for (const next of ['从本条起通读', '返回']) {
+    await press(/^取消收藏/);
+    await press('撤销');
+    expect(storage.dataOf('favorites')).toEqual(before);
+    await press(next);
+  }
+});
+
+test('a toast waits under a sheet, and a change of screen neither repeats nor prolongs it', async () => {
+  const { platform } = await launch();
+  await openArticle(law.shortTitle, 2);
+  for (const name of ['收藏', '取消收藏', '字号']) await press(name);
+  await settle(10000);
+  await press('关闭');
+  await settle(3500);
+  await press('返回');
+  expect(labels('撤销')).toHaveLength(1);
+  await settle(600);
+  expect(labels('撤销')).toEqual([]);
+  expect(platform.announced.filter(it => it.endsWith('撤销'))).toHaveLength(1);
 });
 
 test('clearing the history asks first, and keeps progress', async () => {

@@ -20,7 +20,7 @@ import { DisclaimerSheet } from '../DisclaimerSheet';
 import { Navigation } from '../navigation/Navigation';
 import { ArticleChangesSheet } from './ArticleChangesSheet';
 import { Banners } from './Banners';
-import { ToastHost } from './ToastHost';
+import { ToastClock } from './ToastClock';
 
 /** A usual launch is over sooner, and a spinner would only flash and slow it. */
 const SPINNER_AFTER_MS = 500;
@@ -65,8 +65,8 @@ function Starting(): ReactElement {
   );
 }
 
-/** Toasts wait their turn, since under a sheet they would expire unseen. */
-function Overlay(): ReactElement {
+/** What the user is told at a launch, in turn. */
+function Notices(): ReactElement {
   const { acceptDisclaimer, acknowledgeArticleChanges } = useActions();
   const isAccepted = useDisclaimerAccepted();
   const changes = useArticleChanges();
@@ -74,7 +74,7 @@ function Overlay(): ReactElement {
   const [areChangesSeen, setChangesSeen] = useState(false);
 
   if (!isAccepted) return <DisclaimerSheet onAccept={acceptDisclaimer} />;
-  if (changes.length === 0 || areChangesSeen) return <ToastHost />;
+  if (changes.length === 0 || areChangesSeen) return <ToastClock />;
   return (
     <ArticleChangesSheet
       changes={changes}
@@ -104,7 +104,7 @@ function Started(): ReactElement {
       >
         <Navigation startAtLibrary={recoveries > 0} />
       </ErrorBoundary>
-      <Overlay />
+      <Notices />
     </>
   );
 }

@@ -31,6 +31,7 @@ export const storeWording = {
   setTextSizeFailed: '保存失败，未能调整字号',
 
   favoritesAdded: (count: number): string => `已收藏 ${count} 条`,
+  favoritesAlready: '这些条文已在收藏中',
   favoritesRemoved: (names: string[]): string => `已取消收藏${named(names)}`,
   undoFailed: (names: string[]): string =>
     `保存失败，未能恢复收藏${named(names)}`,
