@@ -52,22 +52,45 @@ export class Driver {
     });
   }
 
-  /** Drags a finger, and returns a function that lifts it. */
-  async drag(
+  /** Drags a finger in a straight line, and returns a function that lifts it. */
+  drag(
     [fromX, fromY]: Point,
     [toX, toY]: Point,
   ): Promise<() => Promise<unknown>> {
-    const session = await this.page.context().newCDPSession(this.page);
     const steps = 10;
-    for (let step = 0; step <= steps; step++) {
+    return this.dragThrough(
+      Array.from({ length: steps + 1 }, (_, step) => [
+        fromX + ((toX - fromX) * step) / steps,
+        fromY + ((toY - fromY) * step) / steps,
+      ]),
+    );
+  }
+
+  /** A thumb's arc up and to the left, whose slope goes from one angle to another, in degrees. */
+  async arc(
+    [x, y]: Point,
+    from: number,
+    to: number,
+    length: number,
+  ): Promise<void> {
+    const steps = 24;
+    const points: Point[] = [[x, y]];
+    for (let step = 0; step < steps; step++) {
+      const slope = ((from + ((to - from) * step) / steps) * Math.PI) / 180;
+      x -= (Math.cos(slope) * length) / steps;
+      y -= (Math.sin(slope) * length) / steps;
+      points.push([x, y]);
+    }
+    const lift = await this.dragThrough(points);
+    await lift();
+  }
+
+  private async dragThrough(points: Point[]): Promise<() => Promise<unknown>> {
+    const session = await this.page.context().newCDPSession(this.page);
+    for (const [step, [x, y]] of points.entries()) {
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: [
-          {
-            x: fromX + ((toX - fromX) * step) / steps,
-            y: fromY + ((toY - fromY) * step) / steps,
-          },
-        ],
+        touchPoints: [{ x, y }],
       });
     }
     return () =>

@@ -131,3 +131,32 @@ test('a scrolled list keeps its law’s heading in view, which opens that law’
   await pinned.getByText('一起打开').tap();
   await expect(app.heading(/^第二条/)).toBeVisible();
 });
+
+for (const [path, scroller] of [
+  ['/articles/company-162', 'article'],
+  ['/favorites', 'favorites'],
+]) {
+  test(`a thumb’s curved drag scrolls ${path}, and turns and removes nothing`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 390, height: 560 });
+    await openFavorites(app);
+    for (const from of [0, 20, 40]) {
+      await page.goto(path);
+      await app.shown(scroller).waitFor();
+      await app.arc([330, 420], from, 90, 300);
+      await expect
+        .poll(() => scrollTopOf(app.shown(scroller)), `from ${from}°`)
+        .toBeGreaterThan(40);
+      await expect(page).toHaveURL(path);
+    }
+    await expectRemoved(app, 0);
+  });
+}
+
+test('a thumb’s flat arc still turns the page', async ({ app }) => {
+  await app.launch('/articles/company-162');
+  await app.arc([330, 420], 10, 45, 220);
+  await expect(app.heading('第一百六十三条')).toBeVisible();
+});

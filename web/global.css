@@ -58,6 +58,13 @@ main[data-covered] {
   content-visibility: hidden;
 }
 
+/* Otherwise Chromium gives a thumb's drag that begins sideways to the window, and nothing scrolls. */
+@media (pointer: coarse) {
+  main * {
+    overscroll-behavior-x: contain;
+  }
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -2px;

@@ -76,11 +76,7 @@ function FavoriteRow({ article, createdAt }: Saved): ReactElement {
   const open = useOpen();
   const remove = (): void => removeFavorite(article);
   return (
-    <SwipeToRemove
-      itemId={article.id}
-      title={ui.reader.unfavorite}
-      onRemove={remove}
-    >
+    <SwipeToRemove title={ui.reader.unfavorite} onRemove={remove}>
       <ArticleRow
         article={article}
         footnote={

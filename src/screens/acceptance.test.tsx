@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, useColorScheme } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {
   control,
   expectExpanded,
@@ -91,11 +94,14 @@ describeRealText('the specification', () => {
     await press('收藏', 'tab');
     expectHeading('劳动合同法 · 1');
 
-    // The drag itself is tested in the browser.
-    act(() =>
-      screen.UNSAFE_getByType(Swipeable).props.onSwipeableWillOpen('left'),
-    );
-    await settle();
+    const drag = async (translationX: number, translationY: number) => {
+      const end = { translationX, translationY, velocityX: 0 };
+      act(() => fireGestureHandler(getByGestureTestId('removable'), [end]));
+      await settle();
+    };
+    await drag(-150, -200);
+    expectHeading('劳动合同法 · 1');
+    await drag(-150, -20);
     expectHeading('暂无收藏');
 
     await press('撤销');

@@ -1,3 +1,4 @@
+import { isSideways } from '../isSideways';
 import type * as Native from './swipeArea';
 
 /** Safari reports a tap's tremor as a move, and claiming that would cancel the tap. */
@@ -9,13 +10,14 @@ function noteStart({ touches }: TouchEvent): void {
   start = touches[0];
 }
 
-/** Left to Chromium, a quick swipe ends in an unseen fling, which swallows the next tap. */
+/** Left to Chromium, a quick swipe ends in an unseen fling, which swallows the next tap. A drag that turns steep is let go, and scrolls. */
 function claimSideways(event: TouchEvent): void {
   const [touch, secondFinger] = event.touches;
   if (!start || !touch || secondFinger || !event.cancelable) return;
-  const across = Math.abs(touch.clientX - start.clientX);
-  const down = Math.abs(touch.clientY - start.clientY);
-  if (across > Math.max(down, TAP_SLOP)) event.preventDefault();
+  const across = touch.clientX - start.clientX;
+  const down = touch.clientY - start.clientY;
+  if (Math.abs(across) > TAP_SLOP && isSideways(across, down))
+    event.preventDefault();
 }
 
 export const swipeArea: typeof Native.swipeArea = view => {
