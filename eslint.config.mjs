@@ -32,7 +32,8 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => {
   const paths = WITHOUT_REACT.includes(folder) ? ['react'] : [];
   return {
     files: [`src/${folder}/**`],
-    ignores: TESTS,
+    // The store and the components share this one context.
+    ignores: [...TESTS, 'src/utils/IsShown.ts'],
     rules: { 'no-restricted-imports': ['error', { paths, patterns }] },
   };
 });

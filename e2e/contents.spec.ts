@@ -4,10 +4,11 @@ import { readFileSync } from 'node:fs';
 import { articleRange } from '../src/utils/format';
 import type { TocNode } from '../src/utils/statute/entities';
 import { Library } from '../src/utils/statute/library';
-import { expect, scrollTopOf, test } from './app';
+import { expect, labelsOf, scrollTopOf, test } from './app';
 import { stored } from './database';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
+import { atRest } from './words';
 
 const library = new Library(
   JSON.parse(readFileSync('src/db/generated/statutes.json', 'utf8')),
@@ -18,15 +19,10 @@ const LANDINGS = Number(process.env.LANDINGS ?? 3);
 const rowOf = (app: Driver, node: TocNode) =>
   app.control(new RegExp(`^${node.title}，${articleRange(node)}，`));
 
-/** Waits until the list has stopped moving, since a wrong landing may pass over the right row. */
-async function atRest(app: Driver): Promise<Locator> {
+/** A wrong landing may pass over the right row. */
+async function landed(app: Driver): Promise<Locator> {
   const list = app.shown('contents');
-  await list.evaluate(async element => {
-    for (let before = -1; before !== element.scrollTop;) {
-      before = element.scrollTop;
-      await new Promise(resolve => setTimeout(resolve, 250));
-    }
-  });
+  await atRest(list);
   return list;
 }
 
@@ -38,7 +34,7 @@ async function scrollUntilDrawn(list: Locator, row: Locator) {
 }
 
 async function expectAtTop(app: Driver, node: TocNode) {
-  const list = await atRest(app);
+  const list = await landed(app);
   const row = rowOf(app, node);
   await expect(row, node.id).toBeInViewport();
   await expect(row).toHaveAttribute('aria-expanded', 'true');
@@ -55,7 +51,7 @@ async function expectUnderName(app: Driver, label: string, node: TocNode) {
   const marked = app.control(new RegExp(`^${label}，.*当前条文`));
   const words = marked.getByText(label).first();
   await expect(words, label).toBeInViewport();
-  await atRest(app);
+  await landed(app);
   await expect(words, label).toBeInViewport({ ratio: 1 });
   const pinned = app.shown('pinned-heading');
   const name = pinned.or(rowOf(app, node)).first();
@@ -150,7 +146,7 @@ test('734 is in view under the name of 第十四章, by breadcrumb and by Back',
   ] as const) {
     if (role === 'link') await app.press(/^第七百三十四条/);
     await app.press(name, role);
-    await atRest(app);
+    await landed(app);
     await expect(app.control(/^第七百三十四条，.*当前条文/)).toBeInViewport({
       ratio: 1,
     });
@@ -171,7 +167,7 @@ for (const scale of [1, 3.5]) {
     ]) {
       await scrollUntilDrawn(app.shown('contents'), app.control(node));
       await app.control(node).evaluate(row => row.scrollIntoView(false));
-      await atRest(app);
+      await landed(app);
       await app.control(node).tap();
       await expect(app.control(child).getByText(child).last()).toBeInViewport({
         ratio: 1,
@@ -187,18 +183,20 @@ test('rows opened by hand are all there as the list scrolls', async ({
   await app.press(/^第二章/);
   await app.press(/^第一章/);
   const list = app.shown('contents');
+  const seen = new Set<string>();
   await expect(async () => {
-    await app.swipe([200, 700], [200, 200]);
-    await expect(app.control(/^第十五章/)).toBeInViewport({ timeout: 300 });
-  }).toPass();
-  await expect(list.getByRole('button', { name: /级$/ })).toHaveCount(15 + 41);
+    const rows = await labelsOf(list.getByRole('button', { name: /级$/ }));
+    rows.forEach(label => seen.add(label));
+    await list.evaluate(element => (element.scrollTop += 300));
+    expect(seen.size).toBe(15 + 41);
+  }).toPass({ intervals: [50] });
 });
 
 test('expanding a row with room under it moves nothing', async ({ app }) => {
   await app.launch('/laws/company');
   await app.press(/^第二章/);
   await expect(app.control(/^第二十九条/)).toBeInViewport();
-  expect(await scrollTopOf(await atRest(app))).toBe(0);
+  expect(await scrollTopOf(await landed(app))).toBe(0);
 });
 
 test('通读 opens at its node, and its place outlasts a look-up', async ({

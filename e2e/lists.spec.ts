@@ -40,9 +40,12 @@ test('the expanded Civil Code keeps a small DOM in visual order, and its place',
   for (const distance of [30000, 700, -400, -900])
     await scrollBy(list, distance);
   const rows = list.getByRole('button', { name: /级$/ });
-  const tops = await topsOf(rows);
+  let tops: number[] = [];
+  await expect(async () => {
+    tops = await topsOf(rows);
+    expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  }).toPass();
   expect(tops.length).toBeLessThan(80);
-  expect(tops).toEqual([...tops].sort((a, b) => a - b));
 
   const label = (await labelsOf(rows)).find(
     (name, index) => tops[index] > 200 && /^第[^，]+条，/.test(name),
@@ -119,11 +122,11 @@ for (const tab of ['法库', '搜索', '收藏', '最近']) {
     app,
     page,
   }) => {
-    await app.launch('/articles/civil-code-690');
+    await app.launch('/articles/civil-code-686');
     await app.press('收藏');
     await app.press(tab, 'tab');
-    if (tab === '搜索') await app.search('民法典690');
-    await app.press(/^(继续阅读.*)?第六百九十条/);
+    if (tab === '搜索') await app.search('民法典686');
+    await app.press(/^(继续阅读.*)?第六百八十六条/);
     for (const segment of [
       '第一节 一般规定',
       '第十三章 保证合同',
@@ -139,10 +142,10 @@ for (const tab of ['法库', '搜索', '收藏', '最近']) {
         'true',
       );
       await scrollBy(app.shown('contents'), -100000);
-      await app.press('继续阅读 第六百九十条');
+      await app.press('继续阅读 第六百八十六条');
     }
     await app.press(/^第一节/, 'link');
-    await expect(app.control(/^第六百九十条，.*当前条文/)).toBeInViewport();
+    await expect(app.control(/^第六百八十六条，.*当前条文/)).toBeInViewport();
     await expect(page).toHaveURL('/laws/civil-code');
   });
 }

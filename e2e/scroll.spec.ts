@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './app';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
+import { expectKept, topWords } from './words';
 
 interface Row {
   title: string;
@@ -168,23 +169,24 @@ test('the place survives a size, rotation, a preview, Back, a tab, a reload and 
   await app.launch('/read/labor-contract-45');
   await expectAtTop(app, '第四十五条');
   await scrollTo(app, '第四十六条', 0.2);
-  const expectKept = () => expectAtTop(app, '第四十六条', 0.2);
+  const words = await topWords(app.shown('scroll'));
+  const expectStill = () => expectKept(app.shown('scroll'), words, 'a step');
 
   await app.press('字号');
   for (const step of ['放大', '放大', '放大', '缩小'])
     await app.press(`${step}字号`);
   await app.press('关闭');
-  await expectKept();
+  await expectStill();
   for (const scale of [3.5, 1]) {
     await app.scaleText(scale);
-    await expectKept();
+    await expectStill();
   }
   await page.setViewportSize({ width: 844, height: 390 });
-  await expectKept();
+  await expectStill();
 
   await app.press('第三十六条', 'link');
   await app.press('关闭');
-  await expectKept();
+  await expectStill();
   await app.press('第三十六条', 'link');
   await app.press('打开第三十六条');
   await page.setViewportSize({ width: 390, height: 844 });
@@ -192,18 +194,18 @@ test('the place survives a size, rotation, a preview, Back, a tab, a reload and 
   await app.press('缩小字号');
   await app.press('关闭');
   await app.press('返回');
-  await expectKept();
+  await expectStill();
   await app.press('最近', 'tab');
   await app.press('法库', 'tab');
-  await expectKept();
+  await expectStill();
 
   await expect(page).toHaveURL('/read/labor-contract-46');
   await page.reload();
-  await expectAtTop(app, '第四十六条');
+  await expectStill();
   await page.goto('/articles/labor-contract-87');
   await app.press('法库', 'tab');
   await app.press(/^接着通读/);
-  await expectAtTop(app, '第四十六条');
+  await expectStill();
 });
 
 test('DOM and heap are no larger at the end of the Civil Code than near its start', async ({

@@ -43,6 +43,11 @@ body {
   display: flex;
 }
 
+/* The app keeps the reader's place itself, as it must on a phone. */
+* {
+  overflow-anchor: none;
+}
+
 /* A screen. Contained, so that a change inside lays out nothing around it. */
 main {
   position: absolute;

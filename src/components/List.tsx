@@ -1,18 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
-import { Platform } from 'react-native';
-import { platformListProps } from './platform/listProps';
-
-interface Row {
-  key: string;
-  kind: string;
-}
-
-const keyOf = (row: Row): string => row.key;
-const kindOf = (row: Row): string => row.kind;
-// FlashList would otherwise hold the old first row in view and hide a row that is added above it.
-const TOP_STAYS = { disabled: true };
+import { Platform, View } from 'react-native';
+import {
+  AnchoredScrollView,
+  Cell,
+  Header,
+  InList,
+  Shift,
+} from './place/ListParts';
+import { ListScroller } from './place/ListScroller';
+import type { Edge, Row } from './place/ListScroller';
+import type { Goal, Place, Sought } from './place/place';
+import { useKeeper } from './place/useKeeper';
+import { listKeys } from './platform/scrolling';
+import { leastRowHeight } from './rows/EntryRow';
+import { useTheme } from './theme/Theme';
 
 /** How anything that scrolls under a text field treats the keyboard. */
 export const SCROLLER_PROPS = {
@@ -22,17 +26,162 @@ export const SCROLLER_PROPS = {
   automaticallyAdjustKeyboardInsets: true,
 } as const;
 
-export function List<T extends Row>(
-  props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> },
-): ReactElement {
+const FIXED_PROPS = {
+  ...SCROLLER_PROPS,
+  ...listKeys,
+  keyExtractor: (row: Row) => row.key,
+  getItemType: (row: Row) => row.kind,
+  CellRendererComponent: Cell,
+  renderScrollComponent: AnchoredScrollView,
+  // The keeper does this.
+  maintainVisibleContentPosition: { disabled: true },
+  // By default the first screenful takes a layout pass for every two rows.
+  overrideProps: { initialDrawBatchSize: 16 },
+};
+
+export interface ListHandle {
+  /** What is at the top now. */
+  place(): Place | undefined;
+  moveTo(goal: Goal): void;
+  /** Moves only if it is not in view already. */
+  reveal(sought: Sought): void;
+  scrollToTop(): void;
+  /** Scrolls as little as leaves this share of the view under a row. */
+  makeRoomUnder(row: string, share: number, animated: boolean): void;
+}
+
+interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
+  ref?: Ref<ListHandle>;
+  data: readonly T[];
+  /** Scrolls away above the rows. */
+  header?: ReactElement;
+  /** Where it opens. */
+  start?: Goal;
+  /** The user's own multiple of the text's size, where rows follow it. */
+  textSize?: number;
+  /** A guess at a row's height. */
+  rowHeight?: number;
+  /** A pinned row is drawn twice. */
+  renderRow(row: T, isPinned: boolean): ReactElement | null;
+  /** The user scrolled. */
+  onMove?(place: Place | undefined): void;
+  /** After any scroll or layout. */
+  onEdge?(edge: Edge): void;
+}
+
+/** More rows than fit on a phone's screen. */
+const SCREENFUL = 12;
+
+/** The first row that a goal may bring into view. */
+function firstRowOf(goal: Goal, rows: readonly Row[]): number {
+  const indexOf = (key?: string): number =>
+    rows.findIndex(row => row.key === key);
+  const index = Math.max(0, indexOf(goal?.row));
+  const under = goal && 'under' in goal ? indexOf(goal.under) : -1;
+  return under >= 0 && index - under < SCREENFUL ? under : index;
+}
+
+/** Every long list. It opens at any row, and keeps the reader's line; see docs/lists.md. */
+export function List<T extends Row>({
+  ref,
+  data,
+  header,
+  start,
+  textSize,
+  rowHeight,
+  renderRow,
+  onMove,
+  onEdge,
+  ...props
+}: ListProps<T>): ReactElement {
+  const { fontScale } = useTheme();
+  const guess = rowHeight ?? leastRowHeight(fontScale);
+  const [shift, setShift] = useState(0);
+  const [scroller] = useState(
+    () => new ListScroller(distance => setShift(sum => sum + distance)),
+  );
+  // Each landing far off is a new FlashList, whose rows on the way are blanks until it has painted.
+  const [landings, setLandings] = useState(0);
+  const [blanks, setBlanks] = useState(() => firstRowOf(start, data));
+  const land = (goal: Goal): void => {
+    setLandings(count => count + 1);
+    setBlanks(firstRowOf(goal, data));
+  };
+  const [keeper, scrollProps] = useKeeper(scroller, {
+    start,
+    textSize,
+    onMove,
+    // FlashList would keep the old heights of the rows above.
+    onReflow: goal => firstRowOf(goal, data) > 0 && land(goal),
+  });
+
+  const list = useRef<FlashListRef<T>>(null);
+  useLayoutEffect(() => {
+    scroller.attach(list.current as FlashListRef<Row> | null);
+    return () => scroller.attach(null);
+  }, [landings, scroller]);
+
+  const moveTo = (goal: Goal): void => {
+    const { offset } = keeper;
+    const { top = 0, bottom = 0 } =
+      scroller.boxAt(firstRowOf(goal, data)) ?? {};
+    const { viewHeight } = scroller;
+    const isFar = bottom < offset - viewHeight || top > offset + 2 * viewHeight;
+    if (isFar) land(goal);
+    keeper.moveTo(goal);
+  };
+  useImperativeHandle(ref, () => ({
+    place: () => keeper.place,
+    moveTo,
+    reveal: sought => keeper.isInView(sought) || moveTo(sought),
+    scrollToTop: () => moveTo(undefined),
+    makeRoomUnder(row, share, animated) {
+      const bottom = scroller.boxOf(row)?.bottom ?? 0;
+      const offset = bottom - (1 - share) * scroller.viewHeight;
+      keeper.release();
+      if (offset > keeper.offset) scroller.scrollTo(offset, animated);
+    },
+  }));
+
+  const reportEdge = (): void => {
+    if (onEdge) onEdge(scroller.edgeAt(keeper.offset));
+  };
+
   return (
-    <FlashList
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      maintainVisibleContentPosition={TOP_STAYS}
-      {...SCROLLER_PROPS}
-      {...platformListProps}
-      {...props}
-    />
+    <InList value={{ scroller, keeper }}>
+      <Shift value={shift}>
+        <FlashList
+          key={landings}
+          ref={list}
+          drawDistance={Math.max(250, guess)}
+          {...FIXED_PROPS}
+          {...scrollProps}
+          {...props}
+          data={data}
+          ListHeaderComponent={header && <Header>{header}</Header>}
+          renderItem={({ item, index, target }) =>
+            index < blanks ? (
+              <View style={{ height: guess }} />
+            ) : (
+              renderRow(item, target === 'StickyHeader')
+            )
+          }
+          onLoad={() => setBlanks(0)}
+          onCommitLayoutEffect={() => {
+            if (scroller.noteLayout()) {
+              if (blanks > 0) scroller.drawFrom(blanks);
+              keeper.restart();
+            } else {
+              keeper.keep();
+            }
+            reportEdge();
+          }}
+          onScroll={event => {
+            scrollProps.onScroll?.(event);
+            reportEdge();
+          }}
+        />
+      </Shift>
+    </InList>
   );
 }

@@ -1,12 +1,14 @@
 import { createContext, use, useState } from 'react';
-import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import type { ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsShown } from '../utils/IsShown';
 import { ui } from '../utils/wording/ui';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { IsShown } from './IsShown';
+import { PlacedPage } from './place/PlacedPage';
+import type { PlacedPageProps } from './place/PlacedPage';
 import { useFocusReturn } from './platform/sheetFocus';
 import { useCountIn } from './presence';
 import { Reveal } from './Reveal';
@@ -22,7 +24,7 @@ interface SheetProps {
   /** Leaves the page undimmed, for a sheet whose effect shows there. */
   isClear?: boolean;
   footer?: ReactNode;
-  scrollProps?: ComponentPropsWithRef<typeof ScrollView>;
+  scrollProps?: PlacedPageProps;
   children: ReactNode;
 }
 
@@ -112,9 +114,9 @@ export function Sheet({
             )}
           </View>
           <CloseSheet value={close}>
-            <ScrollView tabIndex={0} style={styles.body} {...scrollProps}>
+            <PlacedPage tabIndex={0} style={styles.body} {...scrollProps}>
               {children}
-            </ScrollView>
+            </PlacedPage>
             {footer && <View style={styles.footer}>{footer}</View>}
           </CloseSheet>
         </Reveal>

@@ -70,9 +70,9 @@ function onTop<Row>(
     [row, ...rows.filter(other => keyOf(other) !== keyOf(row))].slice(0, limit);
 }
 
-export function withProgress(
-  progress: ReadingProgress,
-): Operation<ReadingProgress[]> {
+export function withProgress<Row extends ReadingProgress>(
+  progress: Row,
+): Operation<Row[]> {
   return onTop(progress, row => row.lawId);
 }
 

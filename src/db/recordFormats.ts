@@ -3,6 +3,7 @@ import {
   type ArticleRecord,
   type RecordKey,
   type RecordValues,
+  type ScrollPlace,
 } from '../utils/records';
 import { fieldsOf, type Fields } from './envelope';
 import { newestFirst } from './operations';
@@ -66,10 +67,19 @@ function articleRow<Time extends string>(time: Time) {
 /** For a format whose data is as before, but which an older release would misread. */
 const unchanged = (data: unknown): unknown => data;
 
-const PLACES = {
-  namesArticles: true,
-  ...listOf(articleRow('updatedAt'), row => row.lawId),
-};
+const progressRow = articleRow('updatedAt');
+
+function scrollPlaceRow(fields: Fields): ScrollPlace | undefined {
+  const { nodeId, character } = fields;
+  const row = progressRow(fields);
+  return (
+    row && {
+      ...row,
+      ...(typeof nodeId === 'string' && { nodeId }),
+      ...(typeof character === 'number' && { character }),
+    }
+  );
+}
 
 export const FORMATS: { [K in RecordKey]: RecordFormat<RecordValues[K]> } = {
   favorites: {
@@ -79,9 +89,19 @@ export const FORMATS: { [K in RecordKey]: RecordFormat<RecordValues[K]> } = {
     ...listOf(articleRow('createdAt'), row => row.articleId, newestFirst),
   },
 
-  progress: { key: 'progress', migrations: [unchanged], ...PLACES },
+  progress: {
+    key: 'progress',
+    migrations: [unchanged],
+    namesArticles: true,
+    ...listOf(progressRow, row => row.lawId),
+  },
 
-  scrollPlaces: { key: 'scrollPlaces', migrations: [], ...PLACES },
+  scrollPlaces: {
+    key: 'scrollPlaces',
+    migrations: [],
+    namesArticles: true,
+    ...listOf(scrollPlaceRow, row => row.lawId),
+  },
 
   recentReads: {
     key: 'recentReads',

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -102,9 +101,9 @@ function FavoriteRow({ article, createdAt }: Saved): ReactElement {
 export function FavoritesScreen(): ReactElement {
   const styles = useStyles();
   const { laws } = useLibrary();
-  const favorites = useFavorites(useIsFocused());
+  const favorites = useFavorites();
   const { shareFavorites } = useActions();
-  const list = useTabList<Row>();
+  const list = useTabList();
 
   const rows = laws.flatMap((law): Row[] => {
     const saved = favorites.filter(({ lawId }) => lawId === law.id);
@@ -143,12 +142,12 @@ export function FavoritesScreen(): ReactElement {
             kind === 'law' ? at : [],
           )}
           contentContainerStyle={styles.rows}
-          renderItem={({ item, target }) =>
+          renderRow={(item, isPinned) =>
             item.kind === 'law' ? (
               <LawHeading
                 law={item.law}
                 articles={item.articles}
-                isPinned={target === 'StickyHeader'}
+                isPinned={isPinned}
               />
             ) : (
               <FavoriteRow article={item.article} createdAt={item.createdAt} />

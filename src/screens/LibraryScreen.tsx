@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -9,12 +9,7 @@ import { ArticleRow } from '../components/rows/ArticleRow';
 import { LawRow } from '../components/rows/LawRow';
 import { themedStyles } from '../components/theme/Theme';
 import { CARD_INSET, GUTTER, RADIUS } from '../components/theme/tokens';
-import {
-  useLatestProgress,
-  useLatestScrollPlace,
-  useLibrary,
-  useOfflineCopy,
-} from '../store';
+import { useLibrary, useOfflineCopy } from '../store';
 import { ui } from '../utils/wording/ui';
 import { DisclaimerSheet } from './DisclaimerSheet';
 import { useOpen } from './navigation/useOpen';
@@ -23,11 +18,7 @@ import { useResumptions } from './useResumptions';
 function ContinueCard(): ReactElement | null {
   const styles = useStyles();
   const library = useLibrary();
-  const isFocused = useIsFocused();
-  const resumptions = useResumptions(
-    useLatestProgress(isFocused),
-    useLatestScrollPlace(isFocused),
-  );
+  const resumptions = useResumptions();
   if (resumptions.length === 0) return null;
   return (
     <View style={styles.card}>

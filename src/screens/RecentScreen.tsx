@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
@@ -16,7 +15,7 @@ import { NoRecords } from './NoRecords';
 
 export function RecentScreen(): ReactElement {
   const library = useLibrary();
-  const reads = useRecentReads(useIsFocused());
+  const reads = useRecentReads();
   const { clearRecentReads } = useActions();
   const open = useOpen();
   const [isConfirming, setConfirming] = useState(false);
@@ -25,7 +24,7 @@ export function RecentScreen(): ReactElement {
     kind: 'read',
     key: read.articleId,
   }));
-  const list = useTabList<(typeof rows)[number]>();
+  const list = useTabList();
 
   return (
     <>
@@ -45,7 +44,7 @@ export function RecentScreen(): ReactElement {
           ref={list}
           testID="recent"
           data={rows}
-          renderItem={({ item: { article, openedAt } }) => (
+          renderRow={({ article, openedAt }) => (
             <ArticleRow
               article={article}
               context={library.lawOf(article).shortTitle}

@@ -1,3 +1,4 @@
+import { useLastRead } from '../store';
 import type { Article } from '../utils/statute/entities';
 import { ui } from '../utils/wording/ui';
 import { useOpen } from './navigation/useOpen';
@@ -8,25 +9,26 @@ interface Resumption {
   resume(): void;
 }
 
-/** The ways to read on: at the last article read and, where that is another, at the scroll's place. */
-export function useResumptions(
-  lastRead: Article | undefined,
-  scrollPlace: Article | undefined,
-): Resumption[] {
+/** The ways to read on in a law, or in any: where and how the user last read and, if that is another, at the scroll's place. */
+export function useResumptions(lawId?: string): Resumption[] {
   const open = useOpen();
+  const { article, scrolledTo, wasScrolling } = useLastRead(lawId);
+  const scroll = ({ id }: Article): void =>
+    open.scroll({ articleId: id, isResumed: true });
   const resumptions: Resumption[] = [];
-  if (lastRead) {
+  if (article) {
     resumptions.push({
       title: ui.library.continueReading,
-      article: lastRead,
-      resume: () => open.reader({ articleId: lastRead.id }),
+      article,
+      resume: () =>
+        wasScrolling ? scroll(article) : open.reader({ articleId: article.id }),
     });
   }
-  if (scrollPlace && scrollPlace !== lastRead) {
+  if (scrolledTo && scrolledTo !== article) {
     resumptions.push({
       title: ui.library.continueScroll,
-      article: scrollPlace,
-      resume: () => open.scroll({ articleId: scrollPlace.id }),
+      article: scrolledTo,
+      resume: () => scroll(scrolledTo),
     });
   }
   return resumptions;

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { library } from '../../testing/statutes';
-import { findOccurrences } from '../utils/highlight';
+import { findOccurrences, spansInText } from '../utils/highlight';
 import { findMatches, termsOf } from './find';
 
 const { articles, meta } = library;
 
 test('width, case, punctuation and repeats make no difference to the terms', () => {
-  expect(termsOf(' ＡＢ　自愿、公平\n。 ab', meta.variants)).toEqual([
+  expect(termsOf(' ＡＢ　自愿、公平\n。 ab', articles, meta.variants)).toEqual([
     'ab',
     '自愿公平',
   ]);
@@ -34,17 +34,21 @@ test('each counted match is an occurrence that can be marked', () => {
       const fields = ['label', 'caption', 'text'];
       const text = fields.map(field => article[field]).join('');
       const typed = starts.map(at => text.slice(at % text.length).slice(0, 2));
-      const terms = termsOf(typed.join(' '), meta.variants);
+      const terms = termsOf(typed.join(' '), articles, meta.variants);
       const marked = words =>
         fields.flatMap(field =>
           findOccurrences(article[field], words)
             .flat()
-            .map((_, nth) => ({ article, field, nth })),
+            .map(({ start, end }) => ({ field, start, end }))
+            .sort((a, b) => a.start - b.start),
         );
       const holdsAll = terms.every(term => marked([term]).length > 0);
-      expect(findMatches([article], terms)).toEqual(
-        holdsAll ? marked(terms) : [],
-      );
+      expect(
+        findMatches([article], terms).map(({ field, ...match }) => ({
+          field,
+          ...spansInText(article[field], [match])[0],
+        })),
+      ).toEqual(holdsAll ? marked(terms) : []);
     }),
     { seed: 16, numRuns: 300 },
   );

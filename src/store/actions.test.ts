@@ -195,7 +195,7 @@ test('several favorites are one write, which merges', async () => {
 });
 
 test('a 通读 place saves progress and no history, and no look-up moves it', async () => {
-  app.actions.recordScrollPlace(first);
+  app.actions.recordScrollPlace({ articleId: first.id, lawId: first.lawId });
   expect(await storedField('progress', 'articleId')).toEqual(['a-1']);
   app.actions.recordReading(third);
   expect(await storedField('scrollPlaces', 'articleId')).toEqual(['a-1']);

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { findMatches, termsOf } from '../services/find';
+import { findMatches, firstMatch, termsOf } from '../services/find';
 import type { Match } from '../services/find';
 import type { Article, TocNode } from '../utils/statute/entities';
 import { useLibrary } from './hooks';
-import type { Observable } from './observable';
 
-export type { Field } from '../services/find';
+export type { Field, Match } from '../services/find';
 
 export interface Found {
   query: string;
@@ -14,12 +13,10 @@ export interface Found {
   chapter?: TocNode;
   matches: Match[];
   index: number;
-  /** Differs after every change, even a step that comes round to the same match. */
-  turn: number;
 }
 
 export interface Find {
-  /** Absent while 查找 is closed. */
+  /** Absent while 查找 is closed. It is a new object after every step, even one that comes round to the same match. */
   found?: Found;
   type(query: string): void;
   confine(toChapter: boolean): void;
@@ -27,37 +24,29 @@ export interface Find {
   close(): void;
 }
 
-/** 查找 among some articles. Each search starts from the one in view. */
+/** 查找 among some articles. It starts from the one that the user last scrolled to, wherever a match has led since. */
 export function useFind(
   articles: readonly Article[],
-  inView: Observable<Article>,
+  scrolledTo: () => Article,
 ): Find {
   const library = useLibrary();
   const [found, setFound] = useState<Found>();
 
   function search(query: string, chapter?: TocNode): void {
-    const terms = termsOf(query, library.meta.variants);
+    const terms = termsOf(query, articles, library.meta.variants);
     const scope = chapter
       ? articles.filter(
           ({ number }) =>
             number >= chapter.firstArticleNo && number <= chapter.lastArticleNo,
         )
       : articles;
-    const split = Math.max(0, scope.indexOf(inView.get()));
-    const above = findMatches(scope.slice(0, split), terms);
-    const below = findMatches(scope.slice(split), terms);
-    setFound({
-      query,
-      terms,
-      chapter,
-      matches: above.concat(below),
-      index: below.length > 0 ? above.length : 0,
-      turn: (found?.turn ?? 0) + 1,
-    });
+    const matches = findMatches(scope, terms);
+    const index = firstMatch(matches, articles, scrolledTo());
+    setFound({ query, terms, chapter, matches, index });
   }
 
-  function chapterInView(): TocNode | undefined {
-    const path = library.pathTo(inView.get().tocNodeId);
+  function chapterRead(): TocNode | undefined {
+    const path = library.pathTo(scrolledTo().tocNodeId);
     return path.filter(node => node.level !== 'section').pop();
   }
 
@@ -65,13 +54,13 @@ export function useFind(
     found,
     type: query => search(query, found?.chapter),
     confine: toChapter =>
-      search(found?.query ?? '', toChapter ? chapterInView() : undefined),
+      search(found?.query ?? '', toChapter ? chapterRead() : undefined),
     step: by =>
       setFound(before => {
         if (!before?.matches.length) return before;
-        const { matches, index, turn } = before;
+        const { matches, index } = before;
         const next = (index + by + matches.length) % matches.length;
-        return { ...before, index: next, turn: turn + 1 };
+        return { ...before, index: next };
       }),
     close: () => setFound(undefined),
   };

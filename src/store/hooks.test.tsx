@@ -8,6 +8,7 @@ import {
   muteLog,
   settle,
 } from '../../testing/storeHarness';
+import { IsShown } from '../utils/IsShown';
 import { storeWording } from '../utils/wording/store';
 
 const content = inventStatutes({ a: 3, b: 1 });
@@ -37,15 +38,19 @@ async function mount(hooks, environment = invented(), options = {}) {
         report={value => (seen[name] ??= []).push((latest[name] = value))}
       />
     ));
-  const tree = current => (
+  const tree = (current, isShown = true) => (
     <store.StoreProvider environment={environment}>
       {probes({ startup: store.useStartup, toast: store.useToast })}
-      <WhenReady>{probes({ actions: store.useActions, ...current })}</WhenReady>
+      <WhenReady>
+        <IsShown value={isShown}>
+          {probes({ actions: store.useActions, ...current })}
+        </IsShown>
+      </WhenReady>
     </store.StoreProvider>
   );
   const view = render(tree(hooks), options);
   await act(settle);
-  return { seen, latest, redraw: next => view.rerender(tree(next)) };
+  return { seen, latest, redraw: (...next) => view.rerender(tree(...next)) };
 }
 
 function perform(action) {
@@ -76,13 +81,11 @@ test('a write redraws, once, only what shows it', async () => {
     starred: () => store.useIsFavorite(a1.id),
     otherStar: () => store.useIsFavorite(a2.id),
     recent: store.useRecentReads,
-    progress: () => store.useProgress('a'),
-    otherProgress: () => store.useProgress('b'),
-    lastRead: store.useLatestProgress,
+    progress: () => store.useLastRead('a'),
+    otherProgress: () => store.useLastRead('b'),
+    lastRead: () => store.useLastRead().article,
     searches: store.useRecentSearches,
     accepted: store.useDisclaimerAccepted,
-    place: () => store.useScrollPlace('a'),
-    lastPlace: store.useLatestScrollPlace,
     size: store.useTextSize,
   });
   async function redrawnBy(action) {
@@ -99,22 +102,24 @@ test('a write redraws, once, only what shows it', async () => {
     'favorites',
     'starred',
   ]);
-  expect(await redrawnBy(() => latest.actions.recordScrollPlace(a1))).toEqual([
-    'place',
-    'lastPlace',
-  ]);
+  expect(
+    await redrawnBy(() =>
+      latest.actions.recordScrollPlace({ articleId: a1.id, lawId: 'a' }),
+    ),
+  ).toEqual(['progress', 'lastRead']);
   expect(await redrawnBy(() => latest.actions.setTextSize(1.5))).toEqual([
     'size',
   ]);
 });
 
-test('a hook that is not live is not redrawn, and catches up', async () => {
-  const { seen, latest, redraw } = await mount({
-    lastRead: () => store.useLatestProgress(false),
-  });
+test('a covered screen is not redrawn, and catches up when shown', async () => {
+  const hooks = { lastRead: () => store.useLastRead().article };
+  const { seen, latest, redraw } = await mount(hooks);
+  redraw(hooks, false);
+  seen.lastRead.length = 0;
   await perform(() => latest.actions.recordReading(a1));
-  expect(seen.lastRead).toEqual([undefined]);
-  redraw({ lastRead: () => store.useLatestProgress(true) });
+  expect(seen.lastRead).toEqual([]);
+  redraw(hooks, true);
   expect(latest.lastRead).toEqual(a1);
   await perform(() => latest.actions.recordReading(a2));
   expect(latest.lastRead).toEqual(a2);
@@ -132,7 +137,7 @@ test('records of a vanished article are hidden, and stay stored through later wr
     {
       favorites: store.useFavorites,
       recent: store.useRecentReads,
-      lastRead: store.useLatestProgress,
+      lastRead: () => store.useLastRead().article,
       searches: store.useRecentSearches,
     },
     invented({ storage, bundle }),

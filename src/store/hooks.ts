@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
+import { IsShown } from '../utils/IsShown';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
 import type {
@@ -23,20 +24,18 @@ const ignoreChanges = () => (): void => {};
 
 /**
  * Redraws when the selection changes, so `select` must return something stable.
- * A covered screen passes `live` false: it is not redrawn, and catches up when it turns true.
+ * A covered screen is not redrawn, and catches up when it is shown.
  */
-function useSelection<T, Selection>(
+export function useSelected<T, Selected>(
   source: Observable<T>,
-  live: boolean,
-  select: (value: T) => Selection,
-): Selection {
-  return useSyncExternalStore(live ? source.subscribe : ignoreChanges, () =>
-    select(source.get()),
-  );
+  select: (value: T) => Selected,
+): Selected {
+  const subscribe = use(IsShown) ? source.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, () => select(source.get()));
 }
 
-function useValue<T>(source: Observable<T>, live = true): T {
-  return useSelection(source, live, value => value);
+function useValue<T>(source: Observable<T>): T {
+  return useSelected(source, value => value);
 }
 
 type WithArticle<Row> = Row & { article: Article };
@@ -44,10 +43,9 @@ type WithArticle<Row> = Row & { article: Article };
 /** Rows whose article no longer exists are left out here, and stay stored. */
 function useArticleRows<Row extends { articleId: string }>(
   source: Observable<Row[]>,
-  live: boolean,
 ): WithArticle<Row>[] {
   const library = useLibrary();
-  const rows = useValue(source, live);
+  const rows = useValue(source);
   return rows.flatMap(row => {
     const article = library.article(row.articleId);
     return article ? { ...row, article } : [];
@@ -63,68 +61,67 @@ export function useActions(): Actions {
 }
 
 /** Newest first. */
-export function useFavorites(live = true): WithArticle<Favorite>[] {
-  return useArticleRows(useStore().records.favorites.shown, live);
+export function useFavorites(): WithArticle<Favorite>[] {
+  return useArticleRows(useStore().records.favorites.shown);
 }
 
-export function useFavoriteIds(live = true): ReadonlySet<string> {
-  const rows = useValue(useStore().records.favorites.shown, live);
+export function useFavoriteIds(): ReadonlySet<string> {
+  const rows = useValue(useStore().records.favorites.shown);
   return new Set(rows.map(row => row.articleId));
 }
 
-export function useIsFavorite(articleId: string, live = true): boolean {
-  return useSelection(useStore().records.favorites.shown, live, rows =>
+export function useIsFavorite(articleId: string): boolean {
+  return useSelected(useStore().records.favorites.shown, rows =>
     rows.some(row => row.articleId === articleId),
   );
 }
 
 /** Newest first. */
-export function useRecentReads(live = true): WithArticle<RecentRead>[] {
-  return useArticleRows(useStore().records.recentReads.shown, live);
+export function useRecentReads(): WithArticle<RecentRead>[] {
+  return useArticleRows(useStore().records.recentReads.shown);
 }
 
-/** The latest place in one law, or in any when `lawId` is null. */
-function usePlace(
+interface LastRead {
+  article?: Article;
+  /** Where 通读 was left. */
+  scrolledTo?: Article;
+  /** `article` was read there. */
+  wasScrolling: boolean;
+}
+
+/** The latest place in one law, or in any. */
+function useLatest(
   source: Observable<ReadingProgress[]>,
-  lawId: string | null,
-  live: boolean,
-): Article | undefined {
+  lawId?: string,
+): ReadingProgress | undefined {
   const library = useLibrary();
-  return useSelection(source, live, rows =>
-    rows
-      .filter(row => lawId === null || row.lawId === lawId)
-      .map(row => library.article(row.articleId))
-      .find(article => article !== undefined),
+  return useSelected(source, rows =>
+    rows.find(
+      row => (!lawId || row.lawId === lawId) && library.article(row.articleId),
+    ),
   );
 }
 
-export function useProgress(lawId: string, live = true): Article | undefined {
-  return usePlace(useStore().records.progress.shown, lawId, live);
+export function useLastRead(lawId?: string): LastRead {
+  const { library, records } = useStore();
+  const progress = useLatest(records.progress.shown, lawId);
+  const scroll = useLatest(records.scrollPlaces.shown, lawId);
+  const article = progress && library.article(progress.articleId);
+  const scrolledTo = scroll && library.article(scroll.articleId);
+  // 通读 saves both at one instant.
+  const wasScrolling =
+    article === scrolledTo && progress?.updatedAt === scroll?.updatedAt;
+  return { article, scrolledTo, wasScrolling };
 }
 
-export function useLatestProgress(live = true): Article | undefined {
-  return usePlace(useStore().records.progress.shown, null, live);
-}
-
-export function useScrollPlace(
-  lawId: string,
-  live = true,
-): Article | undefined {
-  return usePlace(useStore().records.scrollPlaces.shown, lawId, live);
-}
-
-export function useLatestScrollPlace(live = true): Article | undefined {
-  return usePlace(useStore().records.scrollPlaces.shown, null, live);
-}
-
-export function useTextSize(live = true): number {
-  return useValue(useStore().records.settings.shown, live).textSize;
+export function useTextSize(): number {
+  return useValue(useStore().records.settings.shown).textSize;
 }
 
 /** Newest first. A filter whose law no longer exists reads as none. */
-export function useRecentSearches(live = true): RecentSearch[] {
+export function useRecentSearches(): RecentSearch[] {
   const { library, records } = useStore();
-  const rows = useValue(records.recentSearches.shown, live);
+  const rows = useValue(records.recentSearches.shown);
   return rows.map(row =>
     row.lawFilter === null || library.law(row.lawFilter)
       ? row
@@ -132,8 +129,8 @@ export function useRecentSearches(live = true): RecentSearch[] {
   );
 }
 
-export function useDisclaimerAccepted(live = true): boolean {
-  return useValue(useStore().disclaimerAccepted, live);
+export function useDisclaimerAccepted(): boolean {
+  return useValue(useStore().disclaimerAccepted);
 }
 
 /** What content updates did to the records, until the user has been told. */

@@ -146,7 +146,10 @@ async function run(steps) {
       });
     },
     scroll(article) {
-      app.actions.recordScrollPlace(article);
+      app.actions.recordScrollPlace({
+        articleId: article.id,
+        lawId: article.lawId,
+      });
       expectWrite({
         progress: placeAt(article),
         scrollPlaces: placeAt(article),

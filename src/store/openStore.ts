@@ -3,6 +3,7 @@ import { HEAD_KEYS, loadStatutes } from '../db/loadStatutes';
 import { FORMATS, RECORD_KEYS } from '../db/recordFormats';
 import { decodeRecord, type StoredRecord } from '../db/storedRecord';
 import { untouched } from '../db/untouchedStorage';
+import type { Article } from '../utils/statute/entities';
 import { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
@@ -26,6 +27,8 @@ export interface Store {
   isReadOnly: boolean;
   /** Stays true until the app closes, even when saving it failed. */
   disclaimerAccepted: Observable<boolean>;
+  /** The articles chosen in each law or set. Never stored. */
+  selections: Observable<ReadonlyMap<string, ReadonlySet<Article>>>;
   actions: Actions;
   /** Returns a function that stops following. */
   followOtherTabs(): () => void;
@@ -118,6 +121,9 @@ export async function openStore(
     records,
     isReadOnly,
     disclaimerAccepted,
+    selections: new Observable<ReadonlyMap<string, ReadonlySet<Article>>>(
+      new Map(),
+    ),
     actions: {
       ...(isReadOnly
         ? refuseFavoriteActions(toasts)

@@ -4,6 +4,7 @@ import {
   withRecentSearch,
 } from '../db/operations';
 import { MAX_QUESTION_LENGTH } from '../utils/queryLimits';
+import type { ScrollSpot } from '../utils/records';
 import type { Article } from '../utils/statute/entities';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
@@ -14,7 +15,7 @@ import type { Toasts } from './toasts';
 export interface RecordActions {
   recordReading(article: Article): void;
   /** Saves the law's 通读 place and its progress, and adds nothing to the history. */
-  recordScrollPlace(article: Article): void;
+  recordScrollPlace(spot: ScrollSpot): void;
   clearRecentReads(): void;
   rememberSearch(query: string, lawFilter: string | null): void;
   clearRecentSearches(): void;
@@ -53,11 +54,14 @@ export function createRecordActions(
       );
     },
 
-    recordScrollPlace({ id: articleId, lawId }) {
+    recordScrollPlace(spot) {
+      const { articleId, lawId } = spot;
       const updatedAt = now().toISOString();
-      const move = withProgress({ articleId, lawId, updatedAt });
       saveInPassing(
-        [records.scrollPlaces.edit(move), progress.edit(move)],
+        [
+          records.scrollPlaces.edit(withProgress({ ...spot, updatedAt })),
+          progress.edit(withProgress({ articleId, lawId, updatedAt })),
+        ],
         storeWording.recordReadingFailed,
       );
     },

@@ -53,7 +53,7 @@ describe('the stored formats', () => {
     const { actions, library, storage } = await launch({ bundle });
     actions.addFavorite(library.article('labor-contract-39'));
     actions.addFavorite(library.article('company-20'));
-    actions.recordScrollPlace(library.article('company-3'));
+    actions.recordScrollPlace({ articleId: 'company-3', lawId: 'company' });
     actions.recordReading(library.article('company-20'));
     actions.rememberSearch('试用期', 'labor-contract');
     actions.rememberSearch('试用期', null);

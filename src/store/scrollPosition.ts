@@ -1,17 +1,19 @@
-import { useEffect, useState } from 'react';
-import type { Article } from '../utils/statute/entities';
+import { use, useEffect, useState } from 'react';
+import { IsShown } from '../utils/IsShown';
+import type { ScrollSpot } from '../utils/records';
 import { useActions, useDisclaimerAccepted } from './hooks';
+import { useStore } from './StoreProvider';
 
 const REST_MS = 300;
 
 class RestingPosition {
-  private unsaved?: Article;
+  private unsaved?: ScrollSpot;
   private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly save: (article: Article) => void) {}
+  constructor(private readonly save: (spot: ScrollSpot) => void) {}
 
-  readonly move = (article: Article): void => {
-    this.unsaved = article;
+  readonly move = (spot: ScrollSpot): void => {
+    this.unsaved = spot;
     clearTimeout(this.timer);
     this.timer = setTimeout(this.rest, REST_MS);
   };
@@ -23,20 +25,31 @@ class RestingPosition {
   };
 }
 
-/**
- * Saves a law's 通读 position: where the scroll opens, and then the article
- * given to the returned function, once the scrolling rests or the screen is left.
- */
+interface ScrollPosition {
+  start: ScrollSpot;
+  /** Saved once the scrolling rests or the screen is left. */
+  move(spot: ScrollSpot): void;
+}
+
+/** A law's 通读 position. Resumed at the article where it was left, it starts at the very line. */
 export function useScrollPosition(
-  start: Article,
-  isShown: boolean,
-): (article: Article) => void {
+  opened: ScrollSpot,
+  isResumed?: boolean,
+): ScrollPosition {
+  const { records } = useStore();
   const { recordScrollPlace } = useActions();
   const isAdmitted = useDisclaimerAccepted();
+  const isShown = use(IsShown);
+  const [start] = useState(() => {
+    const saved = records.scrollPlaces.shown
+      .get()
+      .find(({ articleId }) => articleId === opened.articleId);
+    return (isResumed && saved) || opened;
+  });
   const [position] = useState(() => new RestingPosition(recordScrollPlace));
   useEffect(() => {
     if (isAdmitted) recordScrollPlace(start);
   }, [isAdmitted, recordScrollPlace, start]);
   useEffect(() => (isShown ? position.rest : undefined), [isShown, position]);
-  return position.move;
+  return { start, move: position.move };
 }

@@ -21,7 +21,6 @@ interface Search extends Omit<EngineState, 'engine'> {
   lawId: string | null;
   /** There is nothing to search for. */
   isBlank: boolean;
-  /** The latest search. It outlasts a blank field, so that its list can serve the next. */
   answer?: Answer;
   type(query: string): void;
   /** Searches without waiting for the debounce. */
@@ -65,24 +64,22 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
 
   const isBlank = searched.trim() === '';
   // Paging and the announcement go by its identity.
-  const current = useMemo(() => {
+  const answer = useMemo(() => {
     if (!engine || isBlank) return undefined;
     const request = { query: searched, lawId, order };
     return { ...request, result: engine.search(request) };
   }, [engine, isBlank, searched, lawId, order]);
-  const [answer, setAnswer] = useState(current);
-  if (current && current !== answer) setAnswer(current);
 
   const remember = (): void => {
-    if (current && !isPassage(current))
-      rememberSearch(current.query, current.lawId);
+    if (answer && !isPassage(answer))
+      rememberSearch(answer.query, answer.lawId);
   };
 
   // A submit may come before the index has loaded, so it waits here for its result.
   const [submission, setSubmission] = useState<object | null>(null);
   const answerSubmission = useEffectEvent(() => {
     remember();
-    const hit = current && plainAnswer(current.result);
+    const hit = answer && plainAnswer(answer.result);
     if (hit) onPlainAnswer(hit);
   });
   useEffect(() => {

@@ -53,23 +53,39 @@ function pieceAt(pieces: readonly Piece[], offset: number): Piece {
   return pieces[low] as Piece;
 }
 
+/** Where a span of normalized words lies in the text that they came from. */
+function sourceOf(pieces: readonly Piece[], span: Span): Span {
+  const characterAt = (offset: number): Span => {
+    const piece = pieceAt(pieces, offset);
+    const start = piece.start + offset - piece.normalizedStart;
+    return piece.verbatim ? { start, end: start + 1 } : piece;
+  };
+  return {
+    start: characterAt(span.start).start,
+    end: characterAt(span.end - 1).end,
+  };
+}
+
+/** Spans of a text's normalized words, in the text's own offsets. */
+export function spansInText(text: string, spans: readonly Span[]): Span[] {
+  const { pieces } = normalizeByPiece(text);
+  return spans.map(span => sourceOf(pieces, span));
+}
+
 /** Every occurrence of each term that occurs, in the original text's offsets. */
 export function findOccurrences(
   text: string,
   terms: readonly string[],
 ): Occurrence[][] {
   const { normalized, pieces } = normalizeByPiece(text);
-  const sourceOf = (offset: number): Span => {
-    const piece = pieceAt(pieces, offset);
-    const start = piece.start + offset - piece.normalizedStart;
-    return piece.verbatim ? { start, end: start + 1 } : piece;
-  };
   const occurrencesOf = (words: string): Occurrence[] => {
     const found: Occurrence[] = [];
     let at = words === '' ? -1 : normalized.indexOf(words);
     for (; at >= 0; at = normalized.indexOf(words, at + 1)) {
-      const { start } = sourceOf(at);
-      const { end } = sourceOf(at + words.length - 1);
+      const { start, end } = sourceOf(pieces, {
+        start: at,
+        end: at + words.length,
+      });
       found.push({ start, end, broken: end - start > words.length });
     }
     return found;

@@ -16,6 +16,14 @@ export interface ReadingProgress extends ArticleRecord {
   updatedAt: string;
 }
 
+/** Where in an article 通读 is: at a heading above it, at a character of its text, or else at its label. */
+export interface ScrollSpot extends ArticleRecord {
+  nodeId?: string;
+  character?: number;
+}
+
+export type ScrollPlace = ScrollSpot & ReadingProgress;
+
 export interface RecentRead extends ArticleRecord {
   openedAt: string;
 }
@@ -51,7 +59,7 @@ export interface Settings {
 export interface RecordValues {
   favorites: Favorite[];
   progress: ReadingProgress[];
-  scrollPlaces: ReadingProgress[];
+  scrollPlaces: ScrollPlace[];
   recentReads: RecentRead[];
   recentSearches: RecentSearch[];
   articleChanges: ArticleChange[];

@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { LayoutChangeEvent, Text, TextProps } from 'react-native';
+import type { Text, TextProps } from 'react-native';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 import { overlaps } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
-import { AppText, statuteSize } from '../AppText';
+import { statuteSize } from '../AppText';
+import { PlacedText } from '../place/PlacedText';
 import { notePress } from '../platform/sheetFocus';
 import { isCrampedAt, themedStyles, useTheme } from '../theme/Theme';
 import { MarkedWords } from './MarkedWords';
@@ -21,19 +22,9 @@ export interface ArticleTextProps {
   selectable?: boolean;
   /** Left out, links are plain text. */
   onLink?(link: Link): void;
-  /** How far below the parent's top the mark lies that the user came for. */
-  onSoughtLayout?(y: number): void;
 }
 
-const SOUGHT_FIRST: Mark['kind'][] = [
-  'currentMatch',
-  'cited',
-  'citing',
-  'match',
-];
-
-interface LineProps
-  extends Omit<ArticleTextProps, 'onSoughtLayout'>, TextProps {
+interface LineProps extends ArticleTextProps, TextProps {
   span: Span;
 }
 
@@ -54,8 +45,9 @@ function Line({
     onLink?.(link);
   };
   return (
-    <AppText
+    <PlacedText
       ref={line}
+      start={span.start}
       selectable={selectable}
       variant="statute"
       style={[statuteSize(textSize), style]}
@@ -71,45 +63,30 @@ function Line({
       ) : (
         text.slice(span.start, span.end)
       )}
-    </AppText>
+    </PlacedText>
   );
 }
 
 /** Paragraphs and hanging items, as siblings in the parent's layout. */
-export function ArticleText({
-  onSoughtLayout,
-  ...lines
-}: ArticleTextProps): ReactElement[] {
+export function ArticleText(lines: ArticleTextProps): ReactElement[] {
   const styles = useStyles();
   const { columnWidth, fontScale } = useTheme();
   const { text, marks = [], textSize = 1 } = lines;
   const isCramped = isCrampedAt(columnWidth, fontScale * textSize);
-  const sought =
-    SOUGHT_FIRST.flatMap(kind => marks.filter(mark => mark.kind === kind))[0]
-      ?.start ?? -1;
 
   return splitParts(text).map((part, index) => {
     const { start, end, marker } = part;
     const isCited = marks.some(
       mark => mark.kind === 'cited' && overlaps(mark, part),
     );
-    const onLayout =
-      onSoughtLayout && sought >= start && sought < end
-        ? ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-            onSoughtLayout(
-              layout.y + (layout.height * (sought - start)) / (end - start),
-            )
-        : undefined;
-    // A layout is reported only by a new or resized view.
-    const key = onLayout ? sought + text : index;
-    const block = { testID: isCited ? 'marked-part' : 'part', onLayout };
+    const block = { testID: isCited ? 'marked-part' : 'part' };
     const style = [styles.part, isCited && styles.cited];
     // At large sizes the marker would take the whole line.
     const body = { start: isCramped ? start : start + marker.length, end };
     const speech = spokenMarks(text, marks, body);
     return body.start === start ? (
       <Line
-        key={key}
+        key={index}
         {...lines}
         {...block}
         {...speech}
@@ -117,7 +94,7 @@ export function ArticleText({
         style={style}
       />
     ) : (
-      <View key={key} {...block} style={[style, styles.item]}>
+      <View key={index} {...block} style={[style, styles.item]}>
         <Line {...lines} span={{ start, end: body.start }} />
         <Line {...lines} {...speech} span={body} style={styles.body} />
       </View>

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import type { KeyboardEvent } from 'react';
 import type * as Native from './scrolling';
 
@@ -14,13 +15,56 @@ function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
   }
   if (key !== 'Tab' || shiftKey || target !== list) return;
   const { top } = list.getBoundingClientRect();
-  const first = [...list.querySelectorAll<HTMLElement>('[tabindex="0"]')].find(
-    control => control.getBoundingClientRect().bottom > top,
-  );
+  const first = [
+    ...list.querySelectorAll<HTMLElement>('input, [tabindex="0"]'),
+  ].find(control => control.getBoundingClientRect().bottom > top);
   if (!first) return;
   event.preventDefault();
   first.focus();
 }
 
 const keys = { tabIndex: 0 as const, onKeyDown };
-export const longListProps: typeof Native.longListProps = keys;
+export const listKeys: typeof Native.listKeys = keys;
+
+const indexOf = new WeakMap<Element, number>();
+const sortTimers = new WeakMap<Element, ReturnType<typeof setTimeout>>();
+const AFTER_SCROLLING_MS = 100;
+
+/** Moves rows around the focused one, because moving that one would blur it. */
+function sortRows(list: Element): void {
+  const rows = [...list.children].sort(
+    (a, b) => (indexOf.get(a) ?? 0) - (indexOf.get(b) ?? 0),
+  );
+  const pivot =
+    rows.find(row => row.contains(document.activeElement)) ??
+    rows[rows.length >> 1];
+  const pivotAt = rows.findIndex(row => row === pivot);
+  for (let at = pivotAt - 1; at >= 0; at--) {
+    const [row, next] = [rows[at], rows[at + 1]];
+    if (row && row.nextElementSibling !== next) next?.before(row);
+  }
+  for (let at = pivotAt + 1; at < rows.length; at++) {
+    const [previous, row] = [rows[at - 1], rows[at]];
+    if (row && row.previousElementSibling !== previous) previous?.after(row);
+  }
+}
+
+/** A moved row is styled and laid out anew, so only the keyboard gets its order in mid-scroll. */
+function sortSoon(list: Element): void {
+  clearTimeout(sortTimers.get(list));
+  const usesKeys = document.activeElement?.matches(':focus-visible');
+  const wait = usesKeys ? 0 : AFTER_SCROLLING_MS;
+  sortTimers.set(
+    list,
+    setTimeout(() => sortRows(list), wait),
+  );
+}
+
+/** Recycling leaves the DOM out of visual order, which is the order that Tab and screen readers follow. */
+export const useReadingOrder: typeof Native.useReadingOrder = (row, index) => {
+  useLayoutEffect(() => {
+    const cell = row.current as unknown as Element;
+    indexOf.set(cell, index);
+    if (cell.parentElement) sortSoon(cell.parentElement);
+  }, [index, row]);
+};

@@ -3,8 +3,9 @@ import { Text, View } from 'react-native';
 import { spoken } from '../../utils/format';
 import type { MarkedText } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
-import { AppText, ROW_LINE } from '../AppText';
+import { ROW_LINE } from '../AppText';
 import { MarkedWords } from '../article/MarkedWords';
+import { PlacedText } from '../place/PlacedText';
 import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
@@ -14,9 +15,9 @@ const SNIPPET_SIZE = 14;
 const PADDING = 9;
 const BORDER = 1;
 
-/** The height of a row whose lines do not wrap. */
-export function leastRowHeight(fontScale: number, lines = 2): number {
-  return BORDER + 2 * PADDING + lines * ROW_LINE * fontScale;
+/** The height of a row of two lines. */
+export function leastRowHeight(fontScale: number): number {
+  return BORDER + 2 * PADDING + 2 * ROW_LINE * fontScale;
 }
 
 type Words = MarkedText | string;
@@ -106,7 +107,7 @@ export function EntryRow({
         indent !== undefined && { paddingLeft: indent },
       ]}
     >
-      <AppText variant="rowTitle">
+      <PlacedText variant="rowTitle">
         {overline !== undefined && (
           <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>
         )}
@@ -125,7 +126,7 @@ export function EntryRow({
         {footnote !== undefined && (
           <Text style={styles.aside}>{`\n${footnote}`}</Text>
         )}
-      </AppText>
+      </PlacedText>
     </Tappable>
   );
   if (!accessory) return entry;

@@ -1,10 +1,11 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { articleRange, spoken } from '../../utils/format';
 import type { Article, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
+import { PlacedText } from '../place/PlacedText';
 import { MotionView } from '../platform/motion';
 import { ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
@@ -32,8 +33,7 @@ interface NodeRowProps {
   isSought: boolean;
   /** Only the row just pressed turns its arrow, or recycled rows would while scrolling. */
   isAnimated: boolean;
-  /** `opening` is the row's view, unless the press closes it. */
-  onToggle(node: TocNode, opening: View | null): void;
+  onToggle(node: TocNode, isOpening: boolean): void;
   onRead(node: TocNode): void;
 }
 
@@ -48,29 +48,28 @@ export const NodeRow = memo(function NodeRow({
 }: NodeRowProps): ReactElement {
   const styles = useStyles();
   const { isCramped, columnWidth, fontScale } = useTheme();
-  const row = useRef<View>(null);
   const isStacked = columnWidth / fontScale < RANGE_BESIDE_FROM;
   const range = articleRange(node);
   const words = (
     <>
-      <AppText
+      <PlacedText
         variant={depth === 0 ? 'strong' : 'body'}
         tone={isSought ? 'accent' : 'text'}
         style={!isStacked && styles.words}
       >
         {node.title}
-      </AppText>
+      </PlacedText>
       <AppText variant="caption" tone="muted">
         {range}
       </AppText>
     </>
   );
   return (
-    <View ref={row} style={styles.row}>
+    <View style={styles.row}>
       <Tappable
         label={spoken(node.title, range, ui.contents.level(depth))}
         {...expandedState(isExpanded)}
-        onPress={() => onToggle(node, isExpanded ? null : row.current)}
+        onPress={() => onToggle(node, !isExpanded)}
         style={[styles.node, { paddingLeft: useIndent(depth) }]}
       >
         <MotionView

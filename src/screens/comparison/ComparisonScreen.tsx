@@ -1,18 +1,19 @@
-import { use } from 'react';
+import { use, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
-import { IsShown } from '../../components/IsShown';
+import { PlacedPage } from '../../components/place/PlacedPage';
+import type { PageHandle } from '../../components/place/PlacedPage';
 import { useArrowKeys } from '../../components/platform/keyboard';
 import { PageBar } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
-import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { useTheme } from '../../components/theme/Theme';
 import { GUTTER, TWO_COLUMNS_FROM } from '../../components/theme/tokens';
 import { useActions, useLibrary, useTextSize } from '../../store';
 import { useComparison } from '../../store/earlierLaws';
+import { IsShown } from '../../utils/IsShown';
 import { earlierArticleOf } from '../../utils/statute/earlierLaws';
 import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import { articleIdOf } from '../../utils/statute/library';
@@ -57,7 +58,7 @@ function ComparisonPage({
   const { copyText, announce } = useActions();
   const { columnWidth, fontScale, isShort } = useTheme();
   const textSize = useTextSize();
-  const { scrollProps, toTop } = useKeptPlace(textSize);
+  const page = useRef<PageHandle>(null);
   const words = useSuccessionWords(law);
   const state = useComparison(earlier, firstId);
   const { comparison, successors, copy } = state;
@@ -65,7 +66,7 @@ function ComparisonPage({
   const turn = (step: -1 | 1): void => {
     const next = number + step;
     if (next < 1 || next > law.articleCount) return;
-    toTop();
+    page.current?.toTop();
     onMove(articleIdOf(law.id, next));
     announce(words.article(next));
   };
@@ -96,7 +97,12 @@ function ComparisonPage({
         <TextSizeButton />
       </BackHeader>
       <SwipePager {...pager}>
-        <ScrollView testID="comparison" tabIndex={0} {...scrollProps}>
+        <PlacedPage
+          ref={page}
+          testID="comparison"
+          tabIndex={0}
+          textSize={textSize}
+        >
           {hasTwoColumns && comparison && successors.length > 0 ? (
             <SideBySide
               earlier={earlier}
@@ -109,7 +115,7 @@ function ComparisonPage({
           <AppText variant="caption" tone="muted" style={styles.caveat}>
             {earlierWords.caveat}
           </AppText>
-        </ScrollView>
+        </PlacedPage>
       </SwipePager>
       {!isShort && pageBar}
     </>

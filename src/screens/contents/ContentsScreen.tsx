@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
-import { useLibrary, useProgress } from '../../store';
+import { useLastRead, useLibrary } from '../../store';
+import { IsShown } from '../../utils/IsShown';
 import type { Article } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import type { ScreenProps } from '../navigation/routes';
@@ -18,10 +18,10 @@ import type { Arrival } from './useTree';
 /** The article whose breadcrumb led here, and once the user has left again, the last one read. */
 function useMarked(arrival: Arrival): Article | undefined {
   const library = useLibrary();
-  const isFocused = useIsFocused();
-  const lastRead = useProgress(arrival.lawId, isFocused);
+  const isShown = use(IsShown);
+  const lastRead = useLastRead(arrival.lawId).article;
   const [left, setLeft] = useState<Arrival>();
-  if (!isFocused && left !== arrival) setLeft(arrival);
+  if (!isShown && left !== arrival) setLeft(arrival);
   return left !== arrival && arrival.articleId
     ? library.article(arrival.articleId)
     : lastRead;
@@ -47,13 +47,14 @@ export function ContentsScreen({
         />
       </BackHeader>
       <TreeList
+        // Each arrival opens a list of its own.
+        key={tree.arrivals}
         tree={tree}
         marked={marked}
         header={
           <TreeHeader
             law={law}
             isAllExpanded={tree.isAllExpanded}
-            wasAllToggled={tree.wasAllToggled}
             onToggleAll={tree.toggleAll}
           />
         }

@@ -1,12 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
-import { moveFocus } from '../../components/platform/moveFocus';
 import { GUTTER } from '../../components/theme/tokens';
-import { useProgress, useScrollPlace } from '../../store';
 import type { Law } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { useOpen } from '../navigation/useOpen';
@@ -16,7 +12,6 @@ import { JumpField } from './JumpField';
 interface TreeHeaderProps {
   law: Law;
   isAllExpanded: boolean;
-  wasAllToggled: boolean;
   onToggleAll(): void;
 }
 
@@ -24,21 +19,10 @@ interface TreeHeaderProps {
 export function TreeHeader({
   law,
   isAllExpanded,
-  wasAllToggled,
   onToggleAll,
 }: TreeHeaderProps): ReactElement {
   const open = useOpen();
-  const isFocused = useIsFocused();
-  const resumptions = useResumptions(
-    useProgress(law.id, isFocused),
-    useScrollPlace(law.id, isFocused),
-  );
-
-  // Expanding all moves the tree to a new list, whose button takes over the focus.
-  const toggler = useRef<View>(null);
-  useEffect(() => {
-    if (wasAllToggled && toggler.current) moveFocus(toggler.current);
-  }, [wasAllToggled]);
+  const resumptions = useResumptions(law.id);
 
   return (
     <>
@@ -60,7 +44,6 @@ export function TreeHeader({
       )}
       <SectionHeader title={ui.contents.heading}>
         <Button
-          ref={toggler}
           look="plain"
           title={
             isAllExpanded ? ui.contents.collapseAll : ui.contents.expandAll

@@ -14,9 +14,6 @@ interface TreeState {
   expanded: ReadonlySet<string>;
   /** The node that the user last pressed; it and its children animate. */
   toggledId?: string;
-  wasAllToggled: boolean;
-  /** The tree has opened at a node or been expanded whole, so its rows are too many to draw from the top. */
-  isRecycled: boolean;
 }
 
 export interface Tree extends TreeState {
@@ -43,8 +40,6 @@ export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
       arrival,
       arrivals: (before?.arrivals ?? 0) + 1,
       expanded: new Set([...(before?.expanded ?? []), ...sought]),
-      wasAllToggled: false,
-      isRecycled: before?.isRecycled || arrival.nodeId !== undefined,
     };
   };
   const [state, setState] = useState<TreeState>(arrive);
@@ -63,8 +58,6 @@ export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
       ...before,
       expanded: new Set(isAllExpanded ? [] : nodes.map(node => node.id)),
       toggledId: undefined,
-      wasAllToggled: true,
-      isRecycled: true,
     }));
 
   const rows = visibleRows(library, nodes, state.expanded);

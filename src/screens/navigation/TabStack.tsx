@@ -4,7 +4,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IsShown } from '../../components/IsShown';
+import { IsShown } from '../../utils/IsShown';
 import { Scene } from '../../components/platform/Scene';
 import { column } from '../../components/theme/tokens';
 import { ComparisonScreen } from '../comparison/ComparisonScreen';

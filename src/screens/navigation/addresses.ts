@@ -67,10 +67,9 @@ function routesAt(path: string, library: Library): StackRoute[] {
     const { lawId, tocNodeId: nodeId } = article;
     routes.push(
       { name: 'Contents', params: { lawId, nodeId, articleId: id } },
-      {
-        name: kind === 'read' ? 'Scroll' : 'Reader',
-        params: { articleId: id },
-      },
+      kind === 'read'
+        ? { name: 'Scroll', params: { articleId: id, isResumed: true } }
+        : { name: 'Reader', params: { articleId: id } },
     );
   } else if (earlierArticleOf(library.meta.earlierLaws, id)) {
     const articleId = library.article(detail ?? '')?.id;

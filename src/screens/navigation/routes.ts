@@ -25,8 +25,14 @@ export type StackParams = {
     citedId?: string;
     notice?: string;
   };
-  /** The article's whole law. With `nodeId`, it opens at that heading above the article. */
-  Scroll: { articleId: string; nodeId?: string };
+  /** The article's whole law. */
+  Scroll: {
+    articleId: string;
+    /** It opens at this heading above the article. */
+    nodeId?: string;
+    /** If the law's saved place is in this article, it opens at that line. */
+    isResumed?: boolean;
+  };
   ArticleSet: { articleIds: string[] };
   Comparison: { earlierId: string; articleId?: string };
   NotFound: undefined;

@@ -11,7 +11,7 @@ interface Mirror<Route extends ReadingRoute> {
   /** Where the view opens. After the browser's Forward, that is where it was left. */
   start: Route['params'];
   /** Shows the view's article in the web's address and title. It renders nothing. */
-  onMove(articleId: string): void;
+  onMove(to: Route['params']): void;
 }
 
 /** A reading view owns its position, since changing the route would redraw every navigator. */
@@ -21,8 +21,8 @@ export function useMirror<Route extends ReadingRoute>(
   const navigation = useNavigation();
   const library = useLibrary();
   const [start] = useState(() => mirrored(route).params);
-  const onMove = (articleId: string): void => {
-    const moved = { name: route.name, params: { articleId } };
+  const onMove = (params: Route['params']): void => {
+    const moved = { name: route.name, params };
     mirror({
       from: route.params,
       to: moved.params,

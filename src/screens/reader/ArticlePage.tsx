@@ -1,31 +1,46 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
+import { PlacedPage } from '../../components/place/PlacedPage';
+import type { PageHandle } from '../../components/place/PlacedPage';
 import { Breadcrumb } from '../../components/reader/Breadcrumb';
 import { ChipGroup } from '../../components/reader/ChipGroup';
-import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary, useTextSize } from '../../store';
 import { spoken } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
-import { citedMarks, citingMarks, linksOf } from '../../utils/statute/marks';
-import type { Link } from '../../utils/statute/marks';
+import {
+  citedMarks,
+  citingMarks,
+  linksOf,
+  soughtAmong,
+} from '../../utils/statute/marks';
+import type { Link, Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { Predecessors } from '../comparison/Predecessors';
 import type { Open } from '../navigation/useOpen';
 import { usePosition } from './position';
-import type { Position } from './position';
+import type { Page, Position } from './position';
 
 interface ArticlePageProps {
   position: Position;
   open: Open;
   onLink(link: Link): void;
   onCiting(citing: Article, cited: Article): void;
+}
+
+/** What the user came to the article for. */
+function marksOf({ article, terms, parts, citedId }: Page): Mark[] {
+  return [
+    ...(parts ? citedMarks(article.text, parts) : []),
+    ...(citedId ? citingMarks(article, citedId) : []),
+    ...(terms ? findHighlights(article.text, terms) : []),
+  ];
 }
 
 function Path({
@@ -49,14 +64,11 @@ function Body({
   open,
   onLink,
   onCiting,
-  onSoughtLayout,
-}: ArticlePageProps & { onSoughtLayout(y: number): void }): ReactElement {
+}: ArticlePageProps): ReactElement {
   const library = useLibrary();
   const textSize = useTextSize();
-  const { article, terms, parts, citedId, notice } = usePosition(
-    position,
-    page => page,
-  );
+  const page = usePosition(position, it => it);
+  const { article, notice } = page;
   const { label, caption, text } = article;
   return (
     <>
@@ -65,15 +77,9 @@ function Body({
         label={label}
         caption={caption}
         text={text}
-        marks={[
-          ...linksOf(article),
-          ...(parts ? citedMarks(text, parts) : []),
-          ...(citedId ? citingMarks(article, citedId) : []),
-          ...(terms ? findHighlights(text, terms) : []),
-        ]}
+        marks={[...linksOf(article), ...marksOf(page)]}
         textSize={textSize}
         onLink={onLink}
-        onSoughtLayout={onSoughtLayout}
       >
         {notice !== undefined && <Notice message={notice} />}
       </ArticleView>
@@ -101,17 +107,20 @@ function Body({
 
 export function ArticlePage(props: ArticlePageProps): ReactElement {
   const { position, open } = props;
-  const { scrollProps, onSoughtLayout, toTop } = useKeptPlace(useTextSize());
-  useEffect(() => position.subscribe(toTop), [position, toTop]);
+  const page = useRef<PageHandle>(null);
+  const [sought] = useState(() => soughtAmong(marksOf(position.get())));
+  useEffect(() => position.subscribe(() => page.current?.toTop()), [position]);
   return (
-    <ScrollView
+    <PlacedPage
+      ref={page}
       testID="article"
       contentContainerStyle={styles.content}
-      {...scrollProps}
+      sought={sought}
+      textSize={useTextSize()}
     >
       <Path position={position} open={open} />
-      <Body {...props} onSoughtLayout={onSoughtLayout} />
-    </ScrollView>
+      <Body {...props} />
+    </PlacedPage>
   );
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ArticleHeading } from '../../components/article/ArticleHeading';
 import { ArticleText } from '../../components/article/ArticleText';
-import { useKeptPlace } from '../../components/reader/useKeptPlace';
 import { Sheet } from '../../components/Sheet';
 import { SheetButton } from '../../components/SheetControls';
 import { themedStyles } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
+import { soughtAmong } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import type { Open } from '../navigation/useOpen';
 import type { Preview } from './previews';
@@ -28,18 +28,18 @@ export function PreviewSheet({
 }: PreviewSheetProps): ReactElement {
   const styles = useStyles();
   const textSize = useTextSize();
-  const { scrollProps, onSoughtLayout } = useKeptPlace(textSize);
   return (
     <Sheet
       title={title}
       onClose={onClose}
       scrollProps={{
-        ...scrollProps,
+        textSize,
+        sought: soughtAmong(passages[0]?.marks ?? []),
         contentContainerStyle: styles.content,
         stickyHeaderIndices: passages.map((_, index) => 2 * index),
       }}
     >
-      {passages.flatMap(({ article, marks, page }, index) => [
+      {passages.flatMap(({ article, marks, page }) => [
         <View key={`heading ${article.id}`} style={styles.heading}>
           <ArticleHeading
             look="pinned"
@@ -63,7 +63,6 @@ export function PreviewSheet({
           text={article.text}
           marks={marks}
           textSize={textSize}
-          onSoughtLayout={index === 0 ? onSoughtLayout : undefined}
         />,
       ])}
     </Sheet>

@@ -2,7 +2,7 @@ import { use, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
-import { IsShown } from '../../components/IsShown';
+import { IsShown } from '../../utils/IsShown';
 import { useArrowKeys } from '../../components/platform/keyboard';
 import { PageBar, PageCount } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
@@ -36,7 +36,7 @@ interface ReadingViewProps {
   /** Nothing is open over it in its own tab, whichever tab is shown. */
   isOnTop: boolean;
   open: Open;
-  onMove(articleId: string): void;
+  onMove(to: { articleId: string }): void;
 }
 
 export function ReadingView({
@@ -63,7 +63,10 @@ export function ReadingView({
   useAnnouncing(position, isAdmitted && isShown);
   useArrowKeys(isShown, position.turn);
   useEffect(
-    () => position.subscribe(() => onMove(position.get().article.id)),
+    () =>
+      position.subscribe(() =>
+        onMove({ articleId: position.get().article.id }),
+      ),
     [onMove, position],
   );
 

@@ -1,66 +1,94 @@
-import { use, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { IsShown } from '../../components/IsShown';
-import { ListPlace } from '../../components/scroll/listPlace';
+import { useWindowDimensions } from 'react-native';
+import { List } from '../../components/List';
+import type { ListHandle } from '../../components/List';
+import type { Place } from '../../components/place/place';
 import { Ending, HeadingRow } from '../../components/scroll/ScrollRows';
-import { SteadyList } from '../../components/scroll/SteadyList';
+import { useTheme } from '../../components/theme/Theme';
 import { useTextSize } from '../../store';
-import type { Found } from '../../store/findState';
-import type { Observable } from '../../store/observable';
+import type { Found, Match } from '../../store/findState';
 import type { Selection } from '../../store/selection';
+import { spansInText } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
 import { useOpen } from '../navigation/useOpen';
 import { usePreview } from '../reader/usePreview';
 import { ScrollArticle } from './ScrollArticle';
 import type { ScrollRow } from './scrollRows';
 
+/** An article's label and padding. */
+const ROW_FRAME = 60;
+/** Square points that the text of a usual article takes at the usual size. */
+const TEXT_AREA = 70000;
+/** Sought words stay in the part of the list that a keyboard leaves free. */
+const ABOVE_KEYBOARD = 0.45;
+
 interface ArticleListProps {
   rows: readonly ScrollRow[];
-  startKey: string;
+  start?: Place;
   hasEnding: boolean;
-  inView: Observable<Article>;
   found?: Found;
   selection: Selection;
-  onRead?(article: Article): void;
+  /** Another article came to the top, by whatever means. */
+  onInView(article: Article): void;
+  onScrollTo(row: ScrollRow, character?: number): void;
 }
 
-function indexOf(rows: readonly ScrollRow[], key: string): number {
-  return rows.findIndex(row => row.key === key);
+function byArticle(matches: readonly Match[]): Map<Article, Match[]> {
+  const groups = new Map<Article, Match[]>();
+  matches.forEach(match => {
+    const group = groups.get(match.article);
+    if (group) group.push(match);
+    else groups.set(match.article, [match]);
+  });
+  return groups;
 }
 
 export function ArticleList({
   rows,
-  startKey,
+  start,
   hasEnding,
-  inView,
   found,
   selection: { chosen, toggle },
-  onRead,
+  onInView,
+  onScrollTo,
 }: ArticleListProps): ReactElement {
   const open = useOpen();
-  const textSize = useTextSize(use(IsShown));
+  const textSize = useTextSize();
+  const { columnWidth, fontScale } = useTheme();
+  const { height } = useWindowDimensions();
   const { follow, sheet } = usePreview(open);
-  const [place] = useState(() => new ListPlace(indexOf(rows, startKey)));
-  const reveal = (y: number): void => place.reveal(y);
+  const list = useRef<ListHandle>(null);
+  const rowAt = (place?: Place): ScrollRow =>
+    rows.find(row => row.key === place?.row) ?? (rows[0] as ScrollRow);
 
-  const isFinding = !!found;
+  // Closing 查找 returns to where it was opened, unless the user has scrolled since.
+  const opened = useRef<{ place?: Place; isLeft?: boolean }>(undefined);
+  const leaveFinding = useEffectEvent(() => {
+    if (!opened.current) return;
+    const { isLeft } = opened.current;
+    const place = isLeft ? list.current?.place() : opened.current.place;
+    opened.current = undefined;
+    onInView(rowAt(place).article);
+    if (isLeft) onScrollTo(rowAt(place), place?.character);
+    else list.current?.moveTo(place);
+  });
+  const showMatch = useEffectEvent((match: Match) => {
+    const { article, field } = match;
+    const [span] =
+      field === 'text' ? spansInText(article.text, [match]) : [undefined];
+    list.current?.reveal({ row: article.id, span, within: ABOVE_KEYBOARD });
+    onInView(article);
+  });
   useLayoutEffect(() => {
-    if (isFinding) return place.setBookmark();
-    place.returnToBookmark();
-    const row = rows[place.index];
-    if (row) inView.set(row.article);
-  }, [inView, isFinding, place, rows]);
+    if (!found) return leaveFinding();
+    if (!opened.current) opened.current = { place: list.current?.place() };
+    const match = found.matches[found.index];
+    if (match) showMatch(match);
+  }, [found]);
 
-  const match = found?.matches[found.index];
-  const matchRow = match ? indexOf(rows, match.article.id) : -1;
-  useLayoutEffect(() => {
-    if (!match) return;
-    if (match.field === 'text') place.seek(matchRow);
-    else place.moveTo(matchRow, 0);
-    inView.set(match.article);
-  }, [found?.turn, inView, match, matchRow, place]);
-  const matching = new Set(found?.matches.map(({ article }) => article));
-
+  const current = found?.matches[found.index];
+  const matches = byArticle(found?.matches ?? []);
   const renderRow = (row: ScrollRow): ReactElement =>
     row.kind === 'heading' ? (
       <HeadingRow title={row.title} />
@@ -69,31 +97,35 @@ export function ArticleList({
         article={row.article}
         textSize={textSize}
         isChosen={chosen?.has(row.article)}
-        terms={matching.has(row.article) ? found?.terms : undefined}
-        current={
-          found && match?.article === row.article
-            ? { field: match.field, nth: match.nth, turn: found.turn }
-            : undefined
-        }
+        matches={matches.get(row.article)}
+        current={current?.article === row.article ? current : undefined}
         onOpen={open.reader}
         onLink={follow}
         onToggle={toggle}
-        onCurrentLayout={reveal}
       />
     );
 
+  const rowHeight =
+    ROW_FRAME + (TEXT_AREA * (fontScale * textSize) ** 2) / columnWidth;
   return (
     <>
-      <SteadyList
-        rows={rows}
-        longest={Math.max(...rows.map(row => row.article.text.length))}
+      <List
+        ref={list}
+        testID="scroll"
+        data={rows}
+        start={start}
         textSize={textSize}
-        place={place}
-        ending={hasEnding ? <Ending /> : undefined}
+        rowHeight={rowHeight}
         renderRow={renderRow}
-        onMove={({ article }) => {
-          inView.set(article);
-          onRead?.(article);
+        ListFooterComponent={hasEnding ? <Ending /> : undefined}
+        // Room for the last row to reach the top.
+        ListFooterComponentStyle={{ minHeight: height - 4 * ROW_FRAME }}
+        // A stray tap on an iPhone's status bar would lose the place.
+        scrollsToTop={false}
+        onMove={place => {
+          if (opened.current) opened.current.isLeft = true;
+          onInView(rowAt(place).article);
+          onScrollTo(rowAt(place), place?.character);
         }}
       />
       {sheet}

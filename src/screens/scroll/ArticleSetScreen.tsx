@@ -21,7 +21,8 @@ export function ArticleSetScreen({
       articles={articles}
       rows={rows}
       title={scrollWords.setTitle(articles.length)}
-      start={articles[0]}
+      scope={articles.map(({ id }) => id).join()}
+      first={articles[0]}
     />
   );
 }

@@ -2,7 +2,8 @@ import { use, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/Headers';
-import { IsShown } from '../../components/IsShown';
+import { IsShown } from '../../utils/IsShown';
+import type { Place } from '../../components/place/place';
 import { BarButton } from '../../components/scroll/BarButton';
 import { useFind } from '../../store/findState';
 import { Observable } from '../../store/observable';
@@ -19,8 +20,8 @@ import { SelectionActions } from './SelectionActions';
 
 const words = scrollWords.select;
 
-/** Android's Back leaves 查找 or 选择 before it leaves the screen. */
-function useBackKey(leave: (() => void) | false | undefined): void {
+/** Android's Back closes 查找 before it leaves the screen. */
+function useBackKey(leave: (() => void) | undefined): void {
   const isShown = use(IsShown);
   useEffect(() => {
     if (!leave || !isShown || Platform.OS === 'web') return;
@@ -36,13 +37,15 @@ interface ArticlesViewProps {
   title: string;
   articles: readonly Article[];
   rows: readonly ScrollRow[];
-  start: Article;
-  /** A heading above `start`, at which to open instead. */
-  startKey?: string;
+  /** Names the law or the set, whose selection outlasts the screen. */
+  scope: string;
+  /** The article at which it opens, and where in or above that. */
+  first: Article;
+  start?: Place;
   /** Not a whole law. It opens with every article chosen. */
   isSet?: boolean;
-  /** The user scrolled to this article in reading, not in looking for words. */
-  onRead?(article: Article): void;
+  /** The user scrolled to this row in reading, not in looking for words or selecting. */
+  onRead?(row: ScrollRow, character?: number): void;
 }
 
 /** Many articles as one scroll, with 查找 and 选择. */
@@ -50,20 +53,25 @@ export function ArticlesView({
   title,
   articles,
   rows,
+  scope,
+  first,
   start,
-  startKey,
   isSet,
   onRead,
 }: ArticlesViewProps): ReactElement {
   const open = useOpen();
   // Outside React's state, so that scrolling redraws only the breadcrumb.
-  const [inView] = useState(() => new Observable(start));
-  const find = useFind(articles, inView);
-  const selection = useArticleSelection(isSet ? articles : undefined);
+  const [inView] = useState(() => new Observable(first));
+  const [scrolledTo] = useState(() => new Observable(first));
+  const find = useFind(articles, () => scrolledTo.get());
+  const selection = useArticleSelection(scope, isSet ? articles : undefined);
   const { found } = find;
   const { chosen } = selection;
   const hasAll = chosen?.size === articles.length;
-  useBackKey(found ? find.close : chosen && !isSet && selection.end);
+  useBackKey(found && find.close);
+  const findButton = (
+    <BarButton title={scrollWords.find.title} onPress={() => find.type('')} />
+  );
 
   return (
     <>
@@ -75,6 +83,7 @@ export function ArticlesView({
           closeLabel={isSet ? undefined : words.close}
           onBack={isSet ? open.back : selection.end}
         >
+          {findButton}
           <BarButton
             title={hasAll ? words.none : words.all}
             onPress={() => selection.choose(hasAll ? [] : articles)}
@@ -84,14 +93,11 @@ export function ArticlesView({
       ) : (
         <BackHeader title={title} onBack={open.back}>
           <TextSizeButton />
-          <BarButton
-            title={scrollWords.find.title}
-            onPress={() => find.type('')}
-          />
+          {findButton}
           <BarButton title={words.title} onPress={() => selection.choose([])} />
         </BackHeader>
       )}
-      <Crumb inView={inView} isSet={isSet} />
+      <Crumb inView={inView} isSet={isSet} isSelecting={!!chosen} />
       {/* The actions come first, or a keyboard would reach them only after the last article. */}
       <View style={styles.footFirst}>
         {chosen && (
@@ -101,12 +107,15 @@ export function ArticlesView({
         )}
         <ArticleList
           rows={rows}
-          startKey={startKey ?? start.id}
+          start={start}
           hasEnding={!isSet}
-          inView={inView}
           found={found}
           selection={selection}
-          onRead={found ? undefined : onRead}
+          onInView={article => inView.set(article)}
+          onScrollTo={(row, character) => {
+            scrolledTo.set(row.article);
+            if (!found && !chosen) onRead?.(row, character);
+          }}
         />
       </View>
     </>

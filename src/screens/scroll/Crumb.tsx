@@ -10,15 +10,25 @@ import { versioned } from './scrollRows';
 interface CrumbProps {
   inView: Observable<Article>;
   isSet?: boolean;
+  isSelecting: boolean;
 }
 
 /** Where the article at the top belongs: its section or, in a set, its law. */
-export function Crumb({ inView, isSet }: CrumbProps): ReactElement {
+export function Crumb({
+  inView,
+  isSet,
+  isSelecting,
+}: CrumbProps): ReactElement {
   const library = useLibrary();
   const open = useOpen();
   const article = useSyncExternalStore(inView.subscribe, () => inView.get());
-  const toContents = (): void => open.crumb(article, article.tocNodeId);
-  const section = library.node(article.tocNodeId);
+  const { id: articleId, lawId, tocNodeId: nodeId } = article;
+  // Back must lead to the selection.
+  const toContents = (): void =>
+    isSelecting
+      ? open.contents({ lawId, nodeId, articleId })
+      : open.crumb(article, nodeId);
+  const section = library.node(nodeId);
   if (isSet || !section) {
     const law = versioned(library.lawOf(article));
     return <PlaceBar path={[law]} onPress={toContents} />;

@@ -23,6 +23,17 @@ function titleOf({ terms, matches, index }: Found): string {
     : words.none;
 }
 
+/** The cross, the count and the other chip, at the usual size. */
+const BESIDE_CHAPTER = 250;
+const CHIP_CHARACTER = 14;
+
+/** A chapter's title, or only its number. */
+function fitted(title: string, room: number): string {
+  return title.length * CHIP_CHARACTER <= room
+    ? title
+    : title.replace(/ .*/, '');
+}
+
 function useAnnouncing({ terms, matches, index }: Found): void {
   const { announce } = useActions();
   useEffect(() => {
@@ -47,7 +58,9 @@ export function FindBar({
   found,
   hasChapters,
 }: FindBarProps): ReactElement {
-  const { isShort } = useTheme();
+  const { isShort, columnWidth, fontScale } = useTheme();
+  const room =
+    (isShort ? columnWidth / 2 : columnWidth) / fontScale - BESIDE_CHAPTER;
   const { query, chapter, matches } = found;
   useAnnouncing(found);
   return (
@@ -73,7 +86,7 @@ export function FindBar({
               />
               <Chip
                 variant="barChip"
-                title={words.chapter}
+                title={chapter ? fitted(chapter.title, room) : words.chapter}
                 label={spoken(words.chapter, chapter?.title)}
                 isChosen={!!chapter}
                 onPress={() => find.confine(true)}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { ArticleFrame, Tick } from '../../components/scroll/ScrollRows';
-import type { Field } from '../../store/findState';
+import type { Field, Match } from '../../store/findState';
 import { spoken } from '../../utils/format';
-import { findHighlights, findOccurrences } from '../../utils/highlight';
+import { spansInText } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
 import { linksOf } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
@@ -18,52 +18,52 @@ interface ScrollArticleProps {
   textSize: number;
   /** Absent unless the user is selecting. */
   isChosen?: boolean;
-  /** What 查找 found here, and which occurrence it is at. */
-  terms?: readonly string[];
-  current?: { field: Field; nth: number; turn: number };
+  /** What 查找 found here, and the one that it is at. */
+  matches?: readonly Match[];
+  current?: Match;
   onOpen: Open['reader'];
   onLink(link: Link): void;
   onToggle(article: Article): void;
-  onCurrentLayout(y: number): void;
 }
 
-function foundMarks(
-  text: string,
-  terms: readonly string[],
-  nth: number = -1,
-): Mark[] {
-  const marks = findHighlights(text, terms);
-  const current = findOccurrences(text, terms)
-    .flat()
-    .sort((a, b) => a.start - b.start)[nth];
-  return current ? [...marks, { ...current, kind: 'currentMatch' }] : marks;
+function foundMarks(text: string, matches: Match[], current?: Match): Mark[] {
+  if (matches.length === 0) return [];
+  const spans = spansInText(text, matches);
+  const marks = spans.map((span): Mark => ({ ...span, kind: 'match' }));
+  const span = current && spans[matches.indexOf(current)];
+  return span ? [...marks, { ...span, kind: 'currentMatch' }] : marks;
 }
 
 export const ScrollArticle = memo(function ScrollArticle({
   article,
   textSize,
   isChosen,
-  terms,
+  matches = [],
   current,
   onOpen,
   onLink,
   onToggle,
-  onCurrentLayout,
 }: ScrollArticleProps): ReactElement {
   const { id, label, caption, text } = article;
   const choice =
     isChosen === undefined
       ? undefined
       : { isChosen, onToggle: () => onToggle(article) };
-  const words = { label, caption, text, textSize };
   const foundIn = (field: Field): Mark[] =>
-    terms
-      ? foundMarks(
-          article[field],
-          terms,
-          current?.field === field ? current.nth : undefined,
-        )
-      : [];
+    foundMarks(
+      article[field],
+      matches.filter(match => match.field === field),
+      current,
+    );
+  const words = {
+    label,
+    labelMarks: foundIn('label'),
+    caption,
+    captionMarks: foundIn('caption'),
+    text,
+    marks: [...linksOf(article), ...foundIn('text')],
+    textSize,
+  };
   return (
     <ArticleFrame choice={choice}>
       {choice ? (
@@ -76,12 +76,7 @@ export const ScrollArticle = memo(function ScrollArticle({
         />
       ) : (
         <ArticleView
-          // Only a new view reports its layout.
-          key={current?.turn}
           {...words}
-          labelMarks={foundIn('label')}
-          captionMarks={foundIn('caption')}
-          marks={[...linksOf(article), ...foundIn('text')]}
           accessory={
             <View style={styles.star}>
               <FavoriteStar article={article} named />
@@ -89,9 +84,6 @@ export const ScrollArticle = memo(function ScrollArticle({
           }
           onLabel={() => onOpen({ articleId: id })}
           onLink={onLink}
-          onSoughtLayout={
-            current?.field === 'text' ? onCurrentLayout : undefined
-          }
         />
       )}
     </ArticleFrame>

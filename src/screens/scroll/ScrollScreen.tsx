@@ -1,41 +1,41 @@
-import { use } from 'react';
 import type { ReactElement } from 'react';
-import { IsShown } from '../../components/IsShown';
 import { useTheme } from '../../components/theme/Theme';
 import { useLibrary } from '../../store';
 import { useScrollPosition } from '../../store/scrollPosition';
 import type { Article } from '../../utils/statute/entities';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps, StackParams } from '../navigation/routes';
 import { useMirror } from '../navigation/useMirror';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { ArticlesView } from './ArticlesView';
-import { lawRows } from './scrollRows';
+import { lawRows, placeOf, spotOf } from './scrollRows';
 
 interface WholeLawProps {
-  start: Article;
-  nodeId?: string;
-  onMove(articleId: string): void;
+  article: Article;
+  opened: StackParams['Scroll'];
+  onMove(to: StackParams['Scroll']): void;
 }
 
-function WholeLaw({ start, nodeId, onMove }: WholeLawProps): ReactElement {
+function WholeLaw({ article, opened, onMove }: WholeLawProps): ReactElement {
   const library = useLibrary();
   const { isCramped } = useTheme();
-  const { shortTitle, abbreviation } = library.lawOf(start);
-  const keep = useScrollPosition(start, use(IsShown));
-  const articles = library.articles.filter(
-    ({ lawId }) => lawId === start.lawId,
+  const { id: lawId, shortTitle, abbreviation } = library.lawOf(article);
+  const { start, move } = useScrollPosition(
+    { articleId: article.id, lawId, nodeId: opened.nodeId },
+    opened.isResumed,
   );
+  const articles = library.articles.filter(it => it.lawId === lawId);
   const rows = lawRows(library, articles);
   return (
     <ArticlesView
+      scope={lawId}
       articles={articles}
       rows={rows}
       title={isCramped ? abbreviation : shortTitle}
-      start={start}
-      startKey={nodeId}
-      onRead={article => {
-        keep(article);
-        onMove(article.id);
+      first={article}
+      start={placeOf(rows, start)}
+      onRead={(row, character) => {
+        move(spotOf(row, character));
+        onMove({ articleId: row.article.id, isResumed: true });
       }}
     />
   );
@@ -46,5 +46,5 @@ export function ScrollScreen({ route }: ScreenProps<'Scroll'>): ReactElement {
   const { start, onMove } = useMirror(route);
   const article = useLibrary().article(start.articleId);
   if (!article) return <NotFoundScreen />;
-  return <WholeLaw start={article} nodeId={start.nodeId} onMove={onMove} />;
+  return <WholeLaw article={article} opened={start} onMove={onMove} />;
 }

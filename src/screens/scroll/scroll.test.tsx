@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, ScrollView } from 'react-native';
+import { BackHandler, ScrollView, StyleSheet } from 'react-native';
 import {
   control,
   expectHeading,
@@ -12,6 +12,7 @@ import {
   type,
 } from '../../../testing/app';
 import { createTestEnvironment } from '../../../testing/environment';
+import { scrollEvent } from '../../../testing/scrollEvent';
 import { describeRealText, library } from '../../../testing/statutes';
 
 /** Under Jest, FlashList measures every row so. */
@@ -22,12 +23,16 @@ const CITATIONS =
 const commands = jest.mocked(ScrollView.prototype.scrollTo).mock;
 const crumb = () => labels(/在目录中查看$/, 'link')[0];
 
-/** Reports an offset as a phone does: so many rows past where the list was last sent. */
+const shift = () =>
+  StyleSheet.flatten(screen.getByTestId('anchor').props.style).top;
+let sent = { command: undefined, shift: 0 };
+
+/** Reports an offset as a phone does: so many rows past where the list was last sent, and has since been shifted to. */
 async function scrollPast(rows: number) {
-  const y = commands.lastCall[0].y + rows * ROW_HEIGHT;
-  fireEvent.scroll(screen.getByTestId('scroll'), {
-    nativeEvent: { contentOffset: { y } },
-  });
+  const command = commands.lastCall[0];
+  if (command !== sent.command) sent = { command, shift: shift() };
+  const y = command.y + shift() - sent.shift + rows * ROW_HEIGHT;
+  fireEvent.scroll(screen.getByTestId('scroll'), scrollEvent(y));
   await settle();
 }
 
@@ -126,6 +131,21 @@ describeRealText('通读', () => {
     expect(crumb()).toContain('15条中的第10条');
   });
 
+  test('whoever last read in it continues there, from the Library and Contents', async () => {
+    const { storage } = await readFrom('民法典', 152);
+    screen.unmount();
+    await launch(createTestEnvironment({ storage: storage.afterKill() }));
+    await press(/^继续阅读/);
+    expect(crumb()).toContain('15条中的第10条');
+    await press('返回');
+    await press(/^民法典，/);
+    await press(/^继续阅读/);
+    await press('第一百五十三条', 'heading');
+    await press('法库', 'tab');
+    await press(/^继续阅读/);
+    expect(screen.getByText('153 / 1260')).toBeOnTheScreen();
+  });
+
   test('a scroll event from before a change of size does not move the place', async () => {
     const { writes } = await readFrom('民法典', 152);
     await press('字号');
@@ -218,7 +238,6 @@ describeRealText('查找', () => {
     const { saved } = await readFrom('民法典', 152);
     await press('查找');
     await find('离婚登记');
-    await scrollPast(1);
     expect(crumb()).toContain('离婚');
     await press('关闭查找');
     expect(crumb()).toContain('15条中的第10条');
@@ -226,6 +245,40 @@ describeRealText('查找', () => {
     await scrollPast(1);
     await settle(400);
     expect(saved('scrollPlaces')).toEqual(['civil-code-153']);
+  });
+
+  test('closing it after scrolling by hand stays put', async () => {
+    const { saved } = await readFrom('民法典', 152);
+    await press('查找');
+    await find('1077');
+    expect(screen.getByTestId('currentMatch')).toHaveTextContent(
+      '第一千零七十七条',
+    );
+    await scrollPast(1);
+    await press('关闭查找');
+    await settle(400);
+    expect(crumb()).toContain('离婚');
+    expect(saved('scrollPlaces')).toEqual(['civil-code-1078']);
+  });
+
+  test('本章 is the chapter being read, not that of the first match', async () => {
+    await readFrom('民法典', 155);
+    await press('查找');
+    await find('日内');
+    await press('本章');
+    expectHeading('1 / 2 处');
+    expect(control('本章，第六章 民事法律行为')).toHaveTextContent(/^第六章/);
+    expect(crumb()).toContain('15条中的第3条');
+    await press('下一处');
+    expect(crumb()).toContain('15条中的第10条');
+  });
+
+  test("Android's Back closes it and stays in the scroll", async () => {
+    const listening = jest.spyOn(BackHandler, 'addEventListener');
+    await readFrom('劳动合同法', 36);
+    await press('查找');
+    act(() => expect(listening.mock.lastCall[1]()).toBe(true));
+    expect(control('查找')).toBeOnTheScreen();
   });
 });
 
@@ -284,11 +337,36 @@ describeRealText('several articles', () => {
     ]);
   });
 
-  test("Android's Back ends 选择 and stays in the scroll", async () => {
-    const listening = jest.spyOn(BackHandler, 'addEventListener');
-    await readFrom('劳动合同法', 36);
+  test('stay chosen through the breadcrumb, 查找 and Back, and choosing moves no place', async () => {
+    const { saved } = await readFrom('劳动合同法', 36);
     await press('选择');
-    act(() => expect(listening.mock.lastCall[1]()).toBe(true));
-    expect(control('选择')).toBeOnTheScreen();
+    await press('选择，第三十七条');
+    await scrollPast(3);
+    await settle(400);
+    expect(saved('scrollPlaces')).toEqual(['labor-contract-36']);
+
+    await press('查找');
+    await find('经济补偿');
+    await press('关闭查找');
+    await press(/在目录中查看$/, 'link');
+    await press('返回');
+    expectHeading('已选 1 条');
+
+    await press(/在目录中查看$/, 'link');
+    await press('通读，第四章 劳动合同的解除和终止');
+    await press('选择，第三十八条');
+    expectHeading('已选 2 条');
+    await press('退出选择');
+    await press('选择');
+    expectHeading('已选 0 条');
+  });
+
+  test('of a set stay chosen when it is left and opened again', async () => {
+    await launch();
+    await openTogether('劳动合同法39-41');
+    await press('选择，第四十条');
+    await press('返回');
+    await press(/^一起打开/);
+    expectHeading('已选 2 条');
   });
 });

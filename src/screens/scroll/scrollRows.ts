@@ -1,3 +1,5 @@
+import type { Place } from '../../components/place/place';
+import type { ScrollSpot } from '../../utils/records';
 import type { Article, Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { scrollWords } from '../../utils/wording/screens/scroll';
@@ -46,4 +48,21 @@ export function setRows(
   return withHeadings(articles, 'lawId', article => [
     { id: article.lawId, title: versioned(library.lawOf(article)) },
   ]).slice(1);
+}
+
+export function spotOf(row: ScrollRow, character?: number): ScrollSpot {
+  const { id: articleId, lawId } = row.article;
+  const nodeId = row.kind === 'heading' ? row.key : undefined;
+  return { articleId, lawId, nodeId, character };
+}
+
+/** A heading that a content update has moved elsewhere is passed over. */
+export function placeOf(
+  rows: readonly ScrollRow[],
+  { articleId, nodeId, character }: ScrollSpot,
+): Place {
+  const heading = rows.find(
+    ({ key, article }) => key === nodeId && article.id === articleId,
+  );
+  return heading ? { row: heading.key } : { row: articleId, character };
 }

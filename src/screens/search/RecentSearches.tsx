@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -18,7 +17,7 @@ export function RecentSearches({
   onPick,
 }: RecentSearchesProps): ReactElement | null {
   const library = useLibrary();
-  const searches = useRecentSearches(useIsFocused());
+  const searches = useRecentSearches();
   const { clearRecentSearches } = useActions();
   if (searches.length === 0) return null;
   return (

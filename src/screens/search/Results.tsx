@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { SectionHeader } from '../../components/Headers';
+import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import type { Action } from '../../components/Message';
 import { useActions, useLibrary } from '../../store';
@@ -14,7 +15,6 @@ import { OrderSwitch } from './OrderSwitch';
 import type { OrderSwitchProps } from './OrderSwitch';
 import { ResultEntry } from './ResultEntry';
 import type { Leave } from './ResultEntry';
-import { ResultList } from './ResultList';
 import { ResultRemark } from './ResultRemark';
 import { countOf, remarksOn, resultRows } from './resultRows';
 import type { ResultRow } from './resultRows';
@@ -23,7 +23,6 @@ const PAGE_SIZE = 50;
 const words = ui.search;
 
 interface ResultsProps extends Answer, OrderSwitchProps {
-  isShown: boolean;
   onSearch(query: string, lawId: string | null): void;
   leave: Leave;
 }
@@ -43,14 +42,13 @@ export function Results({
   query,
   lawId,
   order,
-  isShown,
   onSearch,
   onOrder,
   leave,
 }: ResultsProps): ReactElement {
   const library = useLibrary();
   const { announce } = useActions();
-  const list = useTabList<ResultRow>();
+  const list = useTabList();
   const [paged, setPaged] = useState<{ of: SearchResult; count: number }>();
   const shownCount = paged?.of === result ? paged.count : PAGE_SIZE;
   const showMore = (): void => {
@@ -59,10 +57,7 @@ export function Results({
   };
 
   // Not for a new order, so that its switch stays under the finger.
-  useLayoutEffect(
-    () => list.current?.scrollToTop(),
-    [list, query, lawId, isShown],
-  );
+  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
   useEffect(() => announce(summaryOf(result)), [announce, result]);
 
   const clearFilter: Action = {
@@ -70,7 +65,7 @@ export function Results({
     onPress: () => onSearch(query, null),
   };
 
-  const renderItem = ({ item }: { item: ResultRow }): ReactElement => {
+  const renderRow = (item: ResultRow): ReactElement => {
     if (item.kind === 'group') {
       return (
         <SectionHeader title={item.title}>
@@ -111,11 +106,11 @@ export function Results({
   };
 
   return (
-    <ResultList
+    <List
       ref={list}
       testID="results"
       data={resultRows(result, shownCount)}
-      renderItem={renderItem}
+      renderRow={renderRow}
       onEndReached={showMore}
     />
   );

@@ -14,7 +14,6 @@ import { MAX_DOCUMENT_LENGTH } from '../../utils/queryLimits';
 import { ui } from '../../utils/wording/ui';
 import { useOpen } from '../navigation/useOpen';
 import { LawFilter } from './LawFilter';
-import { Pane } from './Pane';
 import type { Leave } from './ResultEntry';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
@@ -59,24 +58,7 @@ export function SearchScreen(): ReactElement {
     />
   );
 
-  let body = (
-    <View style={styles.panes}>
-      <Pane isShown={isBlank}>
-        <Suggestions onRepeat={submit} onTry={show} />
-      </Pane>
-      <Pane isShown={!isBlank}>
-        {answer && (
-          <Results
-            {...answer}
-            isShown={!isBlank}
-            onSearch={show}
-            onOrder={setOrder}
-            leave={leave}
-          />
-        )}
-      </Pane>
-    </View>
-  );
+  let body = <Suggestions onRepeat={submit} onTry={show} />;
   if (failure !== undefined) {
     body = (
       <MessagePage
@@ -87,7 +69,11 @@ export function SearchScreen(): ReactElement {
         action={{ title: ui.retry, onPress: retry }}
       />
     );
-  } else if (!isBlank && !answer) {
+  } else if (answer) {
+    body = (
+      <Results {...answer} onSearch={show} onOrder={setOrder} leave={leave} />
+    );
+  } else if (!isBlank) {
     body = <Spinner label={ui.search.loading} />;
   }
 
@@ -113,7 +99,7 @@ export function SearchScreen(): ReactElement {
       </View>
       <LawFilter
         lawId={lawId}
-        counts={isBlank ? undefined : answer?.result.countByLaw}
+        counts={answer?.result.countByLaw}
         onChange={setLawId}
       />
       {body}
@@ -122,7 +108,6 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1 },
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   field: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 12 },
 });

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { IsShown } from '../../components/IsShown';
+import { IsShown } from '../../utils/IsShown';
 import { Presence, useCountIn, useHasAny } from '../../components/presence';
 import { Toast } from '../../components/Toast';
 import { useDismissToast, useToast } from '../../store';

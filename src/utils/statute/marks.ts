@@ -65,6 +65,13 @@ export function citingMarks(article: Article, citedId: string): Mark[] {
     .map(({ start, end }) => ({ kind: 'citing', start, end }));
 }
 
+/** The mark that the user came for: a cited part, else the citing words, else a match. */
+export function soughtAmong(marks: readonly Mark[]): Mark | undefined {
+  return ['cited', 'citing', 'match'].flatMap(kind =>
+    marks.filter(mark => mark.kind === kind),
+  )[0];
+}
+
 interface Run<M> extends Span {
   mark?: M;
 }

@@ -1,4 +1,0 @@
-import { createContext } from 'react';
-
-/** False inside a screen that another screen or tab covers. */
-export const IsShown = createContext(true);
