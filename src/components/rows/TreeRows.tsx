@@ -87,7 +87,7 @@ export const NodeRow = memo(function NodeRow({
         onPress={() => onRead(node)}
         style={styles.read}
       >
-        <AppText variant="barChip" tone="accent">
+        <AppText variant="barChip" tone="muted">
           {ui.contents.read}
         </AppText>
       </Tappable>
