@@ -164,3 +164,27 @@ test('a disclaimer that cannot be saved lets the user in until the app closes', 
   expect(latest.toast.message).toBe(storeWording.acceptDisclaimerFailed);
   expect((await mount(hooks, environment)).latest.accepted).toBe(false);
 });
+
+test('a search that 2.0.0 stored with a phone number is not shown, and goes with the next write', async () => {
+  const searchedAt = '2025-03-02T04:00:06.000Z';
+  const data = ['欠薪 13800000000', '押金'].map(query => ({
+    query,
+    lawFilter: null,
+    searchedAt,
+  }));
+  const environment = invented();
+  environment.storage.values.set(
+    'recentSearches',
+    JSON.stringify({ v: 2, data }),
+  );
+  const { latest } = await mount(
+    { searches: store.useRecentSearches },
+    environment,
+  );
+  expect(latest.searches).toEqual([data[1]]);
+  await perform(() => latest.actions.rememberSearch('定金', null));
+  expect(environment.storage.dataOf('recentSearches')).toMatchObject([
+    { query: '定金' },
+    data[1],
+  ]);
+});

@@ -1,4 +1,5 @@
 import { use, useSyncExternalStore } from 'react';
+import { storableAmong } from '../db/storableSearch';
 import { IsShown } from '../utils/IsShown';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
@@ -122,7 +123,7 @@ export function useTextSize(): number {
 export function useRecentSearches(): RecentSearch[] {
   const { library, records } = useStore();
   const rows = useValue(records.recentSearches.shown);
-  return rows.map(row =>
+  return storableAmong(rows).map(row =>
     row.lawFilter === null || library.law(row.lawFilter)
       ? row
       : { ...row, lawFilter: null },

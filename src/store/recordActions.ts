@@ -3,7 +3,7 @@ import {
   withRecentRead,
   withRecentSearch,
 } from '../db/operations';
-import { MAX_QUESTION_LENGTH } from '../utils/queryLimits';
+import { isStorable, storableAmong } from '../db/storableSearch';
 import type { ScrollSpot } from '../utils/records';
 import type { Article } from '../utils/statute/entities';
 import { storeWording } from '../utils/wording/store';
@@ -75,10 +75,11 @@ export function createRecordActions(
 
     rememberSearch(typed, lawFilter) {
       const query = typed.trim();
-      if (query === '' || query.length > MAX_QUESTION_LENGTH) return;
+      if (query === '' || !isStorable(query)) return;
       const search = { query, lawFilter, searchedAt: now().toISOString() };
+      const add = withRecentSearch(search);
       saveInPassing(
-        [recentSearches.edit(withRecentSearch(search))],
+        [recentSearches.edit(rows => add(storableAmong(rows)))],
         storeWording.rememberSearchFailed,
       );
     },
