@@ -1,8 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { Dimensions, Platform, TextInput } from 'react-native';
 import { Button } from './Button';
 import { TextField } from './TextField';
+import { ThemeProvider } from './theme/Theme';
 
 function Form() {
   const [text, setText] = useState('');
@@ -20,7 +21,7 @@ const field = () => screen.getByLabelText('字段');
 describe.each(['ios', 'android'] as const)('on %s', os => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', os);
-    render(<Form />);
+    render(<Form />, { wrapper: ThemeProvider });
   });
 
   test('typed text is never written back to the field', () => {
@@ -39,6 +40,21 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
       fireEvent.press(screen.getByText('填入'));
       expect(field()).toHaveDisplayValue('试用期');
     }
+  });
+
+  // On a new colour or size, React Native's shadow node sets the native text to this prop.
+  test('a new text size redraws what was typed, not what the app last filled in', () => {
+    fireEvent.press(screen.getByText('填入'));
+    const before = field();
+    fireEvent.changeText(before, '离婚');
+    const window = Dimensions.get('window');
+    act(() =>
+      Dimensions.set({
+        window: { ...window, fontScale: window.fontScale + 1 },
+      }),
+    );
+    expect(field().props.defaultValue).toBe('离婚');
+    expect(field() === before).toBe(true);
   });
 
   test('the app clears the field in place, so the keyboard stays', () => {

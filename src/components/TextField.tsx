@@ -1,6 +1,6 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { scaled } from './platform/textScale';
 import { themedStyles, useTheme } from './theme/Theme';
@@ -30,20 +30,25 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark, fontScale } = useTheme();
+  const { height } = useWindowDimensions();
   const [isFocused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput);
 
   // A text starts a new input. Clearing keeps the old one, and with it the keyboard.
   const [held, setHeld] = useState(value);
-  const [start, setStart] = useState({ key: 0, text: value });
+  const look = `${isDark} ${fontScale}`;
+  const [start, setStart] = useState({ key: 0, text: value, look });
   if (value !== held) {
     setHeld(value);
     if (value !== '') {
-      setStart({ key: start.key + 1, text: value });
+      setStart({ key: start.key + 1, text: value, look });
       setFocused(false);
     }
+  } else if (look !== start.look) {
+    // Phones redraw a restyled input from its `defaultValue`, whatever was typed since.
+    setStart({ key: start.key, text: value, look });
   }
   useLayoutEffect(() => {
     if (value === '') input.current?.clear();
@@ -68,7 +73,11 @@ export function TextField({
         placeholderTextColor={colors.muted}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.input}
+        style={[
+          styles.input,
+          props.multiline && styles.lines,
+          { maxHeight: height / 4 },
+        ]}
         {...props}
       />
       {after}
@@ -89,13 +98,15 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  lines: { lineHeight: scaled(24, BAR_TEXT_SCALE) },
   focused: { borderColor: colors.accent },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 0,
-    paddingVertical: 8,
+    paddingVertical: 12,
+    textAlignVertical: 'center',
     fontSize: scaled(16, BAR_TEXT_SCALE),
     color: colors.text,
   },
