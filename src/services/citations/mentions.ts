@@ -55,8 +55,6 @@ const CLOSING_MARK = /^[」』”"'’)\]】](?![、和及与或,;。])/;
 const NEAR = 12;
 /** No qualifier or place reaches back over a stop, a number or 根据. */
 const OUT_OF_REACH = /^.*(?=[。;条据照]|,[^《])/;
-/** It is said of the law before, not of the next: 合同法已废止 民法典第577条. */
-const FATE = /^条?现?已[^,]*?(?:废止|失效|修[订正改])(?!的)/;
 
 /** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
 export function noted(source: Source, notes: string[], beside = ''): Source {
@@ -142,14 +140,13 @@ function readName(
   if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
   if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
   const last = lastOf(mentions);
-  const near = page.before(start, last?.end).replace(OUT_OF_REACH, '');
-  const lead = last ? near.replace(FATE, '') : near;
+  const lead = page.before(start, last?.end).replace(OUT_OF_REACH, '');
   const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
   start -= prefix.length;
   const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
   const head = TITLE_HEAD.exec(before)?.[0];
   const tail = (head ? TITLE_REST : TITLE_TAIL).exec(page.after(end));
-  const place = placeEnding(before.replace(/^\W?在(.+),$/, '$1'));
+  const place = placeEnding(before);
   if (tail || place) {
     const name = head ? `${head}〈${written}〉` : withoutState(written);
     const title =

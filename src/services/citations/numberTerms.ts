@@ -3,6 +3,7 @@ import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
 import { lettersOf, type Page } from './page';
 import { GLUED_MEASURE, MEASURE } from './vocabulary';
+import { nameIn } from './wordPatterns';
 
 export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';
 
@@ -68,6 +69,10 @@ const JOINERS = [
   ['within', /^,?[的中之里([【〔]{1,3}$/],
   ['words', RegExp(`^[的之]?(?:规定|所[列称])[^,;:。法条]{0,20}${AND}$`)],
 ] as const;
+/** Most numbers of a judgment are joined by nothing, which one test shows. */
+const ANY_JOINER = RegExp(
+  `^(?:${JOINERS.map(([, it]) => it.source.slice(1)).join('|')})`,
+);
 const ANY_WORD = /^(?![和及与或至到第的])[一-鿿]/;
 
 function isQuantity(term: Term, page: Page): boolean {
@@ -92,7 +97,7 @@ function termOf(match: RegExpExecArray): Term | null {
     start: match.index,
     end: match.index + written.length,
     value,
-    unit: UNITS.find(([, pattern]) => mark && pattern.test(mark))?.[0],
+    unit: mark ? nameIn(UNITS, mark) : undefined,
     hasOwnUnit: !!mark,
     opening: ordinal ? 'ordinal' : opening,
     isArabic: /^\d/.test(numeral),
@@ -115,8 +120,8 @@ function shareBackwards(next: Term, term: Term): Term {
 
 /** People type 民法典第1077 and 第39条、第40, but they do not spell numerals out and then leave off the 条. */
 function isCutOff(term: Term, last: Term | undefined, page: Page): boolean {
-  const endsText = !lettersOf(page.after(term.end));
-  if (term.opening !== 'ordinal' || term.hasOwnUnit || !endsText) return false;
+  if (term.opening !== 'ordinal' || term.hasOwnUnit) return false;
+  if (lettersOf(page.after(term.end))) return false;
   const isListed = !!last?.hasOwnUnit && !!term.joiner;
   return term.isArabic
     ? isListed && last.unit === 'article' && term.value < last.value
@@ -133,7 +138,9 @@ export function readTerms(page: Page): Term[] {
     const last = terms[terms.length - 1];
     const gap = page.hasGap(term.start) ? ' ' : '';
     const between = page.before(term.start, last?.end) || gap;
-    term.joiner = JOINERS.find(([, pattern]) => pattern.test(between))?.[0];
+    term.joiner = ANY_JOINER.test(between)
+      ? nameIn(JOINERS, between)
+      : undefined;
     // In English a section is an article, unless it is a chapter's.
     const isSection = term.opening === 'label' && term.unit === 'section';
     if (isSection && last?.unit !== 'chapter') term.unit = 'article';

@@ -25,7 +25,6 @@ type Rule = (clues: Clues) => Source | undefined;
 const POINTER =
   /(?:[该此]|(?:^|[^合])同|[上前]述|这部|(?:^|[^基根日成资文版])本)法典?$/;
 const LIKE_A_LAW = /(?:法典?|条例|解释|草案|稿|纪要|细则)[一二三四五六1-6]?$/;
-const STRIKES_OUT = /[,;。]删除$|删去$/;
 /** Laws provide; only papers agree. */
 const AGREES = /^(?:[中的也还]|明确)*(?:约定(?!不明|财产|解除)|载明)/;
 const AGREED = /(?:约定|载明|写明)(?:如下)?:[“"]?$/;
@@ -115,12 +114,6 @@ const pastedProvision: Rule = ({ at, scopes, shelf }) => {
   return retells ? current : UNNAMED;
 };
 
-/** What is struck out or rewritten is not today's article. */
-const amendedAway: Rule = ({ at }) =>
-  STRIKES_OUT.test(at.before) || /^修?改为/.test(at.after)
-    ? UNNAMED
-    : undefined;
-
 /** 解释第25条规定，…民法典第1062条…。第26条规定 */
 const nextProvision: Rule = ({ at, scopes }) => {
   const { provision, latest } = scopes;
@@ -180,7 +173,6 @@ const WITHOUT_A_NAME = [
   titleBefore,
   agreedClause,
   pastedProvision,
-  amendedAway,
   nextProvision,
   doubtful,
   lawAfterAPaper,
@@ -191,7 +183,6 @@ function rulesFor({ at, scopes }: Clues): Rule[] {
   const { kind } = scopes.current;
   if (!at.followsName || kind === 'any' || kind === 'unnamed')
     return WITHOUT_A_NAME;
-  if (at.last.kind === 'heading') return [quotedLaw];
   // 民法典婚姻法第1079条 calls a part of the code by its old name.
   return scopes.latest ? [] : [tooHighForTheDocument];
 }

@@ -1,6 +1,6 @@
 // The words beside a name or a number that say which version of a law is meant.
 import { parseNumeral } from '../../utils/numerals';
-import { anyOf } from './wordPatterns';
+import { anyOf, nameIn } from './wordPatterns';
 import { CITING_VERB, STATE } from './vocabulary';
 
 export interface Version {
@@ -74,6 +74,6 @@ function fullYear(written: string): number {
 
 export function versionOf(qualifiers: string): Version | undefined {
   const years = qualifiers.match(YEARS)?.map(fullYear);
-  const age = AGES.find(([, words]) => words.test(qualifiers))?.[0];
+  const age = nameIn(AGES, qualifiers);
   return years ? { year: Math.max(...years), age } : age && { age };
 }

@@ -6,3 +6,9 @@ export const anyOf = (words: string): string =>
 export const startingWith = (words: string): RegExp =>
   RegExp(`^${anyOf(words)}`);
 export const endingIn = (words: string): RegExp => RegExp(`${anyOf(words)}$`);
+
+/** The name of the first pattern that the text matches. */
+export const nameIn = <Name>(
+  patterns: readonly (readonly [Name, RegExp])[],
+  text: string,
+): Name | undefined => patterns.find(entry => entry[1].test(text))?.[0];
