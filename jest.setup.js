@@ -12,3 +12,9 @@ jest.mock(
 jest.mock('react-native/Libraries/Modal/Modal', () =>
   require('./testing/modal'),
 );
+// The preset's screen is a tablet's, which would leave out the native stack.
+const { Dimensions } = require('react-native');
+Dimensions.set({
+  window: Dimensions.get('window'),
+  screen: { ...Dimensions.get('screen'), width: 390, height: 844 },
+});

@@ -3,21 +3,24 @@ import { expect, test } from './app';
 import { inspect } from './inspect';
 
 const SETTINGS = [
-  { colorScheme: 'light', width: 390, scale: 1 },
-  { colorScheme: 'dark', width: 390, scale: 1 },
-  { colorScheme: 'light', width: 320, scale: 3.5 },
-  { colorScheme: 'dark', width: 320, scale: 1 },
-  { colorScheme: 'dark', width: 1280, scale: 3.5 },
+  { colorScheme: 'light', width: 390, height: 844, scale: 1 },
+  { colorScheme: 'dark', width: 390, height: 844, scale: 1 },
+  { colorScheme: 'light', width: 320, height: 844, scale: 3.5 },
+  { colorScheme: 'dark', width: 320, height: 844, scale: 1 },
+  { colorScheme: 'dark', width: 1280, height: 844, scale: 3.5 },
+  { colorScheme: 'dark', width: 820, height: 1180, scale: 1 },
+  { colorScheme: 'light', width: 1180, height: 820, scale: 1 },
+  { colorScheme: 'dark', width: 1440, height: 900, scale: 2 },
 ] as const;
 
-for (const { colorScheme, width, scale } of SETTINGS) {
+for (const { colorScheme, width, height, scale } of SETTINGS) {
   test(`every screen is sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
     app,
     page,
   }) => {
     test.slow();
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 844 });
+    await page.setViewportSize({ width, height });
     await app.scaleText(scale);
     const at = async (heading: string | RegExp) => {
       await expect(app.heading(heading).first()).toBeVisible();

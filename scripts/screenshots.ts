@@ -18,7 +18,8 @@ async function main(): Promise<void> {
       await page.waitForTimeout(1000);
       await page.screenshot({ path: `docs/screenshots/${name}.png` });
     };
-    await app.launch(server.resolvedUrls?.local[0]);
+    const address = server.resolvedUrls?.local[0];
+    await app.launch(address);
     for (const row of [/^民法典/, /^第一编/, /^第七章/, /^第二节/])
       await app.press(row);
     await page.mouse.wheel(0, 380);
@@ -38,6 +39,10 @@ async function main(): Promise<void> {
     await page.emulateMedia({ colorScheme: 'dark' });
     await app.press('收藏');
     await save('reader');
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize({ width: 1180, height: 720 });
+    await page.goto(new URL('articles/civil-code-692', address).href);
+    await save('wide');
   } finally {
     await browser.close();
     await server.close();

@@ -49,7 +49,7 @@ body {
 }
 
 /* A screen. Contained, so that a change inside lays out nothing around it. */
-main {
+[data-scene] {
   position: absolute;
   inset: 0;
   display: flex;
@@ -58,7 +58,7 @@ main {
 }
 
 /* The second spares restyling it, in browsers that know the property. */
-main[data-covered] {
+[data-covered] {
   visibility: hidden;
   content-visibility: hidden;
 }
@@ -68,6 +68,11 @@ main[data-covered] {
   main * {
     overscroll-behavior-x: contain;
   }
+}
+
+/* Clear of a pinned heading. */
+[data-row]:focus {
+  scroll-margin-top: 3rem;
 }
 
 :focus-visible {

@@ -13,6 +13,7 @@ import {
 import { ListScroller } from './place/ListScroller';
 import type { Edge, Row } from './place/ListScroller';
 import type { Goal, Place, Sought } from './place/place';
+import { useFollowing } from './place/useFollowing';
 import { useKeeper } from './place/useKeeper';
 import { listKeys } from './platform/scrolling';
 import { leastRowHeight } from './rows/EntryRow';
@@ -130,6 +131,7 @@ export function List<T extends Row>({
     if (isFar) land(goal);
     keeper.moveTo(goal);
   };
+  useFollowing({ rows: data, layout: scroller, keeper, moveTo });
   useImperativeHandle(ref, () => ({
     place: () => keeper.place,
     moveTo,

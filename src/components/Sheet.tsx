@@ -13,7 +13,7 @@ import { useFocusReturn } from './platform/sheetFocus';
 import { useCountIn } from './presence';
 import { Reveal } from './Reveal';
 import { isStrayTap } from './strayTap';
-import { themedStyles } from './theme/Theme';
+import { ColumnTheme, themedStyles, useTheme } from './theme/Theme';
 import { column, GUTTER } from './theme/tokens';
 import { toastHolds } from './Toast';
 
@@ -28,6 +28,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Widths in a wide window, at the usual text size. */
+const DIALOG = 560;
+const POPOVER = 340;
+
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
   'portrait-upside-down',
@@ -37,7 +41,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 /** Closes the sheet around the caller, and does `next` once it has gone. */
 export const CloseSheet = createContext<(next?: () => void) => void>(() => {});
 
-/** A modal panel at the bottom of the screen, open for as long as it is rendered and its screen is shown. */
+/** A modal panel, at the bottom of a phone and afloat in a wide window. It is open for as long as it is rendered and its screen is shown. */
 export function Sheet({
   title,
   onClose,
@@ -50,6 +54,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isShown = use(IsShown);
   const [afterDismissal, setAfterDismissal] = useState<() => void>();
+  const { panes, fontScale, columnWidth } = useTheme();
+  const width = panes ? (isClear ? POPOVER : DIALOG) * fontScale : columnWidth;
   useFocusReturn();
   useCountIn(toastHolds, isShown);
 
@@ -81,6 +87,7 @@ export function Sheet({
         style={[
           styles.scrim,
           !isClear && styles.dimmed,
+          panes && (isClear ? styles.underHeader : styles.centred),
           {
             paddingTop: insets.top + 32,
             paddingLeft: insets.left,
@@ -101,7 +108,9 @@ export function Sheet({
           style={[
             styles.panel,
             isClear && styles.raised,
-            { paddingBottom: insets.bottom + GUTTER },
+            panes
+              ? [styles.afloat, { maxWidth: width }]
+              : { paddingBottom: insets.bottom + GUTTER },
           ]}
         >
           {/* Focus starts here, on the title. */}
@@ -115,7 +124,7 @@ export function Sheet({
           </View>
           <CloseSheet value={close}>
             <PlacedPage tabIndex={0} style={styles.body} {...scrollProps}>
-              {children}
+              <ColumnTheme width={width}>{children}</ColumnTheme>
             </PlacedPage>
             {footer && <View style={styles.footer}>{footer}</View>}
           </CloseSheet>
@@ -127,6 +136,22 @@ export function Sheet({
 
 const useStyles = themedStyles(colors => ({
   scrim: { flex: 1, justifyContent: 'flex-end' },
+  centred: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    paddingBottom: 32,
+  },
+  underHeader: {
+    justifyContent: 'flex-start',
+    alignItems: 'flex-end',
+    paddingBottom: 32,
+  },
+  afloat: {
+    alignSelf: 'auto',
+    margin: 20,
+    paddingBottom: GUTTER,
+    borderRadius: 20,
+  },
   dimmed: { backgroundColor: colors.scrim },
   raised: { boxShadow: `0 0 16px ${colors.scrim}` },
   panel: {

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Tappable } from './Tappable';
+import { RAIL_WIDTH } from './theme/panes';
 import { themedStyles, useTheme } from './theme/Theme';
 import { column } from './theme/tokens';
 
@@ -25,18 +26,22 @@ export function TabBar({
 }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
-  const { isShort } = useTheme();
+  const { isShort, panes } = useTheme();
   if (isHidden) return <View style={{ height: bottom }} />;
   return (
     <View
       role="navigation"
       aria-label={ui.tabs.label}
       style={[
-        styles.bar,
-        { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        panes ? styles.rail : styles.bar,
+        {
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: panes ? 0 : right,
+        },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={panes ? styles.railTabs : styles.tabs}>
         {tabs.map(({ title, icon }, index) => {
           const tone = index === selected ? 'accent' : 'muted';
           return (
@@ -46,7 +51,11 @@ export function TabBar({
               label={title}
               aria-selected={index === selected}
               onPress={() => onSelect(index)}
-              style={[styles.tab, isShort && styles.lowTab]}
+              style={[
+                styles.tab,
+                panes ? styles.railTab : styles.barTab,
+                isShort && styles.lowTab,
+              ]}
             >
               <Icon name={icon} tone={tone} />
               <AppText variant="barCaption" tone={tone}>
@@ -67,6 +76,14 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  rail: {
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  railTabs: { width: RAIL_WIDTH - 1, paddingTop: 12 },
+  tab: { alignItems: 'center', gap: 2 },
+  barTab: { flex: 1, paddingVertical: 7 },
+  railTab: { paddingVertical: 14 },
   lowTab: { flexDirection: 'row', gap: 8 },
 }));

@@ -11,6 +11,8 @@ interface TextFieldProps extends TextInputProps {
   value: string;
   /** Must store the text unchanged and at once: any other `value` replaces what was typed. */
   onChangeText(text: string): void;
+  /** Not called for the Escape that cancels pinyin in mid-composition. */
+  onEscape?(): void;
   before?: ReactNode;
   after?: ReactNode;
   ref?: Ref<TextInput>;
@@ -24,6 +26,7 @@ export function TextField({
   label,
   value,
   onChangeText,
+  onEscape,
   before,
   after,
   ref,
@@ -64,6 +67,10 @@ export function TextField({
         onChangeText={text => {
           setHeld(text);
           onChangeText(text);
+        }}
+        onKeyPress={({ nativeEvent: event }) => {
+          const isComposing = 'isComposing' in event && event.isComposing;
+          if (event.key === 'Escape' && !isComposing) onEscape?.();
         }}
         aria-label={label}
         autoCapitalize="none"

@@ -1,48 +1,25 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { TabHeader } from '../components/Headers';
-import { ArticleRow } from '../components/rows/ArticleRow';
 import { LawRow } from '../components/rows/LawRow';
-import { themedStyles } from '../components/theme/Theme';
-import { CARD_INSET, GUTTER, RADIUS } from '../components/theme/tokens';
+import { useTheme } from '../components/theme/Theme';
+import { GUTTER } from '../components/theme/tokens';
 import { useLibrary, useOfflineCopy } from '../store';
 import { ui } from '../utils/wording/ui';
+import { ContinueCard } from './ContinueCard';
 import { DisclaimerSheet } from './DisclaimerSheet';
 import { useOpen } from './navigation/useOpen';
-import { useResumptions } from './useResumptions';
-
-function ContinueCard(): ReactElement | null {
-  const styles = useStyles();
-  const library = useLibrary();
-  const resumptions = useResumptions();
-  if (resumptions.length === 0) return null;
-  return (
-    <View style={styles.card}>
-      <View style={styles.rows}>
-        {resumptions.map(({ title, article, resume }) => (
-          <ArticleRow
-            key={title}
-            article={article}
-            overline={title}
-            label={`${library.lawOf(article).shortTitle} · ${article.label}`}
-            inset={CARD_INSET}
-            onPress={resume}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 export function LibraryScreen(): ReactElement {
   const open = useOpen();
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
-  const styles = useStyles();
+  const { panes } = useTheme();
   const { laws, meta } = useLibrary();
   const offline = ui.library.offlineCopy[useOfflineCopy()];
   const [showsDisclaimer, setShowsDisclaimer] = useState(false);
@@ -55,8 +32,8 @@ export function LibraryScreen(): ReactElement {
           <AppText tone="muted">
             {ui.library.summary(laws.length, meta.totalArticles, offline)}
           </AppText>
-          <ContinueCard />
-          <View style={styles.card}>
+          {!panes && <ContinueCard />}
+          <Card>
             {laws.map((law, index) => (
               <LawRow
                 key={law.id}
@@ -65,7 +42,7 @@ export function LibraryScreen(): ReactElement {
                 onPress={() => open.contents({ lawId: law.id })}
               />
             ))}
-          </View>
+          </Card>
           <View style={styles.footer}>
             <AppText variant="caption" tone="muted" style={styles.footnote}>
               {ui.library.footer}
@@ -85,17 +62,8 @@ export function LibraryScreen(): ReactElement {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   content: { gap: GUTTER, paddingHorizontal: GUTTER },
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
-  // The card's border stands in for the first row's.
-  rows: { marginTop: -1 },
   footer: { alignItems: 'center', paddingVertical: 8 },
   footnote: { textAlign: 'center' },
-}));
+});

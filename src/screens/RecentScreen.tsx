@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
@@ -8,14 +9,25 @@ import { TextSheet } from '../components/TextSheet';
 import { useActions, useLibrary, useRecentReads } from '../store';
 import { formatDateTime } from '../utils/format';
 import { UNKNOWN_TIME } from '../utils/records';
+import type { RecentRead } from '../utils/records';
 import { ui } from '../utils/wording/ui';
 import { useOpen } from './navigation/useOpen';
 import { useTabList } from './navigation/useTabList';
 import { NoRecords } from './NoRecords';
 
+/** While an article is open beside the list, its rows keep their order, or each would leave the finger that opens it. */
+function useSteady<Read extends RecentRead>(reads: Read[]): Read[] {
+  const isOnTop = useIsFocused();
+  const [held, setHeld] = useState(reads);
+  if (isOnTop && held !== reads) setHeld(reads);
+  const rankOf = ({ articleId }: Read): number =>
+    held.findIndex(read => read.articleId === articleId);
+  return [...reads].sort((a, b) => rankOf(a) - rankOf(b));
+}
+
 export function RecentScreen(): ReactElement {
   const library = useLibrary();
-  const reads = useRecentReads();
+  const reads = useSteady(useRecentReads());
   const { clearRecentReads } = useActions();
   const open = useOpen();
   const [isConfirming, setConfirming] = useState(false);

@@ -7,6 +7,8 @@ export interface Row {
   key: string;
   /** Rows of one kind reuse each other's views. */
   kind: string;
+  /** The article that it opens. */
+  article?: { id: string };
 }
 
 /** The row at a list's top edge, and how many of its points lie above and below the edge. */

@@ -56,4 +56,6 @@ export class RowTexts {
   }
 }
 
-export const InRow = createContext<RowTexts | null>(null);
+export const InRow = createContext<Pick<RowTexts, 'add' | 'onReflow'> | null>(
+  null,
+);

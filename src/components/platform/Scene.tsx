@@ -2,11 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export interface SceneProps {
-  isActive: boolean;
+  isShown: boolean;
+  /** It is the one that the address names, and takes the focus. */
+  isOnTop: boolean;
+  isList?: boolean;
   children: ReactNode;
 }
 
-/** One screen of the navigator. On phones the native stack hides it while it is covered. */
+/** One screen of the navigator. On phones and tablets the stack hides it while it is covered. */
 export function Scene({ children }: SceneProps): ReactElement {
   return <View style={styles.scene}>{children}</View>;
 }

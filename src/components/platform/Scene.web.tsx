@@ -3,25 +3,30 @@ import type * as Native from './Scene';
 
 /**
  * A covered screen keeps its layout, since a list that is measured under
- * `display: none` loses its place. Focus enters with the screen and returns
+ * `display: none` loses its place. Focus enters with the top screen and returns
  * to where it was.
  */
-export const Scene: typeof Native.Scene = ({ isActive, children }) => {
-  const scene = useRef<HTMLElement>(null);
+export const Scene: typeof Native.Scene = ({
+  isShown,
+  isOnTop,
+  isList,
+  children,
+}) => {
+  const scene = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!isActive || document.activeElement?.closest('[aria-modal]')) return;
+    if (!isOnTop || document.activeElement?.closest('[aria-modal]')) return;
     const target = lastFocused.current?.isConnected
       ? lastFocused.current
       : scene.current?.querySelector<HTMLElement>('h1');
     if (!target) return;
     if (target.tagName === 'H1') target.tabIndex = -1;
     target.focus({ preventScroll: true });
-  }, [isActive]);
+  }, [isOnTop]);
 
   return (
-    <main
+    <div
       ref={scene}
       onFocus={({ target, currentTarget }) => {
         // Returning to a text field would raise a touch keyboard unasked.
@@ -29,9 +34,10 @@ export const Scene: typeof Native.Scene = ({ isActive, children }) => {
           lastFocused.current = target;
         }
       }}
-      data-covered={isActive ? undefined : ''}
+      data-scene={isList ? 'list' : 'text'}
+      data-covered={isShown ? undefined : ''}
     >
       {children}
-    </main>
+    </div>
   );
 };

@@ -6,7 +6,14 @@ export const pressOnKey: (
   press: () => void,
 ) => object = () => ({});
 
-export const useArrowKeys: (
-  enabled: boolean,
-  onArrow: (step: -1 | 1) => void,
+type Key =
+  'ArrowLeft' | 'ArrowRight' | 'ArrowUp' | 'ArrowDown' | 'Escape' | '/';
+
+/** Keys that act wherever the focus is, except in a text field or a sheet. A handler that returns false leaves its key to the browser. */
+export const useKeys: (
+  isOn: boolean,
+  handlers: Partial<Record<Key, () => unknown>>,
 ) => void = () => {};
+
+/** Gives the focus to the control with this spoken label, once it is drawn. */
+export const focusControl: (label: string) => void = () => {};

@@ -10,19 +10,37 @@ export const pressOnKey: typeof Native.pressOnKey = (key, press) => ({
   },
 });
 
-export const useArrowKeys: typeof Native.useArrowKeys = (enabled, onArrow) => {
+export const useKeys: typeof Native.useKeys = (isOn, handlers) => {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    // With a modifier, arrows select text or move through the browser's history.
-    if (event.altKey || event.ctrlKey || event.metaKey || event.shiftKey)
-      return;
-    if (document.querySelector('[aria-modal]')) return;
-    if (event.key === 'ArrowLeft') onArrow(-1);
-    if (event.key === 'ArrowRight') onArrow(1);
+    const { key, target } = event;
+    const [, handler] =
+      Object.entries(handlers).find(([own]) => own === key) ?? [];
+    // With a modifier, arrows select text or move through the browser's history. Some keyboards need Shift for a slash.
+    const isModified =
+      event.altKey ||
+      event.ctrlKey ||
+      event.metaKey ||
+      (event.shiftKey && key !== '/');
+    const isTaken =
+      (target as Element).matches('input, textarea') ||
+      document.querySelector('[aria-modal]');
+    if (handler && !isModified && !isTaken && handler() !== false)
+      event.preventDefault();
   });
   useEffect(() => {
-    if (!enabled) return;
+    if (!isOn) return;
     const listener = (event: KeyboardEvent): void => onKeyDown(event);
     document.addEventListener('keydown', listener);
     return () => document.removeEventListener('keydown', listener);
-  }, [enabled]);
+  }, [isOn]);
+};
+
+export const focusControl: typeof Native.focusControl = label => {
+  // After the effects in which a screen that has come to the top takes the focus.
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      const selector = `[data-scene]:not([data-covered]) [aria-label="${label}"]`;
+      document.querySelector<HTMLElement>(selector)?.focus();
+    }),
+  );
 };

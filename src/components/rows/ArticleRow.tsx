@@ -34,6 +34,7 @@ export function ArticleRow({
   const text = article.text.slice(cited?.start);
   return (
     <EntryRow
+      articleId={article.id}
       label={article.label}
       {...row}
       title={

@@ -4,12 +4,15 @@ import { spoken } from '../../utils/format';
 import type { MarkedText } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { ROW_LINE } from '../AppText';
+import type { TextVariant } from '../AppText';
 import { MarkedWords } from '../article/MarkedWords';
 import { PlacedText } from '../place/PlacedText';
+import { rowProps } from '../platform/rowKeys';
 import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { fonts, GUTTER, TOUCH_TARGET } from '../theme/tokens';
+import { useOpenArticle } from './openArticle';
 
 const SNIPPET_SIZE = 14;
 const PADDING = 9;
@@ -23,10 +26,14 @@ export function leastRowHeight(fontScale: number): number {
 type Words = MarkedText | string;
 
 export interface EntryRowProps {
+  /** The article that it opens. The row is marked while that is open beside it. */
+  articleId?: string;
   /** A small line above the title. */
   overline?: string;
   /** Before the title, in the accent colour. */
   label?: string;
+  /** Spoken in its place. */
+  spokenLabel?: string;
   title: Words;
   /** Beside the title: where the entry is from. */
   context?: string;
@@ -36,6 +43,8 @@ export interface EntryRowProps {
   spokenNote?: string;
   isFavorite?: boolean;
   isCurrent?: boolean;
+  /** The title's. */
+  variant?: TextVariant;
   /** From the row's edge to its words. */
   indent?: number;
   /** How much narrower than the screen's column the row is, as in a card. */
@@ -67,8 +76,10 @@ export function useLineLength({
 
 /** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
 export function EntryRow({
+  articleId,
   overline,
   label,
+  spokenLabel = label,
   title,
   context,
   snippet,
@@ -76,6 +87,7 @@ export function EntryRow({
   spokenNote,
   isFavorite,
   isCurrent,
+  variant = 'rowTitle',
   indent,
   inset,
   onPress,
@@ -86,13 +98,15 @@ export function EntryRow({
   // A context that does not fit beside the title moves down whole.
   const gap =
     [label, plain(title), context].join(' ').length > lineLength ? '\n' : '  ';
-  const frame = [styles.frame, isCurrent && styles.current];
+  const isOpen = useOpenArticle(id => id !== undefined && id === articleId);
+  const isMarked = isOpen || isCurrent;
+  const frame = [styles.frame, isMarked && styles.current];
   const entry = (
     <Tappable
       label={spoken(
         overline,
-        label,
-        isCurrent && ui.reader.current,
+        spokenLabel,
+        isMarked && ui.reader.current,
         plain(title),
         isFavorite && ui.reader.isFavorite,
         context,
@@ -101,13 +115,14 @@ export function EntryRow({
         spokenNote,
       )}
       onPress={onPress}
+      {...rowProps(articleId === undefined ? undefined : { isOpen })}
       style={[
         styles.entry,
         accessory ? styles.beside : frame,
         indent !== undefined && { paddingLeft: indent },
       ]}
     >
-      <PlacedText variant="rowTitle">
+      <PlacedText variant={variant}>
         {overline !== undefined && (
           <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>
         )}

@@ -5,6 +5,7 @@ import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { rowProps } from '../platform/rowKeys';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 
@@ -26,6 +27,7 @@ export function LawRow({
     <Tappable
       label={spoken(law.shortTitle, facts)}
       onPress={onPress}
+      {...rowProps()}
       style={[styles.row, !isFirst && styles.divided]}
     >
       {!isCramped && (

@@ -7,12 +7,14 @@ import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { PlacedText } from '../place/PlacedText';
 import { MotionView } from '../platform/motion';
+import { rowProps } from '../platform/rowKeys';
 import { ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { GUTTER } from '../theme/tokens';
 import { ArticleRow } from './ArticleRow';
+import { EntryRow } from './EntryRow';
 
 /** On a narrower screen, a range beside the title would leave the title a few characters a line. */
 const RANGE_BESIDE_FROM = 350;
@@ -69,6 +71,7 @@ export const NodeRow = memo(function NodeRow({
       <Tappable
         label={spoken(node.title, range, ui.contents.level(depth))}
         {...expandedState(isExpanded)}
+        {...rowProps()}
         onPress={() => onToggle(node, !isExpanded)}
         style={[styles.node, { paddingLeft: useIndent(depth) }]}
       >
@@ -104,18 +107,30 @@ interface LeafRowProps {
 }
 
 export const LeafRow = memo(function LeafRow({
+  article,
   depth,
   onOpen,
-  ...row
+  ...marks
 }: LeafRowProps): ReactElement {
-  return (
-    <ArticleRow
+  const { panes } = useTheme();
+  const row = {
+    ...marks,
+    indent: useIndent(depth + 1),
+    spokenNote: ui.contents.level(depth),
+    onPress: () => onOpen({ articleId: article.id }),
+  };
+  // Beside the text, one line each shows a chapter at a glance.
+  return panes ? (
+    <EntryRow
       {...row}
-      lines={1}
-      indent={useIndent(depth + 1)}
-      spokenNote={ui.contents.level(depth)}
-      onPress={() => onOpen({ articleId: row.article.id })}
+      variant="small"
+      articleId={article.id}
+      label={String(article.number)}
+      spokenLabel={article.label}
+      title={article.caption}
     />
+  ) : (
+    <ArticleRow {...row} article={article} lines={1} />
   );
 });
 

@@ -2,13 +2,15 @@ import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useFontScale } from '../platform/textScale';
+import { paneWidthsIn } from './panes';
+import type { PaneWidths } from './panes';
 import { COLUMN_WIDTH, darkColors, lightColors } from './tokens';
 import type { Colors } from './tokens';
 
 interface Theme {
   colors: Colors;
   isDark: boolean;
-  /** The width that a screen's content has. */
+  /** The width that a screen's content has, in its pane. */
   columnWidth: number;
   /** The system's text size, as a multiple of the usual. */
   fontScale: number;
@@ -16,6 +18,8 @@ interface Theme {
   isCramped: boolean;
   /** A phone on its side, where bars must leave the height to the text. */
   isShort: boolean;
+  /** Given where the window is wide: a list stays beside the text. */
+  panes?: PaneWidths;
 }
 
 const CRAMPED_BELOW = 250;
@@ -50,8 +54,26 @@ export function ThemeProvider({
     fontScale,
     isCramped: isCrampedAt(columnWidth, fontScale),
     isShort: height < Math.min(width, SHORT_BELOW),
+    panes: paneWidthsIn(width, height, fontScale),
   };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** The theme within a column of this width. */
+export function ColumnTheme({
+  width,
+  children,
+}: {
+  width: number;
+  children: ReactNode;
+}): ReactElement {
+  const theme = useTheme();
+  const isCramped = isCrampedAt(width, theme.fontScale);
+  return (
+    <ThemeContext value={{ ...theme, columnWidth: width, isCramped }}>
+      {children}
+    </ThemeContext>
+  );
 }
 
 export function useTheme(): Theme {

@@ -1,4 +1,4 @@
-import { use, useRef } from 'react';
+import { use, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
 import { PlacedPage } from '../../components/place/PlacedPage';
 import type { PageHandle } from '../../components/place/PlacedPage';
-import { useArrowKeys } from '../../components/platform/keyboard';
+import { useKeys } from '../../components/platform/keyboard';
 import { PageBar } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useTheme } from '../../components/theme/Theme';
@@ -19,17 +19,21 @@ import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import { articleIdOf } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import type { ScreenProps } from '../navigation/routes';
+import { useMarkInList } from '../navigation/useMarkInList';
+import { useMirror } from '../navigation/useMirror';
 import { useOpen } from '../navigation/useOpen';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { TextSizeButton } from '../reader/TextSizeButton';
+import { BottomBar } from '../shell/ToastRoom';
 import { SideBySide } from './SideBySide';
 import { Stacked } from './Stacked';
 import { useSuccessionWords } from './useSuccessionWords';
 
 export function ComparisonScreen({
-  navigation,
-  route: { params },
+  route,
 }: ScreenProps<'Comparison'>): ReactElement {
+  const { start, onMove } = useMirror(route);
+  const [params, setParams] = useState(start);
   const { earlierLaws } = useLibrary().meta;
   const earlier = earlierArticleOf(earlierLaws, params.earlierId);
   if (!earlier) return <NotFoundScreen />;
@@ -37,7 +41,10 @@ export function ComparisonScreen({
     <ComparisonPage
       earlier={earlier}
       firstId={params.articleId}
-      onMove={earlierId => navigation.replaceParams({ earlierId })}
+      onMove={earlierId => {
+        setParams({ earlierId });
+        onMove({ earlierId });
+      }}
     />
   );
 }
@@ -70,7 +77,11 @@ function ComparisonPage({
     onMove(articleIdOf(law.id, next));
     announce(words.article(next));
   };
-  useArrowKeys(use(IsShown), turn);
+  useKeys(use(IsShown), {
+    ArrowLeft: () => turn(-1),
+    ArrowRight: () => turn(1),
+  });
+  useMarkInList(() => successors[0]?.id);
   const pager = {
     hasPrevious: number > 1,
     hasNext: number < law.articleCount,
@@ -117,7 +128,7 @@ function ComparisonPage({
           </AppText>
         </PlacedPage>
       </SwipePager>
-      {!isShort && pageBar}
+      {!isShort && <BottomBar>{pageBar}</BottomBar>}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { ArticleText } from '../../components/article/ArticleText';
 import { Columns } from '../../components/earlier/Columns';
 import { EarlierHeading } from '../../components/earlier/EarlierFrame';
 import { Legend } from '../../components/earlier/Legend';
+import { PlacedFrom } from '../../components/place/PlacedFrom';
 import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
 import type {
@@ -13,6 +14,7 @@ import type {
 } from '../../utils/statute/earlierLaws';
 import type { Article } from '../../utils/statute/entities';
 import type { MarkedText } from '../../utils/statute/marks';
+import { startOf } from './places';
 import { SuccessorHeading } from './SuccessorHeading';
 import { useSuccessionWords } from './useSuccessionWords';
 
@@ -26,19 +28,24 @@ interface SideBySideProps {
 export function SideBySide({
   earlier: { law, number },
   successors,
-  comparison: { today },
+  comparison,
 }: SideBySideProps): ReactElement {
+  const { today } = comparison;
   const textSize = useTextSize();
   const words = useSuccessionWords(law);
   const hasMarks = today.some(({ rows }) =>
     rows.some(row => row.earlier.marks.length + row.today.marks.length > 0),
   );
-  const textOf = (
-    side: MarkedText,
-    selectable: boolean,
-  ): ReactElement | null =>
+  // The place and a selection run down the page, so they go by today's column alone, which has a start.
+  const textOf = (side: MarkedText, start?: number): ReactElement | null =>
     side.text ? (
-      <ArticleText {...side} textSize={textSize} selectable={selectable} />
+      <PlacedFrom start={start}>
+        <ArticleText
+          {...side}
+          textSize={textSize}
+          selectable={start !== undefined}
+        />
+      </PlacedFrom>
     ) : null;
   const heading = (
     <EarlierHeading
@@ -67,9 +74,8 @@ export function SideBySide({
             <Columns
               key={at}
               isRuled={at > 0}
-              // A selection runs across both columns, and must hold today's law alone.
-              earlier={textOf(row.earlier, false)}
-              today={textOf(row.today, true)}
+              earlier={textOf(row.earlier)}
+              today={textOf(row.today, startOf(comparison, index, at))}
             />
           ))}
         </View>

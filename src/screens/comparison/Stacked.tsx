@@ -6,6 +6,7 @@ import { EarlierFrame } from '../../components/earlier/EarlierFrame';
 import { Legend } from '../../components/earlier/Legend';
 import { SectionHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
+import { PlacedFrom } from '../../components/place/PlacedFrom';
 import { Spinner } from '../../components/Spinner';
 import { GUTTER } from '../../components/theme/tokens';
 import { useTextSize } from '../../store';
@@ -13,6 +14,7 @@ import type { ComparisonState } from '../../store/earlierLaws';
 import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import { ui } from '../../utils/wording/ui';
+import { startOf } from './places';
 import { SuccessorHeading } from './SuccessorHeading';
 import { useSuccessionWords } from './useSuccessionWords';
 
@@ -56,13 +58,15 @@ export function Stacked({
         return (
           <View key={article.id} testID="successor" style={styles.block}>
             <SuccessorHeading article={article} compared={compared} />
-            <ArticleText
-              text={text}
-              marks={compared?.marks}
-              textSize={textSize}
-              // A copy would lose the strokes, and pass repealed words off as today's.
-              selectable={text === article.text}
-            />
+            <PlacedFrom start={startOf(comparison, index)}>
+              <ArticleText
+                text={text}
+                marks={compared?.marks}
+                textSize={textSize}
+                // A copy would lose the strokes, and pass repealed words off as today's.
+                selectable={text === article.text}
+              />
+            </PlacedFrom>
           </View>
         );
       })}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
+import { useOpenArticle } from '../../components/rows/openArticle';
 import { useLastRead, useLibrary } from '../../store';
 import { IsShown } from '../../utils/IsShown';
 import type { Article } from '../../utils/statute/entities';
@@ -15,13 +16,14 @@ import { TreeList } from './TreeList';
 import { useTree } from './useTree';
 import type { Arrival } from './useTree';
 
-/** The article whose breadcrumb led here, and once the user has left again, the last one read. */
-function useMarked(arrival: Arrival): Article | undefined {
+/** The article that is open beside it. Else the one whose breadcrumb led here, and once the user has left again, the last one read. */
+function useMarked(arrival: Arrival, beside?: Article): Article | undefined {
   const library = useLibrary();
   const isShown = use(IsShown);
   const lastRead = useLastRead(arrival.lawId).article;
   const [left, setLeft] = useState<Arrival>();
-  if (!isShown && left !== arrival) setLeft(arrival);
+  if ((beside || !isShown) && left !== arrival) setLeft(arrival);
+  if (beside) return beside;
   return left !== arrival && arrival.articleId
     ? library.article(arrival.articleId)
     : lastRead;
@@ -31,9 +33,11 @@ export function ContentsScreen({
   route: { params },
 }: ScreenProps<'Contents'>): ReactElement {
   const open = useOpen();
-  const law = useLibrary().law(params.lawId);
-  const marked = useMarked(params);
-  const tree = useTree(params, marked);
+  const library = useLibrary();
+  const law = library.law(params.lawId);
+  const beside = useOpenArticle(id => library.article(id ?? ''));
+  const marked = useMarked(params, beside);
+  const tree = useTree(params, marked, beside);
   if (!law) return <NotFoundScreen />;
   return (
     <>

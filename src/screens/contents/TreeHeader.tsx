@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
+import { useTheme } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import type { Law } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
@@ -23,11 +24,13 @@ export function TreeHeader({
 }: TreeHeaderProps): ReactElement {
   const open = useOpen();
   const resumptions = useResumptions(law.id);
+  // With two panes the other one offers them.
+  const { panes } = useTheme();
 
   return (
     <>
       <JumpField law={law} onJump={open.reader} />
-      {resumptions.length > 0 && (
+      {!panes && resumptions.length > 0 && (
         <View style={styles.resumptions}>
           {resumptions.map(({ title, article, resume }) => (
             <Button

@@ -12,6 +12,8 @@ interface TreeState {
   /** How many times the user has been led here. */
   arrivals: number;
   expanded: ReadonlySet<string>;
+  /** The node of the article that is open beside the tree. */
+  followedId?: string;
   /** The node that the user last pressed; it and its children animate. */
   toggledId?: string;
 }
@@ -27,23 +29,33 @@ function useNodes(lawId: string): TocNode[] {
   return useLibrary().tocNodes.filter(node => node.lawId === lawId);
 }
 
-/** Each arrival, a new `params` object, opens the way to its node and to the marked article. */
-export function useTree(arrival: Arrival, marked: Article | undefined): Tree {
+/** Each arrival, a new `params` object, opens the way to its node and to the marked article. So does each chapter that the text beside it enters. */
+export function useTree(
+  arrival: Arrival,
+  marked: Article | undefined,
+  beside: Article | undefined,
+): Tree {
   const library = useLibrary();
   const nodes = useNodes(arrival.lawId);
 
-  const arrive = (before?: TreeState): TreeState => {
-    const sought = [arrival.nodeId, marked?.tocNodeId]
-      .flatMap(id => library.pathTo(id ?? null))
-      .map(node => node.id);
-    return {
-      arrival,
-      arrivals: (before?.arrivals ?? 0) + 1,
-      expanded: new Set([...(before?.expanded ?? []), ...sought]),
-    };
-  };
+  const opened = (
+    before: TreeState | undefined,
+    ...ids: (string | undefined)[]
+  ): Set<string> =>
+    new Set([
+      ...(before?.expanded ?? []),
+      ...ids.flatMap(id => library.pathTo(id ?? null)).map(node => node.id),
+    ]);
+  const arrive = (before?: TreeState): TreeState => ({
+    arrival,
+    arrivals: (before?.arrivals ?? 0) + 1,
+    expanded: opened(before, arrival.nodeId, marked?.tocNodeId),
+  });
   const [state, setState] = useState<TreeState>(arrive);
+  const followedId = beside?.tocNodeId;
   if (state.arrival !== arrival) setState(arrive(state));
+  else if (state.followedId !== followedId)
+    setState({ ...state, followedId, expanded: opened(state, followedId) });
 
   const toggle = (nodeId: string): void =>
     setState(before => {

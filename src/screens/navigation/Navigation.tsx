@@ -1,61 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
-  createNavigationContainerRef,
   DarkTheme,
   DefaultTheme,
-  findFocusedRoute,
   NavigationContainer,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TabBar } from '../../components/TabBar';
 import { useTheme } from '../../components/theme/Theme';
 import { useLibrary } from '../../store';
-import { mirrored } from './addressBar';
 import { LIBRARY_STATE, linkingFor, titleOf } from './addresses';
-import { TAB_BACK_BEHAVIOR, visitOf } from './browserBack';
+import { TAB_BACK_BEHAVIOR } from './browserBack';
+import { mirrored } from './mirrored';
+import { NavigatorTabBar } from './NavigatorTabBar';
 import { TABS } from './routes';
 import type { StackRoute } from './routes';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
-const container = createNavigationContainerRef();
-
-/** In landscape these screens take the tab bar's height for the law. */
-const READING = new Set<string | undefined>([
-  'Reader',
-  'Scroll',
-  'ArticleSet',
-  'Comparison',
-]);
-
-function NavigatorTabBar({
-  state,
-  navigation,
-}: BottomTabBarProps): ReactElement {
-  const { isShort } = useTheme();
-  const select = (index: number): void => {
-    // Only the root's state has keys for the screens that a link opened.
-    const tabs = container.getRootState();
-    const tab = tabs?.routes[index];
-    if (!tab) return;
-    // When the active tab is pressed, its stack returns to the first screen, or that scrolls to its top.
-    navigation.emit({
-      type: 'tabPress',
-      target: tab.key,
-      canPreventDefault: true,
-    });
-    if (index !== tabs.index) navigation.navigate(tab.name, visitOf(tab));
-  };
-  return (
-    <TabBar
-      tabs={TABS}
-      selected={state.index}
-      isHidden={isShort && READING.has(findFocusedRoute(state)?.name)}
-      onSelect={select}
-    />
-  );
-}
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <NavigatorTabBar {...props} />
@@ -74,7 +35,7 @@ export function Navigation({
   startAtLibrary: boolean;
 }): ReactElement {
   const library = useLibrary();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, panes } = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...base,
@@ -82,7 +43,6 @@ export function Navigation({
   };
   return (
     <NavigationContainer
-      ref={container}
       theme={theme}
       linking={linkingFor(library)}
       initialState={startAtLibrary ? LIBRARY_STATE : undefined}
@@ -93,7 +53,10 @@ export function Navigation({
     >
       <Tabs.Navigator
         backBehavior={TAB_BACK_BEHAVIOR}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: panes ? 'left' : 'bottom',
+        }}
         tabBar={renderTabBar}
       >
         {TAB_SCREENS}

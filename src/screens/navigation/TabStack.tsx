@@ -1,12 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ComponentProps, ReactElement } from 'react';
 import { IsShown } from '../../utils/IsShown';
-import { Scene } from '../../components/platform/Scene';
-import { column } from '../../components/theme/tokens';
 import { ComparisonScreen } from '../comparison/ComparisonScreen';
 import { ContentsScreen } from '../contents/ContentsScreen';
 import { FavoritesScreen } from '../FavoritesScreen';
@@ -18,9 +14,10 @@ import { RecentScreen } from '../RecentScreen';
 import { ArticleSetScreen } from '../scroll/ArticleSetScreen';
 import { ScrollScreen } from '../scroll/ScrollScreen';
 import { SearchScreen } from '../search/SearchScreen';
-import { ToastRoom } from '../shell/ToastRoom';
-import { useBrowserBack } from './browserBack';
-import type { ScreenProps, StackParams, Tab } from './routes';
+import { Frame } from './Frame';
+import type { FrameProps } from './Frame';
+import { Panes } from './Panes';
+import type { StackParams, Tab } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -33,46 +30,40 @@ const HOMES = {
 
 const OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
-  // On the web this only keeps covered screens laid out; Scene hides them.
-  presentation: Platform.select({ web: 'transparentModal', default: 'card' }),
   // iOS 26 goes back on a swipe from anywhere, which would take over paging and swipe to remove.
   fullScreenGestureEnabled: false,
 };
 
-type FrameProps = ScreenProps<keyof StackParams> & { children: ReactNode };
-
-function Frame({ children, ...screen }: FrameProps): ReactElement {
-  const { left, right } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  useBrowserBack(screen);
-  return (
-    <Scene isActive={isFocused}>
-      <View style={[styles.column, { paddingLeft: left, paddingRight: right }]}>
-        <IsShown value={isFocused}>
-          {children}
-          <ToastRoom />
-        </IsShown>
-      </View>
-    </Scene>
-  );
-}
-
 const framed = (props: FrameProps): ReactElement => <Frame {...props} />;
+
+const inPanes: ComponentProps<typeof Stack.Navigator>['layout'] = ({
+  state,
+  descriptors,
+  children,
+}) => (
+  <Panes routes={state.routes} render={({ key }) => descriptors[key]?.render()}>
+    {children}
+  </Panes>
+);
 
 /** Every tab has its own reading screens, so Back returns to the list that the user came from. */
 export function TabStack({ home }: { home: Tab['home'] }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
-      {HOMES[home]}
-      <Stack.Screen name="Contents" component={ContentsScreen} />
-      <Stack.Screen name="Reader" component={ReaderScreen} />
-      <Stack.Screen name="Scroll" component={ScrollScreen} />
-      <Stack.Screen name="ArticleSet" component={ArticleSetScreen} />
-      <Stack.Screen name="Comparison" component={ComparisonScreen} />
-      <Stack.Screen name="LawInfo" component={LawInfoScreen} />
-      <Stack.Screen name="NotFound" component={NotFoundScreen} />
-    </Stack.Navigator>
+    <IsShown value={useIsFocused()}>
+      <Stack.Navigator
+        screenOptions={OPTIONS}
+        layout={inPanes}
+        screenLayout={framed}
+      >
+        {HOMES[home]}
+        <Stack.Screen name="Contents" component={ContentsScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="Scroll" component={ScrollScreen} />
+        <Stack.Screen name="ArticleSet" component={ArticleSetScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="LawInfo" component={LawInfoScreen} />
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      </Stack.Navigator>
+    </IsShown>
   );
 }
-
-const styles = StyleSheet.create({ column: { ...column, flex: 1 } });

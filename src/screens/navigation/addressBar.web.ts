@@ -20,12 +20,10 @@ window.addEventListener('popstate', ({ state }) => {
   if (given) history.replaceState(state, '', given);
 });
 
-const positions = new WeakMap<object, object>();
 let changedAt = -Infinity;
 let waiting: ReturnType<typeof setTimeout> | undefined;
 
 export const mirror: typeof Native.mirror = move => {
-  positions.set(move.from, move.to);
   const show = (): void => {
     if (!move.isShown()) return;
     changedAt = performance.now();
@@ -37,8 +35,3 @@ export const mirror: typeof Native.mirror = move => {
   const wait = changedAt + BETWEEN_CHANGES_MS - performance.now();
   waiting = setTimeout(show, Math.max(wait, AFTER_PAINT_MS));
 };
-
-export const mirrored: typeof Native.mirrored = route => ({
-  ...route,
-  params: route.params && (positions.get(route.params) ?? route.params),
-});

@@ -11,7 +11,8 @@ import type { Library } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
-import { basePath, mirrored } from './addressBar';
+import { basePath } from './addressBar';
+import { mirrored } from './mirrored';
 import { TABS } from './routes';
 import type { StackRoute, Tab } from './routes';
 

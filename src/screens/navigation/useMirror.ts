@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLibrary } from '../../store';
-import { mirror, mirrored } from './addressBar';
+import { mirror } from './addressBar';
 import { addressOf, titleOf } from './addresses';
+import { mirrored, positions } from './mirrored';
 import type { StackRoute } from './routes';
 
-type ReadingRoute = Extract<StackRoute, { name: 'Reader' | 'Scroll' }>;
+type ReadingRoute = Extract<
+  StackRoute,
+  { name: 'Reader' | 'Scroll' | 'Comparison' }
+>;
 
 interface Mirror<Route extends ReadingRoute> {
   /** Where the view opens. After the browser's Forward, that is where it was left. */
@@ -22,10 +26,9 @@ export function useMirror<Route extends ReadingRoute>(
   const library = useLibrary();
   const [start] = useState(() => mirrored(route).params);
   const onMove = (params: Route['params']): void => {
-    const moved = { name: route.name, params };
+    const moved = { name: route.name, params } as ReadingRoute;
+    positions.set(route.params, params);
     mirror({
-      from: route.params,
-      to: moved.params,
       address: addressOf(moved),
       title: titleOf(moved, library),
       isShown: navigation.isFocused,

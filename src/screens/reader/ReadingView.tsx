@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { IsShown } from '../../utils/IsShown';
-import { useArrowKeys } from '../../components/platform/keyboard';
+import { useKeys } from '../../components/platform/keyboard';
 import { PageBar, PageCount } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useTheme } from '../../components/theme/Theme';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
 import { ui } from '../../utils/wording/ui';
+import { useMarkInList } from '../navigation/useMarkInList';
 import type { Open } from '../navigation/useOpen';
 import { BottomBar } from '../shell/ToastRoom';
 import { ArticlePage } from './ArticlePage';
@@ -61,7 +62,11 @@ export function ReadingView({
 
   useRecording(position, isAdmitted && isOnTop);
   useAnnouncing(position, isAdmitted && isShown);
-  useArrowKeys(isShown, position.turn);
+  useKeys(isShown, {
+    ArrowLeft: () => position.turn(-1),
+    ArrowRight: () => position.turn(1),
+  });
+  useMarkInList(() => position.get().article.id, position);
   useEffect(
     () =>
       position.subscribe(() =>

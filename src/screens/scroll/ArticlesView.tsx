@@ -10,6 +10,7 @@ import { Observable } from '../../store/observable';
 import { useArticleSelection } from '../../store/selection';
 import type { Article } from '../../utils/statute/entities';
 import { scrollWords } from '../../utils/wording/screens/scroll';
+import { useMarkInList } from '../navigation/useMarkInList';
 import { useOpen } from '../navigation/useOpen';
 import { TextSizeButton } from '../reader/TextSizeButton';
 import { ArticleList } from './ArticleList';
@@ -69,6 +70,7 @@ export function ArticlesView({
   const { chosen } = selection;
   const hasAll = chosen?.size === articles.length;
   useBackKey(found && find.close);
+  useMarkInList(() => inView.get().id, inView);
   const findButton = (
     <BarButton title={scrollWords.find.title} onPress={() => find.type('')} />
   );

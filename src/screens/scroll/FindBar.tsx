@@ -1,15 +1,17 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
+import { focusControl, useKeys } from '../../components/platform/keyboard';
 import { TextField } from '../../components/TextField';
 import { useTheme } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useActions } from '../../store';
 import type { Find, Found } from '../../store/findState';
 import { spoken } from '../../utils/format';
+import { IsShown } from '../../utils/IsShown';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 
 const words = scrollWords.find;
@@ -63,13 +65,18 @@ export function FindBar({
     (isShort ? columnWidth / 2 : columnWidth) / fontScale - BESIDE_CHAPTER;
   const { query, chapter, matches } = found;
   useAnnouncing(found);
+  const close = (): void => {
+    find.close();
+    focusControl(words.title);
+  };
+  useKeys(use(IsShown), { Escape: close });
   return (
     <View style={isShort && styles.row}>
       <View style={isShort && styles.half}>
         <BackHeader
           title={titleOf(found)}
           closeLabel={words.close}
-          onBack={find.close}
+          onBack={close}
         >
           {hasChapters && (
             <View
@@ -106,6 +113,7 @@ export function FindBar({
           blurOnSubmit={false}
           value={query}
           onChangeText={find.type}
+          onEscape={close}
           onSubmitEditing={() => find.step(1)}
         />
         <IconButton

@@ -26,7 +26,7 @@ export function LawFilter({
   onChange,
 }: LawFilterProps): ReactElement {
   const { laws } = useLibrary();
-  const { columnWidth, fontScale } = useTheme();
+  const { columnWidth, fontScale, panes } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chosen = useRef<View>(null);
@@ -62,7 +62,11 @@ export function LawFilter({
         ref={row}
         role="radiogroup"
         aria-label={ui.search.filter}
-        style={styles.chips}
+        // A mouse cannot scroll sideways, and a wide window has the height.
+        style={[
+          styles.chips,
+          panes && [styles.wrapped, { width: columnWidth }],
+        ]}
       >
         {[ALL, ...laws].map(({ id, abbreviation, shortTitle }) => {
           const count = id === null ? total : counts?.get(id);
@@ -92,8 +96,9 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   chips: {
     flexDirection: 'row',
-    gap: 8,
+    columnGap: 8,
     paddingHorizontal: GUTTER,
     paddingTop: 6,
   },
+  wrapped: { flexWrap: 'wrap' },
 });

@@ -17,6 +17,7 @@ import { LawFilter } from './LawFilter';
 import type { Leave } from './ResultEntry';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
+import { useKeptQuery } from './useKeptQuery';
 
 /** Far past what search accepts, so that no default of the system cuts a paste in silence. */
 const FIELD_LENGTH = 4 * MAX_DOCUMENT_LENGTH;
@@ -37,6 +38,7 @@ export function SearchScreen(): ReactElement {
     remember,
     retry,
   } = useSearch(open.reader);
+  useKeptQuery([query, lawId], show);
   const field = useRef<TextInput>(null);
 
   const leave: Leave = () => {

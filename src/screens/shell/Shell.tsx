@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -27,9 +27,11 @@ const SPINNER_AFTER_MS = 500;
 
 function Failure(props: Omit<MessageProps, 'icon'>): ReactElement {
   return (
-    <Scene isActive>
-      <MessagePage icon="alert" headingLevel={1} {...props} />
-    </Scene>
+    <View role="main" style={StyleSheet.absoluteFill}>
+      <Scene isShown isOnTop>
+        <MessagePage icon="alert" headingLevel={1} {...props} />
+      </Scene>
+    </View>
   );
 }
 

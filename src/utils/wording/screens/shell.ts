@@ -22,6 +22,7 @@ export const shellWords = {
       other: failed('无法读写本机存储。请重试，或仅阅读而不保存。'),
     },
   },
+  nothingOpen: '从左侧的列表打开条文',
   details: '详情',
   readOnlyBanner: '仅阅读：收藏、进度和记录都不会保存',
   homeScreenAdvice:
