@@ -24,7 +24,6 @@ export const SCROLLER_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   // The web would blur the field at any scroll, the app's own too.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-  automaticallyAdjustKeyboardInsets: true,
 } as const;
 
 const FIXED_PROPS = {

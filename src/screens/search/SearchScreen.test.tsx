@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
 import {
   control,
   expectExpanded,
@@ -199,11 +200,20 @@ describeRealText('the Search screen', () => {
     expect(rows().filter(row => !drawn.includes(row.props))).toHaveLength(0);
   });
 
-  test('the keyboard covers no suggestion, and a drag puts it away', () => {
-    expect(screen.getByTestId('suggestions').props).toMatchObject({
-      automaticallyAdjustKeyboardInsets: true,
-      keyboardDismissMode: 'on-drag',
+  test('on iOS the app shrinks above the keyboard, and no list takes insets for it', async () => {
+    const shell = screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+    const layout = { x: 0, y: 0, width: 390, height: 844 };
+    fireEvent(shell, 'layout', { persist() {}, nativeEvent: { layout } });
+    DeviceEventEmitter.emit('keyboardWillShow', {
+      endCoordinates: { screenY: 544 },
     });
+    await type('合同');
+    expect(shell.children[0]).toHaveStyle({ paddingBottom: 300 });
+    expect(
+      screen.UNSAFE_queryAllByProps({
+        automaticallyAdjustKeyboardInsets: true,
+      }),
+    ).toEqual([]);
   });
 
   test('a number that no law has does not advise clearing the filter', async () => {

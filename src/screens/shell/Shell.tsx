@@ -1,6 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -118,10 +124,14 @@ export function Shell(): ReactElement {
   const { top } = useSafeAreaInsets();
   const { isReady } = useStartup();
   return (
-    <View style={[styles.shell, { paddingTop: top }]}>
+    // `MainActivity` does this on Android. A list's own keyboard insets can zero its offset on iOS.
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+      style={[styles.shell, { paddingTop: top }]}
+    >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {isReady ? <Started /> : <Starting />}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
