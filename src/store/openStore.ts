@@ -104,6 +104,9 @@ export async function openStore(
 ): Promise<Store> {
   const storage = isReadOnly ? untouched(given.storage) : given.storage;
   const environment = { ...given, storage };
+  // Another tab may write while this one starts.
+  const missed: string[] = [];
+  const stopNoting = storage.onChange(keys => missed.push(...keys));
   // When only reading, nothing is really repaired or imported, so there is nothing to report.
   const { library, records } = await load(
     environment,
@@ -135,10 +138,11 @@ export async function openStore(
       // A missed refresh loses nothing, since every write reads first.
       const refresh = (written: string[]): void => {
         const keys = RECORD_KEYS.filter(key => written.includes(key));
+        if (keys.length === 0) return;
         refreshRecords(storage, records, keys).catch(() => {});
       };
-      // Another tab may have written while this one started.
-      refresh(RECORD_KEYS);
+      stopNoting();
+      refresh(missed);
       return storage.onChange(refresh);
     },
   };

@@ -41,6 +41,18 @@ test('a favorite saved while another tab starts shows there too', async () => {
   expect(two.favoriteIds()).toEqual([first.id]);
 });
 
+test('a later launch reads each key once', async () => {
+  const { storage } = await launch({ bundle });
+  const read = [];
+  storage.intercept = (access, keys) => {
+    if (access === 'read') read.push(...keys);
+  };
+  await launch({ storage, bundle });
+  await settle();
+  expect(read).toContain('favorites');
+  expect(read).toEqual([...new Set(read)]);
+});
+
 test('however two tabs interleave, both end up showing every favorite', async () => {
   const tabOfEachAdd = fc.array(fc.nat(1), { minLength: 2, maxLength: 12 });
   await fc.assert(
