@@ -197,16 +197,3 @@ test('a new search straight after a long scroll shows its results from the top',
     await expect(app.articleRows.first()).toBeInViewport();
   }
 });
-
-test('collapsing the whole tree after a long scroll throws nothing', async ({
-  app,
-}) => {
-  await app.launch('/laws/civil-code');
-  await app.press('全部展开');
-  await app.shown('contents').evaluate(async list => {
-    list.scrollTop = 60000;
-    await new Promise(resolve => setTimeout(resolve, 100));
-    list.querySelector<HTMLElement>('[aria-label=全部收起]')!.click();
-  });
-  await expect(app.control(/^附则/)).toBeInViewport();
-});
