@@ -41,7 +41,7 @@ export class Driver {
   /** Types into the search field, from any tab. */
   async search(query: string): Promise<void> {
     await this.press('搜索', 'tab');
-    await this.control('搜索法条', 'searchbox').fill(query);
+    await this.control('搜索法条', 'textbox').fill(query);
   }
 
   /** Sets the browser's default font size, as its settings page does. */

@@ -12,7 +12,7 @@ function findLayoutFaults(): string[] {
     );
   const faults: string[] = [];
 
-  for (const text of shown('[dir=auto]:not(input)')) {
+  for (const text of shown('[dir=auto]:not(input, textarea)')) {
     // The filter chips scroll sideways, and one heading is for screen readers only.
     if (text.closest('[role=radiogroup]') || text.offsetWidth <= 1) continue;
     const box = text.getBoundingClientRect();
@@ -26,7 +26,9 @@ function findLayoutFaults(): string[] {
     if (isCut) faults.push(`cut: ${text.textContent}`);
   }
 
-  const controls = shown('[tabindex="0"][role]:not([role=dialog]), input');
+  const controls = shown(
+    '[tabindex="0"][role]:not([role=dialog]), input, textarea',
+  );
   const scrollerOf = (element: Element | null): Element | null =>
     !element || /auto|scroll/.test(getComputedStyle(element).overflowY)
       ? element

@@ -172,7 +172,7 @@ test('results page by 50, and Back restores query, filter, pages and scroll', as
   await expect(page).toHaveURL(/articles\/company-\d+$/);
   await page.goBack();
   await expect(page).toHaveURL('/search');
-  await expect(app.control('搜索法条', 'searchbox')).toHaveValue('股东');
+  await expect(app.control('搜索法条', 'textbox')).toHaveValue('股东');
   await expect(app.control(/^公司法/, 'radio')).toBeChecked();
   expect(await scrollTopOf(list)).toBe(place);
   expect(await labelsOf(app.articleRows)).toEqual(rows);
@@ -269,7 +269,7 @@ test('the keyboard alone searches, filters and reads, never entering a covered s
   await tabTo(/^搜索$/);
   await page.keyboard.press('Space');
   await page.keyboard.press('Tab');
-  await expect(app.control('搜索法条', 'searchbox')).toBeFocused();
+  await expect(app.control('搜索法条', 'textbox')).toBeFocused();
   await page.keyboard.insertText('试用期');
   await tabTo(/^劳动合同法/);
   await page.keyboard.press('Space');
@@ -278,5 +278,5 @@ test('the keyboard alone searches, filters and reads, never entering a covered s
   await page.keyboard.press('Enter');
   await page.keyboard.press('ArrowRight');
   await expect(app.heading('第二十条')).toBeFocused();
-  await expect(app.control('搜索法条', 'searchbox')).toHaveCount(0);
+  await expect(app.control('搜索法条', 'textbox')).toHaveCount(0);
 });

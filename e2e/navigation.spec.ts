@@ -29,7 +29,7 @@ test('Back and Forward retrace screens and tabs, each step once', async ({
   ];
   await expect(page).toHaveURL(article);
   await expectSteps(page, 'goBack', ['/favorites', '/search']);
-  await expect(app.control('搜索法条', 'searchbox')).toHaveValue('试用期');
+  await expect(app.control('搜索法条', 'textbox')).toHaveValue('试用期');
   await expectSteps(page, 'goBack', [article, contents, '/']);
   await expectSteps(page, 'goForward', [
     contents,

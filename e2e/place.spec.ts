@@ -184,7 +184,7 @@ test('a new search straight after a long scroll shows its results from the top',
 }) => {
   await app.launch('/search');
   const view = app.shown('results');
-  const field = app.control('搜索法条', 'searchbox');
+  const field = app.control('搜索法条', 'textbox');
   for (const isCleared of [true, false]) {
     await app.search('合同');
     await expect(app.heading(/^法律/)).toBeVisible();

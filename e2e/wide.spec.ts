@@ -77,7 +77,7 @@ for (const viewport of [UPRIGHT, TABLET, LAPTOP]) {
         await inspect(page, '通读');
 
         await page.goto('/search');
-        await fill(app.control('搜索法条', 'searchbox'), '担保法第19条');
+        await fill(app.control('搜索法条', 'textbox'), '担保法第19条');
         await press(/^对照新旧条文/);
         await expect(app.shown('successor').getByTestId('removed')).toHaveText(
           '连带责任',
@@ -171,7 +171,7 @@ test.describe('keys', () => {
     app,
     page,
   }) => {
-    const field = app.control('搜索法条', 'searchbox');
+    const field = app.control('搜索法条', 'textbox');
     await app.launch('/articles/company-5');
     await page.keyboard.press('/');
     await expect(field).toBeFocused();
@@ -213,7 +213,7 @@ test.describe('keys', () => {
     await page.keyboard.press('Enter');
     await expect(page).toHaveURL(/articles/);
     await page.keyboard.press('/');
-    await expect(app.control('搜索法条', 'searchbox')).toBeFocused();
+    await expect(app.control('搜索法条', 'textbox')).toBeFocused();
   });
 
   test('Recent keeps its order while ↓ goes through it', async ({
@@ -315,8 +315,8 @@ const SCENES: Record<string, Scene> = {
     view: 'results',
     prepare: app => app.search('合同'),
     async check(app) {
-      await expect(app.control('搜索法条', 'searchbox')).toHaveValue('合同');
-      await expect(app.control('搜索法条', 'searchbox')).toBeFocused();
+      await expect(app.control('搜索法条', 'textbox')).toHaveValue('合同');
+      await expect(app.control('搜索法条', 'textbox')).toBeFocused();
     },
   },
   Favorites: {

@@ -71,6 +71,8 @@ function answer(line: string): object {
     articles: idsOf(result.articles),
     related: result.related.map(hit => hit.article.id),
     searchedInstead: result.searchedInstead,
+    date: result.document?.date?.on,
+    unheld: result.document?.unheld.map(({ name }) => name ?? null),
     notices: result.notices.map(notice => notice.message),
   };
 }

@@ -75,6 +75,11 @@ body {
   scroll-margin-top: 3rem;
 }
 
+/* As on phones, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
@@ -82,6 +87,7 @@ body {
 
 /* A field's box shows its focus, and a heading takes focus only to start the reading order. */
 input:focus-visible,
+textarea:focus-visible,
 h1:focus-visible,
 [aria-modal] [tabindex='-1']:focus-visible {
   outline: none;

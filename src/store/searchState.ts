@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { DocumentReading } from '../utils/documentTypes';
 import type {
   ArticleOrder,
   DirectHit,
@@ -9,7 +10,8 @@ import { useActions } from './hooks';
 import { useSearchEngine, type EngineState } from './searchEngine';
 
 const DEBOUNCE_MS = 250;
-const LONGEST_TYPED_CITATION = 50;
+/** More characters than this at once were pasted. */
+const LONGEST_STROKE = 20;
 
 export interface Answer extends SearchRequest {
   result: SearchResult;
@@ -22,6 +24,8 @@ interface Search extends Omit<EngineState, 'engine'> {
   /** There is nothing to search for. */
   isBlank: boolean;
   answer?: Answer;
+  /** The query's reading as a document, unless the user is still writing it. */
+  folded?: DocumentReading;
   type(query: string): void;
   /** Searches without waiting for the debounce. */
   show(query: string, lawId: string | null): void;
@@ -29,6 +33,8 @@ interface Search extends Omit<EngineState, 'engine'> {
   submit(query: string, lawId: string | null): void;
   setLawId(lawId: string | null): void;
   setOrder(order: ArticleOrder): void;
+  /** Reads this query as of a date, or else as of its own. */
+  setAsOf(date?: string): void;
   /** Remembers the search whose result is shown. */
   remember(): void;
 }
@@ -38,14 +44,7 @@ function plainAnswer(result: SearchResult): DirectHit | undefined {
   const { direct, notices, earlier, elsewhere, searchedInstead } = result;
   const remarks = notices.length + earlier.length + elsewhere.length;
   const isPlain = direct.length === 1 && remarks === 0 && !searchedInstead;
-  return isPlain ? direct[0] : undefined;
-}
-
-/** A passage from a document may name people, however short it is. */
-function isPassage({ query, result }: Answer): boolean {
-  const cites =
-    result.direct.length + result.earlier.length + result.notices.length > 0;
-  return cites && query.length > LONGEST_TYPED_CITATION;
+  return isPlain && !result.document ? direct[0] : undefined;
 }
 
 /** The result is derived from the latest request, so an old one can never replace it. */
@@ -56,6 +55,9 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   const [searched, setSearched] = useState('');
   const [lawId, setLawId] = useState<string | null>(null);
   const [order, setOrder] = useState<ArticleOrder>('statute');
+  const [isWriting, setWriting] = useState(false);
+  const [dated, setDated] = useState<{ query: string; asOf?: string }>();
+  const asOf = dated?.query === searched ? dated.asOf : undefined;
 
   useEffect(() => {
     const timer = setTimeout(() => setSearched(query), DEBOUNCE_MS);
@@ -66,13 +68,12 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
   // Paging and the announcement go by its identity.
   const answer = useMemo(() => {
     if (!engine || isBlank) return undefined;
-    const request = { query: searched, lawId, order };
+    const request = { query: searched, lawId, order, asOf };
     return { ...request, result: engine.search(request) };
-  }, [engine, isBlank, searched, lawId, order]);
+  }, [engine, isBlank, searched, lawId, order, asOf]);
 
   const remember = (): void => {
-    if (answer && !isPassage(answer))
-      rememberSearch(answer.query, answer.lawId);
+    if (answer) rememberSearch(answer.query, answer.lawId);
   };
 
   // A submit may come before the index has loaded, so it waits here for its result.
@@ -88,11 +89,13 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
 
   const type = (text: string): void => {
     setQuery(text);
+    setWriting(text.length - query.length <= LONGEST_STROKE);
     setSubmission(null);
     if (text === '') setSearched('');
   };
   const show: Search['show'] = (text, filter) => {
     type(text);
+    setWriting(false);
     setSearched(text);
     setLawId(filter);
   };
@@ -106,12 +109,15 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
     lawId,
     isBlank,
     answer,
+    folded:
+      isWriting || searched !== query ? undefined : answer?.result.document,
     failure,
     type,
     show,
     submit,
     setLawId,
     setOrder,
+    setAsOf: date => setDated({ query: searched, asOf: date }),
     remember,
     retry,
   };

@@ -10,7 +10,7 @@ export interface DocumentDate {
 export interface CitedArticle {
   hit?: DirectHit;
   earlier?: EarlierHit;
-  /** The cited paragraphs and items, as 第2款第3项. */
+  /** The cited paragraphs and items, as 第二款第三项. */
   pinpoints: string;
   /** The words around its first mention. */
   context: string;
@@ -19,7 +19,7 @@ export interface CitedArticle {
 /** A cited document that the library lacks. Contracts and the like share one entry, which has no name. */
 export interface UnheldDocument {
   name?: string;
-  /** As written: 第六十七条第一款. */
+  /** As written: 第六十七条. */
   numbers: string[];
 }
 

@@ -30,7 +30,10 @@ export const Scene: typeof Native.Scene = ({
       ref={scene}
       onFocus={({ target, currentTarget }) => {
         // Returning to a text field would raise a touch keyboard unasked.
-        if (currentTarget.contains(target) && target.tagName !== 'INPUT') {
+        if (
+          currentTarget.contains(target) &&
+          !target.matches('input, textarea')
+        ) {
           lastFocused.current = target;
         }
       }}

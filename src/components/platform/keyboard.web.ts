@@ -39,7 +39,7 @@ export const focusControl: typeof Native.focusControl = label => {
   // After the effects in which a screen that has come to the top takes the focus.
   requestAnimationFrame(() =>
     setTimeout(() => {
-      const selector = `[data-scene]:not([data-covered]) [aria-label="${label}"]`;
+      const selector = `[data-scene]:not([data-covered]) [aria-label^="${label}"]`;
       document.querySelector<HTMLElement>(selector)?.focus();
     }),
   );

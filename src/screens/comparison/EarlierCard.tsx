@@ -30,7 +30,7 @@ export function EarlierCard({
   const styles = useStyles();
   const words = useSuccessionWords(law);
   const { text } = useEarlierText(law, number);
-  const title = words.article(citedAs?.number ?? number, citedAs?.versionLabel);
+  const title = words.article(citedAs.number, citedAs.versionLabel);
   const isDropped = successors.length === 0;
   const action = isDropped ? earlierWords.read : earlierWords.compare;
   const footer = (
@@ -69,7 +69,7 @@ export function EarlierCard({
         replacement={words.replacement}
         footer={footer}
       >
-        {citedAs && (
+        {citedAs.mayDiffer && (
           <AppText variant="small" tone="muted">
             {earlierWords.shownAs({ law, number })}
           </AppText>

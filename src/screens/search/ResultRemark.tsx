@@ -12,7 +12,7 @@ import type { Remark } from './resultRows';
 interface ResultRemarkProps {
   row: Remark;
   clearFilter: Action;
-  onWord(word: string): void;
+  onWord?(word: string): void;
   leave: Leave;
 }
 
@@ -36,7 +36,7 @@ export function ResultRemark({
     if (row.kind === 'relatedWord') {
       return {
         title: ui.search.tryOut(row.word),
-        onPress: () => onWord(row.word),
+        onPress: () => onWord?.(row.word),
       };
     }
     if (row.action?.kind !== 'openArticle') return row.action && clearFilter;

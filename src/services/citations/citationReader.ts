@@ -102,12 +102,7 @@ export class CitationReader {
     if (isLong || isDocument(resolved, date)) {
       const shown = { ...resolved, places: places.filter(isShown) };
       const document = documentOf(shown, date, library);
-      return {
-        ...reading,
-        rest: '',
-        notices: [...notices, ...unheldNotice(resolved)],
-        document,
-      };
+      return { ...reading, rest: '', notices, document };
     }
     const spans = [...meant, ...headings];
     return {

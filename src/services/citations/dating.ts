@@ -9,8 +9,8 @@ import type { Source } from './source';
 
 export interface Dated extends Citation {
   edition: Edition;
-  /** Nothing says whether today's edition is meant or the one before it. */
-  isAssumed: boolean;
+  /** The edition before today's, where nothing says which of the two is meant. */
+  otherwise?: Edition;
 }
 
 /** Courts retell as often as they quote, so half the words will do. */
@@ -95,7 +95,12 @@ export function dated(
       shown ?? (source.version ? usual : (byName.get(source) ?? alike[0]));
     // A year alone may fall on either side of the change.
     const since = usual.today?.effectiveOn;
-    const isAssumed = !told && since !== date && !!since?.startsWith(date);
-    return { ...citation, edition: told ?? usual, isAssumed };
+    const isOpen = !told && since !== date && since?.startsWith(date);
+    const otherwise = isOpen && source.earlier && editionsOf(source)[1];
+    return {
+      ...citation,
+      edition: told ?? usual,
+      ...(otherwise && { otherwise }),
+    };
   });
 }

@@ -21,7 +21,7 @@ import { ASKS } from './vocabulary';
 /** A typed citation or question is no longer than this. */
 const LONGEST_TYPED = 50;
 const WORDS_BEFORE = 14;
-const WORDS_AFTER = 12;
+const WORDS_AFTER = 14;
 const LIST_OPENING = normalize(shareWording.favoritesTitle);
 const LIST_CLOSING = normalize(shareWording.howFavoritesMove);
 

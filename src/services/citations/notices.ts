@@ -11,6 +11,7 @@ import type { Miss, Resolved } from './resolve';
 type Group = Miss & { numbers: string[] };
 type Filter = (lawId: string) => boolean;
 
+const PINPOINTS = /条[第(][^条]*$/;
 const CLEAR_FILTER = { kind: 'clearFilter' } as const;
 
 const isUnheld = ({ reason, citation: { source } }: Miss): boolean =>
@@ -22,7 +23,8 @@ function grouped({ page }: Resolved, misses: Miss[]): Group[] {
     const { reason, citation, start, end } = miss;
     const key = [reason, citation.source.name, lengthOf(citation.edition)];
     const group = groups.get(key.join()) ?? { miss, numbers: new Set() };
-    if (citation.form !== 'name') group.numbers.add(page.after(start, end));
+    const written = page.after(start, end).replace(PINPOINTS, '条');
+    if (citation.form !== 'name') group.numbers.add(written);
     groups.set(key.join(), group);
   }
   return [...groups.values()].map(it => ({

@@ -3,7 +3,7 @@ import type { EarlierCitation } from '../../utils/statute/earlierLaws';
 import type { Article, Span, TocNode } from '../../utils/statute/entities';
 import { articleIdOf, type Library } from '../../utils/statute/library';
 import type { Dated } from './dating';
-import { lengthOf, shownNumber } from './editions';
+import { lengthOf, shownNumber, type Edition } from './editions';
 import type { Cited, Pinpoint } from './grammar';
 import { resolvePath, toPaths } from './locate';
 import type { Page } from './page';
@@ -47,31 +47,30 @@ type Finding = Place | Heading | Miss;
 const isToday = ({ source, edition }: Dated): boolean =>
   !!edition.today || source.kind === 'any';
 
+function earlierArticle(
+  edition: Edition,
+  number: number,
+  isAssumed: boolean,
+): EarlierCitation | undefined {
+  const { earlier: law, versionLabel, deleted, reworded } = edition;
+  if (!law || number > lengthOf(edition)) return undefined;
+  const mayDiffer = !!deleted || !!reworded?.includes(number);
+  const citedAs = { versionLabel, number, mayDiffer };
+  return { law, number: shownNumber(edition, number), citedAs, isAssumed };
+}
+
 function findNumber(words: Words, number: number, library: Library): Finding[] {
-  const { source, edition, isAssumed } = words.citation;
-  const { earlier: law = source.earlier, versionLabel, deleted } = edition;
-  const isReworded = edition.reworded?.includes(number);
-  if (number === deleted) return [{ ...words, reason: 'deleted' }];
-  const shown = shownNumber(edition, number);
-  const citedAs = deleted || isReworded ? { versionLabel, number } : undefined;
-  const earlier =
-    law && shown <= law.articleCount
-      ? { law, number: shown, isAssumed, citedAs }
-      : undefined;
-  if (earlier && edition.earlier) {
-    const id = articleIdOf(earlier.law.id, shown);
-    return [{ ...words, id, earlier, pinpoints: [] }];
-  }
-  if (isReworded) return [{ ...words, reason: 'noText' }];
+  const { source, edition, otherwise } = words.citation;
+  if (number === edition.deleted) return [{ ...words, reason: 'deleted' }];
+  const earlier = earlierArticle(otherwise ?? edition, number, !!otherwise);
+  const place = { ...words, earlier, pinpoints: [] };
+  if (earlier && !otherwise)
+    return [{ ...place, id: articleIdOf(earlier.law.id, earlier.number) }];
+  if (edition.reworded?.includes(number))
+    return [{ ...words, reason: 'noText' }];
   return lawsOf(source, library.laws)
     .flatMap(({ id }) => library.articleByNumber(id, number) ?? [])
-    .map(article => ({
-      ...words,
-      id: article.id,
-      article,
-      earlier: isAssumed ? earlier : undefined,
-      pinpoints: [],
-    }));
+    .map(article => ({ ...place, id: article.id, article }));
 }
 
 function findArticles(
@@ -80,7 +79,7 @@ function findArticles(
   library: Library,
   ranges: Ranges,
 ): Finding[] {
-  const { source, edition, isAssumed } = citation;
+  const { source, edition, otherwise } = citation;
   const { start, end, first, last, pinpoints } = cited;
   const words = { citation, start, end };
   const length =
@@ -89,7 +88,12 @@ function findArticles(
   if (length === 0) return [{ ...words, reason: 'noText' }];
   if (cited.isInserted || last === 0 || first > length)
     return [{ ...words, reason: 'absent' }];
-  const text = [source.name, source.among, edition.adoptedOn, isAssumed].join();
+  const text = [
+    source.name,
+    source.among,
+    edition.adoptedOn,
+    !otherwise,
+  ].join();
   const inner = ranges.unseen(text, { first, last: last - 1 }, length);
   return [
     ...inner.flatMap(number => findNumber(words, number, library)),

@@ -28,8 +28,8 @@ export interface EarlierArticle {
 export interface EarlierCitation {
   law: EarlierLaw;
   number: number;
-  /** Where an older version was cited, whose wording may differ from the one that is shown. */
-  citedAs?: { versionLabel: string; number: number };
+  /** As cited, which may be an older version than the one that is shown, with another number or other words. */
+  citedAs: { versionLabel: string; number: number; mayDiffer: boolean };
   /** The citation names no version, so it may as well mean today's law of the same name. */
   isAssumed: boolean;
 }

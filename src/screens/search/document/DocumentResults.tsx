@@ -1,0 +1,100 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { SectionHeader } from '../../../components/Headers';
+import { List } from '../../../components/List';
+import { Message } from '../../../components/Message';
+import { useActions, useLibrary } from '../../../store';
+import type { Answer } from '../../../store/searchState';
+import type { DocumentReading } from '../../../utils/documentTypes';
+import { counted, spoken } from '../../../utils/format';
+import { documentWords as words } from '../../../utils/wording/screens/document';
+import { ui } from '../../../utils/wording/ui';
+import { useTabList } from '../../navigation/useTabList';
+import { ResultEntry, type Leave } from '../ResultEntry';
+import { ResultRemark } from '../ResultRemark';
+import { entryOf } from './citedEntries';
+import { CitedRow } from './CitedRow';
+import { DateLine, type DateChoice } from './DateLine';
+import { documentRows, type DocumentRow } from './documentRows';
+import { ListActions } from './ListActions';
+import { UnheldFold, UnheldRow } from './UnheldRows';
+
+interface DocumentResultsProps extends Answer, DateChoice {
+  document: DocumentReading;
+  onClearFilter(): void;
+  leave: Leave;
+}
+
+/** What a pasted document cites, as one list from its numbers to today's. */
+export function DocumentResults({
+  document,
+  result,
+  query,
+  lawId,
+  asOf,
+  onAsOf,
+  onClearFilter,
+  leave,
+}: DocumentResultsProps): ReactElement {
+  const library = useLibrary();
+  const { announce } = useActions();
+  const list = useTabList();
+  const [unfolded, setUnfolded] = useState<string>();
+  const isUnfolded = unfolded === query;
+  const entries = document.cited.flatMap(it => entryOf(library, it));
+  const title = counted(words.cited, entries.length);
+  const summary = spoken(...result.notices.map(it => it.message), title);
+  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
+  useEffect(() => announce(summary), [announce, summary, result]);
+
+  const clearFilter = { title: ui.search.clearFilter, onPress: onClearFilter };
+  const renderRow = (row: DocumentRow): ReactElement => {
+    switch (row.kind) {
+      case 'date':
+        return <DateLine document={document} asOf={asOf} onAsOf={onAsOf} />;
+      case 'title':
+        return (
+          <SectionHeader title={title}>
+            <ListActions
+              entries={entries}
+              isFavorites={!!document.favorites}
+              leave={leave}
+            />
+          </SectionHeader>
+        );
+      case 'cited':
+        return <CitedRow entry={row.entry} leave={leave} />;
+      case 'heading':
+        return <ResultEntry row={row} leave={leave} />;
+      case 'nothing':
+        return <Message icon="search" title={ui.search.nothing} />;
+      case 'fold':
+        return (
+          <UnheldFold
+            count={document.unheld.length}
+            isOpen={isUnfolded}
+            onPress={() => {
+              setUnfolded(isUnfolded ? undefined : query);
+              // It is the last line, so what it unfolds would be out of sight.
+              if (!isUnfolded) list.current?.moveTo({ row: row.key });
+            }}
+          />
+        );
+      case 'unheld':
+        return <UnheldRow {...row.document} />;
+      default:
+        return (
+          <ResultRemark row={row} clearFilter={clearFilter} leave={leave} />
+        );
+    }
+  };
+
+  return (
+    <List
+      ref={list}
+      testID="results"
+      data={documentRows(result, document, entries, isUnfolded)}
+      renderRow={renderRow}
+    />
+  );
+}
