@@ -102,6 +102,16 @@ test('a phone on its side keeps one pane', async ({ app, page }) => {
   await expect(app.shown('contents')).toHaveCount(0);
 });
 
+test('a keyboard on the screen leaves both panes', async ({ app, page }) => {
+  await app.launch('/articles/company-1');
+  await page.evaluate(() => {
+    Object.defineProperty(visualViewport, 'height', { value: 400 });
+    visualViewport!.dispatchEvent(new Event('resize'));
+  });
+  await app.press('下一条');
+  await expect(marked(page)).toHaveText(/^2 /);
+});
+
 test('Contents marks the open article, and follows page turns and scrolling', async ({
   app,
   page,

@@ -35,8 +35,8 @@ export function Pane({
       testID={`${side}-pane`}
       style={[
         styles.pane,
-        side === 'left' && [styles.left, { width: panes?.left }],
-        side === 'right' && { left: panes?.left },
+        side === 'left' && { width: panes?.left },
+        side === 'right' && [styles.right, { left: panes?.left }],
       ]}
     >
       <Scene {...scene}>
@@ -52,6 +52,6 @@ export function Pane({
 
 const useStyles = themedStyles(colors => ({
   pane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  left: { borderRightWidth: 1, borderColor: colors.line },
+  right: { borderLeftWidth: 1, borderColor: colors.line },
   column: { ...column, flex: 1 },
 }));

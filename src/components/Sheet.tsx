@@ -123,9 +123,11 @@ export function Sheet({
             )}
           </View>
           <CloseSheet value={close}>
-            <PlacedPage tabIndex={0} style={styles.body} {...scrollProps}>
-              <ColumnTheme width={width}>{children}</ColumnTheme>
-            </PlacedPage>
+            <ColumnTheme width={width}>
+              <PlacedPage tabIndex={0} style={styles.body} {...scrollProps}>
+                {children}
+              </PlacedPage>
+            </ColumnTheme>
             {footer && <View style={styles.footer}>{footer}</View>}
           </CloseSheet>
         </Reveal>

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { useFontScale } from '../platform/textScale';
+import { useWindowSize } from '../platform/windowSize';
 import { paneWidthsIn } from './panes';
 import type { PaneWidths } from './panes';
 import { COLUMN_WIDTH, darkColors, lightColors } from './tokens';
@@ -44,7 +45,7 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowSize();
   const fontScale = useFontScale();
   const columnWidth = Math.min(width, COLUMN_WIDTH);
   const theme = {
