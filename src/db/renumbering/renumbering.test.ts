@@ -43,7 +43,7 @@ function told({ records }) {
 test('every kind of record follows its text, with its date, and the user is told until they answer', async () => {
   const before = await update([aim, wires, lantern, found, judge]);
   expect(told(before)).toEqual([]);
-  before.actions.recordScrollPlace(before.library.article('kite-2'));
+  before.actions.recordScrollPlace({ articleId: 'kite-2', lawId: 'kite' });
   await settle();
   const dates = () =>
     before.storage.dataOf('favorites').map(row => row.createdAt);
@@ -151,7 +151,7 @@ test('a tab left on the old edition neither shows nor saves the wrong rule', asy
   const old = await update([aim, wires, lantern, found, judge]);
   const app = await update(INSERTED, old.storage.openTab());
   old.actions.addFavorite(old.library.article('kite-2'));
-  old.actions.recordScrollPlace(old.library.article('kite-2'));
+  old.actions.recordScrollPlace({ articleId: 'kite-2', lawId: 'kite' });
   await settle();
   expect(shown(old)).toEqual([]);
   expect(old.readToasts()).toContain(storeWording.addFavoriteFailed);
