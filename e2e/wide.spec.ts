@@ -226,6 +226,30 @@ test.describe('keys', () => {
     await expect(app.control('搜索法条', 'textbox')).toBeFocused();
   });
 
+  test('↓ goes through a judgment’s citations, past one that opens a set, and a page turn brings its row into view', async ({
+    app,
+    page,
+  }) => {
+    const numbers = Array.from({ length: 20 }, (_, at) => `第${at + 578}条`);
+    await app.launch('/search');
+    await app.search(
+      `本院认为，依照《中华人民共和国合同法》第五十二条、第一百零七条，《中华人民共和国民法典》${numbers.join('、')}之规定，判决如下。`,
+    );
+    await expect(app.shown('results')).toContainText('第五百七十八条');
+    await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+    await page.keyboard.press('ArrowDown');
+    await expect(page).toHaveURL(/sets/);
+    await page.keyboard.press('ArrowDown');
+    await expect(title(page, '第五百七十七条')).toBeVisible();
+    for (let turns = 0; turns < 15; turns++)
+      await page.keyboard.press('ArrowRight');
+    await expect(marked(page)).toContainText('第五百九十二条');
+    await expect(marked(page)).toBeInViewport({ ratio: 0.5 });
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await expect(title(page, '第五百九十三条')).toBeFocused();
+  });
+
   test('Recent keeps its order while ↓ goes through it', async ({
     app,
     page,

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { isSteppingThroughRows } from './rowKeys.web';
 import type * as Native from './Scene';
 
 /**
@@ -16,7 +17,10 @@ export const Scene: typeof Native.Scene = ({
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!isOnTop || document.activeElement?.closest('[aria-modal]')) return;
+    const isTaken =
+      isSteppingThroughRows() ||
+      document.activeElement?.closest('[aria-modal]');
+    if (!isOnTop || isTaken) return;
     const target = lastFocused.current?.isConnected
       ? lastFocused.current
       : scene.current?.querySelector<HTMLElement>('h1');

@@ -35,6 +35,19 @@ function rowAfter(list: Element, step: -1 | 1): HTMLElement | undefined {
   return from ? rows[rows.indexOf(from) + step] : rows.find(isInView);
 }
 
+let isStepping = false;
+for (const type of ['keydown', 'pointerdown'])
+  document.addEventListener(type, () => (isStepping = false), true);
+
+/** The last thing that the user did was to move to a row by key, so the focus should stay there. */
+export const isSteppingThroughRows = (): boolean => isStepping;
+
+/** A page turn moves the mark, and the keys go on from there. */
+function leaveOpenRow(): false {
+  document.querySelector<HTMLElement>('[data-row=open]:focus')?.blur();
+  return false;
+}
+
 export const useRowKeys: typeof Native.useRowKeys = ({
   isOn,
   needsFocus,
@@ -51,10 +64,16 @@ export const useRowKeys: typeof Native.useRowKeys = ({
     if (!list || (!list.contains(focused) && (needsFocus || isScroller)))
       return false;
     const row = rowAfter(list, step);
+    isStepping = true;
     row?.focus({ preventScroll: true });
     row?.scrollIntoView({ block: 'nearest' });
     if (opens && row?.dataset.row === 'article') row.click();
     return true;
   };
-  useKeys(isOn, { ArrowUp: move(-1), ArrowDown: move(1) });
+  useKeys(isOn, {
+    ArrowUp: move(-1),
+    ArrowDown: move(1),
+    ArrowLeft: leaveOpenRow,
+    ArrowRight: leaveOpenRow,
+  });
 };

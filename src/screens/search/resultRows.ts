@@ -14,7 +14,12 @@ import { ui } from '../../utils/wording/ui';
 
 /** What can be opened. */
 export type Entry =
-  | { kind: 'direct'; hit: DirectHit; warning?: string }
+  | {
+      kind: 'direct';
+      hit: DirectHit;
+      article: { id: string };
+      warning?: string;
+    }
   | { kind: 'earlier'; hit: EarlierHit }
   | { kind: 'law'; law: Law }
   | { kind: 'heading'; node: TocNode; terms: string[] }
@@ -112,6 +117,7 @@ function directEntries({ direct, earlier }: SearchResult): Entry[] {
   return direct.map(hit => ({
     kind: 'direct',
     hit,
+    article: { id: hit.articleId },
     warning: warnings.get(hit.articleId),
   }));
 }

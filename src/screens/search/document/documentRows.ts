@@ -3,6 +3,7 @@ import type {
   UnheldDocument,
 } from '../../../utils/documentTypes';
 import type { SearchResult } from '../../../utils/searchTypes';
+import type { Article } from '../../../utils/statute/entities';
 import { earlierWords } from '../../../utils/wording/screens/earlier';
 import type { Entry, Remark } from '../resultRows';
 import type { CitedEntry } from './citedEntries';
@@ -10,7 +11,7 @@ import type { CitedEntry } from './citedEntries';
 type Row =
   | { kind: 'date' | 'title' | 'nothing' | 'fold' }
   | { kind: 'unheld'; document: UnheldDocument }
-  | { kind: 'cited'; entry: CitedEntry }
+  | { kind: 'cited'; entry: CitedEntry; article?: Article }
   | Extract<Entry, { kind: 'heading' }>
   | Remark;
 
@@ -29,7 +30,11 @@ export function documentRows(
     ...only((date ?? changes[0]) && !favorites, { kind: 'date' }),
     ...notices.map((notice): Row => ({ kind: 'notice', ...notice })),
     ...only(entries[0], { kind: 'title' }),
-    ...entries.map((entry): Row => ({ kind: 'cited', entry })),
+    ...entries.map((entry): Row => ({
+      kind: 'cited',
+      entry,
+      article: entry.articles[0],
+    })),
     ...contents.map((node): Row => ({ kind: 'heading', node, terms: [] })),
     ...only(!entries[0] && !contents[0], { kind: 'nothing' }),
     ...only(usesTable, { kind: 'note', message: earlierWords.caveat }),
