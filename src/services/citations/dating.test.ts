@@ -44,6 +44,12 @@ describeEarlierText('the words after an undated Company Law number', () => {
     },
   );
 
+  test('of today’s article outrank a case number, but not a signature', () => {
+    const text = `《公司法》第84条规定：“${library.article('company-84').text}”`;
+    expect(cited(`（2022）京01民终1号。${text}`)).toBe('公84');
+    expect(cited(`${text}二〇二二年一月五日`)).toBe('旧84');
+  });
+
   test('date that number where it comes again, and those listed with it', () => {
     expect(
       read(`${quoting(71)}依照《公司法》第71条、第72条，判决如下`),

@@ -28,13 +28,17 @@ const numberOf = ({ articles }: Citation): number =>
 function editionQuoted(
   citation: Citation,
   usual: Edition,
+  date: string,
   shelf: Shelf,
 ): Edition | undefined {
   const { source, quotation } = citation;
   const { year, age } = source.version ?? {};
   const isStated = year || age === 'new' || age === 'current';
   if (isStated || !source.earlier || !(usual.today ?? usual.earlier)) return;
-  const rivals = editionsOf(source).filter(it => !(age && it.today));
+  // A case may run for years after its number, but nothing signed quotes a text not yet written.
+  const rivals = editionsOf(source).filter(
+    it => !it.today || !(age || (date.length > 4 && date < it.adoptedOn)),
+  );
   const editions = [usual, ...rivals];
   const shares = editions.map(it =>
     shareIn(wordingOf(shelf, it, numberOf(citation)), quotation),
@@ -79,7 +83,7 @@ export function dated(
     const usual = editionMeant(source, date);
     const shown =
       editionRenumbered(citation, citations[at + 1], page, date) ??
-      editionQuoted(citation, usual, shelf);
+      editionQuoted(citation, usual, date, shelf);
     const told = shown ?? (source.version?.year ? usual : undefined);
     if (told?.earlier) {
       keysOf(citation).forEach(key => byNumber.set(key, told));

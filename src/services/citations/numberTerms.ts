@@ -1,7 +1,7 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
 import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
-import { lettersOf, type Page } from './page';
+import type { Page } from './page';
 import { GLUED_MEASURE, MEASURE } from './vocabulary';
 import { nameIn } from './wordPatterns';
 
@@ -118,10 +118,13 @@ function shareBackwards(next: Term, term: Term): Term {
   return term;
 }
 
+/** As it is, or as a chat app shortens it. */
+const END_OF_TEXT = /^(?:\.\.|[^\w一-鿿]*(?:$|全文|展开))/;
+
 /** People type 民法典第1077 and 第39条、第40, but they do not spell numerals out and then leave off the 条. */
 function isCutOff(term: Term, last: Term | undefined, page: Page): boolean {
   if (term.opening !== 'ordinal' || term.hasOwnUnit) return false;
-  if (lettersOf(page.after(term.end))) return false;
+  if (!END_OF_TEXT.test(page.after(term.end))) return false;
   const isListed = !!last?.hasOwnUnit && !!term.joiner;
   return term.isArabic
     ? isListed && last.unit === 'article' && term.value < last.value

@@ -12,10 +12,10 @@ const FOOTNOTE = /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】/g;
 const PAGE_NUMBER =
   /[第共] ?\d{1,4} ?页|\s[-–—]\d{1,3}[-–—]\s|[-–—] \d{1,3} [-–—](?! ?\d+(?:$|[\s-]))|\s\d{1,2}\s+(?=第[一二三四五六七八九十])/g;
 /** A bullet, or the > of a quoted e-mail. */
-const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s/g;
+const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s|>{2,8}/g;
 /** Without line breaks, bullets are dashes alike of which the first follows no number, or too many for a range. */
 const BULLETS = RegExp(
-  `(?:^|[^\\s\\d条款项)${CHINESE_NUMERAL_CHARS}])( ?[-–—] | ?[-–—](?=第))(?:[^-–—]{1,40}\\1)+|( [-–—] )(?:[^-–—、,和及]{1,30}\\2)+`,
+  `(?:^|[^\\s\\d条款项)${CHINESE_NUMERAL_CHARS}])( ?[-–—] | ?[-–—](?=第))(?:.{1,40}?\\1)+|( [-–—] )(?:[^-–—、,和及]{1,30}\\2)+`,
   'g',
 );
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;

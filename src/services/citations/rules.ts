@@ -27,8 +27,8 @@ const POINTER =
 const LIKE_A_LAW = /(?:法典?|条例|解释|草案|稿|纪要|细则)[一二三四五六1-6]?$/;
 /** Laws provide; only papers agree. */
 const AGREES = /^(?:[中的也还]|明确)*(?:约定(?!不明|财产|解除)|载明)/;
-const AGREED = /(?:约定|载明|写明)(?:如下)?:[“"]?$/;
-const CONTENTS = /内容(?:[为是]|如下):?[“"]$/;
+const OPENS_A_PAPER =
+  /(?:约定|载明|写明)(?:如下)?:[“"]?$|[,;。][^,;。]*内容(?:[为是]|如下):?[“"]$/;
 /** Fewer characters could be any article's. */
 const SHORTEST_QUOTATION = 6;
 const OWN_WORDS = 0.75;
@@ -95,11 +95,8 @@ const titleBefore: Rule = clues => {
   return articlesAbout(clues, topic).length > 0 ? undefined : title;
 };
 
-const agreedClause: Rule = ({ at: { before, after, last } }) => {
-  const isQuoted = last.kind !== 'name' && CONTENTS.test(before);
-  const isAgreed = AGREES.test(after) || AGREED.test(before);
-  return isQuoted || isAgreed ? PAPER : undefined;
-};
+const agreedClause: Rule = ({ at }) =>
+  AGREES.test(at.after) || OPENS_A_PAPER.test(at.before) ? PAPER : undefined;
 
 /** A pasted provision is of our law only if it retells the article, or is not set as official texts are. */
 const pastedProvision: Rule = ({ at, scopes, shelf }) => {
@@ -120,8 +117,8 @@ const nextProvision: Rule = ({ at, scopes }) => {
   if (!provision || latest?.source !== scopes.current) return undefined;
   const [step, other] = [at.stepFrom(provision), at.stepFrom(latest)];
   const isNearer = step <= Math.max(NEXT_CLAUSES, other / 5) && step < other;
-  const goesOn = at.introducesWording && at.isSoonAfter(provision);
-  return goesOn && isNearer && !scopes.isQuoting ? provision.source : undefined;
+  const goesOn = at.isSoonAfter(provision) && !scopes.isQuoting;
+  return goesOn && isNearer ? provision.source : undefined;
 };
 
 const doubtful: Rule = clues => {

@@ -46,7 +46,7 @@ const PROVIDES =
   /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定|所称|[的之是等])/;
 const INTRODUCES =
   /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定(?![的。])|[,:])/;
-const REQUIRES = /^[则也还又]?(?:要求|确[立定认]|明确|指出|强调|禁止|赋予)/;
+const REQUIRES = /^[则也还又亦]?(?:要求|确[立定认]|明确|指出|强调|禁止|赋予)/;
 const STATEMENT = /^(?![,;。、)])(?:[^。]{6,}[,;:。]|.{40})/;
 const LONGEST_QUOTATION = 120;
 /** How far a number may stand from the citation that it goes back to. */
@@ -117,9 +117,13 @@ export class Surroundings {
     return INTRODUCES.test(this.after);
   }
 
-  /** 根据第46条, 第19条之规定 */
+  /** 根据第46条, 第47条的标准, 第25条禁止 */
   get isReliedOn(): boolean {
-    return this.followsVerb || /^[的之](?:规定|要求)/.test(this.after);
+    return (
+      this.followsVerb ||
+      /^[的之]/.test(this.after) ||
+      REQUIRES.test(this.after)
+    );
   }
 
   stepFrom({ number }: Passed): number {
