@@ -63,6 +63,11 @@ for (const { colorScheme, width, height, scale } of SETTINGS) {
       await app.search(query);
       await at(heading);
     }
+    await app.search(
+      '（2010）京01民终1号：依照公司法第72条、民事诉讼法第64条判决',
+    );
+    await at(/^引用的条文/);
+    await app.press('清除输入');
     await app.search('民法典616条');
     await page.keyboard.press('Enter');
     await app.press('收藏');

@@ -22,15 +22,17 @@ export function normalize(text: string): string {
 
 type Variants = ContentMeta['variants'];
 
-const tables = new WeakMap<Variants, Map<string, string>>();
+const tables = new WeakMap<Variants, Map<number, string>>();
 
-function tableOf(variants: Variants): Map<string, string> {
-  const table = tables.get(variants) ?? new Map<string, string>();
+function tableOf(variants: Variants): Map<number, string> {
+  const table = tables.get(variants) ?? new Map<number, string>();
   if (!tables.has(variants)) {
     const { traditional, simplified } = variants;
     traditional
       .split('')
-      .forEach((char, at) => table.set(char, simplified.charAt(at)));
+      .forEach((char, at) =>
+        table.set(char.charCodeAt(0), simplified.charAt(at)),
+      );
     tables.set(variants, table);
   }
   return table;
@@ -38,8 +40,14 @@ function tableOf(variants: Variants): Map<string, string> {
 
 export function simplify(text: string, variants: Variants): string {
   const table = tableOf(variants);
-  return text
-    .split('')
-    .map(char => table.get(char) ?? char)
-    .join('');
+  let simplified = '';
+  let from = 0;
+  // Most texts have nothing to change, so they are not taken apart.
+  for (let at = 0; at < text.length; at++) {
+    const char = table.get(text.charCodeAt(at));
+    if (char === undefined) continue;
+    simplified += text.slice(from, at) + char;
+    from = at + 1;
+  }
+  return simplified + text.slice(from);
 }

@@ -12,16 +12,13 @@ export interface Citation extends Omit<Run, 'form'> {
   /** In a text that cites no number, each `name` counts. */
   form: Run['form'] | 'name';
   source: Source;
-  /** The words that the text gives as the cited wording. */
-  quotation: string;
   /** Its name stands after it: "Article 13 of the PIPL". */
   isNamedAfter?: boolean;
   followsHeading?: boolean;
 }
 
 function bareName({ start, end, source }: Mention): Citation {
-  const nothing = { articles: [], headings: [], quotation: '' };
-  return { start, end, source, form: 'name', ...nothing };
+  return { start, end, source, form: 'name', articles: [], headings: [] };
 }
 
 /** Headings before a heading are its path. Before an article, they only say where it stands. */
@@ -81,7 +78,6 @@ export function attribute(
       ...run,
       start: run.start - titleLength(clues, source),
       source,
-      quotation: at.quotation,
       isNamedAfter: !!owner,
       followsHeading: at.followsName && last.kind === 'heading',
     });

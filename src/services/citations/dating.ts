@@ -4,7 +4,7 @@ import { editionMeant, editionsOf, type Edition } from './editions';
 import { lastOf } from './grammar';
 import { wordingOf, type Shelf } from './shelf';
 import type { Page } from './page';
-import { shareIn } from './quotation';
+import { quotationAt, shareIn } from './quotation';
 import type { Source } from './source';
 
 export interface Dated extends Citation {
@@ -29,16 +29,19 @@ function editionQuoted(
   citation: Citation,
   usual: Edition,
   date: string,
+  page: Page,
   shelf: Shelf,
 ): Edition | undefined {
-  const { source, quotation } = citation;
+  const { source, end } = citation;
   const { year, age } = source.version ?? {};
   const isStated = year || age === 'new' || age === 'current';
-  if (isStated || !source.earlier || !(usual.today ?? usual.earlier)) return;
+  const hasRivals = source.earlier && !source.isRepealed;
+  if (isStated || !hasRivals || !(usual.today ?? usual.earlier)) return;
   // A case may run for years after its number, but nothing signed quotes a text not yet written.
   const rivals = editionsOf(source).filter(
     it => !it.today || !(age || (date.length > 4 && date < it.adoptedOn)),
   );
+  const quotation = quotationAt(page, end);
   const editions = [usual, ...rivals];
   const shares = editions.map(it =>
     shareIn(wordingOf(shelf, it, numberOf(citation)), quotation),
@@ -83,7 +86,7 @@ export function dated(
     const usual = editionMeant(source, date);
     const shown =
       editionRenumbered(citation, citations[at + 1], page, date) ??
-      editionQuoted(citation, usual, date, shelf);
+      editionQuoted(citation, usual, date, page, shelf);
     const told = shown ?? (source.version?.year ? usual : undefined);
     if (told?.earlier) {
       keysOf(citation).forEach(key => byNumber.set(key, told));

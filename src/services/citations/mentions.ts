@@ -121,6 +121,7 @@ function readTitle(
   title: string,
 ): Defining | undefined {
   const { page, names } = reading;
+  if (names.get(withoutState(title))) return undefined;
   const [before = '', ...after] = title.split(names.known);
   const rest = lettersOf(after.join('').replace(/[(第\d].*/, ''));
   const isKnown =

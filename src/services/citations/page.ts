@@ -7,17 +7,19 @@ const REACH = 60;
 const LONGEST_QUERY = 30;
 
 const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
-const FOOTNOTE = /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】/g;
+const FOOTNOTE = /[[〔][注^]?\d{1,3}[\]〕]|【注?[12]?\d】/;
 /** 第 3 页, - 3 -, and a bare 3 before a number that is spelled out. Bullets before bare numbers are none. */
 const PAGE_NUMBER =
-  /[第共] ?\d{1,4} ?页|\s[-–—]\d{1,3}[-–—]\s|[-–—] \d{1,3} [-–—](?! ?\d+(?:$|[\s-]))|\s\d{1,2}\s+(?=第[一二三四五六七八九十])/g;
+  /[第共] ?\d{1,4} ?页|\s[-–—]\d{1,3}[-–—]\s|\s?[-–—] \d{1,3} [-–—](?! ?\d+(?:$|[\s-]))|\s\d{1,2}\s+(?=第[一二三四五六七八九十])/;
 /** A bullet, or the > of a quoted e-mail. */
-const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s|>{2,8}/g;
-/** Without line breaks, bullets are dashes alike of which the first follows no number, or too many for a range. */
-const BULLETS = RegExp(
-  `(?:^|[^\\s\\d条款项)${CHINESE_NUMERAL_CHARS}])( ?[-–—] | ?[-–—](?=第))(?:.{1,40}?\\1)+|( [-–—] )(?:[^-–—、,和及]{1,30}\\2)+`,
+const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s|>{2,8}/;
+const FURNITURE = RegExp(
+  // Hermes tries every alternative at every character, unless told what may come first.
+  `(?=[\\s[〔【第共>–—-])(?:${FOOTNOTE.source}|${PAGE_NUMBER.source}|${LINE_OPENING.source})`,
   'g',
 );
+const DASHES_ALIKE = /(?=[ –—-])( ?[-–—] | ?[-–—](?=第))(?:.{1,40}?\1)+/g;
+const ENDS_A_NUMBER = RegExp(`[\\d条款项)${CHINESE_NUMERAL_CHARS}]`);
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
 const SPLIT_NUMERAL = new RegExp(
   `${NUMERAL}{1,7}(?: ${NUMERAL}{1,7}){1,6}`,
@@ -25,16 +27,24 @@ const SPLIT_NUMERAL = new RegExp(
 );
 const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
 
+/** Where line breaks were lost, dashes are bullets if the first follows no number, or if they make a chain that no range is. */
+function withoutBullets(
+  list: string,
+  dash: string,
+  at: number,
+  text: string,
+): string {
+  const isRange = ENDS_A_NUMBER.test(text.charAt(at - 1));
+  return isRange && /[、,;。和及]/.test(list)
+    ? list
+    : list.split(dash).join(' ');
+}
+
 function withoutLayout(folded: string): string {
   return folded
-    .replace(/\r\n?|[\x85\u2028\u2029]/g, '\n')
-    .replace(FOOTNOTE, ' ')
-    .replace(PAGE_NUMBER, ' ')
-    .replace(LINE_OPENING, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(BULLETS, (list, opening, chained) =>
-      list.split(opening ?? chained).join(' '),
-    );
+    .replace(FURNITURE, ' ')
+    .replace(/[\s\x85]+/g, ' ')
+    .replace(DASHES_ALIKE, withoutBullets);
 }
 
 function joinNumeral(split: string): string {

@@ -34,5 +34,5 @@ export function placeEnding(words: string): string {
   for (const name of [stem, stem.replace(/州$/, '')])
     for (let at = Math.max(name.length - LONGEST, 0); at < name.length; at++)
       if (CHINESE.has(name.slice(at))) return words.slice(at);
-  return OTHER_PLACE.exec(words)?.[0] ?? '';
+  return (/[a-z州]$/.test(words) && OTHER_PLACE.exec(words)?.[0]) || '';
 }

@@ -1,18 +1,20 @@
 // Compares the words beside a number with the text that we hold.
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { lettersOf } from './page';
+import { lettersOf, type Page } from './page';
 
 /** A caption, then 规定 or the like, before the quoted words. */
 const INTRODUCTION =
   /^(?:[(【][^()【】]{0,24}[)】])?(?:[^,;:。“]{0,6}?(?:规定|指出|关于)了?)?[,:“"「『‘]*/;
 
+const LONGEST = 120;
 const IN_MARKS = /^[^”」』]*/;
 const SENTENCE = /^.{0,14}[^。”」』]{0,46}/;
 const NEXT_CITATION = /^(?:、|,?《).*|。第.*/;
 
 /** What the text after a number gives as its wording: all that stands in quotation marks, else a sentence or two short ones. */
-export function quotationIn(after: string): string {
+export function quotationAt(page: Page, at: number): string {
+  const after = page.text.slice(at, at + LONGEST);
   const [introduction = ''] = INTRODUCTION.exec(after) ?? [];
   const words = after.slice(introduction.length);
   const extent = /[“「『]/.test(introduction) ? IN_MARKS : SENTENCE;

@@ -76,9 +76,10 @@ const nameWithoutItsLastCharacter: Rule = ({ at, shelf }) => {
 const quotedLaw: Rule = clues => {
   const { at, scopes, shelf } = clues;
   const { current } = scopes;
-  if (current.isRepealed || at.quotation.length < SHORTEST_QUOTATION) return;
+  const { quotation } = at;
+  if (current.isRepealed || quotation.length < SHORTEST_QUOTATION) return;
   const articles = articlesOf(clues, { kind: 'any' });
-  const shares = articles.map(it => shareIn(it.searchText, at.quotation));
+  const shares = articles.map(it => shareIn(it.searchText, quotation));
   const author = articles[shares.indexOf(Math.max(OWN_WORDS, ...shares))];
   const law = author && shelf.library.lawOf(author);
   if (law === current.law) return law && current;

@@ -1,6 +1,6 @@
 // What the words around one run say about it.
 import { lettersOf, type Page } from './page';
-import { quotationIn } from './quotation';
+import { quotationAt } from './quotation';
 import { endingIn } from './wordPatterns';
 import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
@@ -48,7 +48,6 @@ const INTRODUCES =
   /^(?:[则也还又亦更]|同时|明确|进一步)*(?:规定(?![的。])|[,:])/;
 const REQUIRES = /^[则也还又亦]?(?:要求|确[立定认]|明确|指出|强调|禁止|赋予)/;
 const STATEMENT = /^(?![,;。、)])(?:[^。]{6,}[,;:。]|.{40})/;
-const LONGEST_QUOTATION = 120;
 /** How far a number may stand from the citation that it goes back to. */
 const SOON = 300;
 /** Few papers have more clauses, and few lists more points. */
@@ -103,8 +102,7 @@ export class Surroundings {
   }
 
   get quotation(): string {
-    const { end } = this.run;
-    return quotationIn(this.page.text.slice(end, end + LONGEST_QUOTATION));
+    return quotationAt(this.page, this.run.end);
   }
 
   /** The words of its sentence, within reach. */
