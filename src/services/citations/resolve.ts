@@ -95,9 +95,10 @@ function findArticles(
     !otherwise,
   ].join();
   const inner = ranges.unseen(text, { first, last: last - 1 }, length);
+  const final = last <= length ? findNumber(words, last, library) : [];
   return [
     ...inner.flatMap(number => findNumber(words, number, library)),
-    ...findNumber(words, last, library).map(it => ({ ...it, pinpoints })),
+    ...final.map(it => ({ ...it, pinpoints })),
   ];
 }
 
