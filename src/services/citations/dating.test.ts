@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { itFinds, layoutsOf, lines, read } from '../../../testing/citations';
 import {
   describeEarlierText,
@@ -211,5 +212,21 @@ describeRealText('a version that we show by a later text', () => {
       earlier: [],
       notices: [{ message: expect.stringContaining(message) }],
     });
+  });
+});
+
+describeRealText('a judgment signed before the Company Law of 2023', () => {
+  test('never gives today’s article, whatever numbers it cites', () => {
+    const number = fc.integer({ min: 0, max: 280 });
+    const property = fc.property(
+      fc.integer({ min: 1995, max: 2022 }),
+      fc.array(fc.tuple(number, fc.constantFrom('、', '至', '。', '，该法'))),
+      (year, numbers) => {
+        const list = numbers.map(([n, joiner]) => `第${n}条${joiner}`).join('');
+        const text = `依照《公司法》${list}第1条。\n${year}年6月1日`;
+        expect(read(text).direct).toEqual([]);
+      },
+    );
+    fc.assert(property, { seed: 2005, numRuns: 300 });
   });
 });
