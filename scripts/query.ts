@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
+import { companionsOf } from '../src/services/companions';
 import { predecessorsOf } from '../src/services/earlier';
 import { SearchEngine } from '../src/services/search';
 import { Library } from '../src/utils/statute/library';
@@ -51,6 +52,9 @@ function answer(line: string): object {
       predecessors: idsOf(predecessorsOf(library, article)),
       cites: library.cites(article),
       citedBy: idsOf(library.citedBy(article)),
+      companions: companionsOf(library, article).shown.map(
+        row => row.article.id,
+      ),
     };
   }
   const { query, law, order } = request;

@@ -106,7 +106,15 @@ describe('a small statute', () => {
       '第二条第一项规定的甲或者第二项规定的乙',
       ['第二条第一项规定的甲或者第二项 → 2#2#3'],
     ],
-    ['第三条第一款规定的甲和前款第二项规定的乙', ['第三条第一款 → 3#0']],
+    [
+      '甲：\n（一）乙；\n（二）丙。\n第三条第一款规定的甲和前款第二项规定的乙',
+      ['第三条第一款 → 3#0', '前款第二项 → 4#2'],
+    ],
+    ['甲。\n乙。\n丙。\n适用前两款', ['前两款 → 4#1#2']],
+    ['甲。\n乙：\n（一）前款的甲', ['前款 → 4#0']],
+    ['甲。\n乙。\n丙。\n本条第一款、第三款', ['本条第一款、第三款 → 4#0#2']],
+    ['甲。\n告知第一款规定事项', ['第一款 → 4#0']],
+    ['甲。\n依照《别的法》第九条第一款', []],
     ['依照《别的法》第九条、第十条规定的甲和第一条', []],
     ['依照别的法第九条和本法第一条', ['第一条 → 1']],
     [
@@ -115,7 +123,7 @@ describe('a small statute', () => {
     ],
     ['依照《丙法》第一条', []],
     ['见第一条\n（一）甲', ['第一条 → 1']],
-    ['第三人具备三条件，前款和本条第一款，第一顺序，提前条件', []],
+    ['第三人具备三条件，第一顺序，提前条件', []],
   ])('links %j', (text, expected) => expect(linksOf(text)).toEqual(expected));
 
   test.each([
@@ -124,6 +132,9 @@ describe('a small statute', () => {
     '本法第一条第二款',
     '本法第二条第一款第一项',
     '前条第一项',
+    '前款',
+    '甲。\n前两款',
+    '本条第二款',
     '本法第三编',
     '本法第一章',
     '本分编第一章',
@@ -169,6 +180,19 @@ describeRealText('the five laws', () => {
     }
   });
 
+  test('every 前款 leads to the paragraph before its own', () => {
+    const found = mentions(/前款(?!第)/g);
+    expect(found.length).toBeGreaterThan(80);
+    for (const { article, link } of found) {
+      const parts = splitParts(article.text);
+      const { paragraph } = parts.find(({ end }) => link.start < end)!;
+      const before = parts.flatMap((part, at) =>
+        part.paragraph === paragraph - 1 ? at : [],
+      );
+      expect(link.targets).toEqual([{ articleId: article.id, parts: before }]);
+    }
+  });
+
   test('every numbered heading links to a node on or under it', () => {
     for (const { words, link } of mentions(
       /第[一二三四五六七八九十]+分?[编章节]/g,
@@ -183,7 +207,7 @@ describeRealText('the five laws', () => {
     for (const { text, references = [] } of library.articles) {
       references.forEach(({ start, end, targets = [] }, index) => {
         expect(start).toBeGreaterThanOrEqual(references[index - 1]?.end ?? 0);
-        expect(text.slice(start, end)).toMatch(/^[第前].*[条款项编章节]$/);
+        expect(text.slice(start, end)).toMatch(/^[第前本].*[条款项编章节]$/);
         for (const { articleId, parts } of targets) {
           expect(Math.max(0, ...parts)).toBeLessThan(
             splitParts(library.article(articleId).text).length,

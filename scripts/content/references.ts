@@ -9,6 +9,7 @@ import {
   resolvePinpoints,
   toPaths,
 } from '../../src/services/citations/locate';
+import { splitParts } from '../../src/utils/statute/articleParts';
 import type {
   Article,
   Law,
@@ -18,7 +19,9 @@ import type {
   TocLevel,
 } from '../../src/utils/statute/entities';
 import { Library } from '../../src/utils/statute/library';
+import { overlaps } from '../../src/utils/statute/marks';
 import { foldWidthAndCase } from '../../src/utils/normalize';
+import { parseNumeral } from '../../src/utils/numerals';
 
 const SCOPES: [string, TocLevel][] = [
   ['本编', 'part'],
@@ -28,6 +31,12 @@ const SCOPES: [string, TocLevel][] = [
 /** The name that ends the words before a number, perhaps with a part's: 《民法典》合同编. */
 const DOCUMENT = /^(.*(?:》|[^本]法典?|条例))(?:[^本]{2,4}编)?$/;
 const BACK_TO_OWN_LAW = /[。；\n]|本(?:法|分?编|章)/;
+const NTH = '第[一二三四五六七八九十]+';
+/** 前两款, 前款第三项至第五项 or 本条第一款、第三款. */
+const OWN_PARAGRAPHS = RegExp(
+  `(?:前([两三四五六七八九]?)款|(?:本条)?(${NTH}款))((?:[、和至]?${NTH}[款项])*)`,
+  'g',
+);
 
 /** The text as the grammar reads it, offset for offset: whatever a page would drop as layout becomes a stop. */
 function foldInPlace(text: string): Page {
@@ -115,23 +124,61 @@ function lawEnding(
 }
 
 /** A number is of the article's own law, unless its sentence cited another last. */
-function referencesOf(library: Library, article: Article): Reference[] {
+function linkRuns(
+  library: Library,
+  article: Article,
+  runs: Run[],
+): Reference[] {
   const own = library.lawOf(article);
   let law: Law | undefined = own;
   let from = 0;
-  return findRuns(foldInPlace(article.text))
-    .filter(({ form }) => form === 'explicit' || form === 'previous')
-    .flatMap(run => {
-      const before = article.text.slice(from, run.start).split(BACK_TO_OWN_LAW);
-      const name = DOCUMENT.exec(before[before.length - 1] ?? '')?.[1];
-      if (name) law = lawEnding(library, name, own);
-      else if (before.length > 1 || run.form === 'previous') law = own;
-      from = run.end;
-      return law ? linkRun(library, article, law, run) : [];
-    });
+  return runs.flatMap(run => {
+    const before = article.text.slice(from, run.start).split(BACK_TO_OWN_LAW);
+    const name = DOCUMENT.exec(before[before.length - 1] ?? '')?.[1];
+    if (name) law = lawEnding(library, name, own);
+    else if (before.length > 1 || run.form === 'previous') law = own;
+    from = run.end;
+    return law ? linkRun(library, article, law, run) : [];
+  });
 }
 
-/** Links every mention by number of an article or heading that we hold. Throws when one does not resolve. */
+/** The `count` paragraphs before the one that holds an offset, as a citation lists them. */
+function paragraphsBefore(text: string, offset: number, count: number): string {
+  const here = splitParts(text.slice(0, offset)).pop()?.paragraph ?? 1;
+  return Array.from(
+    { length: count },
+    (_, back) => `第${Math.max(here - count + back, 0)}款`,
+  ).join('、');
+}
+
+/** Mentions of the article's own paragraphs are rewritten as citations, for the grammar to read. */
+function linkOwnParagraphs(article: Article, runs: Run[]): Reference[] {
+  const { id: articleId, number, text } = article;
+  return [...text.matchAll(OWN_PARAGRAPHS)].flatMap(match => {
+    const [words, count = '', named, rest] = match;
+    const span = { start: match.index, end: match.index + words.length };
+    if (runs.some(run => overlaps(run, span))) return [];
+    const paragraphs =
+      named ?? paragraphsBefore(text, span.start, parseNumeral(count) ?? 1);
+    const [run] = findRuns(foldInPlace(`第${number}条${paragraphs}${rest}`));
+    const pinpoints = run?.articles[0]?.pinpoints ?? [];
+    const { parts, missing } = resolvePinpoints(article, pinpoints);
+    if (missing.length > 0) throw unresolved(article, span);
+    return { ...span, targets: [{ articleId, parts }] };
+  });
+}
+
+function referencesOf(library: Library, article: Article): Reference[] {
+  const runs = findRuns(foldInPlace(article.text)).filter(
+    ({ form }) => form === 'explicit' || form === 'previous',
+  );
+  return [
+    ...linkRuns(library, article, runs),
+    ...linkOwnParagraphs(article, runs),
+  ].sort((a, b) => a.start - b.start);
+}
+
+/** Links every mention by number of an article, paragraph or heading that we hold. Throws when one does not resolve. */
 export function addReferences(statutes: Statutes): Statutes {
   const library = new Library(statutes);
   const articles = statutes.articles.map(article => {

@@ -68,7 +68,9 @@ function parseLine(library: Library, { columns, fail }: ContentLine): Glossary {
   });
   const definingLines = article.text
     .split('\n')
-    .filter((_, index) => parts.includes(index));
+    .filter((_, index) => parts.includes(index))
+    // A definition may spell its term out: 夫妻的共同财产.
+    .flatMap(line => [line, line.replaceAll('的', '')]);
 
   const terms = entries
     .filter(entry => !entry.startsWith(LONGER_MARK))

@@ -5,6 +5,10 @@ import type { Statutes } from '../../../src/utils/statute/entities';
 import { tempDir } from '../../../testing/contentFixtures';
 import { addAids } from '.';
 
+const LAWS = [
+  { id: 'a', shortTitle: '甲法' },
+  { id: 'b', shortTitle: '纸灯法' },
+];
 const NODES = [
   { id: 'a-part', level: 'part', parentId: null },
   { id: 'a-one', level: 'chapter', parentId: 'a-part' },
@@ -27,6 +31,8 @@ const DEFINING_TEXT =
 function build({
   captions = '',
   definitions = '',
+  borrowings = '',
+  twins = '',
   texts = {},
   references = {},
 }) {
@@ -34,14 +40,17 @@ function build({
   mkdirSync(join(dir, 'captions'));
   writeFileSync(join(dir, 'captions/law.txt'), captions);
   writeFileSync(join(dir, 'definitions.txt'), definitions);
+  writeFileSync(join(dir, 'borrowings.txt'), borrowings);
+  writeFileSync(join(dir, 'twins.txt'), twins);
   const articles = Object.entries(SECTIONS).map(([id, tocNodeId]) => ({
     id,
     lawId: id[0],
+    number: Number(id[2]),
     tocNodeId,
     text: texts[id] ?? (id === 'a-1' ? DEFINING_TEXT : '星灯。'),
     references: references[id],
   }));
-  const statutes = { laws: [], tocNodes: NODES, articles };
+  const statutes = { laws: LAWS, tocNodes: NODES, articles };
   return addAids(statutes as unknown as Statutes, dir).articles;
 }
 
@@ -88,7 +97,69 @@ describe('captions', () => {
   });
 });
 
+describe('borrowings', () => {
+  const texts = { 'a-2': '适用第一编星灯的规定和第三条的规定。' };
+
+  test('replace the link within their words, keep the others, and leave out their own article', () => {
+    const third = { start: 11, end: 14, targets: [] };
+    const [, article] = build({
+      texts,
+      references: { 'a-2': [{ start: 2, end: 5, nodeId: 'a-part' }, third] },
+      borrowings: 'a-2 | 第一编星灯 | a-1..3；b-2',
+      definitions: 'a-1 | 星灯 | 第二款 | 本法',
+    });
+    const targets = ['a-1', 'a-3', 'b-2'].map(articleId => ({
+      articleId,
+      parts: [],
+    }));
+    expect(article!.references).toEqual([
+      { start: 2, end: 7, targets, isBorrowed: true },
+      third,
+    ]);
+    expect(article!.terms).toBeUndefined();
+  });
+
+  test.each([
+    ['a-2 | 纸灯 | a-1', '"纸灯" must stand exactly once in a-2'],
+    ['a-2 | 规定 | a-1', '"规定" must stand exactly once in a-2'],
+    ['a-2 | 星灯 | a-3..5', 'no article has the id "a-5"'],
+    ['a-2 | 星灯 | a-3..1', '"a-3..1" is no range'],
+    ['a-2 | 星灯 | a-3..x', '"a-3..x" is no range'],
+  ])('%s stops the build', (borrowings, problem) => {
+    expect(() => build({ texts, borrowings })).toThrow(
+      `borrowings.txt:1: ${problem}`,
+    );
+  });
+});
+
+describe('twins', () => {
+  test('are mutual within a line, and not across lines', () => {
+    const articles = build({ twins: 'a-1；a-2；b-1\na-2；a-3' });
+    expect(articles.slice(0, 4).map(({ twins }) => twins)).toEqual([
+      ['a-2', 'b-1'],
+      ['a-1', 'b-1', 'a-3'],
+      ['a-2'],
+      undefined,
+    ]);
+  });
+
+  test.each([
+    ['a-1；a-1', 'a line needs two articles or more'],
+    ['a-1；a-9', 'no article has the id "a-9"'],
+  ])('%s stops the build', (twins, problem) => {
+    expect(() => build({ twins })).toThrow(`twins.txt:1: ${problem}`);
+  });
+});
+
 describe('definitions', () => {
+  test('a word of a law’s title is no link in that law', () => {
+    const articles = build({
+      definitions: 'a-1 | 纸灯 | 第二款 | 各法',
+      texts: { 'a-2': '纸灯。', 'b-1': '纸灯。' },
+    });
+    expect(articles.filter(a => a.terms).map(a => a.id)).toEqual(['a-2']);
+  });
+
   const LANTERN = 'a-1 | 星灯 | 第二款 | 本法';
 
   test.each([

@@ -5,6 +5,7 @@ import type {
   TermUse,
 } from '../../../src/utils/statute/entities';
 import type { Library } from '../../../src/utils/statute/library';
+import { overlaps } from '../../../src/utils/statute/marks';
 import type { Definition, Glossary } from './definitions';
 import { scopesOf } from './scopes';
 
@@ -62,9 +63,11 @@ export function linkTerms(
   article: Article,
 ): TermUse[] {
   const { text, references = [] } = article;
-  const inReach = scopesOf(library, article).flatMap(scope =>
-    definitions.filter(({ scopeId }) => scopeId === scope.id),
-  );
+  // A word of a law's title is its subject, and would be marked on every page.
+  const { shortTitle } = library.lawOf(article);
+  const inReach = scopesOf(library, article)
+    .flatMap(scope => definitions.filter(({ scopeId }) => scopeId === scope.id))
+    .filter(({ term }) => !shortTitle.includes(term));
   // A term out of reach still hides the shorter terms inside it.
   const words = [...definitions.map(({ term }) => term), ...longerWords];
   const uses = new Map<string, TermUse>();
@@ -72,11 +75,8 @@ export function linkTerms(
     const word = text.slice(span.start, span.end);
     const definition = inReach.find(({ term }) => term === word);
     if (!definition || uses.has(word)) continue;
-    const isInReference = references.some(
-      ({ start, end }) => start < span.end && span.start < end,
-    );
     if (
-      !isInReference &&
+      !references.some(reference => overlaps(reference, span)) &&
       hasItsNumber(definition, text, span) &&
       needsLink(definition, article, span)
     ) {

@@ -54,9 +54,14 @@ export interface ArticleTarget {
   parts: number[];
 }
 
-/** A span of an article's text that cites articles or a contents node. It stays within one line. */
-export type Reference = Span &
-  ({ targets: ArticleTarget[] } | { nodeId: string });
+export interface ArticleReference extends Span {
+  targets: ArticleTarget[];
+  /** The article applies them, and does not give their numbers. */
+  isBorrowed?: true;
+}
+
+/** A span of an article's text that cites articles, its own paragraphs or a contents node. It stays within one line. */
+export type Reference = ArticleReference | (Span & { nodeId: string });
 
 /** A defined term's first use in an article's text, and where the law defines it. */
 export interface TermUse extends Span {
@@ -77,6 +82,8 @@ export interface Article {
   references?: Reference[];
   /** In text order, overlapping neither each other nor a reference; absent when there are none. */
   terms?: TermUse[];
+  /** Ids of the articles that are read with it; absent when there are none. */
+  twins?: string[];
 }
 
 /** A subject as people name it. A model-written aid: a title and a list, never advice. */

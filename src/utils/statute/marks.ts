@@ -1,5 +1,11 @@
 import { splitParts } from './articleParts';
-import type { Article, Reference, Span, TermUse } from './entities';
+import type {
+  Article,
+  ArticleReference,
+  Reference,
+  Span,
+  TermUse,
+} from './entities';
 
 /** A mark that can be pressed. Links never overlap each other. */
 export type Link =
@@ -46,6 +52,18 @@ export function linksOf(article: Article): Link[] {
       usedIn: article,
     })),
   ];
+}
+
+/** The words in which an article cites another. */
+export function referencesTo(
+  { references = [] }: Article,
+  citedId: string,
+): ArticleReference[] {
+  return references
+    .filter(reference => 'targets' in reference)
+    .filter(({ targets }) =>
+      targets.some(target => target.articleId === citedId),
+    );
 }
 
 export function citedMarks(text: string, parts: readonly number[]): Mark[] {
