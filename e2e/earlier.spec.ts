@@ -79,7 +79,8 @@ test('the old wording is there offline, though it was never opened online', asyn
   await app.launch('/articles/civil-code-686');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
-  await app.control(/^原《担保法》第19条/).dblclick();
+  await app.press(/^原《.*等 \d 条/);
+  await app.control(/^原《担保法》第19条，/).dblclick();
   await expect(app.shown('removed').last()).toHaveText('连带责任');
   await expect(app.shown('removed').last()).toHaveCSS(
     'text-decoration-line',
@@ -90,7 +91,8 @@ test('the old wording is there offline, though it was never opened online', asyn
     'underline',
   );
   await app.press('返回');
-  await app.press(/^原《担保法》第16条/);
+  await app.press(/^原《.*等 \d 条/);
+  await app.press(/^原《担保法》第16条，/);
   await expect(page).toHaveURL(/guarantee-1995-16/);
   await page.reload();
   await expect(app.shown('earlier')).toContainText(/已废止.*保证的方式有/);

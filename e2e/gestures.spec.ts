@@ -56,15 +56,15 @@ test('a double tap on a star, on 撤销 and on a toast’s × is one action each
   await expect(page).toHaveURL('/favorites');
 });
 
-test('a double tap on 我已了解 or a copy choice hits nothing beneath, and one on 下一条 turns twice', async ({
+test("a double tap on 我已了解 or a sheet's cross hits nothing beneath, and one on 下一条 turns twice", async ({
   app,
   page,
 }) => {
   await page.goto('/articles/labor-contract-39');
   await app.doubleTap(app.control('我已了解'));
   await expect(page).toHaveURL('/articles/labor-contract-39');
-  await app.press('复制');
-  await app.doubleTap(page.getByRole('dialog').getByRole('button').last());
+  await app.press('字号');
+  await app.doubleTap(app.control('关闭'));
   await expect(page).toHaveURL('/articles/labor-contract-39');
   await app.doubleTap(app.control('收藏'));
   await expect(app.control('取消收藏')).toBeVisible();

@@ -12,7 +12,7 @@ test.beforeEach(({ page }) =>
   ),
 );
 
-test('two taps lead from a query to the share sheet, and a tap on its text leaves an article out', async ({
+test('two taps lead from a query to the share sheet, and a tap on its label leaves an article out', async ({
   app,
   page,
   context,
@@ -26,9 +26,10 @@ test('two taps lead from a query to the share sheet, and a tap on its text leave
   expect(text.match(/^《中华人民共和国劳动合同法》第.+条$/gm)).toHaveLength(11);
   expect(text.match(/离线快照/g)).toHaveLength(1);
 
-  await app.shown('part').first().tap();
+  await app.press('选择');
+  await app.heading('第三十九条').tap();
+  await app.press('仅出处', 'radio');
   await app.press('复制');
-  await app.press(/^仅复制出处/);
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe('《中华人民共和国劳动合同法》第四十条至第四十八条、第八十七条');
@@ -40,6 +41,7 @@ test('favorites move to another phone as text, merge there and open together', a
   browser,
 }) => {
   await app.launch('/sets/labor-contract-39,40,41,company-71');
+  await app.press('选择');
   await app.press('收藏所选条文');
   await app.press('收藏', 'tab');
   await app.press(/^分享全部/);
@@ -54,6 +56,6 @@ test('favorites move to another phone as text, merge there and open together', a
   await other.press('收藏', 'tab');
   await expect(other.heading('公司法 · 1')).toBeVisible();
   await other.press(/^一起/);
-  await expect(other.heading('已选 4 条')).toBeVisible();
+  await expect(other.heading('共 4 条')).toBeVisible();
   await otherPhone.close();
 });

@@ -157,6 +157,7 @@ test('sharing copies the same text where the clipboard and the share sheet are r
     .poll(pasted)
     .toMatch(/^《.*》第三十九条\n(.+\n){7}—— 离线快照.*为准$/);
   await app.press('复制');
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await app.press(/^第六项/, 'checkbox');
+  await app.press('复制');
   await expect.poll(pasted).toMatch(/^《.*》第三十九条.*六.*项/);
 });

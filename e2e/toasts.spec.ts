@@ -62,6 +62,7 @@ for (const [width, height, scale] of [
       ['/sets/company-1,2,3,4,5,6,7,8', app.control('收藏所选条文')],
     ] as const) {
       await page.goto(path);
+      if (path.startsWith('/sets')) await app.press('选择');
       await control.first().tap({ trial: true });
       const before = await boxesOf(bars);
       const column = await boxesOf(stars);

@@ -77,8 +77,8 @@ for (const { colorScheme, width, height, scale } of SETTINGS) {
     await at('条文预览');
     await app.press('关闭');
     await app.press('复制');
-    await at('复制');
-    await app.press('关闭');
+    await at('全条');
+    await app.press('退出引用');
     await app.press(/^第九章/, 'link');
     await at('民法典');
     await app.press('返回');

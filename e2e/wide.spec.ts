@@ -392,7 +392,7 @@ const SCENES: Record<string, Scene> = {
   'a set': {
     path: '/sets/company-162,178,189,210,265',
     view: 'scroll',
-    check: app => expect(app.heading('已选 5 条')).toBeVisible(),
+    check: app => expect(app.heading('共 5 条')).toBeVisible(),
   },
   'a comparison': {
     path: '/earlier/company-2018-141',

@@ -61,8 +61,9 @@ export const JOBS: Record<string, (user: User) => Promise<void>> = {
   async 'copy citations and paste them back'(user) {
     await search(user, '劳动合同法39-48、87');
     await user.presses('一起打开');
+    await user.presses('选择');
+    await user.presses('仅出处');
     await user.presses('复制');
-    await user.presses('仅复制出处');
     await user.sees('已复制');
     await search(user, Key.chord(Key.CONTROL, 'v'));
     const field = await user.control('搜索法条');

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
 import { scaled } from './platform/textScale';
+import { STATUTE_LINE, STATUTE_SIZE } from './theme/textSize';
 import { themedStyles, useTheme } from './theme/Theme';
 import { BAR_TEXT_SCALE, fonts } from './theme/tokens';
 
@@ -36,16 +37,20 @@ const SERIF: TextStyle = { fontFamily: fonts.serif };
 const SERIF_BOLD: TextStyle = { fontFamily: fonts.serifBold };
 const BOLD: TextStyle = { fontWeight: '700' };
 
+export const ROW_SIZE = 15;
 export const ROW_LINE = 23;
-const STATUTE_SIZE = 18;
-const STATUTE_LINE = 31.5;
+export const LABEL_LINE = 26;
 
-/** What the statute variant needs on top, at the user's own multiple of its size. */
-export function statuteSize(multiple: number): TextStyle | undefined {
+/** What a variant needs on top, at a multiple of its size. */
+export function enlarged(
+  size: number,
+  lineHeight: number,
+  multiple: number,
+): TextStyle | undefined {
   if (multiple === 1) return undefined;
   return {
-    fontSize: scaled(STATUTE_SIZE * multiple),
-    lineHeight: scaled(STATUTE_LINE * multiple),
+    fontSize: scaled(size * multiple),
+    lineHeight: scaled(lineHeight * multiple),
   };
 }
 
@@ -54,8 +59,9 @@ const VARIANTS = {
   title: typeStyle(24, 36, SERIF_BOLD, 2.75),
   subtitle: typeStyle(18, 28, SERIF_BOLD, 2.75),
   statute: typeStyle(STATUTE_SIZE, STATUTE_LINE, SERIF),
+  statuteLabel: typeStyle(STATUTE_SIZE, LABEL_LINE, SERIF_BOLD),
   snippet: typeStyle(15, 24, SERIF),
-  rowTitle: typeStyle(15, ROW_LINE, BOLD),
+  rowTitle: typeStyle(ROW_SIZE, ROW_LINE, BOLD),
   rowSnippet: typeStyle(14, 22, SERIF),
   strong: typeStyle(16, 24, BOLD),
   body: typeStyle(16, 24),
@@ -67,7 +73,7 @@ const VARIANTS = {
   badge: typeStyle(20, 28, SERIF_BOLD, 1),
   barIcon: typeStyle(18, 26, {}, 1),
   barTitle: typeStyle(18, 26, BOLD, BAR_TEXT_SCALE),
-  barSubtitle: typeStyle(18, 26, SERIF_BOLD, BAR_TEXT_SCALE),
+  barSnippet: typeStyle(14, 22, SERIF, BAR_TEXT_SCALE),
   barLabel: typeStyle(15, 22, {}, BAR_TEXT_SCALE),
   barChip: typeStyle(14, 21, {}, BAR_TEXT_SCALE),
   barCaption: typeStyle(12, 18, {}, BAR_TEXT_SCALE),

@@ -1,6 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  use,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import {
@@ -17,6 +23,7 @@ import { useFollowing } from './place/useFollowing';
 import { useKeeper } from './place/useKeeper';
 import { listKeys } from './platform/scrolling';
 import { leastRowHeight } from './rows/EntryRow';
+import { TextSize } from './theme/textSize';
 import { useTheme } from './theme/Theme';
 
 /** How anything that scrolls under a text field treats the keyboard. */
@@ -57,8 +64,6 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   header?: ReactElement;
   /** Where it opens. */
   start?: Goal;
-  /** The user's own multiple of the text's size, where rows follow it. */
-  textSize?: number;
   /** A guess at a row's height. */
   rowHeight?: number;
   /** A pinned row is drawn twice. */
@@ -87,7 +92,6 @@ export function List<T extends Row>({
   data,
   header,
   start,
-  textSize,
   rowHeight,
   renderRow,
   onMove,
@@ -95,7 +99,8 @@ export function List<T extends Row>({
   ...props
 }: ListProps<T>): ReactElement {
   const { fontScale } = useTheme();
-  const guess = rowHeight ?? leastRowHeight(fontScale);
+  const textSize = use(TextSize);
+  const guess = rowHeight ?? leastRowHeight(fontScale * textSize);
   const [shift, setShift] = useState(0);
   const [scroller] = useState(
     () => new ListScroller(distance => setShift(sum => sum + distance)),
@@ -109,7 +114,6 @@ export function List<T extends Row>({
   };
   const [keeper, scrollProps] = useKeeper(scroller, {
     start,
-    textSize,
     onMove,
     // FlashList would keep the old heights of the rows above.
     onReflow: goal => firstRowOf(goal, data) > 0 && land(goal),

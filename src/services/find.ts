@@ -1,4 +1,7 @@
+import { finderOf, wordsOf } from '../utils/figures';
+import type { Finder } from '../utils/figures';
 import { normalize } from '../utils/normalize';
+import { statedPeriods } from '../utils/periods';
 import type { Article, ContentMeta, Span } from '../utils/statute/entities';
 import { foldQuery } from './citations';
 
@@ -19,20 +22,17 @@ export function termsOf(
   articles: readonly Article[],
   variants: ContentMeta['variants'],
 ): string[] {
-  const terms = foldQuery(typed, variants)
-    .split(/\s+/)
-    .map(normalize)
-    .map(term => {
-      const number = Number(/^第?(\d+)条?$/.exec(term)?.[1]);
-      const numbered = number && articles.find(it => it.number === number);
-      return numbered ? numbered.label : term;
-    });
-  return [...new Set(terms)].filter(term => term !== '');
+  const terms = wordsOf(foldQuery(typed, variants)).map(({ term }) => {
+    const number = Number(/^第?(\d+)条?$/.exec(term)?.[1]);
+    const numbered = number && articles.find(it => it.number === number);
+    return numbered ? numbered.label : term;
+  });
+  return [...new Set(terms)];
 }
 
 const normalized = new WeakMap<Article, Record<Field, string>>();
 
-function wordsOf(article: Article): Record<Field, string> {
+function fieldsOf(article: Article): Record<Field, string> {
   let words = normalized.get(article);
   if (!words) {
     const { label, caption, searchText } = article;
@@ -47,24 +47,34 @@ export function findMatches(
   articles: readonly Article[],
   terms: readonly string[],
 ): Match[] {
+  const finders = terms.map(finderOf);
   const matches: Match[] = [];
   articles.forEach(article => {
-    const words = wordsOf(article);
-    const isHeld = (term: string): boolean =>
-      FIELDS.some(field => words[field].includes(term));
-    if (!terms.every(isHeld)) return;
-    FIELDS.forEach(field => {
-      const found: Match[] = [];
-      terms.forEach(term => {
-        let start = words[field].indexOf(term);
-        for (; start >= 0; start = words[field].indexOf(term, start + 1)) {
-          found.push({ article, field, start, end: start + term.length });
-        }
-      });
-      matches.push(...found.sort((a, b) => a.start - b.start));
-    });
+    const words = fieldsOf(article);
+    const isHeld = (find: Finder): boolean =>
+      FIELDS.some(field => find(words[field], article[field]).length > 0);
+    if (!finders.every(isHeld)) return;
+    FIELDS.forEach(field =>
+      finders
+        .flatMap(find => find(words[field], article[field]))
+        .sort((a, b) => a.start - b.start)
+        .forEach(({ start, end }) =>
+          matches.push({ article, field, start, end }),
+        ),
+    );
   });
   return matches;
+}
+
+/** Every period that the articles state, in reading order. */
+export function findPeriods(articles: readonly Article[]): Match[] {
+  return articles.flatMap(article =>
+    statedPeriods(article).map((span): Match => ({
+      ...span,
+      article,
+      field: 'text',
+    })),
+  );
 }
 
 /** The match to show first: a label typed whole, else the next from an article on, going round. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { idsOf, search } from '../../testing/search';
 import { describeRealText, library, statutes } from '../../testing/statutes';
-import { citationsOf } from '../utils/statute/citation';
+import { citationsOf, whole } from '../utils/statute/citation';
 import type { Article } from '../utils/statute/entities';
 import { Library } from '../utils/statute/library';
 import { searchWording } from '../utils/wording/search';
@@ -13,7 +13,7 @@ const numbered = (lawId: string, ...numbers: number[]) =>
 
 test('no caption enters a shared text', () => {
   const captioned = articles.map(article => ({ ...article, caption: '☃' }));
-  for (const textOf of [shareText, favoritesText, citationsOf]) {
+  for (const textOf of [shareText, favoritesText]) {
     expect(textOf(library, captioned)).not.toContain('☃');
   }
 });
@@ -47,7 +47,7 @@ describeRealText('shared text', () => {
       ...numbered('labor-contract', 87, 41, 40, 39),
       ...numbered('civil-code', 10, 9),
     ];
-    expect(citationsOf(library, mixed).split('\n')).toEqual([
+    expect(citationsOf(library, mixed.map(whole)).split('\n')).toEqual([
       '《中华人民共和国民法典》第九条、第十条',
       '《中华人民共和国劳动合同法》第三十九条至第四十一条、第八十七条',
     ]);

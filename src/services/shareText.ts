@@ -1,4 +1,4 @@
-import { citationOf, citationsOf } from '../utils/statute/citation';
+import { citationOf, citationsOf, whole } from '../utils/statute/citation';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
 import { shareWording } from '../utils/wording/share';
@@ -16,8 +16,7 @@ export function shareText(
   articles: readonly Article[],
 ): string {
   const passages = articles.map(
-    article =>
-      `${citationOf(library.lawOf(article), article)}\n${article.text}`,
+    article => `${citationOf(library, whole(article))}\n${article.text}`,
   );
   const dates = new Set(
     articles.map(article => library.lawOf(article).retrievedOn),
@@ -33,7 +32,7 @@ export function favoritesText(
 ): string {
   return [
     shareWording.favoritesTitle,
-    citationsOf(library, articles, { withVersions: true }),
+    citationsOf(library, articles.map(whole), { withVersions: true }),
     shareWording.howFavoritesMove,
   ].join('\n');
 }

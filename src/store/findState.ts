@@ -1,16 +1,30 @@
 import { useState } from 'react';
-import { findMatches, firstMatch, termsOf } from '../services/find';
+import {
+  findMatches,
+  findPeriods,
+  firstMatch,
+  termsOf,
+} from '../services/find';
 import type { Match } from '../services/find';
+import { searchedAs } from '../utils/figures';
 import type { Article, TocNode } from '../utils/statute/entities';
 import { useLibrary } from './hooks';
 
 export type { Field, Match } from '../services/find';
 
-export interface Found {
+interface Asked {
   query: string;
-  terms: string[];
+  /** Stated periods are sought, and no words. */
+  isPeriods?: boolean;
   /** Absent when all the articles are searched. */
   chapter?: TocNode;
+}
+
+export interface Found extends Asked {
+  /** Nothing is sought yet. */
+  isBlank: boolean;
+  /** How the matches spell the figures that were typed. */
+  spelled?: string;
   matches: Match[];
   index: number;
 }
@@ -19,6 +33,7 @@ export interface Find {
   /** Absent while 查找 is closed. It is a new object after every step, even one that comes round to the same match. */
   found?: Found;
   type(query: string): void;
+  seekPeriods(isOn: boolean): void;
   confine(toChapter: boolean): void;
   step(by: -1 | 1): void;
   close(): void;
@@ -32,7 +47,8 @@ export function useFind(
   const library = useLibrary();
   const [found, setFound] = useState<Found>();
 
-  function search(query: string, chapter?: TocNode): void {
+  function search(change: Partial<Asked>): void {
+    const { query = '', isPeriods, chapter } = { ...found, ...change };
     const terms = termsOf(query, articles, library.meta.variants);
     const scope = chapter
       ? articles.filter(
@@ -40,9 +56,14 @@ export function useFind(
             number >= chapter.firstArticleNo && number <= chapter.lastArticleNo,
         )
       : articles;
-    const matches = findMatches(scope, terms);
+    const matches = isPeriods ? findPeriods(scope) : findMatches(scope, terms);
     const index = firstMatch(matches, articles, scrolledTo());
-    setFound({ query, terms, chapter, matches, index });
+    const isBlank = !isPeriods && terms.length === 0;
+    const spelled = searchedAs(
+      terms,
+      matches.map(match => match.article),
+    );
+    setFound({ query, isPeriods, chapter, isBlank, spelled, matches, index });
   }
 
   function chapterRead(): TocNode | undefined {
@@ -52,9 +73,10 @@ export function useFind(
 
   return {
     found,
-    type: query => search(query, found?.chapter),
+    type: query => search({ query, isPeriods: false }),
+    seekPeriods: isPeriods => search({ query: '', isPeriods }),
     confine: toChapter =>
-      search(found?.query ?? '', toChapter ? chapterRead() : undefined),
+      search({ chapter: toChapter ? chapterRead() : undefined }),
     step: by =>
       setFound(before => {
         if (!before?.matches.length) return before;

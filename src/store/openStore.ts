@@ -3,7 +3,6 @@ import { HEAD_KEYS, loadStatutes } from '../db/loadStatutes';
 import { FORMATS, RECORD_KEYS } from '../db/recordFormats';
 import { decodeRecord, type StoredRecord } from '../db/storedRecord';
 import { untouched } from '../db/untouchedStorage';
-import type { Article } from '../utils/statute/entities';
 import { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
@@ -17,6 +16,7 @@ import { OptimisticRecord } from './optimisticRecord';
 import { createPlatformActions, type PlatformActions } from './platformActions';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { refreshRecords, saveEdits, type Records } from './records';
+import type { Chosen } from './selection';
 import { Toasts } from './toasts';
 
 export type Actions = FavoriteActions & RecordActions & PlatformActions;
@@ -28,7 +28,7 @@ export interface Store {
   /** Stays true until the app closes, even when saving it failed. */
   disclaimerAccepted: Observable<boolean>;
   /** The articles chosen in each law or set. Never stored. */
-  selections: Observable<ReadonlyMap<string, ReadonlySet<Article>>>;
+  selections: Observable<ReadonlyMap<string, Chosen>>;
   actions: Actions;
   /** Returns a function that stops following. */
   followOtherTabs(): () => void;
@@ -124,9 +124,7 @@ export async function openStore(
     records,
     isReadOnly,
     disclaimerAccepted,
-    selections: new Observable<ReadonlyMap<string, ReadonlySet<Article>>>(
-      new Map(),
-    ),
+    selections: new Observable<ReadonlyMap<string, Chosen>>(new Map()),
     actions: {
       ...(isReadOnly
         ? refuseFavoriteActions(toasts)

@@ -1,25 +1,18 @@
 import type { Platform } from '../services/platform/types';
-import { favoritesText, SHARE_LIMIT, shareText } from '../services/shareText';
-import { citationsOf } from '../utils/statute/citation';
+import { favoritesText, shareText } from '../services/shareText';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import type { Toasts } from './toasts';
 
-/** A text that the share sheet cannot take, in characters. */
-export interface Excess {
-  length: number;
-  limit: number;
-}
+/** The same text again within this time is a double tap. */
+const REPEAT_MS = 1000;
 
 export interface PlatformActions {
   shareArticle(article: Article): void;
-  /** Shares nothing when it returns an excess. */
-  shareArticles(articles: readonly Article[]): Excess | undefined;
-  shareCitations(articles: readonly Article[]): void;
   /** As citations that Search reads back on another phone. */
   shareFavorites(articles: readonly Article[]): void;
-  copyArticles(articles: readonly Article[]): void;
+  shareText(text: string): void;
   copyText(text: string): void;
   openLink(url: string): void;
   announce(message: string): void;
@@ -36,7 +29,11 @@ export function createPlatformActions(
     toasts.notify(storeWording.copiedInsteadOfShared);
   }
 
+  const justShared = new Set<string>();
   function share(text: string): void {
+    if (justShared.has(text)) return;
+    justShared.add(text);
+    setTimeout(() => justShared.delete(text), REPEAT_MS);
     shareOrCopy(text).catch(() => toasts.fail(storeWording.shareFailed));
   }
 
@@ -49,19 +46,8 @@ export function createPlatformActions(
 
   return {
     shareArticle: article => share(shareText(library, [article])),
-
-    shareArticles(articles) {
-      const text = shareText(library, articles);
-      if (text.length > SHARE_LIMIT) {
-        return { length: text.length, limit: SHARE_LIMIT };
-      }
-      share(text);
-      return undefined;
-    },
-
-    shareCitations: articles => share(citationsOf(library, articles)),
     shareFavorites: articles => share(favoritesText(library, articles)),
-    copyArticles: articles => copyText(shareText(library, articles)),
+    shareText: share,
     copyText,
 
     openLink(url) {

@@ -1,5 +1,5 @@
 // People type 30日 and 20%, and statutes write 三十日 and 百分之二十.
-import { normalize } from './normalize';
+import { normalize, normalizeApartFromMarkers } from './normalize';
 import { toChineseNumeral } from './numerals';
 import type { Article, Span } from './statute/entities';
 
@@ -58,10 +58,36 @@ export function spellingsOf(term: string): string[] {
 const TWO_NUMERALS = RegExp(`^${NUMERAL}{2}$`);
 
 /** 五日 stands in 十五日, and is not what 5日 means. */
-export function cutsNumber(text: string, { start, end }: Span): boolean {
+function cutsNumber(words: string, { start, end }: Span): boolean {
   return [start, end].some(edge =>
-    TWO_NUMERALS.test(text.substring(edge - 1, edge + 1)),
+    TWO_NUMERALS.test(words.substring(edge - 1, edge + 1)),
   );
+}
+
+function spansOf(sought: string, words: string): Span[] {
+  const spans: Span[] = [];
+  let start = sought === '' ? -1 : words.indexOf(sought);
+  for (; start >= 0; start = words.indexOf(sought, start + 1))
+    spans.push({ start, end: start + sought.length });
+  return spans;
+}
+
+/** Every place where a term stands in `normalized`, which is the normalized `text`. */
+export type Finder = (normalized: string, text: string) => Span[];
+
+export function finderOf(term: string): Finder {
+  const spelled = spellingsOf(term).slice(1);
+  return (normalized, text) =>
+    spelled.reduce(
+      (spans, spelling) => {
+        if (!normalized.includes(spelling)) return spans;
+        const words = normalizeApartFromMarkers(text);
+        return spans.concat(
+          spansOf(spelling, words).filter(span => !cutsNumber(words, span)),
+        );
+      },
+      spansOf(term, normalized),
+    );
 }
 
 /** The terms as the articles found spell them, where that is not as they were typed. */

@@ -1,5 +1,5 @@
 import type { Span } from './statute/entities';
-import { cutsNumber, spellingsOf } from './figures';
+import { finderOf } from './figures';
 import { normalize } from './normalize';
 import type { MarkedText, Tint } from './statute/marks';
 
@@ -78,25 +78,12 @@ export function findOccurrences(
   terms: readonly string[],
 ): Occurrence[][] {
   const { normalized, pieces } = normalizeByPiece(text);
-  const occurrencesOf = (words: string): Occurrence[] => {
-    const found: Occurrence[] = [];
-    let at = words === '' ? -1 : normalized.indexOf(words);
-    for (; at >= 0; at = normalized.indexOf(words, at + 1)) {
-      const { start, end } = sourceOf(pieces, {
-        start: at,
-        end: at + words.length,
-      });
-      found.push({ start, end, broken: end - start > words.length });
-    }
-    return found;
-  };
   return terms
     .map(term =>
-      spellingsOf(term).flatMap(words =>
-        occurrencesOf(words).filter(
-          span => words === term || !cutsNumber(text, span),
-        ),
-      ),
+      finderOf(term)(normalized, text).map(found => {
+        const { start, end } = sourceOf(pieces, found);
+        return { start, end, broken: end - start > found.end - found.start };
+      }),
     )
     .filter(found => found.length > 0);
 }

@@ -20,6 +20,13 @@ export function normalize(text: string): string {
   return foldWidthAndCase(text).replace(NOT_LETTER_OR_DIGIT, '');
 }
 
+/** As `normalize`, offset for offset, but an item's （五） cannot join the 年满 after it into five years. */
+export function normalizeApartFromMarkers(text: string): string {
+  return normalize(
+    text.replace(/^（(.+?)）/gm, (_, numeral) => 'x'.repeat(numeral.length)),
+  );
+}
+
 type Variants = ContentMeta['variants'];
 
 const tables = new WeakMap<Variants, Map<number, string>>();

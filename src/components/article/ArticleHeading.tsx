@@ -5,13 +5,15 @@ import type { Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
+import { useIsTextCramped } from '../theme/textSize';
 import { TOUCH_TARGET } from '../theme/tokens';
 import { MarkedWords } from './MarkedWords';
+import { StatuteLabel } from './StatuteLabel';
 
 const LOOKS = {
-  page: { level: 1, label: 'title', caption: 'small' },
-  listed: { level: 2, label: 'subtitle', caption: 'caption' },
-  pinned: { level: 2, label: 'barSubtitle', caption: 'barChip' },
+  page: { level: 1, caption: 'small' },
+  listed: { level: 2, caption: 'caption' },
+  pinned: { level: 2, caption: 'barChip' },
 } as const;
 
 export interface ArticleHeadingProps {
@@ -43,15 +45,17 @@ export function ArticleHeading({
   onLabel,
 }: ArticleHeadingProps): ReactElement {
   const type = LOOKS[look];
+  const isPinned = look === 'pinned';
+  const isStacked = useIsTextCramped() && !isPinned;
   const words = (
     <>
-      <AppText
-        variant={type.label}
+      <StatuteLabel
+        isPinned={isPinned}
         headingLevel={type.level}
         accessibilityHint={onLabel && ui.reader.opensAlone}
       >
         {marked(label, labelMarks)}
-      </AppText>
+      </StatuteLabel>
       {!!caption && (
         <AppText selectable={false} variant={type.caption} tone="muted">
           {marked(caption, captionMarks)}
@@ -61,9 +65,9 @@ export function ArticleHeading({
   );
   if (!leading && !accessory && !onLabel)
     return <View style={styles.words}>{words}</View>;
-  const filling = [styles.words, styles.filling];
+  const filling = [styles.words, isStacked ? styles.across : styles.filling];
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isStacked && styles.stacked]}>
       {leading}
       {onLabel ? (
         // As one accessible element it would hide the heading from a phone's screen reader.
@@ -87,6 +91,8 @@ export function ArticleHeading({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   filling: { flex: 1 },
+  stacked: { flexWrap: 'wrap', gap: 0 },
+  across: { width: '100%' },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

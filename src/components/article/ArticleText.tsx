@@ -1,15 +1,25 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { Text, TextProps } from 'react-native';
-import { splitParts } from '../../utils/statute/articleParts';
+import { spoken } from '../../utils/format';
+import { pinpointLabel, splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 import { overlaps } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
-import { statuteSize } from '../AppText';
+import { AppText, enlarged } from '../AppText';
 import { PlacedText } from '../place/PlacedText';
 import { notePress } from '../platform/sheetFocus';
-import { isCrampedAt, themedStyles, useTheme } from '../theme/Theme';
+import { choiceState } from '../spokenState';
+import { Tappable } from '../Tappable';
+import {
+  MARGIN,
+  STATUTE_LINE,
+  STATUTE_SIZE,
+  TextSize,
+  useIsTextCramped,
+} from '../theme/textSize';
+import { themedStyles, useTheme } from '../theme/Theme';
 import { MarkedWords } from './MarkedWords';
 import { spokenMarks } from './spokenMarks';
 
@@ -17,12 +27,18 @@ export interface ArticleTextProps {
   /** One line for each paragraph or item. */
   text: string;
   marks?: readonly Mark[];
-  /** The user's own multiple of the system's text size. */
-  textSize?: number;
+  /** The text is a whole article, whose paragraphs can be counted. */
+  isNumbered?: boolean;
   selectable?: boolean;
   /** Left out, links are plain text. */
   onLink?(link: Link): void;
+  /** Makes each of several parts a choice. Those marked as cited are the picked ones. */
+  onPick?(part: number): void;
 }
+
+/** How far a part's tint reaches into the margin. */
+const TINT = 6;
+const SPACING = 6;
 
 interface LineProps extends ArticleTextProps, TextProps {
   span: Span;
@@ -32,7 +48,6 @@ function Line({
   text,
   span,
   marks = [],
-  textSize = 1,
   selectable = true,
   onLink,
   style,
@@ -50,7 +65,7 @@ function Line({
       start={span.start}
       selectable={selectable}
       variant="statute"
-      style={[statuteSize(textSize), style]}
+      style={[enlarged(STATUTE_SIZE, STATUTE_LINE, use(TextSize)), style]}
       {...props}
     >
       {marks.some(mark => overlaps(mark, span)) ? (
@@ -67,44 +82,121 @@ function Line({
   );
 }
 
-/** Paragraphs and hanging items, as siblings in the parent's layout. */
-export function ArticleText(lines: ArticleTextProps): ReactElement[] {
+/** In the margin, level with the first line. It is no part of the text, so it is neither copied nor spoken. */
+function ParagraphNumber({ number }: { number: number }): ReactElement {
   const styles = useStyles();
-  const { columnWidth, fontScale } = useTheme();
-  const { text, marks = [], textSize = 1 } = lines;
-  const isCramped = isCrampedAt(columnWidth, fontScale * textSize);
+  const height = STATUTE_LINE * useTheme().fontScale * use(TextSize);
+  return (
+    <View aria-hidden style={[styles.margin, { height }]}>
+      <AppText
+        testID="paragraph-number"
+        selectable={false}
+        variant="barCaption"
+        tone="muted"
+      >
+        {number}
+      </AppText>
+    </View>
+  );
+}
 
-  return splitParts(text).map((part, index) => {
+/** Paragraphs and hanging items, as siblings in the parent's layout. */
+export function ArticleText({
+  isNumbered,
+  onPick,
+  ...props
+}: ArticleTextProps): ReactElement[] {
+  const styles = useStyles();
+  const isCramped = useIsTextCramped();
+  const lines = onPick ? { ...props, selectable: false } : props;
+  const { text, marks = [] } = lines;
+  const parts = splitParts(text);
+  const hasNumbers = isNumbered && parts.some(part => part.paragraph > 1);
+  // Spreading a handful of characters would leave holes.
+  const flush = !isCramped && styles.flush;
+
+  return parts.map((part, index) => {
     const { start, end, marker } = part;
     const isCited = marks.some(
       mark => mark.kind === 'cited' && overlaps(mark, part),
     );
     const block = { testID: isCited ? 'marked-part' : 'part' };
-    const style = [styles.part, isCited && styles.cited];
+    const number = hasNumbers && part.item === null && (
+      <ParagraphNumber number={part.paragraph} />
+    );
+    const isChoice = onPick && parts.length > 1;
+    const style = [
+      styles.part,
+      isCited && styles.cited,
+      !number && !isChoice && styles.reach,
+    ];
     // At large sizes the marker would take the whole line.
     const body = { start: isCramped ? start : start + marker.length, end };
     const speech = spokenMarks(text, marks, body);
-    return body.start === start ? (
-      <Line
-        key={index}
-        {...lines}
-        {...block}
-        {...speech}
-        span={body}
-        style={style}
-      />
-    ) : (
-      <View key={index} {...block} style={[style, styles.item]}>
-        <Line {...lines} span={{ start, end: body.start }} />
-        <Line {...lines} {...speech} span={body} style={styles.body} />
+    const words =
+      body.start === start ? (
+        <Line
+          key={index}
+          {...lines}
+          {...block}
+          {...speech}
+          span={body}
+          style={[style, flush]}
+        />
+      ) : (
+        <View key={index} {...block} style={[style, styles.item]}>
+          <Line {...lines} span={{ start, end: body.start }} />
+          <Line
+            {...lines}
+            {...speech}
+            span={body}
+            style={[styles.body, flush]}
+          />
+        </View>
+      );
+    if (isChoice) {
+      return (
+        <Tappable
+          key={index}
+          label={spoken(pinpointLabel(part, parts), text.slice(start, end))}
+          {...choiceState('checkbox', isCited)}
+          onPress={() => onPick(index)}
+          style={styles.reach}
+        >
+          {words}
+          {number}
+        </Tappable>
+      );
+    }
+    return number ? (
+      <View key={index} style={styles.reach}>
+        {words}
+        {number}
       </View>
+    ) : (
+      words
     );
   });
 }
 
 const useStyles = themedStyles(colors => ({
-  part: { marginHorizontal: -8, paddingHorizontal: 8, paddingVertical: 4 },
+  reach: { marginHorizontal: -TINT },
+  part: {
+    paddingHorizontal: TINT,
+    paddingVertical: SPACING,
+  },
+  // Android justifies only at spaces, of which Chinese has none.
+  flush: { textAlign: Platform.OS === 'android' ? 'auto' : 'justify' },
   cited: { backgroundColor: colors.softAccent },
   item: { flexDirection: 'row' },
   body: { flex: 1 },
+  margin: {
+    position: 'absolute',
+    top: SPACING,
+    left: TINT - MARGIN,
+    width: MARGIN - TINT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 1,
+  },
 }));

@@ -9,7 +9,7 @@ interface ArticleViewProps extends ArticleHeadingProps, ArticleTextProps {
   children?: ReactNode;
 }
 
-/** An article in full. It has no view of its own, and needs 8 points of its parent's padding at each side. */
+/** An article in full. It has no view of its own, and belongs in a parent styled by `useMeasure`. */
 export function ArticleView({
   label,
   labelMarks,
@@ -35,7 +35,7 @@ export function ArticleView({
         onLabel={onLabel}
       />
       {children}
-      <ArticleText {...body} />
+      <ArticleText isNumbered {...body} />
     </>
   );
 }

@@ -83,8 +83,7 @@ export class PlaceKeeper {
       if (scroller.shiftBy) scroller.shiftBy(offset - before);
       else scroller.scrollTo(offset);
     }
-    if (this.isRough) this.goal = this.place;
-    this.isRough = false;
+    if (this.isRough) this.takePlace();
   };
 
   /** Takes the place from a scroll event, and passes it on if the user moved it. */
@@ -99,9 +98,14 @@ export class PlaceKeeper {
     if (!differ(this.reported, Math.min(this.offset, end))) return;
     if (this.hold) return this.keep();
     this.offset = Math.max(0, this.reported);
+    const place = this.takePlace();
+    onMove?.(place);
+  }
+
+  private takePlace(): Place | undefined {
     const { place } = this;
     this.goal = place;
     this.isRough = place?.character === undefined;
-    onMove?.(place);
+    return place;
   }
 }

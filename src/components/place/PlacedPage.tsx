@@ -60,29 +60,34 @@ function goalOf(sought?: Span): Goal {
 
 export interface PageHandle {
   toTop(): void;
+  /** Moves only if the words are not in view already. */
+  reveal(span: Span): void;
 }
 
 export interface PlacedPageProps extends ScrollViewProps {
   ref?: Ref<PageHandle>;
   /** The words to open at. */
   sought?: Span;
-  textSize?: number;
 }
 
 /** A scroll view that keeps the reader's line as a list does, with all its content as one row. */
 export function PlacedPage({
   ref,
   sought,
-  textSize,
   ...props
 }: PlacedPageProps): ReactElement {
   const [scroller] = useState(() => new PageScroller());
   const [keeper, scrollProps] = useKeeper(scroller, {
     start: goalOf(sought),
-    textSize,
   });
   const [texts] = useState(() => scroller.watch(keeper.keep));
-  useImperativeHandle(ref, () => ({ toTop: () => keeper.moveTo(undefined) }));
+  useImperativeHandle(ref, () => ({
+    toTop: () => keeper.moveTo(undefined),
+    reveal(span) {
+      const goal = { row: ONLY_ROW, span, within: 1 };
+      if (!keeper.isInView(goal)) keeper.moveTo(goal);
+    },
+  }));
   return (
     <InRow value={texts}>
       <ScrollView

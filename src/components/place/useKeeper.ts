@@ -1,6 +1,7 @@
 import { use, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { IsShown } from '../../utils/IsShown';
+import { TextSize } from '../theme/textSize';
 import { useTheme } from '../theme/Theme';
 import type { Goal, Place } from './place';
 import { PlaceKeeper } from './PlaceKeeper';
@@ -8,8 +9,6 @@ import type { Scroller } from './PlaceKeeper';
 
 interface KeeperOptions {
   start?: Goal;
-  /** The user's own multiple of the text's size. */
-  textSize?: number;
   /** Every line may have changed. */
   onReflow?(goal: Goal): void;
   /** The user scrolled. */
@@ -27,13 +26,13 @@ type KeptScrollProps = Pick<
 /** A keeper for a scroll view, and the props that tell it what happens there. */
 export function useKeeper(
   scroller: Scroller,
-  { start, textSize, onReflow, onMove }: KeeperOptions,
+  { start, onReflow, onMove }: KeeperOptions,
 ): [PlaceKeeper, KeptScrollProps] {
   const isShown = use(IsShown);
   const { columnWidth, fontScale } = useTheme();
   const [keeper] = useState(() => new PlaceKeeper(scroller, start));
 
-  const measure = [columnWidth, fontScale, textSize].join();
+  const measure = [columnWidth, fontScale, use(TextSize)].join();
   const measured = useRef(measure);
   const reflow = useEffectEvent(() => onReflow?.(keeper.goal));
   useLayoutEffect(() => {

@@ -1,15 +1,17 @@
+import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { spoken } from '../../utils/format';
 import type { MarkedText } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
-import { ROW_LINE } from '../AppText';
+import { enlarged, ROW_LINE, ROW_SIZE } from '../AppText';
 import type { TextVariant } from '../AppText';
 import { MarkedWords } from '../article/MarkedWords';
 import { PlacedText } from '../place/PlacedText';
 import { rowProps } from '../platform/rowKeys';
 import { scaled } from '../platform/textScale';
 import { Tappable } from '../Tappable';
+import { TextSize } from '../theme/textSize';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { fonts, GUTTER, TOUCH_TARGET } from '../theme/tokens';
 import { useOpenArticle } from './openArticle';
@@ -71,7 +73,7 @@ export function useLineLength({
   const { columnWidth, fontScale } = useTheme();
   const width =
     columnWidth - inset - indent - (accessory ? TOUCH_TARGET : GUTTER);
-  return Math.floor(width / (SNIPPET_SIZE * fontScale));
+  return Math.floor(width / (SNIPPET_SIZE * fontScale * use(TextSize)));
 }
 
 /** A row of a list. All its lines are one text, which a phone measures and draws as one view. */
@@ -95,6 +97,7 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
   const lineLength = useLineLength({ inset, indent, accessory });
+  const textSize = use(TextSize);
   // A context that does not fit beside the title moves down whole.
   const gap =
     [label, plain(title), context].join(' ').length > lineLength ? '\n' : '  ';
@@ -122,7 +125,10 @@ export function EntryRow({
         indent !== undefined && { paddingLeft: indent },
       ]}
     >
-      <PlacedText variant={variant}>
+      <PlacedText
+        variant={variant}
+        style={snippet !== undefined && enlarged(ROW_SIZE, ROW_LINE, textSize)}
+      >
         {overline !== undefined && (
           <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>
         )}
@@ -133,7 +139,12 @@ export function EntryRow({
           <Text style={styles.aside}>{gap + context}</Text>
         )}
         {snippet !== undefined && (
-          <Text style={styles.snippet}>
+          <Text
+            style={[
+              styles.snippet,
+              { fontSize: scaled(SNIPPET_SIZE * textSize) },
+            ]}
+          >
             {'\n'}
             {marked(snippet)}
           </Text>
@@ -172,7 +183,6 @@ const useStyles = themedStyles(colors => ({
   snippet: {
     color: colors.muted,
     fontFamily: fonts.serif,
-    fontSize: scaled(SNIPPET_SIZE),
     fontWeight: '400',
   },
 }));

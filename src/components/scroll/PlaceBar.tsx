@@ -5,9 +5,9 @@ import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
+import { MARGIN } from '../theme/textSize';
 import { themedStyles, useTheme } from '../theme/Theme';
 import { BAR_TEXT_SCALE } from '../theme/tokens';
-import { PAGE_MARGIN } from './ScrollRows';
 
 const TEXT_SIZE = 12;
 /** In characters: the widest place, and a gap. */
@@ -39,7 +39,7 @@ export function PlaceBar({
   const styles = useStyles();
   const { columnWidth, fontScale } = useTheme();
   const character = TEXT_SIZE * Math.min(fontScale, BAR_TEXT_SCALE);
-  const line = Math.floor((columnWidth - 2 * PAGE_MARGIN) / character);
+  const line = Math.floor((columnWidth - 2 * MARGIN) / character);
   const spokenPlace = place && scrollWords.spokenPlace(place.nth, place.total);
   return (
     <View role="navigation" aria-label={ui.reader.breadcrumb}>
@@ -71,7 +71,7 @@ const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: PAGE_MARGIN,
+    paddingHorizontal: MARGIN,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },

@@ -2,25 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { AppText } from '../AppText';
+import { StatuteLabel } from '../article/StatuteLabel';
 import { Icon } from '../Icon';
 import { choiceState } from '../spokenState';
 import { isStrayTap } from '../strayTap';
 import { Tappable } from '../Tappable';
+import { MARGIN, useMeasure } from '../theme/textSize';
 import { themedStyles } from '../theme/Theme';
-
-export const PAGE_MARGIN = 20;
 
 export function HeadingRow({ title }: { title: string }): ReactElement {
   const styles = useStyles();
   return (
-    <AppText
-      variant="subtitle"
-      tone="accent"
-      headingLevel={2}
-      style={styles.heading}
-    >
+    <StatuteLabel tone="accent" headingLevel={2} style={styles.heading}>
       {title}
-    </AppText>
+    </StatuteLabel>
   );
 }
 
@@ -33,16 +28,13 @@ export function Ending(): ReactElement {
   );
 }
 
-interface Choice {
+interface TickProps {
+  label: string;
   isChosen: boolean;
   onToggle(): void;
 }
 
-export function Tick({
-  label,
-  isChosen,
-  onToggle,
-}: Choice & { label: string }): ReactElement {
+export function Tick({ label, isChosen, onToggle }: TickProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
@@ -58,24 +50,25 @@ export function Tick({
   );
 }
 
-/** An article's margins. With a choice, a tap anywhere does what its tick does. */
+/** An article's margins. While selecting, a tap on no paragraph or item does what its tick does. */
 export function ArticleFrame({
-  choice,
+  onPress,
   children,
 }: {
-  choice?: Choice;
+  onPress?(): void;
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  if (!choice) return <View style={styles.article}>{children}</View>;
+  const style = [styles.article, useMeasure()];
+  if (!onPress) return <View style={style}>{children}</View>;
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={event => {
-        if (!isStrayTap(event)) choice.onToggle();
+        if (!isStrayTap(event)) onPress();
       }}
-      style={[styles.article, choice.isChosen && styles.chosen]}
+      style={style}
     >
       {children}
     </Pressable>
@@ -84,13 +77,12 @@ export function ArticleFrame({
 
 const useStyles = themedStyles(colors => ({
   heading: {
-    paddingHorizontal: PAGE_MARGIN,
+    paddingHorizontal: MARGIN,
     paddingTop: 16,
     paddingBottom: 8,
     textAlign: 'center',
   },
-  article: { paddingHorizontal: PAGE_MARGIN, paddingTop: 2, paddingBottom: 10 },
-  chosen: { backgroundColor: colors.softAccent },
+  article: { paddingTop: 2, paddingBottom: 10 },
   tick: { alignItems: 'center', marginHorizontal: -12 },
   ring: {
     width: 24,

@@ -29,9 +29,16 @@ async function launchWith(
   return loadTexts;
 }
 
+/** Several predecessors are one line, which opens a list of them. */
+async function choosePredecessor(name: RegExp) {
+  await press(/^原《.*等 \d 条/);
+  await press(name);
+  await settle();
+}
+
 async function compareFrom686() {
   await openArticle('民法典', 686);
-  await press(/^原《担保法》第19条/);
+  await choosePredecessor(/^原《担保法》第19条/);
 }
 
 async function search(query: string) {
@@ -46,7 +53,7 @@ describeEarlierText('the comparison', () => {
     const loadTexts = await launchWith();
     await openArticle('民法典', 686);
     expect(loadTexts).not.toHaveBeenCalled();
-    await press(/^原《担保法》第19条/);
+    await choosePredecessor(/^原《担保法》第19条/);
     expect(page().getByTestId('earlier')).toHaveTextContent(
       /^《担保法》第十九条已废止2021年1月1日起由《民法典》取代当事人/,
     );
@@ -58,7 +65,7 @@ describeEarlierText('the comparison', () => {
   test('lists first the successor that the user came from', async () => {
     await launchWith();
     await openArticle('民法典', 154);
-    await press(/^原《合同法》第52条/);
+    await choosePredecessor(/^原《合同法》第52条/);
     const [first, second] = page().getAllByTestId('successor');
     expect(first).toHaveTextContent(/^第一百五十四条.*未逐字标注/);
     expect(second).toHaveTextContent(/^第一百五十三条/);

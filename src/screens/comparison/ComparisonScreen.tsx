@@ -108,12 +108,7 @@ function ComparisonPage({
         <TextSizeButton />
       </BackHeader>
       <SwipePager {...pager}>
-        <PlacedPage
-          ref={page}
-          testID="comparison"
-          tabIndex={0}
-          textSize={textSize}
-        >
+        <PlacedPage ref={page} testID="comparison" tabIndex={0}>
           {hasTwoColumns && comparison && successors.length > 0 ? (
             <SideBySide
               earlier={earlier}

@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/reader/ChipGroup';
+import { QuietRow } from '../../components/reader/QuietRow';
+import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetControls';
 import { useLibrary } from '../../store';
 import { useOrigin } from '../../store/earlierLaws';
 import { spoken } from '../../utils/format';
+import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import type { Article } from '../../utils/statute/entities';
 import { earlierWords, formerly } from '../../utils/wording/screens/earlier';
 import type { StackParams } from '../navigation/routes';
@@ -15,13 +18,15 @@ interface PredecessorsProps {
   onCompare(pair: StackParams['Comparison']): void;
 }
 
-/** Under an article: the earlier articles that it came from, or that it is new. */
+/** One line under an article: the earlier articles that it came from, or that it is new. */
 export function Predecessors({
   article,
   onCompare,
-}: PredecessorsProps): ReactElement {
+}: PredecessorsProps): ReactElement | null {
   const today = useLibrary().lawOf(article);
   const { predecessors, isNew } = useOrigin(article);
+  const [isChoosing, setChoosing] = useState(false);
+  const [first] = predecessors;
   if (isNew) {
     return (
       <AppText variant="caption" tone="muted" style={styles.note}>
@@ -29,24 +34,39 @@ export function Predecessors({
       </AppText>
     );
   }
+  if (!first) return null;
+
+  const compare = ({ id }: EarlierArticle): void =>
+    onCompare({ earlierId: id, articleId: article.id });
+  const hasSeveral = predecessors.length > 1;
+  const title = hasSeveral
+    ? earlierWords.andOthers(formerly(first, today), predecessors.length)
+    : formerly(first, today);
   return (
-    <ChipGroup title={earlierWords.predecessors}>
-      {predecessors.map((earlier, index) => {
-        const title = formerly(earlier, today);
-        return (
-          <Chip
-            // By position, so that a page turn reuses the views.
-            key={index}
-            title={title}
-            label={spoken(title, earlierWords.compare)}
-            onPress={() =>
-              onCompare({ earlierId: earlier.id, articleId: article.id })
-            }
-          />
-        );
-      })}
-    </ChipGroup>
+    <>
+      <QuietRow
+        title={title}
+        note={earlierWords.compareBriefly}
+        label={spoken(title, earlierWords.compare)}
+        onPress={() => (hasSeveral ? setChoosing(true) : compare(first))}
+      />
+      {isChoosing && (
+        <Sheet
+          title={earlierWords.predecessors}
+          onClose={() => setChoosing(false)}
+        >
+          {predecessors.map(earlier => (
+            <SheetRow
+              key={earlier.id}
+              title={formerly(earlier, today)}
+              spokenNote={earlierWords.compare}
+              onPress={() => compare(earlier)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingTop: 20 } });
+const styles = StyleSheet.create({ note: { paddingVertical: 14 } });

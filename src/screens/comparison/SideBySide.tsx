@@ -7,7 +7,6 @@ import { EarlierHeading } from '../../components/earlier/EarlierFrame';
 import { Legend } from '../../components/earlier/Legend';
 import { PlacedFrom } from '../../components/place/PlacedFrom';
 import { GUTTER } from '../../components/theme/tokens';
-import { useTextSize } from '../../store';
 import type {
   Comparison,
   EarlierArticle,
@@ -31,7 +30,6 @@ export function SideBySide({
   comparison,
 }: SideBySideProps): ReactElement {
   const { today } = comparison;
-  const textSize = useTextSize();
   const words = useSuccessionWords(law);
   const hasMarks = today.some(({ rows }) =>
     rows.some(row => row.earlier.marks.length + row.today.marks.length > 0),
@@ -40,11 +38,7 @@ export function SideBySide({
   const textOf = (side: MarkedText, start?: number): ReactElement | null =>
     side.text ? (
       <PlacedFrom start={start}>
-        <ArticleText
-          {...side}
-          textSize={textSize}
-          selectable={start !== undefined}
-        />
+        <ArticleText {...side} selectable={start !== undefined} />
       </PlacedFrom>
     ) : null;
   const heading = (

@@ -9,7 +9,6 @@ import { Notice } from '../../components/Notice';
 import { PlacedFrom } from '../../components/place/PlacedFrom';
 import { Spinner } from '../../components/Spinner';
 import { GUTTER } from '../../components/theme/tokens';
-import { useTextSize } from '../../store';
 import type { ComparisonState } from '../../store/earlierLaws';
 import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import { earlierWords } from '../../utils/wording/screens/earlier';
@@ -26,7 +25,6 @@ export function Stacked({
   successors,
   comparison,
 }: ComparisonState & { earlier: EarlierArticle }): ReactElement {
-  const textSize = useTextSize();
   const words = useSuccessionWords(earlier.law);
   const texts = comparison ? [comparison.earlier, ...comparison.today] : [];
   return (
@@ -37,7 +35,7 @@ export function Stacked({
         replacement={words.replacement}
       >
         {comparison ? (
-          <ArticleText {...comparison.earlier} textSize={textSize} />
+          <ArticleText {...comparison.earlier} />
         ) : status === 'ready' ? (
           <Notice message={earlierWords.notBundled} />
         ) : status === 'failed' ? (
@@ -62,7 +60,6 @@ export function Stacked({
               <ArticleText
                 text={text}
                 marks={compared?.marks}
-                textSize={textSize}
                 // A copy would lose the strokes, and pass repealed words off as today's.
                 selectable={text === article.text}
               />

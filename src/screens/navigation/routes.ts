@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IconName } from '../../components/Icon';
+import type { ArticleTarget } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 
 export type StackParams = {
@@ -33,10 +34,26 @@ export type StackParams = {
     /** If the law's saved place is in this article, it opens at that line. */
     isResumed?: boolean;
   };
-  ArticleSet: { articleIds: string[] };
+  ArticleSet: {
+    articleIds: string[];
+    /** Cited paragraphs and items, by article id. */
+    parts?: Record<string, number[]>;
+    title?: string;
+  };
   Comparison: { earlierId: string; articleId?: string };
   NotFound: undefined;
 };
+
+/** The set of some articles, each once, with the parts of them that were cited. */
+export function setOf(
+  targets: readonly ArticleTarget[],
+): StackParams['ArticleSet'] {
+  const parts: Record<string, number[]> = {};
+  targets.forEach(({ articleId, parts: cited }) => {
+    parts[articleId] = [...new Set([...(parts[articleId] ?? []), ...cited])];
+  });
+  return { articleIds: Object.keys(parts), parts };
+}
 
 export type StackRoute = {
   [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };

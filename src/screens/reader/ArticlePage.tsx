@@ -1,17 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { PlacedPage } from '../../components/place/PlacedPage';
 import type { PageHandle } from '../../components/place/PlacedPage';
 import { Breadcrumb } from '../../components/reader/Breadcrumb';
-import { ChipGroup } from '../../components/reader/ChipGroup';
-import { GUTTER } from '../../components/theme/tokens';
-import { useLibrary, useTextSize } from '../../store';
-import { spoken } from '../../utils/format';
+import { QuietRow } from '../../components/reader/QuietRow';
+import { useMeasure } from '../../components/theme/textSize';
+import { useLibrary } from '../../store';
 import { findHighlights } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
 import {
@@ -24,14 +21,20 @@ import type { Link, Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { Predecessors } from '../comparison/Predecessors';
 import type { Open } from '../navigation/useOpen';
+import { Companions } from './Companions';
 import { usePosition } from './position';
 import type { Page, Position } from './position';
 
 interface ArticlePageProps {
+  ref: RefObject<PageHandle | null>;
   position: Position;
   open: Open;
+  /** Paragraphs and items to mark, in place of those that the user came for. */
+  parts?: number[];
+  /** Given while the user picks parts to quote. */
+  onPick?(part: number): void;
   onLink(link: Link): void;
-  onCiting(citing: Article, cited: Article): void;
+  onCompanion(companion: Article, of: Article): void;
 }
 
 /** What the user came to the article for. */
@@ -62,11 +65,11 @@ function Path({
 function Body({
   position,
   open,
+  parts,
+  onPick,
   onLink,
-  onCiting,
-}: ArticlePageProps): ReactElement {
-  const library = useLibrary();
-  const textSize = useTextSize();
+  onCompanion,
+}: Omit<ArticlePageProps, 'ref'>): ReactElement {
   const page = usePosition(position, it => it);
   const { article, notice } = page;
   const { label, caption, text } = article;
@@ -77,46 +80,50 @@ function Body({
         label={label}
         caption={caption}
         text={text}
-        marks={[...linksOf(article), ...marksOf(page)]}
-        textSize={textSize}
-        onLink={onLink}
+        marks={[
+          ...linksOf(article),
+          ...marksOf(parts ? { ...page, parts } : page),
+        ]}
+        onLink={onPick ? undefined : onLink}
+        onPick={onPick}
       >
         {notice !== undefined && <Notice message={notice} />}
       </ArticleView>
-      <ChipGroup title={ui.reader.citedBy}>
-        {library.citedBy(article).map((citing, index) => (
-          <Chip
-            key={index}
-            title={`${citing.label} ${citing.caption}`}
-            label={spoken(citing.label, citing.caption, ui.reader.citesThis)}
-            onPress={() => onCiting(citing, article)}
+      {!onPick && (
+        <View style={styles.aids}>
+          <Companions
+            article={article}
+            onTopic={open.articleSet}
+            onCompanion={onCompanion}
           />
-        ))}
-      </ChipGroup>
-      <Predecessors article={article} onCompare={open.comparison} />
-      <Button
-        look="plain"
-        title={`${ui.reader.readOn} ›`}
-        label={ui.reader.readOn}
-        onPress={() => open.scroll({ articleId: position.get().article.id })}
-        style={styles.readOn}
-      />
+          <Predecessors article={article} onCompare={open.comparison} />
+          <QuietRow
+            lead={`${ui.reader.readOn} ›`}
+            label={ui.reader.readOn}
+            onPress={() =>
+              open.scroll({ articleId: position.get().article.id })
+            }
+          />
+        </View>
+      )}
     </>
   );
 }
 
-export function ArticlePage(props: ArticlePageProps): ReactElement {
+export function ArticlePage({ ref, ...props }: ArticlePageProps): ReactElement {
   const { position, open } = props;
-  const page = useRef<PageHandle>(null);
+  const measure = useMeasure();
   const [sought] = useState(() => soughtAmong(marksOf(position.get())));
-  useEffect(() => position.subscribe(() => page.current?.toTop()), [position]);
+  useEffect(
+    () => position.subscribe(() => ref.current?.toTop()),
+    [position, ref],
+  );
   return (
     <PlacedPage
-      ref={page}
+      ref={ref}
       testID="article"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={measure}
       sought={sought}
-      textSize={useTextSize()}
     >
       <Path position={position} open={open} />
       <Body {...props} />
@@ -124,7 +131,4 @@ export function ArticlePage(props: ArticlePageProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: 20, paddingBottom: 12 },
-  readOn: { alignSelf: 'flex-start', marginTop: 12, marginLeft: -GUTTER },
-});
+const styles = StyleSheet.create({ aids: { paddingVertical: 12 } });

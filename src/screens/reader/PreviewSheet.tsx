@@ -4,9 +4,10 @@ import { ArticleHeading } from '../../components/article/ArticleHeading';
 import { ArticleText } from '../../components/article/ArticleText';
 import { Sheet } from '../../components/Sheet';
 import { SheetButton } from '../../components/SheetControls';
+import { MARGIN, useMeasure } from '../../components/theme/textSize';
 import { themedStyles } from '../../components/theme/Theme';
-import { GUTTER } from '../../components/theme/tokens';
-import { useTextSize } from '../../store';
+import { useLibrary } from '../../store';
+import type { Article } from '../../utils/statute/entities';
 import { soughtAmong } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import type { Open } from '../navigation/useOpen';
@@ -21,21 +22,23 @@ interface PreviewSheetProps extends Preview {
 export function PreviewSheet({
   title,
   passages,
-  isHere,
-  lawTitle = '',
+  from,
   onOpen,
   onClose,
 }: PreviewSheetProps): ReactElement {
   const styles = useStyles();
-  const textSize = useTextSize();
+  const library = useLibrary();
+  const measure = useMeasure();
+  const labelOf = (article: Article): string =>
+    (article.lawId === from.lawId ? '' : library.lawOf(article).shortTitle) +
+    article.label;
   return (
     <Sheet
       title={title}
       onClose={onClose}
       scrollProps={{
-        textSize,
         sought: soughtAmong(passages[0]?.marks ?? []),
-        contentContainerStyle: styles.content,
+        contentContainerStyle: [styles.content, measure],
         stickyHeaderIndices: passages.map((_, index) => 2 * index),
       }}
     >
@@ -43,15 +46,15 @@ export function PreviewSheet({
         <View key={`heading ${article.id}`} style={styles.heading}>
           <ArticleHeading
             look="pinned"
-            label={lawTitle + article.label}
+            label={labelOf(article)}
             caption={article.caption}
             accessory={
-              !isHere && (
+              article !== from && (
                 <SheetButton
                   look="soft"
                   variant="barChip"
                   title={ui.reader.open}
-                  label={ui.reader.open + lawTitle + article.label}
+                  label={ui.reader.open + labelOf(article)}
                   onPress={() => onOpen(page)}
                 />
               )
@@ -60,9 +63,9 @@ export function PreviewSheet({
         </View>,
         <ArticleText
           key={article.id}
+          isNumbered
           text={article.text}
           marks={marks}
-          textSize={textSize}
         />,
       ])}
     </Sheet>
@@ -70,10 +73,10 @@ export function PreviewSheet({
 }
 
 const useStyles = themedStyles(colors => ({
-  content: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+  content: { paddingBottom: 12 },
   heading: {
-    marginHorizontal: -GUTTER,
-    paddingHorizontal: GUTTER,
+    marginHorizontal: -MARGIN,
+    paddingHorizontal: MARGIN,
     paddingVertical: 6,
     marginBottom: 4,
     borderBottomWidth: 1,

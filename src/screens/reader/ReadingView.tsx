@@ -1,20 +1,25 @@
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { IsShown } from '../../utils/IsShown';
+import type { PageHandle } from '../../components/place/PlacedPage';
 import { useKeys } from '../../components/platform/keyboard';
 import { PageBar, PageCount } from '../../components/reader/PageBar';
 import { SwipePager } from '../../components/reader/SwipePager';
 import { useTheme } from '../../components/theme/Theme';
 import { useActions, useDisclaimerAccepted, useLibrary } from '../../store';
+import type { Article } from '../../utils/statute/entities';
+import { togglePart } from '../../utils/statute/picking';
 import { ui } from '../../utils/wording/ui';
+import { useBackKey } from '../navigation/useBackKey';
 import { useMarkInList } from '../navigation/useMarkInList';
 import type { Open } from '../navigation/useOpen';
+import { QuoteHeader } from '../quoting/QuoteHeader';
+import { QuotePanel } from '../quoting/QuotePanel';
 import { BottomBar } from '../shell/ToastRoom';
 import { ArticlePage } from './ArticlePage';
 import { useAnnouncing, useRecording } from './arrival';
-import { CopyButton } from './CopyButton';
 import { FavoriteStar } from './FavoriteStar';
 import { Position, usePosition } from './position';
 import type { Page } from './position';
@@ -58,15 +63,36 @@ export function ReadingView({
     position,
     page => page.article.number < articleCount,
   );
-  const { follow, showCiting, sheet } = usePreview(open);
+  const view = useRef<PageHandle>(null);
+  const { follow, showCompanion, pointed, unpoint, sheet } = usePreview(
+    open,
+    span => view.current?.reveal(span),
+  );
+  const [quoted, setQuoted] = useState<{ article: Article; parts: number[] }>();
+  const startQuoting = (): void => {
+    const { article, parts = [] } = position.get();
+    setQuoted({ article, parts });
+  };
+  const endQuoting = (): void => setQuoted(undefined);
+  const pick = (part: number): void =>
+    setQuoted(
+      it => it && { ...it, parts: togglePart(it.article.text, it.parts, part) },
+    );
 
   useRecording(position, isAdmitted && isOnTop);
   useAnnouncing(position, isAdmitted && isShown);
-  useKeys(isShown, {
-    ArrowLeft: () => position.turn(-1),
-    ArrowRight: () => position.turn(1),
-  });
+  useKeys(
+    isShown,
+    quoted
+      ? { Escape: endQuoting }
+      : {
+          ArrowLeft: () => position.turn(-1),
+          ArrowRight: () => position.turn(1),
+        },
+  );
   useMarkInList(() => position.get().article.id, position);
+  useBackKey(quoted && endQuoting);
+  useEffect(() => position.subscribe(unpoint), [position, unpoint]);
   useEffect(
     () =>
       position.subscribe(() =>
@@ -75,7 +101,11 @@ export function ReadingView({
     [onMove, position],
   );
 
-  const pager = { hasPrevious, hasNext, onTurn: position.turn };
+  const pager = {
+    hasPrevious: hasPrevious && !quoted,
+    hasNext: hasNext && !quoted,
+    onTurn: position.turn,
+  };
   const pageBar = (
     <PageBar {...pager}>
       <Count position={position} />
@@ -83,26 +113,45 @@ export function ReadingView({
   );
   return (
     <>
-      <BackHeader onBack={open.back}>
-        {isShort && pageBar}
-        <TextSizeButton />
-        <Star position={position} />
-        <CopyButton position={position} />
-        <IconButton
-          name="share"
-          label={ui.reader.share}
-          onPress={() => shareArticle(position.get().article)}
+      {quoted ? (
+        <QuoteHeader
+          excerpt={quoted}
+          onWhole={() => setQuoted({ ...quoted, parts: [] })}
+          onClose={endQuoting}
         />
-      </BackHeader>
+      ) : (
+        <BackHeader onBack={open.back}>
+          {isShort && pageBar}
+          <TextSizeButton />
+          <Star position={position} />
+          <IconButton
+            name="copy"
+            label={ui.reader.copy}
+            onPress={startQuoting}
+          />
+          <IconButton
+            name="share"
+            label={ui.reader.share}
+            onPress={() => shareArticle(position.get().article)}
+          />
+        </BackHeader>
+      )}
       <SwipePager {...pager}>
         <ArticlePage
+          ref={view}
           position={position}
           open={open}
+          parts={(quoted ?? pointed)?.parts}
+          onPick={quoted && pick}
           onLink={follow}
-          onCiting={showCiting}
+          onCompanion={showCompanion}
         />
       </SwipePager>
-      {!isShort && <BottomBar>{pageBar}</BottomBar>}
+      {quoted ? (
+        <QuotePanel excerpts={[quoted]} />
+      ) : (
+        !isShort && <BottomBar>{pageBar}</BottomBar>
+      )}
       {sheet}
     </>
   );

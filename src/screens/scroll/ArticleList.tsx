@@ -18,6 +18,9 @@ import type { ScrollRow } from './scrollRows';
 
 /** An article's label and padding. */
 const ROW_FRAME = 60;
+/** The height that bars take from the window. */
+const BARS = 240;
+const BARS_SELECTING = 440;
 /** Square points that the text of a usual article takes at the usual size. */
 const TEXT_AREA = 70000;
 /** Sought words stay in the part of the list that a keyboard leaves free. */
@@ -29,6 +32,8 @@ interface ArticleListProps {
   hasEnding: boolean;
   found?: Found;
   selection: Selection;
+  /** Paragraphs and items to mark while reading, by article id. */
+  cited?: Record<string, number[]>;
   /** Another article came to the top, by whatever means. */
   onInView(article: Article): void;
   onScrollTo(row: ScrollRow, character?: number): void;
@@ -50,6 +55,7 @@ export function ArticleList({
   hasEnding,
   found,
   selection: { chosen, toggle },
+  cited,
   onInView,
   onScrollTo,
 }: ArticleListProps): ReactElement {
@@ -57,8 +63,10 @@ export function ArticleList({
   const textSize = useTextSize();
   const { columnWidth, fontScale } = useTheme();
   const { height } = useWindowDimensions();
-  const { follow, sheet } = usePreview(open);
   const list = useRef<ListHandle>(null);
+  const { follow, pointed, sheet } = usePreview(open, (span, row) =>
+    list.current?.reveal({ row, span, within: 1 }),
+  );
   const rowAt = (place?: Place): ScrollRow =>
     rows.find(row => row.key === place?.row) ?? (rows[0] as ScrollRow);
 
@@ -89,13 +97,19 @@ export function ArticleList({
 
   const current = found?.matches[found.index];
   const matches = byArticle(found?.matches ?? []);
+  const partsOf = (article: Article): readonly number[] | undefined => {
+    if (chosen) return chosen.get(article);
+    return pointed?.articleId === article.id
+      ? pointed.parts
+      : cited?.[article.id];
+  };
   const renderRow = (row: ScrollRow): ReactElement =>
     row.kind === 'heading' ? (
       <HeadingRow title={row.title} />
     ) : (
       <ScrollArticle
         article={row.article}
-        textSize={textSize}
+        parts={partsOf(row.article)}
         isChosen={chosen?.has(row.article)}
         matches={matches.get(row.article)}
         current={current?.article === row.article ? current : undefined}
@@ -114,12 +128,13 @@ export function ArticleList({
         testID="scroll"
         data={rows}
         start={start}
-        textSize={textSize}
         rowHeight={rowHeight}
         renderRow={renderRow}
         ListFooterComponent={hasEnding ? <Ending /> : undefined}
         // Room for the last row to reach the top.
-        ListFooterComponentStyle={{ minHeight: height - 4 * ROW_FRAME }}
+        ListFooterComponentStyle={{
+          minHeight: height - (chosen ? BARS_SELECTING : BARS),
+        }}
         // A stray tap on an iPhone's status bar would lose the place.
         scrollsToTop={false}
         onMove={place => {

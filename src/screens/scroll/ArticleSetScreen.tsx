@@ -11,7 +11,8 @@ export function ArticleSetScreen({
   route,
 }: ScreenProps<'ArticleSet'>): ReactElement {
   const library = useLibrary();
-  const ids = new Set(route.params.articleIds);
+  const { articleIds, parts, title } = route.params;
+  const ids = new Set(articleIds);
   const articles = library.articles.filter(({ id }) => ids.has(id));
   const rows = setRows(library, articles);
   if (!articles[0]) return <NotFoundScreen />;
@@ -20,8 +21,9 @@ export function ArticleSetScreen({
       isSet
       articles={articles}
       rows={rows}
-      title={scrollWords.setTitle(articles.length)}
-      scope={articles.map(({ id }) => id).join()}
+      cited={parts}
+      title={title ?? scrollWords.setTitle(articles.length)}
+      scope={JSON.stringify([articleIds, parts])}
       first={articles[0]}
     />
   );

@@ -1,38 +1,30 @@
-import { use, useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
-import { IsShown } from '../../utils/IsShown';
 import type { Place } from '../../components/place/place';
 import { BarButton } from '../../components/scroll/BarButton';
+import { useTheme } from '../../components/theme/Theme';
+import { useActions } from '../../store';
 import { useFind } from '../../store/findState';
 import { Observable } from '../../store/observable';
 import { useArticleSelection } from '../../store/selection';
 import type { Article } from '../../utils/statute/entities';
 import { scrollWords } from '../../utils/wording/screens/scroll';
+import { ui } from '../../utils/wording/ui';
+import { useBackKey } from '../navigation/useBackKey';
 import { useMarkInList } from '../navigation/useMarkInList';
 import { useOpen } from '../navigation/useOpen';
+import { QuotePanel } from '../quoting/QuotePanel';
 import { TextSizeButton } from '../reader/TextSizeButton';
 import { ArticleList } from './ArticleList';
 import { Crumb } from './Crumb';
 import { FindBar } from './FindBar';
 import type { ScrollRow } from './scrollRows';
-import { SelectionActions } from './SelectionActions';
+import { ShareSetButton } from './ShareSetButton';
 
 const words = scrollWords.select;
-
-/** Android's Back closes 查找 before it leaves the screen. */
-function useBackKey(leave: (() => void) | undefined): void {
-  const isShown = use(IsShown);
-  useEffect(() => {
-    if (!leave || !isShown || Platform.OS === 'web') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      leave();
-      return true;
-    });
-    return () => listener.remove();
-  }, [isShown, leave]);
-}
 
 interface ArticlesViewProps {
   title: string;
@@ -43,8 +35,10 @@ interface ArticlesViewProps {
   /** The article at which it opens, and where in or above that. */
   first: Article;
   start?: Place;
-  /** Not a whole law. It opens with every article chosen. */
+  /** Not a whole law. Its selection starts with every article. */
   isSet?: boolean;
+  /** Cited paragraphs and items, by article id. They start out picked. */
+  cited?: Record<string, number[]>;
   /** The user scrolled to this row in reading, not in looking for words or selecting. */
   onRead?(row: ScrollRow, character?: number): void;
 }
@@ -58,17 +52,28 @@ export function ArticlesView({
   first,
   start,
   isSet,
+  cited,
   onRead,
 }: ArticlesViewProps): ReactElement {
   const open = useOpen();
+  const { isCramped } = useTheme();
+  const { addFavorites } = useActions();
   // Outside React's state, so that scrolling redraws only the breadcrumb.
   const [inView] = useState(() => new Observable(first));
   const [scrolledTo] = useState(() => new Observable(first));
   const find = useFind(articles, () => scrolledTo.get());
-  const selection = useArticleSelection(scope, isSet ? articles : undefined);
+  const selection = useArticleSelection(scope);
   const { found } = find;
   const { chosen } = selection;
   const hasAll = chosen?.size === articles.length;
+  const all = articles.map(article => ({
+    article,
+    parts: cited?.[article.id] ?? [],
+  }));
+  const picked = articles.flatMap(article => {
+    const parts = chosen?.get(article);
+    return parts ? { article, parts } : [];
+  });
   useBackKey(found && find.close);
   useMarkInList(() => inView.get().id, inView);
   const findButton = (
@@ -82,30 +87,45 @@ export function ArticlesView({
       ) : chosen ? (
         <BackHeader
           title={words.count(chosen.size)}
-          closeLabel={isSet ? undefined : words.close}
-          onBack={isSet ? open.back : selection.end}
+          closeLabel={words.close}
+          onBack={selection.end}
         >
           {findButton}
           <BarButton
             title={hasAll ? words.none : words.all}
-            onPress={() => selection.choose(hasAll ? [] : articles)}
+            onPress={() => selection.choose(hasAll ? [] : all)}
           />
-          {isSet && <BarButton title={words.read} onPress={selection.end} />}
         </BackHeader>
       ) : (
         <BackHeader title={title} onBack={open.back}>
-          <TextSizeButton />
+          {!(isSet && isCramped) && <TextSizeButton />}
           {findButton}
-          <BarButton title={words.title} onPress={() => selection.choose([])} />
+          <BarButton
+            title={words.title}
+            onPress={() => selection.choose(isSet ? all : [])}
+          />
+          {isSet && (
+            <ShareSetButton
+              excerpts={all}
+              onTooLong={() => selection.choose(all)}
+            />
+          )}
         </BackHeader>
       )}
       <Crumb inView={inView} isSet={isSet} isSelecting={!!chosen} />
       {/* The actions come first, or a keyboard would reach them only after the last article. */}
       <View style={styles.footFirst}>
         {chosen && (
-          <SelectionActions
-            articles={articles.filter(article => chosen.has(article))}
-          />
+          <QuotePanel excerpts={picked}>
+            <Button
+              look="soft"
+              variant="barLabel"
+              title={ui.reader.favorite}
+              label={words.favorite}
+              disabled={picked.length === 0}
+              onPress={() => addFavorites(picked.map(({ article }) => article))}
+            />
+          </QuotePanel>
         )}
         <ArticleList
           rows={rows}
@@ -113,6 +133,7 @@ export function ArticlesView({
           hasEnding={!isSet}
           found={found}
           selection={selection}
+          cited={cited}
           onInView={article => inView.set(article)}
           onScrollTo={(row, character) => {
             scrolledTo.set(row.article);

@@ -7,7 +7,7 @@ import type { Field, Match } from '../../store/findState';
 import { spoken } from '../../utils/format';
 import { spansInText } from '../../utils/highlight';
 import type { Article } from '../../utils/statute/entities';
-import { linksOf } from '../../utils/statute/marks';
+import { citedMarks, linksOf } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import type { Open } from '../navigation/useOpen';
@@ -15,7 +15,8 @@ import { FavoriteStar } from '../reader/FavoriteStar';
 
 interface ScrollArticleProps {
   article: Article;
-  textSize: number;
+  /** The paragraphs and items that are cited or picked. */
+  parts?: readonly number[];
   /** Absent unless the user is selecting. */
   isChosen?: boolean;
   /** What 查找 found here, and the one that it is at. */
@@ -23,7 +24,7 @@ interface ScrollArticleProps {
   current?: Match;
   onOpen: Open['reader'];
   onLink(link: Link): void;
-  onToggle(article: Article): void;
+  onToggle(article: Article, part?: number): void;
 }
 
 function foundMarks(text: string, matches: Match[], current?: Match): Mark[] {
@@ -36,7 +37,7 @@ function foundMarks(text: string, matches: Match[], current?: Match): Mark[] {
 
 export const ScrollArticle = memo(function ScrollArticle({
   article,
-  textSize,
+  parts = [],
   isChosen,
   matches = [],
   current,
@@ -45,10 +46,8 @@ export const ScrollArticle = memo(function ScrollArticle({
   onToggle,
 }: ScrollArticleProps): ReactElement {
   const { id, label, caption, text } = article;
-  const choice =
-    isChosen === undefined
-      ? undefined
-      : { isChosen, onToggle: () => onToggle(article) };
+  const isSelecting = isChosen !== undefined;
+  const toggle = (): void => onToggle(article);
   const foundIn = (field: Field): Mark[] =>
     foundMarks(
       article[field],
@@ -61,17 +60,24 @@ export const ScrollArticle = memo(function ScrollArticle({
     caption,
     captionMarks: foundIn('caption'),
     text,
-    marks: [...linksOf(article), ...foundIn('text')],
-    textSize,
+    marks: [
+      ...linksOf(article),
+      ...citedMarks(text, parts),
+      ...foundIn('text'),
+    ],
   };
   return (
-    <ArticleFrame choice={choice}>
-      {choice ? (
+    <ArticleFrame onPress={isSelecting ? toggle : undefined}>
+      {isSelecting ? (
         <ArticleView
           {...words}
-          selectable={false}
+          onPick={part => onToggle(article, part)}
           leading={
-            <Tick label={spoken(scrollWords.select.title, label)} {...choice} />
+            <Tick
+              label={spoken(scrollWords.select.title, label)}
+              isChosen={isChosen}
+              onToggle={toggle}
+            />
           }
         />
       ) : (

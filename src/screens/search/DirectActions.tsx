@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { useActions, useLibrary } from '../../store';
 import type { DirectHit } from '../../utils/searchTypes';
 import { ui } from '../../utils/wording/ui';
+import { setOf } from '../navigation/routes';
 import type { Leave } from './ResultEntry';
 
 interface DirectActionsProps {
@@ -31,7 +32,7 @@ export function DirectActions({
       <Button
         look="plain"
         title={ui.search.openTogether}
-        onPress={() => leave().articleSet({ articleIds })}
+        onPress={() => leave().articleSet(setOf(hits))}
       />
     </View>
   );

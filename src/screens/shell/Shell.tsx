@@ -14,12 +14,14 @@ import { MessagePage } from '../../components/Message';
 import type { MessageProps } from '../../components/Message';
 import { Scene } from '../../components/platform/Scene';
 import { Spinner } from '../../components/Spinner';
+import { TextSize } from '../../components/theme/textSize';
 import { themedStyles, useTheme } from '../../components/theme/Theme';
 import {
   useActions,
   useArticleChanges,
   useDisclaimerAccepted,
   useStartup,
+  useTextSize,
 } from '../../store';
 import { ui } from '../../utils/wording/ui';
 import { DisclaimerSheet } from '../DisclaimerSheet';
@@ -98,7 +100,7 @@ function Started(): ReactElement {
   const [recoveries, setRecoveries] = useState(0);
   const recover = (): void => setRecoveries(recoveries + 1);
   return (
-    <>
+    <TextSize value={useTextSize()}>
       <Banners />
       <ErrorBoundary
         key={recoveries}
@@ -113,7 +115,7 @@ function Started(): ReactElement {
         <Navigation startAtLibrary={recoveries > 0} />
       </ErrorBoundary>
       <Notices />
-    </>
+    </TextSize>
   );
 }
 

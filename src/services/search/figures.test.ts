@@ -1,6 +1,7 @@
 import { idsOf, search } from '../../../testing/search';
 import { describeRealText, library } from '../../../testing/statutes';
 import { findHighlights } from '../../utils/highlight';
+import { parseNumeral } from '../../utils/numerals';
 
 const holding = pattern =>
   idsOf(library.articles.filter(({ text }) => pattern.test(text)));
@@ -40,6 +41,29 @@ describeRealText('figures in a query', () => {
       expect(search(query).searchedInstead).toBeUndefined();
     },
   );
+
+  test('every amount in the laws is found by its digits, in just the articles that state it', () => {
+    const N = '[一二两三四五六七八九十百千]+';
+    const amount = RegExp(`${N}分之${N}|${N}(?:日|个月|年|周岁|万?元|倍)`, 'g');
+    const holders = new Map();
+    for (const { id, text } of library.articles) {
+      for (const words of text.match(amount) ?? []) {
+        const typed = words
+          .replace(/^百分之(.+)/, '$1%')
+          .replace(/(.+)分之(.+)/, '$2/$1')
+          .replace(RegExp(N, 'g'), numeral => String(parseNumeral(numeral)));
+        holders.set(typed, new Set(holders.get(typed)).add(id));
+      }
+    }
+    expect(holders.size).toBeGreaterThan(50);
+    for (const [typed, ids] of holders) {
+      // Dates are in digits, and match as any substring does.
+      const found = search(typed).articles.filter(
+        ({ text }) => !text.includes(typed),
+      );
+      expect([typed, idsOf(found)]).toEqual([typed, [...ids]]);
+    }
+  });
 
   test('only the number itself is highlighted', () => {
     const text = '十五日内或者五日内';

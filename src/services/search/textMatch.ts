@@ -1,5 +1,4 @@
-import { spellingsOf } from '../../utils/figures';
-import { findOccurrences } from '../../utils/highlight';
+import { finderOf, spellingsOf } from '../../utils/figures';
 import type { Article } from '../../utils/statute/entities';
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';
@@ -63,19 +62,6 @@ function matchAsTyped(
       );
 }
 
-function keepHoldingFigure(
-  articles: readonly Article[],
-  positions: number[],
-  term: string,
-): number[] {
-  const spelled = spellingsOf(term).flatMap(spelling =>
-    keepHolding(articles, positions, spelling),
-  );
-  return [...new Set(spelled)]
-    .filter(at => findOccurrences(articles[at]?.text ?? '', [term]).length > 0)
-    .sort((a, b) => a - b);
-}
-
 /** Positions, ascending, of the articles whose text holds every term. */
 export function matchText(
   index: GramIndex,
@@ -85,8 +71,12 @@ export function matchText(
   if (terms.length === 0) return [];
   const figures = terms.filter(term => spellingsOf(term).length > 1);
   const words = terms.filter(term => !figures.includes(term));
-  return figures.reduce(
-    (left, term) => keepHoldingFigure(articles, left, term),
+  return figures.map(finderOf).reduce(
+    (left, find) =>
+      left.filter(at => {
+        const { searchText, text } = articles[at] as Article;
+        return find(searchText, text).length > 0;
+      }),
     matchAsTyped(index, articles, words),
   );
 }

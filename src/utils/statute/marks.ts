@@ -8,9 +8,9 @@ import type {
 } from './entities';
 
 /** A mark that can be pressed. Links never overlap each other. */
-export type Link =
-  | (Reference & { kind: 'reference' })
-  | (TermUse & { kind: 'term'; term: string; usedIn: Article });
+export type Link = { usedIn: Article } & (
+  (Reference & { kind: 'reference' }) | (TermUse & { kind: 'term' })
+);
 
 /** A mark that changes how words look. Where two overlap, the later in the list shows. */
 export interface Tint extends Span {
@@ -39,22 +39,21 @@ export function overlaps(a: Span, b: Span): boolean {
 
 /** An article's references and defined terms. */
 export function linksOf(article: Article): Link[] {
-  const { text, references = [], terms = [] } = article;
+  const { references = [], terms = [] } = article;
   return [
     ...references.map((reference): Link => ({
       ...reference,
       kind: 'reference',
+      usedIn: article,
     })),
     ...terms.map((use): Link => ({
       ...use,
       kind: 'term',
-      term: text.slice(use.start, use.end),
       usedIn: article,
     })),
   ];
 }
 
-/** The words in which an article cites another. */
 export function referencesTo(
   { references = [] }: Article,
   citedId: string,
@@ -74,13 +73,11 @@ export function citedMarks(text: string, parts: readonly number[]): Mark[] {
 
 /** The words with which an article cites another. */
 export function citingMarks(article: Article, citedId: string): Mark[] {
-  return (article.references ?? [])
-    .filter(
-      reference =>
-        'targets' in reference &&
-        reference.targets.some(({ articleId }) => articleId === citedId),
-    )
-    .map(({ start, end }) => ({ kind: 'citing', start, end }));
+  return referencesTo(article, citedId).map(({ start, end }) => ({
+    kind: 'citing',
+    start,
+    end,
+  }));
 }
 
 /** The mark that the user came for: a cited part, else the citing words, else a match. */

@@ -4,8 +4,9 @@ import { EntryRow } from '../../../components/rows/EntryRow';
 import { useLibrary } from '../../../store';
 import { spoken } from '../../../utils/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
+import { setOf } from '../../navigation/routes';
 import type { Leave } from '../ResultEntry';
-import { nameOf, setOf, type CitedEntry } from './citedEntries';
+import { nameOf, type CitedEntry } from './citedEntries';
 
 interface CitedRowProps {
   entry: CitedEntry;
@@ -20,7 +21,7 @@ export function CitedRow({ entry, leave }: CitedRowProps): ReactElement {
     if (earlierId) leave().comparison({ earlierId });
   };
   const open = (): void => {
-    if (others[0]) leave().articleSet(setOf([entry]));
+    if (others[0]) leave().articleSet(setOf(entry.targets));
     else if (targets[0]) leave().reader(targets[0]);
     else compare();
   };

@@ -4,8 +4,9 @@ import { Button } from '../../../components/Button';
 import { useActions, useLibrary } from '../../../store';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { ui } from '../../../utils/wording/ui';
+import { setOf } from '../../navigation/routes';
 import type { Leave } from '../ResultEntry';
-import { setOf, tableOf, type CitedEntry } from './citedEntries';
+import { tableOf, type CitedEntry } from './citedEntries';
 
 interface ListActionsProps {
   entries: CitedEntry[];
@@ -40,7 +41,9 @@ export function ListActions({
         <Button
           look="plain"
           title={ui.search.openTogether}
-          onPress={() => leave().articleSet(setOf(entries))}
+          onPress={() =>
+            leave().articleSet(setOf(entries.flatMap(it => it.targets)))
+          }
         />
       )}
     </View>

@@ -7,7 +7,6 @@ import {
   earlierWords,
   successionWords,
 } from '../../../utils/wording/screens/earlier';
-import type { StackParams } from '../../navigation/routes';
 
 /** A cited article as its row and the copied table give it. */
 export interface CitedEntry {
@@ -66,12 +65,6 @@ export function entryOf(
       context,
     },
   ];
-}
-
-/** Today's articles for all the entries, each once. */
-export function setOf(entries: CitedEntry[]): StackParams['ArticleSet'] {
-  const targets = entries.flatMap(entry => entry.targets);
-  return { articleIds: [...new Set(targets.map(it => it.articleId))] };
 }
 
 /** Tabs part the columns, so that it pastes into a spreadsheet or a word processor as a table. */

@@ -7,7 +7,9 @@ export const earlierWords = {
   title: '新旧对照',
   compare: '对照新旧条文',
   read: '查看旧条文',
+  compareBriefly: '对照',
   predecessors: '本条的前身',
+  andOthers: (first: string, count: number): string => `${first}等 ${count} 条`,
   isNew: (today: Law): string =>
     `新增：现行${today.shortTitle}所取代的法律中没有对应的条文。`,
   copy: '复制对照',

@@ -11,8 +11,17 @@ export const readerWords = {
     previous: '上一条',
     next: '下一条',
     position: (number: number, total: number): string => `${number} / ${total}`,
-    citedBy: '引用本条的条文',
-    citesThis: '引用了本条',
+    companions: {
+      title: '一起看',
+      topic: (title: string): string => `专题：${title}`,
+      number: (number: number): string => `第${number}条`,
+      cites: '引用本条',
+      borrows: '援用本条',
+      more: (count: number): string =>
+        count > 0 ? `更多 ${count} 条` : '更多',
+      fewer: '收起',
+    },
+    pointedAt: (pinpoints: string): string => `已标出${pinpoints}`,
     citedText: '条文预览',
     definitionOf: (term: string): string => `“${term}”的含义`,
     open: '打开',
@@ -33,8 +42,17 @@ export const readerWords = {
       added: (words: string): string => `（新增：${words}，新增结束）`,
       removed: (words: string): string => `（删去：${words}，删去结束）`,
     },
-    copyArticle: '复制全文',
-    copyCitation: '仅复制出处',
-    copyPart: (pinpoint: string): string => `复制${pinpoint}`,
+    quoting: {
+      close: '退出引用',
+      whole: '全条',
+      howToPick: '点选款、项',
+      picked: (paragraphs: number, items: number): string =>
+        `已选${paragraphs ? ` ${paragraphs} 款` : ''}${items ? ` ${items} 项` : ''}`,
+      form: '格式',
+      preview: '预览',
+      nothing: '点选条文，或其中的款、项',
+      cut: (start: string, length: number): string =>
+        `${start}\n（预览到此为止，共 ${length} 字）`,
+    },
   },
 } as const;

@@ -1,5 +1,6 @@
 export const scrollWords = {
   setTitle: (count: number): string => `共 ${count} 条`,
+  shareSet: (count: number): string => `分享 ${count} 条`,
   lawVersion: (title: string, version: string): string =>
     `${title} · ${version}`,
   spokenPlace: (nth: number, total: number): string =>
@@ -12,6 +13,8 @@ export const scrollWords = {
     scope: '查找范围',
     law: '本法',
     chapter: '本章',
+    periods: '期限',
+    allPeriods: '所有期限',
     previous: '上一处',
     next: '下一处',
     none: '未找到',
@@ -22,15 +25,9 @@ export const scrollWords = {
   select: {
     title: '选择',
     close: '退出选择',
-    read: '阅读',
     count: (count: number): string => `已选 ${count} 条`,
     all: '全选',
     none: '全不选',
     favorite: '收藏所选条文',
-    share: (count: number): string => `分享 ${count} 条`,
-    tooLong: '所选条文太多，无法分享全文',
-    excess: (length: number, limit: number): string =>
-      `所选条文共 ${length} 字，一次最多能分享 ${limit} 字。可以少选一些，或只分享法律名称和条号。`,
-    shareCitations: '仅分享出处',
   },
 } as const;
