@@ -32,6 +32,8 @@ export interface EntryRowProps {
   articleId?: string;
   /** A small line above the title. */
   overline?: string;
+  /** The overline is muted, and not in the accent colour. */
+  isOverlineQuiet?: boolean;
   /** Before the title, in the accent colour. */
   label?: string;
   /** Spoken in its place. */
@@ -80,6 +82,7 @@ export function useLineLength({
 export function EntryRow({
   articleId,
   overline,
+  isOverlineQuiet,
   label,
   spokenLabel = label,
   title,
@@ -130,7 +133,9 @@ export function EntryRow({
         style={snippet !== undefined && enlarged(ROW_SIZE, ROW_LINE, textSize)}
       >
         {overline !== undefined && (
-          <Text style={[styles.aside, styles.label]}>{`${overline}\n`}</Text>
+          <Text
+            style={[styles.aside, !isOverlineQuiet && styles.label]}
+          >{`${overline}\n`}</Text>
         )}
         {label !== undefined && <Text style={styles.label}>{`${label} `}</Text>}
         {marked(title)}

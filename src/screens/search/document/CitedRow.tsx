@@ -35,6 +35,7 @@ export function CitedRow({ entry, leave }: CitedRowProps): ReactElement {
   return (
     <EntryRow
       {...today}
+      isOverlineQuiet
       articleId={first?.id}
       title={first?.caption ?? words.noCounterpart}
       footnote={[words.context(entry.context), note].filter(Boolean).join('\n')}
