@@ -83,7 +83,7 @@ export function ArticleHeading({
       ) : (
         <View style={filling}>{words}</View>
       )}
-      {accessory}
+      {accessory && <View style={styles.farEnd}>{accessory}</View>}
     </View>
   );
 }
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   filling: { flex: 1 },
   stacked: { flexWrap: 'wrap', gap: 0 },
+  farEnd: { marginLeft: 'auto' },
   across: { width: '100%' },
   words: {
     flexDirection: 'row',

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ArticleView } from '../../components/article/ArticleView';
 import { ArticleFrame, Tick } from '../../components/scroll/ScrollRows';
+import { useMeasure } from '../../components/theme/textSize';
+import { useTheme } from '../../components/theme/Theme';
 import type { Field, Match } from '../../store/findState';
 import { spoken } from '../../utils/format';
 import { spansInText } from '../../utils/highlight';
@@ -46,6 +48,8 @@ export const ScrollArticle = memo(function ScrollArticle({
   onToggle,
 }: ScrollArticleProps): ReactElement {
   const { id, label, caption, text } = article;
+  // Stars keep to the pane's edge at any measure, where no toast's button lands.
+  const slack = (useTheme().columnWidth - useMeasure().width) / 2;
   const isSelecting = isChosen !== undefined;
   const toggle = (): void => onToggle(article);
   const foundIn = (field: Field): Mark[] =>
@@ -84,7 +88,7 @@ export const ScrollArticle = memo(function ScrollArticle({
         <ArticleView
           {...words}
           accessory={
-            <View style={styles.star}>
+            <View style={{ marginRight: -12 - slack }}>
               <FavoriteStar article={article} named />
             </View>
           }
@@ -95,5 +99,3 @@ export const ScrollArticle = memo(function ScrollArticle({
     </ArticleFrame>
   );
 });
-
-const styles = StyleSheet.create({ star: { marginRight: -12 } });
