@@ -41,8 +41,8 @@ test('a double tap on an example searches once and opens nothing', async ({
   page,
 }) => {
   await app.launch('/search');
-  const box = (await app.control(/^搜索“竞业限制”/).boundingBox())!;
+  const box = (await app.control(/^搜索“试用期”/).boundingBox())!;
   await page.mouse.dblclick(box.x + 20, box.y + 20);
   await expect(app.heading(/^条文 · /)).toBeVisible();
-  await expect(app.control('搜索法条', 'textbox')).toHaveValue('竞业限制');
+  await expect(app.control('搜索法条', 'textbox')).toHaveValue('试用期');
 });

@@ -52,6 +52,8 @@ describeRealText('npm run query', () => {
         contents: [],
         articles: [],
         related: [],
+        more: [],
+        nearTopics: [],
         notices: [],
       },
       {

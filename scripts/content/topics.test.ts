@@ -1,8 +1,11 @@
-import { writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { tempDir } from '../../testing/contentFixtures';
+import { statutes } from '../../testing/statutes';
 import type { Article } from '../../src/utils/statute/entities';
 import { readTopics } from './topics';
+
+const IN_FORCE = '../shared/eval/in-force-2027.tsv';
 
 const articles = ['a', 'b'].flatMap(law =>
   Array.from({ length: 9 }, (_, at) => ({ id: `${law}-${at + 1}` }) as Article),
@@ -37,3 +40,12 @@ test.each([
 ])('refuses %j', (text, message) => {
   expect(() => read(text)).toThrow(message);
 });
+
+(existsSync(IN_FORCE) ? test : test.skip)(
+  `every other law is in ${IN_FORCE}`,
+  () => {
+    const inForce = readFileSync(IN_FORCE, 'utf8').split(/\t.*\n/);
+    const named = statutes.meta.topics.flatMap(topic => topic.otherLaws);
+    expect(named.filter(title => !inForce.includes(title))).toEqual([]);
+  },
+);

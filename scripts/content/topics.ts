@@ -7,12 +7,15 @@ const FORMAT = 'field | title | articles | other laws';
 const MAX_ARTICLES = 8;
 const MAX_OTHER_LAWS = 2;
 
+/** Stands where a title would, for a text that has no topic. */
+export const NO_TOPIC = '无';
+
 /** A column's entries, where a lone "-" stands for none. */
-const listed = (entries: string[]): string[] =>
+export const listed = (entries: string[]): string[] =>
   entries.filter(entry => entry !== '-');
 
 /** Reads entries such as "civil-code 675 676" as the ids of those articles. */
-function articleIdsIn(
+export function articleIdsIn(
   entries: string[],
   known: ReadonlySet<string>,
   fail: ContentLine['fail'],
@@ -52,5 +55,30 @@ export function readTopics(
       titles.add(title);
       return { title, field: field.join('；'), articleIds, otherLaws };
     },
+  );
+}
+
+/** Refuses a title that is neither a topic's nor `NO_TOPIC`. */
+export function checkTitle(
+  title: string,
+  topics: readonly Topic[],
+  fail: ContentLine['fail'],
+): string {
+  return title === NO_TOPIC || topics.some(topic => topic.title === title)
+    ? title
+    : fail(`no topic has the title "${title}"`);
+}
+
+/** How people might put each topic. */
+export function readWordings(
+  contentDir: string,
+  topics: readonly Topic[],
+): { title: string; texts: string[] }[] {
+  const file = join(contentDir, 'topic-wordings.txt');
+  return readContentLines(file, 'title | wordings').map(
+    ({ columns: [name = [], texts = []], fail }) => ({
+      title: checkTitle(name.join('；'), topics, fail),
+      texts,
+    }),
   );
 }

@@ -61,16 +61,14 @@ describeRealText('the specification', () => {
     await press('劳动合同法');
     await type('试用期');
     expectHeading('条文 · 8');
-    const results = labels(/^第.+条，/);
-    expect(results.length).toBeGreaterThanOrEqual(8);
-    results.forEach(label =>
-      expect(label).toMatch(/^第[^，]+条，[^，]+，劳动合同法/),
-    );
+    const lawIds = rowsOf('results').flatMap(row => row.article?.lawId ?? []);
+    expect(lawIds.length).toBeGreaterThanOrEqual(8);
+    expect(new Set(lawIds)).toEqual(new Set(['labor-contract']));
     const highlights = screen.getAllByTestId('highlight');
-    expect(highlights.length).toBeGreaterThanOrEqual(8);
-    highlights
-      .slice(0, 8)
-      .forEach(mark => expect(mark).toHaveTextContent('试用期'));
+    expect(highlights.length).toBeGreaterThanOrEqual(
+      labels(/^第.+条，/).length,
+    );
+    highlights.forEach(mark => expect(mark).toHaveTextContent('试用期'));
   });
 
   test('acceptance 5: Next is disabled at the last article', async () => {

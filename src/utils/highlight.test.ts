@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { library } from '../../testing/statutes';
-import { findHighlights, makeSnippet } from './highlight';
+import { findHighlights } from './highlight';
 import { normalize } from './normalize';
+import { makeSnippet } from './snippet';
 import { runsOf } from './statute/marks';
 
 const marked = ({ text, marks }) =>
@@ -67,56 +68,67 @@ describe('findHighlights', () => {
 });
 
 describe('makeSnippet', () => {
+  const snippet = (text, terms, length = 20) =>
+    marked(makeSnippet(text, terms, length));
+  const long = `${filler(30)}，`;
+
   test('keeps a short text whole, on one line', () => {
-    expect(marked(makeSnippet('甲方：\n（一）乙方。', ['乙方']))).toBe(
+    expect(snippet('甲方：\n（一）乙方。', ['乙方'])).toBe(
       '甲方： （一）[乙方]。',
     );
   });
 
-  test("gives the text's start when no term is found", () => {
-    expect(marked(makeSnippet(`甲${filler(60)}`, ['乙'], 5))).toBe(
-      '甲某某某某…',
+  test("gives the text's first clauses when no term is found", () => {
+    expect(snippet(`甲方付款，乙方交货，${long}完。`, ['丙'], 12)).toBe(
+      '甲方付款，乙方交货…',
     );
   });
 
-  test('cuts around the match', () => {
+  test('starts at the sentence, and shows what follows from the match', () => {
     expect(
-      marked(makeSnippet(`${filler(80)}押金${filler(80)}`, ['押金'])),
-    ).toBe(`…${filler(14)}[押金]${filler(28)}…`);
+      snippet(`${long}完。租期届满，收了押金的，应当退还。${long}`, ['押金']),
+    ).toBe('…租期届满，收了[押金]的，应当退还。…');
+  });
+
+  test('keeps the clause that opens a long sentence, where its subject is', () => {
+    expect(snippet(`出租人违约的，${long}退还押金。`, ['押金'])).toBe(
+      '出租人违约的…退还[押金]。',
+    );
+  });
+
+  test('prefers the rule to its exception, though the terms lie closer there', () => {
+    const text = `提前三十日以书面形式通知。${long}试用的提前三日通知。`;
+    expect(snippet(text, ['提前', '通知'])).toBe(
+      '[提前]三十日以书面形式[通知]。…',
+    );
   });
 
   test('prefers an occurrence that spans no punctuation', () => {
-    const snippet = marked(
-      makeSnippet(`合同。居住${filler(80)}与他人同居`, ['同居']),
+    expect(snippet(`合同。居住${long}完。与他人同居。`, ['同居'])).toBe(
+      '…与他人[同居]。',
     );
-    expect(snippet).toMatch(/^…某+与他人\[同居\]$/);
   });
 
-  test('shows terms that lie far apart in separate excerpts', () => {
-    const snippet = marked(
-      makeSnippet(`解除${filler(90)}补偿${filler(90)}`, ['补偿', '解除']),
+  test('takes the sentence that holds most terms', () => {
+    expect(snippet(`解除${long}完。解除后补偿。`, ['解除', '补偿'])).toBe(
+      '…[解除]后[补偿]。',
     );
-    expect(snippet).toMatch(/^\[解除\]某+…某+\[补偿\]某+…$/);
   });
 
-  test('takes the place where the terms lie together', () => {
-    const snippet = marked(
-      makeSnippet(`解除${filler(90)}解除后补偿`, ['解除', '补偿']),
-    );
-    expect(snippet).toMatch(/^…某+\[解除\]后\[补偿\]$/);
-  });
-
-  test('highlights every term and stays short', () => {
+  test('highlights every term, and cuts no clause', () => {
+    const clausesOf = text => text.split(/[，；。：\n …]+/).filter(Boolean);
     fc.assert(
       fc.property(textWithTerms, ({ text, terms }) => {
-        const snippet = makeSnippet(text, terms);
-        const lit = snippet.marks.map(({ start, end }) =>
-          normalize(snippet.text.slice(start, end)),
+        const made = makeSnippet(text, terms);
+        const lit = made.marks.map(({ start, end }) =>
+          normalize(made.text.slice(start, end)),
         );
         for (const term of terms) {
           expect(lit.some(part => part.includes(term))).toBe(true);
         }
-        expect(snippet.text).toMatch(/^[^\n]{1,66}$/);
+        expect(clausesOf(text)).toEqual(
+          expect.arrayContaining(clausesOf(made.text)),
+        );
       }),
       { seed: 2, numRuns: 500 },
     );

@@ -1,15 +1,13 @@
 import type { Span } from './statute/entities';
 import { finderOf } from './figures';
 import { normalize } from './normalize';
-import type { MarkedText, Tint } from './statute/marks';
+import type { Tint } from './statute/marks';
 
-const SNIPPET_LENGTH = 44;
-const MIN_CONTEXT = 4;
-const ELLIPSIS = '…';
-/** A run of ideographs, which normalizing leaves alone, or any other one character. */
-const PIECE = /([\u4e00-\u9fff]+)|[\ud800-\udbff][\udc00-\udfff]|[^]/g;
+/** A run of ideographs, which normalizing leaves alone; one of the usual marks, which it drops; or any other one character. */
+const PIECE =
+  /([\u4e00-\u9fff]+)|([，。、；：（）\n]+)|[\ud800-\udbff][\udc00-\udfff]|[^]/g;
 
-interface Occurrence extends Span {
+export interface Occurrence extends Span {
   /** It spans punctuation, as 同居 does in 合同。居住权. */
   broken: boolean;
 }
@@ -25,19 +23,22 @@ function normalizeByPiece(text: string): {
 } {
   const pieces: Piece[] = [];
   let start = 0;
-  const normalized = text.replace(PIECE, (piece, ideographs, at: number) => {
-    const kept = ideographs ? piece : normalize(piece);
-    if (kept) {
-      pieces.push({
-        start: at,
-        end: at + piece.length,
-        normalizedStart: start,
-        verbatim: kept === piece,
-      });
-    }
-    start += kept.length;
-    return kept;
-  });
+  const normalized = text.replace(
+    PIECE,
+    (piece, ideographs, marks, at: number) => {
+      const kept = ideographs ?? (marks ? '' : normalize(piece));
+      if (kept) {
+        pieces.push({
+          start: at,
+          end: at + piece.length,
+          normalizedStart: start,
+          verbatim: kept === piece,
+        });
+      }
+      start += kept.length;
+      return kept;
+    },
+  );
   return { normalized, pieces };
 }
 
@@ -88,96 +89,24 @@ export function findOccurrences(
     .filter(found => found.length > 0);
 }
 
-/** Sorts spans, and joins those at most `gap` apart. */
-function merge(spans: readonly Span[], gap = 0): Span[] {
+/** Sorts spans, and joins those that touch. */
+export function merge(spans: readonly Span[]): Span[] {
   const merged: Span[] = [];
   [...spans]
     .sort((a, b) => a.start - b.start)
     .forEach(({ start, end }) => {
       const last = merged[merged.length - 1];
-      if (last && start <= last.end + gap) last.end = Math.max(last.end, end);
+      if (last && start <= last.end) last.end = Math.max(last.end, end);
       else merged.push({ start, end });
     });
   return merged;
 }
 
-function asMatch({ start, end }: Span): Tint {
+export function asMatch({ start, end }: Span): Tint {
   return { kind: 'match', start, end };
 }
 
 /** Where normalized terms occur in a text: sorted, merged, in the text's own offsets. */
 export function findHighlights(text: string, terms: readonly string[]): Tint[] {
   return merge(findOccurrences(text, terms).flat()).map(asMatch);
-}
-
-/** One occurrence of each term: unbroken where it can be, and as close together as they come. */
-function closestOccurrences(byTerm: Occurrence[][]): Span[] {
-  const choices = byTerm
-    .map(all => (all.every(o => o.broken) ? all : all.filter(o => !o.broken)))
-    .sort((a, b) => a.length - b.length);
-  let best: Span[] = [];
-  let bestSpread = Infinity;
-  choices[0]?.forEach(anchor => {
-    const distance = ({ start }: Span): number =>
-      Math.abs(start - anchor.start);
-    const chosen = choices.map(all =>
-      all.reduce((a, b) => (distance(b) < distance(a) ? b : a)),
-    );
-    const spread = chosen.reduce((sum, span) => sum + distance(span), 0);
-    if (spread < bestSpread) [best, bestSpread] = [chosen, spread];
-  });
-  return best;
-}
-
-/** Shares what the matches leave of `length` among them as context, more after than before. */
-function excerptsAround(matches: Span[], length: number, size: number): Span[] {
-  const cores = merge(matches, 2 * MIN_CONTEXT);
-  const used = cores.reduce((sum, { start, end }) => sum + end - start, 0);
-  const context = Math.max(
-    2 * MIN_CONTEXT,
-    Math.floor((length - used) / cores.length),
-  );
-  const excerpts = cores.map(core => {
-    const width = core.end - core.start + context;
-    const lead = Math.max(MIN_CONTEXT, Math.floor(context / 3));
-    const start = Math.max(0, Math.min(core.start - lead, size - width));
-    return { start, end: Math.min(size, start + width) };
-  });
-  return merge(excerpts, 1);
-}
-
-/** About `length` characters on one line that show every term found; else the text's start. */
-export function makeSnippet(
-  text: string,
-  terms: readonly string[],
-  length: number = SNIPPET_LENGTH,
-): MarkedText {
-  const byTerm = findOccurrences(text, terms);
-  const matches = closestOccurrences(byTerm).map(({ start, end }) => ({
-    start,
-    end: Math.min(end, start + length),
-  }));
-  const excerpts =
-    matches.length > 0
-      ? excerptsAround(matches, length, text.length)
-      : [{ start: 0, end: length }];
-  const highlights = merge(byTerm.flat());
-
-  let snippet = '';
-  const spans: Span[] = [];
-  excerpts.forEach(({ start, end }) => {
-    if (start > 0) snippet += ELLIPSIS;
-    const shift = snippet.length - start;
-    highlights
-      .filter(span => span.end > start && span.start < end)
-      .forEach(span =>
-        spans.push({
-          start: Math.max(span.start, start) + shift,
-          end: Math.min(span.end, end) + shift,
-        }),
-      );
-    snippet += text.slice(start, end);
-  });
-  if (excerpts.every(({ end }) => end < text.length)) snippet += ELLIPSIS;
-  return { text: snippet.replace(/\n/g, ' '), marks: spans.map(asMatch) };
 }

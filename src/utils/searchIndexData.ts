@@ -1,20 +1,32 @@
-import type { GoverningData } from './governingData';
 import type { Lexicon } from './lexicon';
 import type { SpellingData } from './spellingData';
 import type { EarlierTexts } from './statute/earlierLaws';
 
-/** What text matching and ranking read. */
-export interface ArticleIndexData {
+/** For each gram, a list of positions with a weight each. */
+export interface PackedGrams {
   /** Every indexed ideograph and Latin word, commonest first, joined by spaces. */
   units: string;
   /** Per unit, the posting lists of the grams that start with it. See services/search/packing.ts. */
   rows: string[];
-  /** Per article, each search term between line breaks: as written, then after a tab as compared, if that differs. */
-  searchTerms: string[];
+  /** Every position is below it. */
+  size: number;
+}
+
+/** What text matching and BM25 read. Positions are those of the library's articles. */
+export interface ArticleIndexData extends PackedGrams {
+  /** From a caption, a defined term or a keyword to the packed positions of the articles that go by it. */
+  names: Lexicon;
   /** From an everyday word to its statutory words, joined by spaces. */
   everydayWords: Lexicon;
-  /** Per article, the number of its field: its 编, or its law where that has none. */
-  fields: number[];
+}
+
+/** Positions are those of the subject index's topics, and the last stands for none. */
+export interface TopicModelData extends PackedGrams {
+  /** The weight that a packed weight of 1 stands for. */
+  heaviest: number;
+  biases: number[];
+  /** Per topic, pairs of an article's position and the share of the topic's questions that it answers. */
+  answers: number[][][];
 }
 
 /**
@@ -22,7 +34,7 @@ export interface ArticleIndexData {
  * Hermes reads in place from the bytecode, so loading it costs next to nothing.
  */
 export interface SearchIndexData extends ArticleIndexData {
-  governing: GoverningData;
+  topicModel: TopicModelData;
   spelling: SpellingData;
   /** The normalized articles of each earlier law that has the name of today's, by which quotations are dated. */
   earlierWording?: EarlierTexts;

@@ -1,6 +1,12 @@
 import type { DocumentReading } from './documentTypes';
 import type { EarlierCitation } from './statute/earlierLaws';
-import type { Article, ArticleTarget, Law, TocNode } from './statute/entities';
+import type {
+  Article,
+  ArticleTarget,
+  Law,
+  TocNode,
+  Topic,
+} from './statute/entities';
 
 export type ArticleOrder = 'statute' | 'relevance';
 
@@ -26,8 +32,6 @@ export interface RelatedHit {
   article: Article;
   /** Normalized words to highlight in the article's caption and text. */
   terms: string[];
-  /** The everyday term that led here, when those alone do not show why. */
-  via?: string;
 }
 
 export interface EarlierHit extends EarlierCitation {
@@ -46,13 +50,20 @@ export interface SearchResult {
   elsewhere: string[];
   direct: DirectHit[];
   earlier: EarlierHit[];
-  /** Up to three clear leaders that the other groups would bury. They may be among `articles` too. */
+  /** What the query is about. It heads `best`, or else `related`. */
+  topic?: Topic;
+  /** The likeliest articles, when text matches would bury them. They may be among `articles` too. */
   best: RelatedHit[];
   laws: Law[];
   contents: TocNode[];
   /** Every text match, unpaged. */
   articles: Article[];
+  /** The other articles that are likely to be on the query's subject. */
   related: RelatedHit[];
+  /** Less likely ones, which wait behind a tap. */
+  more: RelatedHit[];
+  /** Offered when no article is likely. */
+  nearTopics: Topic[];
   /** The normalized terms that `articles` matched. */
   terms: string[];
   /** What was searched in place of pinyin, a same-sound slip or a figure. */

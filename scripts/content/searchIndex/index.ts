@@ -1,22 +1,24 @@
 import type { Statutes } from '../../../src/utils/statute/entities';
 import type { SearchIndexData } from '../../../src/utils/searchIndexData';
-import { buildGoverning } from '../governing';
 import { buildSpelling } from '../spelling';
 import { readEverydayWords } from './everydayWords';
 import { indexStatutes } from './indexStatutes';
 import { readSearchTerms } from './searchTerms';
+import { packTopicModel, readTopicWeights } from './topicWeights';
 
 export function buildSearchIndex(
   statutes: Statutes,
   contentDir: string,
 ): SearchIndexData {
-  // The terms describe the real laws, not the invented sample.
-  const termsById = statutes.meta.isSample
+  // The terms and weights describe the real laws, not the invented sample.
+  const { isSample } = statutes.meta;
+  const termsById = isSample
     ? new Map()
     : readSearchTerms(contentDir, statutes.articles);
+  const weights = isSample ? [] : readTopicWeights(contentDir, statutes);
   return {
     ...indexStatutes(statutes, termsById, readEverydayWords(contentDir)),
-    governing: buildGoverning(contentDir),
+    topicModel: packTopicModel(statutes, weights),
     spelling: buildSpelling(statutes, contentDir),
   };
 }

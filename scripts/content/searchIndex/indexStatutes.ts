@@ -1,14 +1,18 @@
-import { phrasesOf } from '../../../src/services/search/phrases';
+import { askedIn } from '../../../src/services/search/question';
 import { QUESTION_WORD } from '../../../src/services/search/questionWords';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { Library } from '../../../src/utils/statute/library';
 import { packLexicon } from '../../../src/utils/lexicon';
 import { simplify } from '../../../src/utils/normalize';
+import { packNumber } from '../../../src/utils/packedNumbers';
 import type { ArticleIndexData } from '../../../src/utils/searchIndexData';
 import { definedTerms } from './definedTerms';
 import { packRows } from './packRows';
 import type { SearchTerms } from './searchTerms';
 import { weighGrams } from './weighGrams';
+
+/** Nobody types a longer situation word for word. */
+const MAX_KEYWORD_LENGTH = 5;
 
 export function indexStatutes(
   statutes: Statutes,
@@ -19,20 +23,15 @@ export function indexStatutes(
   // Queries are simplified, so what they are compared with must be too.
   const asQueried = (text: string): string =>
     simplify(text, statutes.meta.variants);
-  const termLine = (term: string): string => {
-    const compared = phrasesOf(asQueried(term)).join(' ');
-    return compared === term ? term : `${term}\t${compared}`;
-  };
-
+  const positionsByName = new Map<string, string>();
   const definedById = definedTerms(statutes.articles);
 
-  const articles = statutes.articles.map(article => {
-    const { id, number, caption, text, searchText, tocNodeId } = article;
+  const articles = statutes.articles.map((article, position) => {
+    const { id, caption, text, searchText, tocNodeId } = article;
     const {
       names = [],
       situations = [],
       questions = [],
-      need = 0,
     } = termsById.get(id) ?? {};
     const defined = [...(definedById.get(id) ?? [])];
     const headings = library.pathTo(tocNodeId).map(node => node.name);
@@ -40,7 +39,18 @@ export function indexStatutes(
       caption,
       ...defined.filter(term => !caption.includes(term)),
     ];
-    const lines = [...new Set([...defined, ...names, ...situations])];
+    const keywords = situations.filter(
+      ({ length }) => length <= MAX_KEYWORD_LENGTH,
+    );
+    const called = [caption, ...defined, ...names, ...keywords].map(name =>
+      askedIn(asQueried(name)).join(''),
+    );
+    for (const name of new Set(called.filter(({ length }) => length > 1))) {
+      positionsByName.set(
+        name,
+        (positionsByName.get(name) ?? '') + packNumber(position),
+      );
+    }
     return {
       text,
       searchText,
@@ -51,24 +61,15 @@ export function indexStatutes(
       questions: asQueried(questions.join('\n'))
         .split(QUESTION_WORD)
         .join('\n'),
-      // A heading's first article mostly states its main rule.
-      need: need + Number(library.node(tocNodeId)?.firstArticleNo === number),
-      termLines: ['', ...lines.map(termLine), ''].join('\n'),
     };
   });
-  const fieldIds = statutes.articles.map(({ lawId, tocNodeId }) => {
-    const [top] = library.pathTo(tocNodeId);
-    return top?.level === 'part' ? top.id : lawId;
-  });
-  const distinctFields = [...new Set(fieldIds)];
   const words = [...everydayWords].map(
     ([word, statutory]) =>
       [asQueried(word), asQueried(statutory.join(' '))] as const,
   );
   return {
-    ...packRows(weighGrams(articles)),
-    searchTerms: articles.map(article => article.termLines),
+    ...packRows(weighGrams(articles), articles.length),
+    names: packLexicon(positionsByName),
     everydayWords: packLexicon(new Map(words)),
-    fields: fieldIds.map(id => distinctFields.indexOf(id)),
   };
 }

@@ -3,14 +3,12 @@ import {
   pairKey,
   type Posting,
 } from '../../../src/services/search/packing';
-import type { ArticleIndexData } from '../../../src/utils/searchIndexData';
+import type { PackedGrams } from '../../../src/utils/searchIndexData';
 
 /** Posting lists by first unit, then by second unit (empty for the unit alone). */
 export type PostingTable = Map<string, Map<string, Posting[]>>;
 
-export function packRows(
-  table: PostingTable,
-): Pick<ArticleIndexData, 'units' | 'rows'> {
+export function packRows(table: PostingTable, size: number): PackedGrams {
   // The commonest units get the shortest ids, and their pairs are found first.
   const count = (unit: string): number => table.get(unit)?.get('')?.length ?? 0;
   const units = [...table.keys()].sort((a, b) => count(b) - count(a));
@@ -25,5 +23,5 @@ export function packRows(
       )
       .join(''),
   );
-  return { units: units.join(' '), rows };
+  return { units: units.join(' '), rows, size };
 }

@@ -15,12 +15,9 @@ const FIELDS = [
   { name: 'situations', weight: 1.3, lengthDamping: 0 },
   { name: 'questions', weight: 0.45, lengthDamping: 0.1 },
 ] as const;
-/** By level of need: the articles that people need most win close calls. */
-const NEED_WEIGHTS = [0.79, 0.86, 0.93, 1];
 
 type ArticleFields = Record<(typeof FIELDS)[number]['name'], string> & {
   searchText: string;
-  need: number;
 };
 
 interface Use extends GramUse, Omit<Posting, 'weight'> {
@@ -87,8 +84,7 @@ export function weighGrams(articles: readonly ArticleFields[]): PostingTable {
     const [first = '', second = ''] = key.split(' ');
     const worth = reliability(uses) * (independenceOf.get(first + second) ?? 1);
     const postings = uses.map(({ position, inText, frequency }) => {
-      const need = NEED_WEIGHTS[articles[position]?.need ?? 0] ?? 1;
-      const weight = (worth * need * frequency) / (frequency + SATURATION);
+      const weight = (worth * frequency) / (frequency + SATURATION);
       return { position, inText, weight };
     });
     table.set(first, (table.get(first) ?? new Map()).set(second, postings));

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
-import { UNRELATED } from '../governing/otherLaws';
 import { readContentLines } from '../searchIndex/contentLines';
+
+const UNRELATED = '无关';
 
 /** From a typed word to the statutes' word, or to nothing for a word that only hides another. */
 export function readLookAlikes(contentDir: string): Map<string, string> {

@@ -1,11 +1,10 @@
 import { join } from 'node:path';
-import { FIRST_OTHER_LAW } from '../../../src/utils/governingData';
 import { foldWidthAndCase } from '../../../src/utils/normalize';
 import type { Statutes } from '../../../src/utils/statute/entities';
-import { readOtherLaws } from '../governing/otherLaws';
 import { readContentLines } from '../searchIndex/contentLines';
 import { readEverydayWords } from '../searchIndex/everydayWords';
 import { readSearchTerms } from '../searchIndex/searchTerms';
+import { NO_TOPIC, readWordings } from '../topics';
 
 const PHRASE = /[\u4e00-\u9fa5]+|[a-z]{2,}/g;
 /** Nobody spells out a longer title. */
@@ -24,6 +23,8 @@ interface Vocabulary {
   askingWords: string[];
 }
 
+const MAX_KEYWORD_LENGTH = 4;
+
 const phrasesIn = (text: string): string[] =>
   foldWidthAndCase(text).match(PHRASE) ?? [];
 
@@ -35,8 +36,11 @@ export function gatherVocabulary(
   const searchTerms = meta.isSample
     ? []
     : [...readSearchTerms(contentDir, articles).values()];
-  const { topicsByTitle } = readOtherLaws(contentDir);
-  const topics = [...topicsByTitle.values()];
+  const wordings = meta.isSample
+    ? []
+    : readWordings(contentDir, meta.topics).flatMap(({ title, texts }) =>
+        title === NO_TOPIC ? [] : texts,
+      );
   const definedTerms = articles.flatMap(({ text, terms = [] }) =>
     terms.map(({ start, end }) => text.slice(start, end)),
   );
@@ -49,21 +53,21 @@ export function gatherVocabulary(
       ]),
       ...meta.earlierLaws.map(law => law.shortTitle),
     ].filter(name => SHORT_TITLE.test(name)),
-    otherLaws: [...topicsByTitle.keys()]
-      .slice(FIRST_OTHER_LAW)
-      .filter(title => title.length > 2 && SHORT_TITLE.test(title)),
+    otherLaws: [
+      ...new Set(meta.topics.flatMap(topic => topic.otherLaws)),
+    ].filter(title => title.length > 2 && SHORT_TITLE.test(title)),
     names: [
       ...tocNodes.map(node => node.name),
       ...articles.map(article => article.caption),
       ...searchTerms.flatMap(terms => terms.names),
       ...new Set(definedTerms),
       ...new Set([...readEverydayWords(contentDir)].flat(2)),
-      ...new Set(topics.flatMap(({ words }) => words)),
+      ...meta.topics.map(topic => topic.title),
+      ...wordings.filter(({ length }) => length <= MAX_KEYWORD_LENGTH),
     ].flatMap(phrasesIn),
     prose: [
       ...articles.map(article => article.text),
       ...searchTerms.flatMap(terms => terms.situations),
-      ...topics.flatMap(({ pairs }) => pairs.flat(2)),
     ].flatMap(phrasesIn),
     askingWords: readContentLines(
       join(contentDir, 'asking-words.txt'),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { excerpt } from '../../utils/format';
-import { findHighlights, makeSnippet } from '../../utils/highlight';
+import { findHighlights } from '../../utils/highlight';
+import { makeSnippet } from '../../utils/snippet';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Article } from '../../utils/statute/entities';
 import { EntryRow, useLineLength } from './EntryRow';

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
 import { ArticleRow } from '../../components/rows/ArticleRow';
 import { EntryRow } from '../../components/rows/EntryRow';
 import { LawRow } from '../../components/rows/LawRow';
+import { themedStyles } from '../../components/theme/Theme';
+import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary } from '../../store';
 import { articleRange } from '../../utils/format';
 import { findHighlights } from '../../utils/highlight';
@@ -23,6 +26,7 @@ export function ResultEntry({
   row,
   leave,
 }: ResultEntryProps): ReactElement | null {
+  const styles = useStyles();
   const library = useLibrary();
   switch (row.kind) {
     case 'law':
@@ -68,19 +72,35 @@ export function ResultEntry({
           onCompare={pair => leave().comparison(pair)}
         />
       );
+    case 'shownAbove': {
+      const { article } = row;
+      return (
+        <AppText variant="caption" tone="muted" style={styles.shownAbove}>
+          {ui.search.shownAbove(
+            library.lawOf(article).shortTitle + article.label,
+          )}
+        </AppText>
+      );
+    }
     case 'article': {
-      const { article, terms, via } = row;
+      const { article, terms } = row;
       return (
         <ArticleRow
           article={article}
           terms={terms}
           context={library.lawOf(article).shortTitle}
-          footnote={
-            via && via !== article.caption ? ui.search.via(via) : undefined
-          }
           onPress={() => leave().reader({ articleId: article.id, terms })}
         />
       );
     }
   }
 }
+
+const useStyles = themedStyles(colors => ({
+  shownAbove: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -18,6 +18,7 @@ import type { Leave } from './ResultEntry';
 import { ResultRemark } from './ResultRemark';
 import { countOf, remarksOn, resultRows } from './resultRows';
 import type { ResultRow } from './resultRows';
+import { TopicRow } from './TopicRow';
 
 const PAGE_SIZE = 50;
 const words = ui.search;
@@ -33,6 +34,7 @@ function summaryOf(result: SearchResult): string {
     ...remarksOn(result).map(remark =>
       spoken(remark.kind === 'elsewhere' && remark.title, remark.message),
     ),
+    result.topic && words.topic(result.topic.title),
     count > 0 ? words.spokenCount(count) : words.nothing,
   );
 }
@@ -55,6 +57,7 @@ export function Results({
     if (shownCount >= result.articles.length) return;
     setPaged({ of: result, count: shownCount + PAGE_SIZE });
   };
+  const [moreOf, setMoreOf] = useState<SearchResult>();
 
   // Not for a new order, so that its switch stays under the finger.
   useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
@@ -93,6 +96,20 @@ export function Results({
         />
       );
     }
+    if (
+      item.kind === 'topic' ||
+      item.kind === 'nearTopics' ||
+      item.kind === 'more'
+    ) {
+      return (
+        <TopicRow
+          row={item}
+          onSearch={onSearch}
+          onMore={isOpen => setMoreOf(isOpen ? result : undefined)}
+          leave={leave}
+        />
+      );
+    }
     return 'message' in item ? (
       <ResultRemark
         row={item}
@@ -109,7 +126,7 @@ export function Results({
     <List
       ref={list}
       testID="results"
-      data={resultRows(result, shownCount)}
+      data={resultRows(result, shownCount, moreOf === result)}
       renderRow={renderRow}
       onEndReached={showMore}
     />

@@ -11,6 +11,7 @@ import { spoken } from '../../utils/format';
 import { ui } from '../../utils/wording/ui';
 import { ChipRows } from './ChipRows';
 import { RecentSearches } from './RecentSearches';
+import { TopicIndex } from './TopicIndex';
 
 const words = ui.search;
 
@@ -41,20 +42,14 @@ export function Suggestions({
           />
         ))}
       </ChipRows>
-      <SectionHeader title={words.topicsTitle} />
-      <ChipRows>
-        {words.topics.map(topic => (
-          <Chip
-            key={topic}
-            title={topic}
-            label={words.tryOut(topic)}
-            onPress={() => onTry(topic, null)}
-          />
-        ))}
-      </ChipRows>
-      <AppText variant="caption" tone="muted" style={{ padding: GUTTER }}>
+      <AppText
+        variant="caption"
+        tone="muted"
+        style={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}
+      >
         {words.pasteHint}
       </AppText>
+      <TopicIndex onSearch={onTry} />
     </ScrollView>
   );
 }

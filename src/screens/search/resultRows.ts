@@ -7,7 +7,12 @@ import type {
   SearchNotice,
   SearchResult,
 } from '../../utils/searchTypes';
-import type { Law, TocNode } from '../../utils/statute/entities';
+import type {
+  Article,
+  Law,
+  TocNode,
+  Topic,
+} from '../../utils/statute/entities';
 import { articleIdOf } from '../../utils/statute/library';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import { ui } from '../../utils/wording/ui';
@@ -23,7 +28,8 @@ export type Entry =
   | { kind: 'earlier'; hit: EarlierHit }
   | { kind: 'law'; law: Law }
   | { kind: 'heading'; node: TocNode; terms: string[] }
-  | ({ kind: 'article' } & RelatedHit);
+  | ({ kind: 'article' } & RelatedHit)
+  | { kind: 'shownAbove'; article: Article };
 
 /** What is said about the query or its answer. */
 export type Remark = { message: string } & (
@@ -33,14 +39,24 @@ export type Remark = { message: string } & (
   | { kind: 'note' }
 );
 
+/** What stands around the ranked articles. */
+export type Frame =
+  | { kind: 'topic'; title: string; articleIds: string[] }
+  | { kind: 'nearTopics'; topics: Topic[] }
+  | { kind: 'more'; isOpen: boolean };
+
 export type ResultRow = { key: string } & (
   | Entry
+  | Frame
   | Remark
   | { kind: 'group'; title: string; control?: 'order' | 'together' }
   | { kind: 'nothing'; isExplained: boolean }
 );
 
 const words = ui.search;
+
+/** No screen shows more rows at once. */
+const SCREENFUL = 12;
 
 export function countOf(result: SearchResult): number {
   const { direct, earlier, best, laws, contents, articles, related } = result;
@@ -56,8 +72,9 @@ const note = (message: string): Remark => ({ kind: 'note', message });
 function elsewhereCard(result: SearchResult): Remark[] {
   const names = result.elsewhere;
   if (names.length === 0) return [];
-  const title = words.elsewhere(names);
-  const message = words.notHeld(countOf(result) > 0);
+  const hasRows = countOf(result) > 0;
+  const title = words.elsewhere(names, hasRows);
+  const message = words.notHeld(hasRows);
   return [{ kind: 'elsewhere', title, message }];
 }
 
@@ -78,7 +95,7 @@ export function remarksOn(result: SearchResult): Remark[] {
   ];
 }
 
-const keyed = (name: string, rows: (Entry | Remark)[]): ResultRow[] =>
+const keyed = (name: string, rows: (Entry | Frame | Remark)[]): ResultRow[] =>
   rows.map((row, index) => ({ ...row, key: `${name} ${index}` }));
 
 function group(
@@ -135,17 +152,64 @@ function earlierCards({ earlier }: SearchResult): (Entry | Remark)[] {
 
 const articleEntry = (hit: RelatedHit): Entry => ({ kind: 'article', ...hit });
 
+/** The topic heads the first ranked group, in place of its name. */
+function rankedGroup(
+  name: string,
+  hits: RelatedHit[],
+  topic?: Topic,
+): ResultRow[] {
+  const rows = hits.map(articleEntry);
+  if (!topic || hits.length === 0) return group(name, hits.length, rows);
+  const articleIds = hits.map(hit => hit.article.id);
+  return [
+    { kind: 'topic', key: name, title: topic.title, articleIds },
+    ...keyed(name, rows),
+  ];
+}
+
+/** A match that shows just above keeps its place, as one line. */
+function textMatches(
+  { direct, best, articles, terms }: SearchResult,
+  count: number,
+): Entry[] {
+  const above = direct
+    .map(hit => hit.articleId)
+    .concat(best.map(hit => hit.article.id));
+  return articles
+    .slice(0, count)
+    .map((article, at) =>
+      at < SCREENFUL && above.includes(article.id)
+        ? { kind: 'shownAbove', article }
+        : articleEntry({ article, terms }),
+    );
+}
+
+function lessLikely(
+  { related, more, nearTopics }: SearchResult,
+  isOpen: boolean,
+): ResultRow[] {
+  const rows: (Frame | Entry | Remark)[] = [];
+  if (nearTopics.length > 0)
+    rows.push({ kind: 'nearTopics', topics: nearTopics });
+  if (more.length > 0) rows.push({ kind: 'more', isOpen });
+  if (isOpen) rows.push(...more.map(articleEntry));
+  if (isOpen || related.length > 0) rows.push(note(words.relatedCaveat));
+  return keyed('more', rows);
+}
+
 /** A result as the rows of one list, with `shownCount` of its articles paged in. */
 export function resultRows(
   result: SearchResult,
   shownCount: number,
+  isMoreOpen: boolean,
 ): ResultRow[] {
-  const { direct, best, laws, contents, articles, related, terms } = result;
+  const { direct, topic, best, laws, contents, articles, related, terms } =
+    result;
   return [
     ...keyed('remark', remarksOn(result)),
     ...group(words.direct, direct.length, directEntries(result), 'together'),
     ...keyed('earlier', earlierCards(result)),
-    ...group(words.best, best.length, best.map(articleEntry)),
+    ...rankedGroup(words.best, best, topic),
     ...group(
       words.laws,
       laws.length,
@@ -160,19 +224,15 @@ export function resultRows(
       words.articles,
       articles.length,
       [
-        ...articles
-          .slice(0, shownCount)
-          .map(article => articleEntry({ article, terms })),
+        ...textMatches(result, shownCount),
         ...(shownCount < articles.length
           ? [note(words.shown(shownCount, articles.length))]
           : []),
       ],
       'order',
     ),
-    ...group(words.related, related.length, [
-      note(words.relatedCaveat),
-      ...related.map(articleEntry),
-    ]),
+    ...rankedGroup(words.related, related, best.length > 0 ? undefined : topic),
     ...miss(result),
+    ...lessLikely(result, isMoreOpen),
   ];
 }

@@ -5,6 +5,7 @@ import { gramsOf, isLatin } from './grams';
 const POSTING_BUDGET = 5;
 /** An ideograph alone is a word when it is as rare as 狗, and not when it is as common as 人. */
 const MAX_SHARE_FOR_IDEOGRAPH = 0.1;
+const RARE_SHARE = 0.015;
 /** A pair with one of these mostly straddles two words, as 假被 does in 请假被扣钱. */
 const PARTICLE = /[把了]|被$|(?:^|[^标目])的/;
 
@@ -36,6 +37,10 @@ export interface Scores {
   total: Float64Array;
   /** The part that words of the subject earn. */
   subject: Float64Array;
+  /** How many of the typed pairs the article's own text holds. */
+  quoted: Float64Array;
+  /** The part that rare grams earn, which tells an article from its neighbours. */
+  rare: Float64Array;
 }
 
 /** The phrases' grams, heaviest first. A gram belongs to the first phrase that has it. */
@@ -56,7 +61,7 @@ export function findClues(
         text.length > 1 ||
         (text === phrase &&
           !isLatin(text) &&
-          list.count < index.articleCount * MAX_SHARE_FOR_IDEOGRAPH);
+          list.count < index.size * MAX_SHARE_FOR_IDEOGRAPH);
       clues.push({
         text,
         phrase,
@@ -64,8 +69,7 @@ export function findClues(
           isWord &&
           subject.some(part => part.includes(text)) &&
           !PARTICLE.test(text),
-        weight:
-          weight * Math.log((index.articleCount + 1) / (list.count + 0.5)),
+        weight: weight * Math.log((index.size + 1) / (list.count + 0.5)),
         isTyped: weight === TYPED_WEIGHT,
         list,
       });
@@ -78,7 +82,7 @@ export function scoreArticles(
   index: GramIndex,
   clues: readonly Clue[],
 ): Scores {
-  let budget = POSTING_BUDGET * index.articleCount;
+  let budget = POSTING_BUDGET * index.size;
   const read = clues.filter(({ list }) => (budget -= list.count) >= 0);
   const add = (scores: Float64Array, ofSubject: boolean): Float64Array => {
     read.forEach(({ isSubject, list, weight }) => {
@@ -86,6 +90,13 @@ export function scoreArticles(
     });
     return scores;
   };
-  const subject = add(new Float64Array(index.articleCount), true);
-  return { subject, total: add(subject.slice(), false) };
+  const subject = add(new Float64Array(index.size), true);
+  const quoted = new Float64Array(index.size);
+  const rare = new Float64Array(index.size);
+  read.forEach(({ text, isTyped, list, weight }) => {
+    if (list.count <= index.size * RARE_SHARE) list.addWeightsTo(rare, weight);
+    if (!isTyped || text.length === 1) return;
+    list.positionsInText().forEach(at => ((quoted[at] as number) += 1));
+  });
+  return { subject, total: add(subject.slice(), false), quoted, rare };
 }

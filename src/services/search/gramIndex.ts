@@ -1,4 +1,4 @@
-import type { ArticleIndexData } from '../../utils/searchIndexData';
+import type { PackedGrams } from '../../utils/searchIndexData';
 import type { Gram } from './grams';
 import { HIGH_BASE, LOW_BASE, pairKey, WEIGHT_LEVELS, ZERO } from './packing';
 
@@ -62,12 +62,13 @@ export class PostingList {
 }
 
 export class GramIndex {
-  readonly articleCount: number;
+  /** How many articles, or topics, its lists range over. */
+  readonly size: number;
   private readonly rows: string[];
   private readonly unitIds = new Map<string, number>();
 
-  constructor({ units, rows, searchTerms }: ArticleIndexData) {
-    this.articleCount = searchTerms.length;
+  constructor({ units, rows, size }: PackedGrams) {
+    this.size = size;
     this.rows = rows;
     units.split(' ').forEach((unit, id) => this.unitIds.set(unit, id));
   }

@@ -8,7 +8,7 @@ import {
 import type { GramIndex } from './gramIndex';
 import { phrasesOf } from './phrases';
 import { ASPECT_WORD, QUESTION_WORD } from './questionWords';
-import { translate, type Translation } from './wordTable';
+import { translate } from './wordTable';
 
 /** What a statutory word from the table weighs beside a word that was typed. */
 const TRANSLATION_WEIGHT = 0.35;
@@ -19,7 +19,6 @@ export interface Question {
   phrases: string[];
   /** What is left of the phrases without aspect words. */
   subject: string[];
-  translations: Translation[];
   clues: Clue[];
 }
 
@@ -29,8 +28,9 @@ function without(words: RegExp, phrases: readonly string[]): string[] {
     .filter(part => part !== '');
 }
 
-export function subjectOf(text: string): string[] {
-  return without(ASPECT_WORD, without(QUESTION_WORD, phrasesOf(text)));
+/** The phrases that both models read: a text's, without laws' names and question words. */
+export function askedIn(text: string): string[] {
+  return without(QUESTION_WORD, phrasesOf(text));
 }
 
 function weigh(phrase: string, weight: number): WeightedPhrase {
@@ -50,11 +50,6 @@ export function readQuestion(
   const translations = translate(everydayWords, whole.join('，'));
   const phrases = without(QUESTION_WORD, whole);
   const typed = phrases.map(phrase => weigh(phrase, TYPED_WEIGHT));
-  // Alone, a word such as 30天 or 罚款 is what is sought, unless it asks.
-  const [only, another] = typed;
-  if (only?.subject.length === 0 && !another && !/[多几]/.test(only.phrase)) {
-    only.subject = [only.phrase];
-  }
   const clues = findClues(index, [
     ...typed,
     ...translations.flatMap(({ statutory }) =>
@@ -64,5 +59,5 @@ export function readQuestion(
     ),
   ]);
   const subject = typed.flatMap(phrase => phrase.subject);
-  return { phrases, subject, translations, clues };
+  return { phrases, subject, clues };
 }

@@ -22,8 +22,8 @@ const NUMBER = '[0-9零一二两三四五六七八九十百千万几半]+多?';
  * They choose among the articles on a subject, and are no subject themselves.
  */
 export const ASPECT_WORD = anyOf(`
-  ${NUMBER}(?:块钱|[元块万千年天日号]|个?月)
-  多少钱 多少天 多少年 多少 多长时间 多久 最长 最多 最高 最低 时间 期限 有效期 上限
+  ${NUMBER}(?:块钱|[元块万千年天日号]|个?月) [百一-九十]+分之${NUMBER}
+  一共 总共 多少钱 多少天 多少年 多少 多长时间 多久 最长 最多 最高 最低 时间 期限 有效期 上限
   处罚 罚款 后果 违法 犯法 合法 法律 规定 司法解释 标准 条件 流程 手续 办理 申请 计算 区别 意思
   可以 应该 需要 要求 情况 问题 处理 认定
 `);

@@ -1,53 +1,71 @@
-import type { SearchResult } from '../../utils/searchTypes';
-import type { Ranking } from './ranker';
+import type { RelatedHit, SearchResult } from '../../utils/searchTypes';
+import type { Topic } from '../../utils/statute/entities';
+import type { LikelyTopic } from './topicEvidence';
+import { type Ranking, REMOTE } from './ranker';
 
 const MAX_BEST = 3;
-/** A leader scores this share of the first article's score, */
-const MIN_SHARE_OF_FIRST = 0.7;
-/** and this many times the score of the article in the place below. */
-const MIN_LEAD_OVER_PACK = 1.1;
-const PACK_PLACE = 10;
-/** So many first rows are at the top of any screen. */
-const TOP_ROWS = 2;
-
-const MAX_RELATED = 20;
-/** With this many text matches, related articles would only be noise. */
+const MAX_LIKELY = 5;
+const MAX_RANKED = 12;
+/** Nobody would reach rows that follow so many text matches. */
 const ENOUGH_MATCHES = 10;
+const MAX_NEAR_TOPICS = 3;
 
-function clearLeaders(ranked: number[], scores: Float64Array): number[] {
-  const scoreIn = (place: number): number => scores[ranked[place] ?? -1] ?? 0;
-  const bar = Math.max(
-    scoreIn(0) * MIN_SHARE_OF_FIRST,
-    scoreIn(PACK_PLACE) * MIN_LEAD_OVER_PACK,
+type RankedGroups = Pick<
+  SearchResult,
+  'topic' | 'best' | 'related' | 'more' | 'nearTopics' | 'elsewhere'
+>;
+
+/** The topic that is likely and lists these rows, the first ones above all. */
+function topicOver(
+  hits: RelatedHit[],
+  topics: LikelyTopic[],
+): Topic | undefined {
+  const fits = topics.map(({ topic, chance }) =>
+    hits.reduce(
+      (sum, { article }, place) =>
+        topic.articleIds.includes(article.id) ? sum + chance / 2 ** place : sum,
+      0,
+    ),
   );
-  return ranked
-    .slice(0, PACK_PLACE)
-    .filter((_, place) => scoreIn(place) >= bar);
+  return topics[fits.indexOf(Math.max(REMOTE, ...fits))]?.topic;
 }
 
 /**
- * The groups around the text matches. `ranked` holds the candidates that may be shown, and
- * `matches` is in statute order, so that switching the order moves nothing above the switch.
+ * The groups around the text matches. `matches` is in statute order, so that
+ * switching the order moves nothing above the switch.
  */
 export function rankedGroups(
-  ranked: number[],
+  ranking: Ranking,
   matches: readonly number[],
-  { scores, canLead, explain }: Ranking,
-): Pick<SearchResult, 'best' | 'related'> {
-  const further =
-    matches.length < ENOUGH_MATCHES
-      ? ranked.filter(at => !matches.includes(at)).slice(0, MAX_RELATED)
-      : [];
-  const leaders = clearLeaders(ranked, scores)
-    .filter(canLead)
-    .slice(0, MAX_BEST);
-  const rows = matches.concat(further);
-  const isBuried = (at: number, place: number): boolean =>
-    !rows.slice(0, Math.max(TOP_ROWS, place + 1)).includes(at);
-  const areBuried = matches.length >= TOP_ROWS && leaders.some(isBuried);
-  const best = areBuried ? leaders : [];
-  return {
-    best: best.flatMap(explain),
-    related: further.filter(at => !best.includes(at)).flatMap(explain),
+  isOffered: (position: number) => boolean,
+): RankedGroups {
+  const { topics, isTitle, elsewhere, hitAt } = ranking;
+  const likely = ranking.likely
+    .filter(isOffered)
+    .slice(0, isTitle ? undefined : MAX_LIKELY);
+  const leaders = isTitle ? likely : likely.slice(0, MAX_BEST);
+  const rows = [...new Set(matches.slice(0, leaders.length).concat(likely))];
+  const isBuried =
+    matches.length > 0 &&
+    (isTitle || leaders.some((at, place) => at !== rows[place]));
+  const best = isBuried ? leaders : [];
+  const isNew = (at: number): boolean =>
+    matches.length < ENOUGH_MATCHES &&
+    !best.includes(at) &&
+    !matches.includes(at);
+  const hits = {
+    best: best.map(hitAt),
+    related: likely.filter(isNew).map(hitAt),
+    more: ranking.possible
+      .filter(at => isOffered(at) && isNew(at) && !likely.includes(at))
+      .slice(0, MAX_RANKED - likely.length)
+      .map(hitAt),
   };
+  const topic = topicOver(isBuried ? hits.best : hits.related, topics);
+  const hasAnswer = likely.length + matches.length > 0;
+  const nearTopics =
+    hasAnswer || isTitle
+      ? []
+      : topics.slice(0, MAX_NEAR_TOPICS).map(near => near.topic);
+  return { ...hits, topic, nearTopics, elsewhere };
 }

@@ -1,128 +1,147 @@
-import type { Article, Law } from '../../utils/statute/entities';
-import type { ArticleIndexData } from '../../utils/searchIndexData';
+import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { RelatedHit } from '../../utils/searchTypes';
-import { favourLikeliestField, putFirst } from './boosts';
-import { scoreArticles } from './clues';
+import type { Article, Law, Topic } from '../../utils/statute/entities';
+import type { Library } from '../../utils/statute/library';
+import { normalize } from '../../utils/normalize';
+import { EvidenceFinder } from './evidence';
 import type { GramIndex } from './gramIndex';
+import { findQuoted } from './misquote';
+import { lawsToName } from './otherLaws';
 import { namesOf } from './queryScope';
-import { readQuestion, subjectOf } from './question';
-import { explain, reasonsAmong } from './reasons';
-import { bestFirst, nearTheBest } from './scores';
-import { isOnTopic } from './topicGate';
+import { reasonsAmong, wordsInText } from './reasons';
+import { byMerit, type Chances, judge } from './relevance';
+import model from './relevanceModel.json';
+import type { LikelyTopic } from './topicEvidence';
 
-/** An article is related only when it scores this share of the best score in the whole library. */
-const MIN_SHARE_OF_BEST = 0.35;
-const MAX_CANDIDATES = 120;
-const NAMED_LAW_BOOST = 1.5;
-/** Where another law governs, an article that lacks its topic needs this score, */
-const STRONG_SCORE = 7;
-/** with this much of it from the subject, since 有效期几年 alone scores well. */
-const STRONG_SUBJECT_SCORE = 1.5;
-/** No article scores this for a word as empty as 应当. */
-const MIN_LEADING_SCORE = 1.5;
+/** Below this chance an article or a topic is not even offered. */
+export const REMOTE = 0.05;
+/** Beside the best article's chance of answering. */
+const NEGLIGIBLE = 0.02;
+/** Above any BM25 score. */
+const LIKELY_SCORE = 1000;
+const CERTAIN = { onSubject: 1, answers: 1 };
 
-/** What ranking makes of one query, whatever the filter. Articles are given by their positions in the library. */
+/** What ranking makes of one query. Articles are given by their positions in the library. */
 export interface Ranking {
+  /** For the order of relevance: BM25, with the likely articles above all others. */
   scores: Float64Array;
-  /** The articles on the query's subject, best first; none when it is off topic. */
-  candidates: number[];
-  /** Whether the article is surely about the whole subject, as one of the best must be. */
-  canLead(position: number): boolean;
-  /** The article with the reason why it matches, or nothing when it has none to show. */
-  explain(position: number): RelatedHit[];
+  /** Likeliest first. */
+  topics: LikelyTopic[];
+  /** The query is the first topic's title, and `likely` is that topic's list. */
+  isTitle: boolean;
+  /** The articles that are likely to be on the subject, best first. */
+  likely: number[];
+  /** Those and the less likely ones, best first. */
+  possible: number[];
+  elsewhere: string[];
+  hitAt(position: number): RelatedHit;
 }
 
-/** BM25 ranking, for the best articles, the related ones and the relevance order. */
-export class Ranker {
-  constructor(
-    private readonly articles: readonly Article[],
-    private readonly grams: GramIndex,
-    private readonly data: ArticleIndexData,
-  ) {}
+type Judged = Chances & { position: number };
 
-  /** `otherTopics` are the query's words that point to a law that the library does not hold. */
+/** When other laws probably govern, an article that never answers their topic must be likelier than that topic. */
+function withstands(
+  first: LikelyTopic | undefined,
+  { position, onSubject }: Judged,
+): boolean {
+  if (!first || first.topic.articleIds.length > 0 || first.chance < 0.5)
+    return true;
+  return (
+    onSubject > first.chance ||
+    (first.answers ?? []).some(pair => pair[0] === position)
+  );
+}
+
+function likelyAmong(hits: readonly Judged[], showFrom: number): number[] {
+  const mayAnswer = NEGLIGIBLE * Math.max(...hits.map(hit => hit.answers));
+  return hits
+    .filter(hit => hit.onSubject >= showFrom && hit.answers >= mayAnswer)
+    .map(hit => hit.position);
+}
+
+/** Puts the topic model and the relevance model to work on a query. */
+export class Ranker {
+  private readonly finder: EvidenceFinder;
+  private readonly topicByTitle: Map<string, Topic>;
+
+  constructor(
+    private readonly library: Library,
+    grams: GramIndex,
+    index: SearchIndexData,
+  ) {
+    this.finder = new EvidenceFinder(library, grams, index);
+    this.topicByTitle = new Map(
+      library.meta.topics.map(topic => [normalize(topic.title), topic]),
+    );
+  }
+
+  isTitle(query: string): boolean {
+    return this.topicByTitle.has(normalize(query));
+  }
+
+  /** Only `likely` and `isTitle` depend on `isShown`, the filter. */
   rank(
     query: string,
     namedLaws: readonly Law[],
-    otherTopics: readonly string[],
+    isInScope: (position: number) => boolean,
+    isShown: (position: number) => boolean,
   ): Ranking {
-    const { everydayWords, searchTerms, fields } = this.data;
-    const lawNames = namedLaws
-      .flatMap(namesOf)
-      .sort((a, b) => b.length - a.length);
-    const question = readQuestion(query, lawNames, this.grams, everydayWords);
-    const { total: scores, subject } = scoreArticles(
-      this.grams,
-      question.clues,
+    const { articles } = this.library;
+    const articleAt = (at: number): Article => articles[at] as Article;
+    const isNamed = (at: number): boolean =>
+      namedLaws.some(law => law.id === articleAt(at).lawId);
+    const { question, scores, quoted, topics, candidates } = this.finder.find(
+      query,
+      namedLaws.flatMap(namesOf).sort((a, b) => b.length - a.length),
+      namedLaws.length > 0 ? isNamed : undefined,
     );
-    const positions = nearTheBest(scores, subject, MIN_SHARE_OF_BEST).slice(
-      0,
-      MAX_CANDIDATES,
-    );
-    const best = scores[positions[0] ?? -1] ?? 0;
+    const words = normalize(query);
+    const recalled = findQuoted(words, articles, quoted);
+    const judged = candidates
+      .filter(({ position }) => position !== recalled)
+      .map(({ position, evidence }) => ({
+        position,
+        ...judge(model, evidence),
+      }))
+      .concat(recalled === undefined ? [] : { position: recalled, ...CERTAIN })
+      .filter(({ position }) => isInScope(position))
+      .filter(({ onSubject }) => onSubject >= REMOTE)
+      .sort(byMerit);
+    const shown = judged.filter(({ position }) => isShown(position));
+    const named = shown.filter(({ position }) => isNamed(position));
+    // Whoever chooses another law than the best article's knows where to look, so half the chance will do.
+    const chosen = named.length > 0 ? named : shown;
+
+    const titled = this.topicByTitle.get(words);
+    const listed = (titled?.articleIds ?? [])
+      .map(id => articles.indexOf(this.library.article(id) as Article))
+      .filter(isInScope);
+    const isTitle =
+      titled !== undefined && (listed.length === 0 || listed.some(isShown));
+    const likely = isTitle
+      ? listed.filter(isShown)
+      : likelyAmong(
+          chosen.filter(hit => withstands(topics[0], hit)),
+          model.showFrom / (chosen[0] === judged[0] ? 1 : 2),
+        );
+    likely.forEach((at, place) => (scores[at] = LIKELY_SCORE - place));
     const reasons = reasonsAmong(question.clues);
-    const hitsAt = (at: number): RelatedHit[] => {
-      const article = this.articles[at];
-      const hit = article && explain(article, searchTerms[at] ?? '', reasons);
-      return hit ? [hit] : [];
-    };
-
-    const isAnswerable =
-      isOnTopic(question, best) ||
-      // 凶宅 and N+1 are unfamiliar, yet some article's search terms hold each whole.
-      positions.some(at => this.holds(at, question.subject));
-    const theirTopic = otherTopics.flatMap(subjectOf);
-    const bearsOnTheirTopic = (at: number): boolean =>
-      theirTopic.length === 0 ||
-      ((scores[at] ?? 0) >= STRONG_SCORE &&
-        (subject[at] ?? 0) >= STRONG_SUBJECT_SCORE) ||
-      // A search term may mention 醉驾 in passing, so the statute's own words must match too.
-      (this.holds(at, theirTopic) &&
-        hitsAt(at).some(hit => hit.terms.length > 0));
-    const candidates = isAnswerable ? positions.filter(bearsOnTheirTopic) : [];
-
-    const namesakes = this.namesakes(candidates, question.phrases.join(''));
-    if (namesakes.length > 0) {
-      putFirst(scores, namesakes, best);
-    } else if (namedLaws.length === 0) {
-      favourLikeliestField(scores, candidates, fields);
-    }
-    namedLaws.forEach(({ id }) =>
-      candidates
-        .filter(at => this.articles[at]?.lawId === id)
-        .forEach(at => (scores[at] = (scores[at] ?? 0) * NAMED_LAW_BOOST)),
-    );
-
     return {
       scores,
-      candidates: bestFirst(candidates, scores),
-      canLead: at =>
-        namesakes.includes(at) ||
-        ((scores[at] ?? 0) >= MIN_LEADING_SCORE &&
-          this.holds(at, question.subject)),
-      explain: hitsAt,
+      topics: titled
+        ? [{ topic: titled, chance: 1 }]
+        : topics.filter(({ chance }) => chance >= REMOTE),
+      isTitle,
+      likely,
+      possible: [...new Set(listed.concat(judged.map(hit => hit.position)))],
+      elsewhere:
+        titled?.otherLaws ??
+        lawsToName(recalled === undefined ? topics : [], judged[0], model),
+      hitAt: at => {
+        const article = articleAt(at);
+        const text = `${article.caption}\n${article.text}`;
+        return { article, terms: wordsInText(reasons, text) };
+      },
     };
-  }
-
-  private holds(position: number, words: readonly string[]): boolean {
-    const { caption = '', text = '' } = this.articles[position] ?? {};
-    const terms = this.data.searchTerms[position] ?? '';
-    return (
-      words.length > 0 &&
-      words.every(
-        word =>
-          text.includes(word) || caption.includes(word) || terms.includes(word),
-      )
-    );
-  }
-
-  /** The articles that have the whole query for a caption, a defined term or a search term. */
-  private namesakes(positions: readonly number[], name: string): number[] {
-    const line = `\n${name}\n`;
-    return positions.filter(
-      at =>
-        this.articles[at]?.caption === name ||
-        this.data.searchTerms[at]?.includes(line),
-    );
   }
 }

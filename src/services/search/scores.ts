@@ -19,22 +19,26 @@ export function bestFirst(
   return positions.map((_, place) => (keys[place] ?? 0) % size);
 }
 
-/** The articles that score for the subject and reach a share of the best score among them, best first. */
-export function nearTheBest(
+/** The positions of the highest scores above zero, best first. */
+export function highest(
   scores: Float64Array,
-  subject: Float64Array,
-  share: number,
+  count: number,
+  isWanted?: (position: number) => boolean,
 ): number[] {
-  const passed: number[] = [];
-  let best = 0;
+  const kept: number[] = [];
+  let bar = 0;
   for (let at = 0, end = scores.length; at < end; at++) {
-    if (subject[at] === 0) continue;
     const score = scores[at] as number;
-    if (score > best) best = score;
-    if (score >= best * share) passed.push(at);
+    if (score <= bar || (isWanted && !isWanted(at))) continue;
+    let place = Math.min(kept.length, count - 1);
+    for (; place > 0; place--) {
+      const above = kept[place - 1] as number;
+      if ((scores[above] as number) >= score) break;
+      kept[place] = above;
+    }
+    kept[place] = at;
+    if (kept.length === count)
+      bar = scores[kept[count - 1] as number] as number;
   }
-  return bestFirst(
-    passed.filter(at => (scores[at] ?? 0) >= best * share),
-    scores,
-  );
+  return kept;
 }

@@ -9,7 +9,6 @@ import type { SearchIndexData } from '../../utils/searchIndexData';
 import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
 import { searchWording } from '../../utils/wording/search';
 import { CitationReader, type CitationReading, foldQuery } from '../citations';
-import { findOtherLaws } from '../governing';
 import { relatedWordsIn, respell } from '../spelling';
 import { citedGroups } from './cited';
 import { GramIndex } from './gramIndex';
@@ -19,8 +18,6 @@ import { rankedGroups } from './rankedGroups';
 import { Ranker } from './ranker';
 import { byRelevance, matchText } from './textMatch';
 import { TitleIndex } from './titleIndex';
-
-const COURT = '最高人民法院';
 
 /** A folded query, with what it cites and what it matches in the whole library. */
 interface ReadQuery {
@@ -39,6 +36,8 @@ function emptyResult(): SearchResult {
     contents: [],
     articles: [],
     related: [],
+    more: [],
+    nearTopics: [],
     terms: [],
     relatedWords: [],
     within: [],
@@ -78,7 +77,7 @@ export class SearchEngine {
     this.citations = new CitationReader(library, index.earlierWording);
     this.grams = new GramIndex(index);
     this.titles = new TitleIndex(library);
-    this.ranker = new Ranker(library.articles, this.grams, index);
+    this.ranker = new Ranker(library, this.grams, index);
   }
 
   search(request: SearchRequest): SearchResult {
@@ -100,10 +99,10 @@ export class SearchEngine {
         ? this.cited(reading, request.lawId)
         : refusal(searchWording.tooShort);
     }
-    const searchedInstead = respell(this.index.spelling, text);
-    if (!searchedInstead || this.hasExactMatch(query)) {
-      return this.gather(query, request);
-    }
+    const searchedInstead = this.hasExactMatch(query)
+      ? undefined
+      : respell(this.index.spelling, text);
+    if (!searchedInstead) return this.gather(query, request);
     const respelled = this.read(
       searchedInstead,
       this.citations.read(searchedInstead, request),
@@ -114,6 +113,7 @@ export class SearchEngine {
   private hasExactMatch({ scope, matches }: ReadQuery): boolean {
     return (
       matches.length > 0 ||
+      this.ranker.isTitle(scope.wording) ||
       this.titles.findLaws(scope, []).length > 0 ||
       this.titles.findHeadings(scope, []).length > 0
     );
@@ -177,22 +177,14 @@ export class SearchEngine {
     const lawIdAt = (at: number): string => this.articleAt(at).lawId;
 
     const namedLaws = [...new Set([...scope.laws, ...reading.namedLaws])];
-    const other = findOtherLaws(
-      this.index.governing,
-      reading.isCitation ? '' : reading.rest,
+    const isInScope = (at: number): boolean =>
+      covers(scope, lawIdAt(at), this.articleAt(at).number);
+    const ranking = this.ranker.rank(scope.wording, namedLaws, isInScope, at =>
+      isShown(lawIdAt(at)),
     );
-    // An interpretation only fills in our laws, whose articles still answer the query.
-    const isOurs = other.titles.every(title => title.startsWith(COURT));
-    const ranking = this.ranker.rank(
-      scope.wording,
-      namedLaws,
-      isOurs ? [] : other.words,
-    );
-    const candidates = this.keepWithin(scope, ranking.candidates);
     const citedIds = new Set(reading.direct.map(hit => hit.articleId));
-    const ranked = candidates.filter(
-      at => isShown(lawIdAt(at)) && !citedIds.has(this.articleAt(at).id),
-    );
+    const isOffered = (at: number): boolean =>
+      isShown(lawIdAt(at)) && !citedIds.has(this.articleAt(at).id);
     const shown =
       lawId === null ? matches : matches.filter(at => isShown(lawIdAt(at)));
     const ordered =
@@ -208,8 +200,7 @@ export class SearchEngine {
 
     return {
       ...this.cited(reading, lawId),
-      ...rankedGroups(ranked, shown, ranking),
-      elsewhere: other.titles,
+      ...rankedGroups(ranking, shown, isOffered),
       laws: laws.filter(law => isShown(law.id)),
       contents: headings.filter(node => isShown(node.lawId)),
       articles,
@@ -218,7 +209,7 @@ export class SearchEngine {
       relatedWords: relatedWordsIn(this.index.spelling, scope.wording),
       within: scope.headings,
       countByLaw: countByLaw(this.library, reading, matches, [
-        ...candidates.map(lawIdAt),
+        ...ranking.possible.map(lawIdAt),
         ...laws.map(law => law.id),
         ...headings.map(node => node.lawId),
       ]),

@@ -1,7 +1,7 @@
 import { type Lexicon, wordsAt } from '../../utils/lexicon';
 import { isLatin } from './grams';
 
-export interface Translation {
+interface Translation {
   everyday: string;
   statutory: string[];
 }

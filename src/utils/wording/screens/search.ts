@@ -14,18 +14,22 @@ export const searchWords = {
     contents: '目录',
     articles: '条文',
     related: '相关条文',
-    relatedCaveat: '以下为近似匹配，仅供参考，不构成法律意见。',
-    elsewhere: (titles: string[]): string =>
-      `这个问题主要见${titles.map(title => `《${title.replace(/《/g, '〈').replace(/》/g, '〉')}》`).join('')}`,
+    topic: (title: string): string => `专题 · ${title}`,
+    notOurs: '未收录',
+    nearTopics: '相近的专题',
+    more: '更多可能相关的条文',
+    relatedCaveat: '近似匹配，不构成法律意见。',
+    shownAbove: (name: string): string => `${name}已列在上方`,
+    elsewhere: (titles: string[], hasRows: boolean): string =>
+      `这个问题${hasRows ? '还涉及' : '主要见'}${titles.map(title => `《${title.replace(/《/g, '〈').replace(/》/g, '〉')}》`).join('')}`,
     notHeld: (hasRows: boolean): string =>
       hasRows
-        ? '本应用未收录，下列条文可能回答不了这个问题。'
+        ? '本应用未收录，下列条文可能只回答一部分。'
         : '本应用未收录，可在国家法律法规数据库查阅。',
     searchedInstead: (query: string): string => `已按“${query}”搜索`,
     relatedWord: (typed: string, word: string): string =>
       `相关词：“${word}”。它与“${typed}”读音相近，含义不同。`,
     within: (titles: string[]): string => `只在${titles.join('、')}中搜索`,
-    via: (term: string): string => `相关说法：${term}`,
     byStatute: '按条文顺序',
     byRelevance: '按相关度',
     orderSwitch: '按相关度排序',
@@ -49,15 +53,7 @@ export const searchWords = {
       ['weiyuejin', '拼音'],
       ['劳动合同法39-48、87', '多条'],
     ],
-    topicsTitle: '常见话题',
-    topics: [
-      '经济补偿',
-      '竞业限制',
-      '离婚冷静期',
-      '法定继承',
-      '诉讼时效',
-      '无理由退货',
-    ],
+    topicsTitle: '按专题找',
     pasteHint: '也可以粘贴整份判决书或收藏清单，找出其中引用的条文。',
     loading: '正在准备搜索',
     failed: '搜索暂时无法使用',

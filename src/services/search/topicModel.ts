@@ -1,0 +1,52 @@
+import type { TopicModelData } from '../../utils/searchIndexData';
+import { GramIndex } from './gramIndex';
+import { type Gram, gramsOf } from './grams';
+
+/** All that the topic model reads of a text: each of its grams, once. */
+export function distinctGrams(phrases: readonly string[]): Gram[] {
+  const seen = new Set<string>();
+  const grams: Gram[] = [];
+  phrases.forEach(phrase =>
+    gramsOf(phrase).forEach(gram => {
+      const { size } = seen;
+      if (seen.add(gram.first + gram.second).size > size) grams.push(gram);
+    }),
+  );
+  return grams;
+}
+
+/** What each of so many grams counts for, so that length alone does not make the model sure. */
+export function gramStrength(count: number): number {
+  return Math.max(1, count) ** -0.4;
+}
+
+/** Turns scores into chances that add up to 1, in place. */
+export function softmax(scores: Float64Array): Float64Array {
+  const { length } = scores;
+  let total = 0;
+  for (let at = 0; at < length; at++) {
+    total += scores[at] = Math.exp(scores[at] as number);
+  }
+  for (let at = 0; at < length; at++) (scores[at] as number) /= total;
+  return scores;
+}
+
+/** A multinomial logistic regression over characters and their pairs. */
+export class TopicModel {
+  private readonly grams: GramIndex;
+  private readonly biases: Float64Array;
+
+  constructor(private readonly data: TopicModelData) {
+    this.grams = new GramIndex(data);
+    this.biases = new Float64Array(data.biases);
+  }
+
+  /** The chance of each topic, in the subject index's order, and last the chance of none. */
+  chances(phrases: readonly string[]): Float64Array {
+    const grams = distinctGrams(phrases);
+    const factor = this.data.heaviest * gramStrength(grams.length);
+    const scores = this.biases.slice();
+    grams.forEach(gram => this.grams.list(gram)?.addWeightsTo(scores, factor));
+    return softmax(scores);
+  }
+}
