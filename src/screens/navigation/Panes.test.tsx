@@ -101,12 +101,13 @@ describeEarlierText('a comparison', () => {
   test('takes the list’s room only where it needs that for two columns', async () => {
     resize(TABLET);
     await launch();
-    await openArticle('民法典', 686);
-    await press(/^原《担保法》第19条/);
-    expect(screen.getByTestId('contents')).toBeOnTheScreen();
+    await press('搜索', 'tab');
+    await type('担保法第19条');
+    await press(/^对照新旧条文/);
+    expect(screen.getByTestId('results')).toBeOnTheScreen();
     expect(screen.getAllByTestId('today')).not.toEqual([]);
     resize({ width: 820, height: 1180 });
-    expect(screen.queryByTestId('contents')).toBeNull();
+    expect(screen.queryByTestId('results')).toBeNull();
     expect(screen.getAllByTestId('today')).not.toEqual([]);
   });
 });
