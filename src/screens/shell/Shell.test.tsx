@@ -304,6 +304,6 @@ test('opening an article redraws no screen that does not show it', async () => {
   expect(
     redrawn
       .map(props => props.children)
-      .filter(title => title !== '引用本条的条文'),
+      .filter(title => title !== '一起看'),
   ).toEqual([second.label]);
 });
