@@ -76,7 +76,7 @@ describe('the hits of every article do not change', () => {
       const quoted = pick([`：“${article.text}”`, `，${article.text}`]);
       // Its own words may cite further articles by number.
       const inner = (article.references ?? [])
-        .filter(({ start }) => article.text[start] === '第')
+        .filter(it => !it.isBorrowed && article.text[it.start] === '第')
         .flatMap(({ targets = [] }) => targets.map(target => target.articleId));
       return [
         `${name}${number}规定${quoted}${next.label}规定`,
