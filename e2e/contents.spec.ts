@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { articleRange } from '../src/utils/format';
+import { articleRange } from '../src/utils/text/format';
 import type { TocNode } from '../src/utils/statute/entities';
 import { Library } from '../src/utils/statute/library';
 import { expect, labelsOf, scrollTopOf, test } from './app';

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { toChineseNumeral } from '../src/utils/numerals';
+import { toChineseNumeral } from '../src/utils/text/numerals';
 import { expect, labelsOf, test } from './app';
 import { stored } from './database';
 import type { Driver } from './driver';

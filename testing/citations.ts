@@ -4,7 +4,7 @@ import {
   foldQuery,
   type CitationReading,
 } from '../src/services/citations';
-import type { SearchIndexData } from '../src/utils/searchIndexData';
+import type { SearchIndexData } from '../src/utils/search/searchIndexData';
 import { library } from './statutes';
 
 export const reader = new CitationReader(

@@ -1,6 +1,9 @@
 import index from '../src/db/generated/search-index.json';
 import { SearchEngine } from '../src/services/search';
-import type { ArticleOrder, SearchResult } from '../src/utils/searchTypes';
+import type {
+  ArticleOrder,
+  SearchResult,
+} from '../src/utils/search/searchTypes';
 import { library } from './statutes';
 
 const engine = new SearchEngine(library, index);

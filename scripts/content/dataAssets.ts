@@ -1,4 +1,4 @@
-import { normalize } from '../../src/utils/normalize';
+import { normalize } from '../../src/utils/text/normalize';
 import type { EarlierTexts } from '../../src/utils/statute/earlierLaws';
 import { buildStatutes } from './buildStatutes';
 import type { LibrarySource } from './chooseSource';

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import type { Article, Law, TocNode } from '../../src/utils/statute/entities';
 import { articleIdOf } from '../../src/utils/statute/library';
-import { normalize } from '../../src/utils/normalize';
-import { toChineseNumeral } from '../../src/utils/numerals';
+import { normalize } from '../../src/utils/text/normalize';
+import { toChineseNumeral } from '../../src/utils/text/numerals';
 import type { PinnedLaw } from './lock';
 import { Outline } from './outline';
 import type { LawSource } from './pinnedText';

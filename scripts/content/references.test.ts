@@ -1,4 +1,4 @@
-import { parseNumeral } from '../../src/utils/numerals';
+import { parseNumeral } from '../../src/utils/text/numerals';
 import { splitParts } from '../../src/utils/statute/articleParts';
 import { Library } from '../../src/utils/statute/library';
 import { describeRealText, statutes } from '../../testing/statutes';

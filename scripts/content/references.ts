@@ -20,8 +20,8 @@ import type {
 } from '../../src/utils/statute/entities';
 import { Library } from '../../src/utils/statute/library';
 import { overlaps } from '../../src/utils/statute/marks';
-import { foldWidthAndCase } from '../../src/utils/normalize';
-import { parseNumeral } from '../../src/utils/numerals';
+import { foldWidthAndCase } from '../../src/utils/text/normalize';
+import { parseNumeral } from '../../src/utils/text/numerals';
 
 const SCOPES: [string, TocLevel][] = [
   ['本编', 'part'],

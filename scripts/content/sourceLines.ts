@@ -1,5 +1,5 @@
 import type { TocLevel } from '../../src/utils/statute/entities';
-import { parseNumeral } from '../../src/utils/numerals';
+import { parseNumeral } from '../../src/utils/text/numerals';
 import type { SourceFile } from './pinnedText';
 
 export interface Heading {

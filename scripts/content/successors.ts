@@ -1,6 +1,5 @@
 import { join } from 'node:path';
-import type { EarlierLaw } from '../../src/utils/statute/earlierLaws';
-import type { Law } from '../../src/utils/statute/entities';
+import type { EarlierLaw, Law } from '../../src/utils/statute/entities';
 import { articleIdOf } from '../../src/utils/statute/library';
 import type { LibrarySource } from './chooseSource';
 import { readContentLines, type ContentLine } from './searchIndex/contentLines';

@@ -1,5 +1,5 @@
 import { Converter } from 'opencc-js/cn2t';
-import { simplify } from '../../src/utils/normalize';
+import { simplify } from '../../src/utils/text/normalize';
 import { describeRealText, statutes } from '../../testing/statutes';
 import { statuteCharacters } from './characters';
 

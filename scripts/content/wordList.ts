@@ -1,4 +1,4 @@
-import { packLexicon, type Lexicon } from '../../src/utils/lexicon';
+import { packLexicon, type Lexicon } from '../../src/utils/text/lexicon';
 import type { EarlierTexts } from '../../src/utils/statute/earlierLaws';
 import type { Statutes } from '../../src/utils/statute/entities';
 

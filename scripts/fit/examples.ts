@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { foldQuery } from '../../src/utils/foldQuery';
+import { foldQuery } from '../../src/services/foldQuery';
 import type { Statutes } from '../../src/utils/statute/entities';
 import { sha256 } from '../content/files';
 import { readContentLines } from '../content/searchIndex/contentLines';

@@ -1,7 +1,7 @@
 import { EvidenceFinder } from '../../src/services/search/evidence';
 import type { LikelyTopic } from '../../src/services/search/topicEvidence';
 import { GramIndex } from '../../src/services/search/gramIndex';
-import { foldQuery } from '../../src/utils/foldQuery';
+import { foldQuery } from '../../src/services/foldQuery';
 import type { Article, Statutes } from '../../src/utils/statute/entities';
 import { Library } from '../../src/utils/statute/library';
 import { indexStatutes } from '../content/searchIndex/indexStatutes';

@@ -1,5 +1,5 @@
-import type { Lexicon } from '../utils/lexicon';
-import type { SearchIndexData } from '../utils/searchIndexData';
+import type { Lexicon } from '../utils/text/lexicon';
+import type { SearchIndexData } from '../utils/search/searchIndexData';
 import type { EarlierTexts } from '../utils/statute/earlierLaws';
 
 /** What ships with the app but is read on first need, so that its start neither fetches nor evaluates it. */

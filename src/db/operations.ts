@@ -1,4 +1,4 @@
-import { foldWidthAndCase } from '../utils/normalize';
+import { foldWidthAndCase } from '../utils/text/normalize';
 import type {
   Favorite,
   ReadingProgress,

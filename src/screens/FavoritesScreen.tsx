@@ -10,7 +10,7 @@ import { SwipeToRemove } from '../components/rows/SwipeToRemove';
 import { themedStyles } from '../components/theme/Theme';
 import { GUTTER, TOUCH_TARGET } from '../components/theme/tokens';
 import { useActions, useFavorites, useLibrary } from '../store';
-import { counted, formatDate, spoken } from '../utils/format';
+import { counted, formatDate, spoken } from '../utils/text/format';
 import { UNKNOWN_TIME } from '../utils/records';
 import type { Article, Law } from '../utils/statute/entities';
 import { ui } from '../utils/wording/ui';

@@ -9,7 +9,7 @@ import { TextSheet } from '../components/TextSheet';
 import { themedStyles } from '../components/theme/Theme';
 import { GUTTER } from '../components/theme/tokens';
 import { useActions, useLibrary } from '../store';
-import { formatDate, spoken } from '../utils/format';
+import { formatDate, spoken } from '../utils/text/format';
 import { ui } from '../utils/wording/ui';
 import type { ScreenProps } from './navigation/routes';
 import { useOpen } from './navigation/useOpen';

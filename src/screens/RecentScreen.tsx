@@ -7,7 +7,7 @@ import { List } from '../components/List';
 import { ArticleRow } from '../components/rows/ArticleRow';
 import { TextSheet } from '../components/TextSheet';
 import { useActions, useLibrary, useRecentReads } from '../store';
-import { formatDateTime } from '../utils/format';
+import { formatDateTime } from '../utils/text/format';
 import { UNKNOWN_TIME } from '../utils/records';
 import type { RecentRead } from '../utils/records';
 import { ui } from '../utils/wording/ui';

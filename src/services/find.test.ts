@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { library } from '../../testing/statutes';
-import { findOccurrences, spansInText } from '../utils/highlight';
+import { findOccurrences, spansInText } from '../utils/text/highlight';
 import { findMatches, termsOf } from './find';
 
 const { articles, meta } = library;

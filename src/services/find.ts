@@ -1,7 +1,7 @@
-import { finderOf, wordsOf } from '../utils/figures';
-import type { Finder } from '../utils/figures';
-import { normalize } from '../utils/normalize';
-import { statedPeriods } from '../utils/periods';
+import { finderOf, wordsOf } from '../utils/text/figures';
+import type { Finder } from '../utils/text/figures';
+import { normalize } from '../utils/text/normalize';
+import { statedPeriods } from './periods';
 import type { Article, ContentMeta, Span } from '../utils/statute/entities';
 import { foldQuery } from './citations';
 

@@ -10,12 +10,11 @@ import {
 import type {
   Comparison,
   EarlierArticle,
-  EarlierLaw,
   EarlierTexts,
 } from '../utils/statute/earlierLaws';
-import type { Article } from '../utils/statute/entities';
+import type { Article, EarlierLaw } from '../utils/statute/entities';
 import { logError } from '../utils/errors';
-import type { Lexicon } from '../utils/lexicon';
+import type { Lexicon } from '../utils/text/lexicon';
 import { useLibrary } from './hooks';
 import { Observable } from './observable';
 import { useAssets } from './StoreProvider';

@@ -6,7 +6,7 @@ import {
   termsOf,
 } from '../services/find';
 import type { Match } from '../services/find';
-import { searchedAs } from '../utils/figures';
+import { searchedAs } from '../utils/text/figures';
 import type { Article, TocNode } from '../utils/statute/entities';
 import { useLibrary } from './hooks';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { jump } from '../services/citations';
-import type { Jump } from '../utils/searchTypes';
+import type { Jump } from '../utils/search/searchTypes';
 import { useLibrary } from './hooks';
 
 /** Reads the text of a law's jump field. */

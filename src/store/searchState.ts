@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { DocumentReading } from '../utils/documentTypes';
+import type { DocumentReading } from '../utils/search/documentTypes';
 import type {
   ArticleOrder,
   DirectHit,
   SearchRequest,
   SearchResult,
-} from '../utils/searchTypes';
+} from '../utils/search/searchTypes';
 import { useActions } from './hooks';
 import { useSearchEngine, type EngineState } from './searchEngine';
 

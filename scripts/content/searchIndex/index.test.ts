@@ -8,7 +8,7 @@ import { GramIndex } from '../../../src/services/search/gramIndex';
 import relevance from '../../../src/services/search/relevanceModel.json';
 import { highest } from '../../../src/services/search/scores';
 import { matchText } from '../../../src/services/search/textMatch';
-import { wordsAt } from '../../../src/utils/lexicon';
+import { wordsAt } from '../../../src/utils/text/lexicon';
 import { Library } from '../../../src/utils/statute/library';
 import { describeRealText, statutes as all } from '../../../testing/statutes';
 import { readEverydayWords } from './everydayWords';

@@ -1,5 +1,5 @@
 import type { Statutes } from '../../../src/utils/statute/entities';
-import type { SearchIndexData } from '../../../src/utils/searchIndexData';
+import type { SearchIndexData } from '../../../src/utils/search/searchIndexData';
 import { buildSpelling } from '../spelling';
 import { readEverydayWords } from './everydayWords';
 import { indexStatutes } from './indexStatutes';

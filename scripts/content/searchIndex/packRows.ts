@@ -3,7 +3,7 @@ import {
   pairKey,
   type Posting,
 } from '../../../src/services/search/packing';
-import type { PackedGrams } from '../../../src/utils/searchIndexData';
+import type { PackedGrams } from '../../../src/utils/search/searchIndexData';
 
 /** Posting lists by first unit, then by second unit (empty for the unit alone). */
 export type PostingTable = Map<string, Map<string, Posting[]>>;

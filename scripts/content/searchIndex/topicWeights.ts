@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { unitsOf } from '../../../src/services/search/grams';
 import type { Posting } from '../../../src/services/search/packing';
-import type { TopicModelData } from '../../../src/utils/searchIndexData';
+import type { TopicModelData } from '../../../src/utils/search/searchIndexData';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { checkTitle, listed, NO_TOPIC } from '../topics';
 import { readContentLines } from './contentLines';

@@ -1,5 +1,5 @@
-import type { SpellingData } from '../../../src/utils/spellingData';
-import { characterPairs } from '../../../src/utils/characterPairs';
+import type { SpellingData } from '../../../src/utils/search/spellingData';
+import { characterPairs } from '../../../src/utils/text/characterPairs';
 import { gb2312Rows } from '../variants';
 import { segmentsOf } from './knownWords';
 import { usualSound } from './sounds';

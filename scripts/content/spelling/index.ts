@@ -1,11 +1,11 @@
-import { packLexicon } from '../../../src/utils/lexicon';
-import { packNumber } from '../../../src/utils/packedNumbers';
+import { packLexicon } from '../../../src/utils/text/lexicon';
+import { packNumber } from '../../../src/utils/search/packedNumbers';
 import {
   COUNTERS,
   type KnownWord,
   packWords,
   type SpellingData,
-} from '../../../src/utils/spellingData';
+} from '../../../src/utils/search/spellingData';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { findCorrectPairs } from './homophones';
 import { addTo, countWords } from './knownWords';

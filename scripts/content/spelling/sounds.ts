@@ -2,7 +2,7 @@ import { pinyin } from 'pinyin-pro';
 import {
   FIRST_IDEOGRAPH,
   LAST_IDEOGRAPH,
-} from '../../../src/utils/spellingData';
+} from '../../../src/utils/search/spellingData';
 
 const FURTHER_READINGS: Record<string, string[]> = {
   // Both are common, and pinyin-pro may take the wrong one, as in 还款 and 行纪.

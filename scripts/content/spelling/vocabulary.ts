@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { foldWidthAndCase } from '../../../src/utils/normalize';
+import { foldWidthAndCase } from '../../../src/utils/text/normalize';
 import type { Statutes } from '../../../src/utils/statute/entities';
 import { readContentLines } from '../searchIndex/contentLines';
 import { readEverydayWords } from '../searchIndex/everydayWords';

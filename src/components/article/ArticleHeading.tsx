@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { Mark } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';

@@ -2,7 +2,7 @@ import { use, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import type { Text, TextProps } from 'react-native';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import { pinpointLabel, splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 import { overlaps } from '../../utils/statute/marks';

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { library } from '../../../testing/statutes';
-import { findHighlights } from '../../utils/highlight';
+import { findHighlights } from '../../utils/text/highlight';
 import { linksOf } from '../../utils/statute/marks';
 import { Sheet } from '../Sheet';
 import { ArticleView } from './ArticleView';

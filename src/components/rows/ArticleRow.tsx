@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { excerpt } from '../../utils/format';
-import { findHighlights } from '../../utils/highlight';
-import { makeSnippet } from '../../utils/snippet';
+import { excerpt } from '../../utils/text/format';
+import { findHighlights } from '../../utils/text/highlight';
+import { makeSnippet } from '../../utils/text/snippet';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Article } from '../../utils/statute/entities';
 import { EntryRow, useLineLength } from './EntryRow';

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { MarkedText } from '../../utils/statute/marks';
 import { ui } from '../../utils/wording/ui';
 import { enlarged, ROW_LINE, ROW_SIZE } from '../AppText';

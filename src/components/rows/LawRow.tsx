@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Law } from '../../utils/statute/entities';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { articleRange, spoken } from '../../utils/format';
+import { articleRange, spoken } from '../../utils/text/format';
 import type { Article, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';

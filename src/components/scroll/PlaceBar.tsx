@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { excerpt, spoken } from '../../utils/format';
+import { excerpt, spoken } from '../../utils/text/format';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';

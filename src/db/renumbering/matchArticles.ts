@@ -1,4 +1,4 @@
-import { characterPairs } from '../../utils/characterPairs';
+import { characterPairs } from '../../utils/text/characterPairs';
 import type { Article } from '../../utils/statute/entities';
 
 export type Wording = Pick<Article, 'number' | 'text'>;

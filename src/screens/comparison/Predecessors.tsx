@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetControls';
 import { useLibrary } from '../../store';
 import { useOrigin } from '../../store/earlierLaws';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { EarlierArticle } from '../../utils/statute/earlierLaws';
 import type { Article } from '../../utils/statute/entities';
 import { earlierWords, formerly } from '../../utils/wording/screens/earlier';

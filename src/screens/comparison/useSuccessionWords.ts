@@ -1,5 +1,5 @@
 import { useLibrary } from '../../store';
-import type { EarlierLaw } from '../../utils/statute/earlierLaws';
+import type { EarlierLaw } from '../../utils/statute/entities';
 import { successionWords } from '../../utils/wording/screens/earlier';
 import type { SuccessionWords } from '../../utils/wording/screens/earlier';
 

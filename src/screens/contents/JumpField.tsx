@@ -8,7 +8,7 @@ import { GUTTER } from '../../components/theme/tokens';
 import { useActions } from '../../store';
 import { useJump } from '../../store/searchJump';
 import type { Law } from '../../utils/statute/entities';
-import type { DirectHit } from '../../utils/searchTypes';
+import type { DirectHit } from '../../utils/search/searchTypes';
 import { ui } from '../../utils/wording/ui';
 
 interface JumpFieldProps {

@@ -1,6 +1,6 @@
 import { library } from '../../../testing/statutes';
 import { visibleRows } from './contentsTree';
-import { articleRange } from '../../utils/format';
+import { articleRange } from '../../utils/text/format';
 
 describe.each(library.laws.map(law => [law.id, law] as const))(
   '%s',

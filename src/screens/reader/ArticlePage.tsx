@@ -9,7 +9,7 @@ import { Breadcrumb } from '../../components/reader/Breadcrumb';
 import { QuietRow } from '../../components/reader/QuietRow';
 import { useMeasure } from '../../components/theme/textSize';
 import { useLibrary } from '../../store';
-import { findHighlights } from '../../utils/highlight';
+import { findHighlights } from '../../utils/text/highlight';
 import type { Article } from '../../utils/statute/entities';
 import {
   citedMarks,

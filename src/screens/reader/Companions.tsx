@@ -8,7 +8,7 @@ import { Tappable } from '../../components/Tappable';
 import { TOUCH_TARGET } from '../../components/theme/tokens';
 import { useLibrary } from '../../store';
 import { useCompanions } from '../../store/companions';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { Article } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import type { Open } from '../navigation/useOpen';

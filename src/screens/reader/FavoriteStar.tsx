@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { useActions, useIsFavorite } from '../../store';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { Article } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 

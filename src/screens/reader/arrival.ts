@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useActions, useLibrary } from '../../store';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { Position } from './position';
 
 /** Longer than a held key's repeat. */

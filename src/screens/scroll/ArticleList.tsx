@@ -9,7 +9,7 @@ import { useTheme } from '../../components/theme/Theme';
 import { useTextSize } from '../../store';
 import type { Found, Match } from '../../store/findState';
 import type { Selection } from '../../store/selection';
-import { spansInText } from '../../utils/highlight';
+import { spansInText } from '../../utils/text/highlight';
 import type { Article } from '../../utils/statute/entities';
 import { useOpen } from '../navigation/useOpen';
 import { usePreview } from '../reader/usePreview';

@@ -12,7 +12,7 @@ import { useTheme } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useActions } from '../../store';
 import type { Find, Found } from '../../store/findState';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import { IsShown } from '../../utils/IsShown';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';

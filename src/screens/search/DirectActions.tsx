@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useActions, useLibrary } from '../../store';
-import type { DirectHit } from '../../utils/searchTypes';
+import type { DirectHit } from '../../utils/search/searchTypes';
 import { ui } from '../../utils/wording/ui';
 import { setOf } from '../navigation/routes';
 import type { Leave } from './ResultEntry';

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { useTheme } from '../../components/theme/Theme';
 import { GUTTER } from '../../components/theme/tokens';
 import { useLibrary } from '../../store';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import { ui } from '../../utils/wording/ui';
 
 interface LawFilterProps {

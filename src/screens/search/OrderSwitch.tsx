@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { GUTTER } from '../../components/theme/tokens';
-import type { ArticleOrder } from '../../utils/searchTypes';
+import type { ArticleOrder } from '../../utils/search/searchTypes';
 import { ui } from '../../utils/wording/ui';
 
 export interface OrderSwitchProps {

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/Headers';
 import { useActions, useLibrary, useRecentSearches } from '../../store';
-import { excerpt, spoken } from '../../utils/format';
+import { excerpt, spoken } from '../../utils/text/format';
 import { ui } from '../../utils/wording/ui';
 import { ChipRows } from './ChipRows';
 

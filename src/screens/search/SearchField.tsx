@@ -4,8 +4,8 @@ import type { TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
-import type { DocumentReading } from '../../utils/documentTypes';
-import { MAX_DOCUMENT_LENGTH } from '../../utils/queryLimits';
+import type { DocumentReading } from '../../utils/search/documentTypes';
+import { MAX_DOCUMENT_LENGTH } from '../../utils/search/queryLimits';
 import { ui } from '../../utils/wording/ui';
 import { DocumentCard } from './document/DocumentCard';
 

@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { SectionHeader } from '../../components/Headers';
 import { SCROLLER_PROPS } from '../../components/List';
 import { GUTTER } from '../../components/theme/tokens';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import { ui } from '../../utils/wording/ui';
 import { ChipRows } from './ChipRows';
 import { RecentSearches } from './RecentSearches';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 import type { Topic } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { ChipRows } from './ChipRows';

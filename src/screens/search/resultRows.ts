@@ -1,4 +1,4 @@
-import { counted } from '../../utils/format';
+import { counted } from '../../utils/text/format';
 import type {
   DirectHit,
   EarlierHit,
@@ -6,7 +6,7 @@ import type {
   RelatedWord,
   SearchNotice,
   SearchResult,
-} from '../../utils/searchTypes';
+} from '../../utils/search/searchTypes';
 import type {
   Article,
   Law,

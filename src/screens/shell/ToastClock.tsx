@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useHasAny } from '../../components/presence';
 import { toastHolds } from '../../components/Toast';
 import { useDismissToast, usePlatform, useToast } from '../../store';
-import { spoken } from '../../utils/format';
+import { spoken } from '../../utils/text/format';
 
 const TOAST_MS = 4000;
 

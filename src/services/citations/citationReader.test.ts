@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { read, reader } from '../../../testing/citations';
 import { describeRealText, library } from '../../../testing/statutes';
 import { splitParts } from '../../utils/statute/articleParts';
-import { toChineseNumeral } from '../../utils/numerals';
+import { toChineseNumeral } from '../../utils/text/numerals';
 import { jump as jumpIn } from './jump';
 
 const ids = hits => hits.map(hit => hit.articleId);

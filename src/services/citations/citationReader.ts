@@ -1,5 +1,5 @@
-import type { DocumentReading } from '../../utils/documentTypes';
-import type * as search from '../../utils/searchTypes';
+import type { DocumentReading } from '../../utils/search/documentTypes';
+import type * as search from '../../utils/search/searchTypes';
 import type { EarlierTexts } from '../../utils/statute/earlierLaws';
 import type { Law, Span, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';

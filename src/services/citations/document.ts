@@ -3,8 +3,8 @@ import type {
   DocumentDate,
   DocumentReading,
   LawChange,
-} from '../../utils/documentTypes';
-import { normalize } from '../../utils/normalize';
+} from '../../utils/search/documentTypes';
+import { normalize } from '../../utils/text/normalize';
 import type { Span } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { citationWording as wording } from '../../utils/wording/citations';

@@ -1,6 +1,6 @@
 // Finds the date of a document itself, as opposed to the dates in its story.
-import type { DocumentDate } from '../../utils/documentTypes';
-import { parseNumeral } from '../../utils/numerals';
+import type { DocumentDate } from '../../utils/search/documentTypes';
+import { parseNumeral } from '../../utils/text/numerals';
 import type { Span } from '../../utils/statute/entities';
 import type { Page } from './page';
 

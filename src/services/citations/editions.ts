@@ -1,6 +1,5 @@
 // The texts that a law has had, and which of them a date or a version means.
-import type { EarlierLaw } from '../../utils/statute/earlierLaws';
-import type { Law } from '../../utils/statute/entities';
+import type { EarlierLaw, Law } from '../../utils/statute/entities';
 import type { Source } from './source';
 import type { Version } from './versions';
 

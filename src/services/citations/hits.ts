@@ -1,5 +1,5 @@
 // A resolved place as search gives it.
-import type { DirectHit, EarlierHit } from '../../utils/searchTypes';
+import type { DirectHit, EarlierHit } from '../../utils/search/searchTypes';
 import type { Library } from '../../utils/statute/library';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { successorsOf } from '../earlier';

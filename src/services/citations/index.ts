@@ -1,3 +1,3 @@
 export { CitationReader, type CitationReading } from './citationReader';
 export { jump } from './jump';
-export { foldQuery } from '../../utils/foldQuery';
+export { foldQuery } from '../foldQuery';

@@ -1,5 +1,5 @@
-import { foldQuery } from '../../utils/foldQuery';
-import type { Jump } from '../../utils/searchTypes';
+import { foldQuery } from '../foldQuery';
+import type { Jump } from '../../utils/search/searchTypes';
 import type { Library } from '../../utils/statute/library';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { attribute, type Citation } from './attribution';

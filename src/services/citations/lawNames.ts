@@ -1,7 +1,7 @@
 import type { Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { normalize } from '../../utils/normalize';
-import { CHINESE_NUMERAL_CHARS } from '../../utils/numerals';
+import { normalize } from '../../utils/text/normalize';
+import { CHINESE_NUMERAL_CHARS } from '../../utils/text/numerals';
 import type { Source } from './source';
 import { ENGLISH_TITLE, OTHER_LAWS, STATE } from './vocabulary';
 

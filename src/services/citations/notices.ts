@@ -1,6 +1,6 @@
 // What is said about citations that give no article, or not quite the cited one.
-import type { UnheldDocument } from '../../utils/documentTypes';
-import type { DirectHit, SearchNotice } from '../../utils/searchTypes';
+import type { UnheldDocument } from '../../utils/search/documentTypes';
+import type { DirectHit, SearchNotice } from '../../utils/search/searchTypes';
 import type { Library } from '../../utils/statute/library';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { lengthOf } from './editions';

@@ -1,6 +1,6 @@
 // term := (label | 第)? "("? number ")"? unit? 之一?  |  前条
 import type { Span, TocLevel } from '../../utils/statute/entities';
-import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
 import type { Page } from './page';
 import { GLUED_MEASURE, MEASURE } from './vocabulary';
 import { nameIn } from './wordPatterns';

@@ -1,5 +1,5 @@
 import type { Span } from '../../utils/statute/entities';
-import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/numerals';
+import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;

@@ -1,5 +1,5 @@
 // Whose one number is. docs/citations.md states these rules in the same order.
-import { normalize } from '../../utils/normalize';
+import { normalize } from '../../utils/text/normalize';
 import type { Article } from '../../utils/statute/entities';
 import { editionsOf } from './editions';
 import { lastOf } from './grammar';

@@ -1,5 +1,4 @@
-import type { EarlierLaw } from '../../utils/statute/earlierLaws';
-import type { Law, TocNode } from '../../utils/statute/entities';
+import type { EarlierLaw, Law, TocNode } from '../../utils/statute/entities';
 import type { Version } from './versions';
 
 /** The document that a number belongs to. */

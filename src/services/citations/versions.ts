@@ -1,5 +1,5 @@
 // The words beside a name or a number that say which version of a law is meant.
-import { parseNumeral } from '../../utils/numerals';
+import { parseNumeral } from '../../utils/text/numerals';
 import { anyOf, nameIn } from './wordPatterns';
 import { CITING_VERB, STATE } from './vocabulary';
 

@@ -4,7 +4,7 @@ import {
   library,
 } from '../../../testing/statutes';
 import bundledWords from '../../db/generated/words.json';
-import { packLexicon } from '../../utils/lexicon';
+import { packLexicon } from '../../utils/text/lexicon';
 import { runsOf, type MarkedText } from '../../utils/statute/marks';
 import { compare } from './comparison';
 import { successorsOf } from './succession';

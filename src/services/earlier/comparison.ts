@@ -1,4 +1,4 @@
-import type { Lexicon } from '../../utils/lexicon';
+import type { Lexicon } from '../../utils/text/lexicon';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { ComparedText, Comparison } from '../../utils/statute/earlierLaws';
 import { asPhrases, editsBetween, type Edit } from './edits';

@@ -1,9 +1,6 @@
-import { toChineseNumeral } from '../../utils/numerals';
-import type {
-  EarlierArticle,
-  EarlierLaw,
-} from '../../utils/statute/earlierLaws';
-import type { Article, Law } from '../../utils/statute/entities';
+import { toChineseNumeral } from '../../utils/text/numerals';
+import type { EarlierArticle } from '../../utils/statute/earlierLaws';
+import type { Article, EarlierLaw, Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import {
   earlierWords,

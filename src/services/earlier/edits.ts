@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import type { Lexicon } from '../../utils/lexicon';
+import type { Lexicon } from '../../utils/text/lexicon';
 import { splitWords } from './words';
 
 /** Words that were replaced, then words that were kept. Any of the three may be empty. */

@@ -1,5 +1,5 @@
-import { characterPairs } from '../../utils/characterPairs';
-import { normalize } from '../../utils/normalize';
+import { characterPairs } from '../../utils/text/characterPairs';
+import { normalize } from '../../utils/text/normalize';
 import { splitParts } from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 

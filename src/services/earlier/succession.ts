@@ -1,8 +1,5 @@
-import type {
-  EarlierArticle,
-  EarlierLaw,
-} from '../../utils/statute/earlierLaws';
-import type { Article } from '../../utils/statute/entities';
+import type { EarlierArticle } from '../../utils/statute/earlierLaws';
+import type { Article, EarlierLaw } from '../../utils/statute/entities';
 import { articleIdOf, type Library } from '../../utils/statute/library';
 
 /** The principal one first. Empty for a rule that was dropped, and for a number that the law never had. */

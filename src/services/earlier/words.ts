@@ -1,4 +1,4 @@
-import { wordsAt, type Lexicon } from '../../utils/lexicon';
+import { wordsAt, type Lexicon } from '../../utils/text/lexicon';
 
 /** A number changes as a whole: 二十 to 三十, not 二 to 三. */
 const NUMBER = /第?[\d零一二三四五六七八九十百千万]+[条款项]?/y;

@@ -1,5 +1,8 @@
-import type { SearchNotice, SearchResult } from '../../utils/searchTypes';
-import { MAX_QUESTION_LENGTH } from '../../utils/queryLimits';
+import type {
+  SearchNotice,
+  SearchResult,
+} from '../../utils/search/searchTypes';
+import { MAX_QUESTION_LENGTH } from '../../utils/search/queryLimits';
 import type { Library } from '../../utils/statute/library';
 import { searchWording } from '../../utils/wording/search';
 import type { CitationReading } from '../citations';

@@ -1,9 +1,9 @@
 import type {
   ArticleIndexData,
   SearchIndexData,
-} from '../../utils/searchIndexData';
-import { wordsAt } from '../../utils/lexicon';
-import { numberAt } from '../../utils/packedNumbers';
+} from '../../utils/search/searchIndexData';
+import { wordsAt } from '../../utils/text/lexicon';
+import { numberAt } from '../../utils/search/packedNumbers';
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { scoreArticles } from './clues';

@@ -1,7 +1,7 @@
 import { idsOf, search } from '../../../testing/search';
 import { describeRealText, library } from '../../../testing/statutes';
-import { findHighlights } from '../../utils/highlight';
-import { parseNumeral } from '../../utils/numerals';
+import { findHighlights } from '../../utils/text/highlight';
+import { parseNumeral } from '../../utils/text/numerals';
 
 const holding = pattern =>
   idsOf(library.articles.filter(({ text }) => pattern.test(text)));

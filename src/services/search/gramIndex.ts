@@ -1,4 +1,4 @@
-import type { PackedGrams } from '../../utils/searchIndexData';
+import type { PackedGrams } from '../../utils/search/searchIndexData';
 import type { Gram } from './grams';
 import { HIGH_BASE, LOW_BASE, pairKey, WEIGHT_LEVELS, ZERO } from './packing';
 

@@ -1,5 +1,5 @@
-import { foldWidthAndCase, normalize } from '../../utils/normalize';
-import { toChineseNumeral } from '../../utils/numerals';
+import { foldWidthAndCase, normalize } from '../../utils/text/normalize';
+import { toChineseNumeral } from '../../utils/text/numerals';
 
 const NUMERAL = '[一二三四五六七八九十百]';
 const MEASURE = '(?=[天日月年倍岁人名次个万]|周岁|小时)';

@@ -1,6 +1,6 @@
 import type { Law, TocNode } from '../../utils/statute/entities';
-import { wordsOf } from '../../utils/figures';
-import { normalize } from '../../utils/normalize';
+import { wordsOf } from '../../utils/text/figures';
+import { normalize } from '../../utils/text/normalize';
 import { isLatin } from './grams';
 
 export interface QueryScope {

@@ -1,4 +1,4 @@
-import type { Lexicon } from '../../utils/lexicon';
+import type { Lexicon } from '../../utils/text/lexicon';
 import {
   type Clue,
   findClues,

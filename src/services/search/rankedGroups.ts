@@ -1,4 +1,4 @@
-import type { RelatedHit, SearchResult } from '../../utils/searchTypes';
+import type { RelatedHit, SearchResult } from '../../utils/search/searchTypes';
 import type { Topic } from '../../utils/statute/entities';
 import type { LikelyTopic } from './topicEvidence';
 import { type Ranking, REMOTE } from './ranker';

@@ -1,8 +1,8 @@
-import type { SearchIndexData } from '../../utils/searchIndexData';
-import type { RelatedHit } from '../../utils/searchTypes';
+import type { SearchIndexData } from '../../utils/search/searchIndexData';
+import type { RelatedHit } from '../../utils/search/searchTypes';
 import type { Article, Law, Topic } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { normalize } from '../../utils/normalize';
+import { normalize } from '../../utils/text/normalize';
 import { EvidenceFinder } from './evidence';
 import type { GramIndex } from './gramIndex';
 import { findQuoted } from './misquote';

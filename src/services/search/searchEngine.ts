@@ -1,12 +1,15 @@
-import { searchedAs } from '../../utils/figures';
+import { searchedAs } from '../../utils/text/figures';
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import {
   MAX_DOCUMENT_LENGTH,
   MAX_QUESTION_LENGTH,
-} from '../../utils/queryLimits';
-import type { SearchIndexData } from '../../utils/searchIndexData';
-import type { SearchRequest, SearchResult } from '../../utils/searchTypes';
+} from '../../utils/search/queryLimits';
+import type { SearchIndexData } from '../../utils/search/searchIndexData';
+import type {
+  SearchRequest,
+  SearchResult,
+} from '../../utils/search/searchTypes';
 import { searchWording } from '../../utils/wording/search';
 import { CitationReader, type CitationReading, foldQuery } from '../citations';
 import { relatedWordsIn, respell } from '../spelling';

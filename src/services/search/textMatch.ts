@@ -1,4 +1,4 @@
-import { finderOf, spellingsOf } from '../../utils/figures';
+import { finderOf, spellingsOf } from '../../utils/text/figures';
 import type { Article } from '../../utils/statute/entities';
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin } from './grams';

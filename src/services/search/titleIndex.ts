@@ -1,6 +1,6 @@
 import type { Law, TocNode } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
-import { normalize } from '../../utils/normalize';
+import { normalize } from '../../utils/text/normalize';
 import { covers, namesOf, type QueryScope } from './queryScope';
 
 function holdsAll(text: string, terms: readonly string[]): boolean {

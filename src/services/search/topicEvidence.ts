@@ -1,4 +1,4 @@
-import type { TopicModelData } from '../../utils/searchIndexData';
+import type { TopicModelData } from '../../utils/search/searchIndexData';
 import type { Article, Topic } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { highest } from './scores';

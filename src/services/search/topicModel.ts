@@ -1,4 +1,4 @@
-import type { TopicModelData } from '../../utils/searchIndexData';
+import type { TopicModelData } from '../../utils/search/searchIndexData';
 import { GramIndex } from './gramIndex';
 import { type Gram, gramsOf } from './grams';
 

@@ -1,4 +1,4 @@
-import { packLexicon } from '../../utils/lexicon';
+import { packLexicon } from '../../utils/text/lexicon';
 import { translate } from './wordTable';
 
 const table = packLexicon(

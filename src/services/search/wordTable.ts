@@ -1,4 +1,4 @@
-import { type Lexicon, wordsAt } from '../../utils/lexicon';
+import { type Lexicon, wordsAt } from '../../utils/text/lexicon';
 import { isLatin } from './grams';
 
 interface Translation {

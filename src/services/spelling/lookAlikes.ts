@@ -1,6 +1,6 @@
-import { wordsAt, wordsIn } from '../../utils/lexicon';
-import type { SearchResult } from '../../utils/searchTypes';
-import type { SpellingData } from '../../utils/spellingData';
+import { wordsAt, wordsIn } from '../../utils/text/lexicon';
+import type { SearchResult } from '../../utils/search/searchTypes';
+import type { SpellingData } from '../../utils/search/spellingData';
 
 /** The words of a folded query that are easily taken for a word of the statutes, as 订金 is for 定金. */
 export function relatedWordsIn(

@@ -1,5 +1,5 @@
-import { type Lexicon, wordsAt } from '../../utils/lexicon';
-import { type KnownWord, unpackWords } from '../../utils/spellingData';
+import { type Lexicon, wordsAt } from '../../utils/text/lexicon';
+import { type KnownWord, unpackWords } from '../../utils/search/spellingData';
 
 /** Many speakers merge z, c and s with zh, ch and sh, and n with ng. */
 const UNSURE_LETTER_AFTER = new Map([

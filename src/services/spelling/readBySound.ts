@@ -1,9 +1,9 @@
-import { wordsAt } from '../../utils/lexicon';
+import { wordsAt } from '../../utils/text/lexicon';
 import {
   type KnownWord,
   type SpellingData,
   unpackWords,
-} from '../../utils/spellingData';
+} from '../../utils/search/spellingData';
 import { changesLookAlike } from './lookAlikes';
 import { nearNamesAt } from './nearSounds';
 import { type Key, soundOut } from './sounds';

@@ -1,4 +1,4 @@
-import { COUNTERS, type SpellingData } from '../../utils/spellingData';
+import { COUNTERS, type SpellingData } from '../../utils/search/spellingData';
 import { LETTER, readBySound, type Reading } from './readBySound';
 
 const SPACE = /\s/;

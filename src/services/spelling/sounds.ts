@@ -1,5 +1,8 @@
-import { numberAt } from '../../utils/packedNumbers';
-import { FIRST_IDEOGRAPH, type SpellingData } from '../../utils/spellingData';
+import { numberAt } from '../../utils/search/packedNumbers';
+import {
+  FIRST_IDEOGRAPH,
+  type SpellingData,
+} from '../../utils/search/spellingData';
 
 /** One character, and after it whatever parts a syllable of pinyin from its neighbour. */
 const KEY =

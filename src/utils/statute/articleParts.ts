@@ -1,5 +1,5 @@
 import type { Span } from './entities';
-import { parseNumeral, toChineseNumeral } from '../numerals';
+import { parseNumeral, toChineseNumeral } from '../text/numerals';
 
 /** One line of an article: a paragraph (款), or an item (项) of the paragraph before it. */
 export interface ArticlePart extends Span {

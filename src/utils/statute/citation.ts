@@ -1,7 +1,7 @@
 import { splitParts } from './articleParts';
 import type { Article, Law } from './entities';
 import type { Library } from './library';
-import { toChineseNumeral } from '../numerals';
+import { toChineseNumeral } from '../text/numerals';
 
 /** An article, or some of its paragraphs and items. */
 export interface Excerpt {

@@ -1,19 +1,5 @@
+import type { EarlierLaw } from './entities';
 import type { MarkedText } from './marks';
-
-/** A law or version that one of ours replaced. Its wording is a separate asset. */
-export interface EarlierLaw {
-  id: string;
-  title: string;
-  shortTitle: string;
-  versionLabel: string;
-  adoptedOn: string;
-  /** The id of today's law. */
-  replacedBy: string;
-  replacedOn: string;
-  articleCount: number;
-  /** For each article in order, the numbers that carry its rule in today's law, the principal one first. */
-  successors: number[][];
-}
 
 /** Each earlier law's articles in order, by its id. Empty in a build that could not get them. */
 export type EarlierTexts = Record<string, string[]>;

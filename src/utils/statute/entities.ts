@@ -1,5 +1,3 @@
-import type { EarlierLaw } from './earlierLaws';
-
 export interface Law {
   id: string;
   title: string;
@@ -95,6 +93,21 @@ export interface Topic {
   articleIds: string[];
   /** Titles of up to two laws that govern it and that the library does not hold. */
   otherLaws: string[];
+}
+
+/** A law or version that one of ours replaced. Its wording is a separate asset. */
+export interface EarlierLaw {
+  id: string;
+  title: string;
+  shortTitle: string;
+  versionLabel: string;
+  adoptedOn: string;
+  /** The id of today's law. */
+  replacedBy: string;
+  replacedOn: string;
+  articleCount: number;
+  /** For each article in order, the numbers that carry its rule in today's law, the principal one first. */
+  successors: number[][];
 }
 
 export interface ContentMeta {

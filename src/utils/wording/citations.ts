@@ -1,7 +1,6 @@
-import type { UnheldDocument } from '../documentTypes';
-import type { EarlierLaw } from '../statute/earlierLaws';
-import type { Law } from '../statute/entities';
-import { toChineseNumeral } from '../numerals';
+import type { UnheldDocument } from '../search/documentTypes';
+import type { EarlierLaw, Law } from '../statute/entities';
+import { toChineseNumeral } from '../text/numerals';
 
 const NO_SUCH_ARTICLE = '该法律无此条';
 const MAX_LISTED = 12;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { EntryRow } from '../../../components/rows/EntryRow';
 import { useLibrary } from '../../../store';
-import { spoken } from '../../../utils/format';
+import { spoken } from '../../../utils/text/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { setOf } from '../../navigation/routes';
 import type { Leave } from '../ResultEntry';

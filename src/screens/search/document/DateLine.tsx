@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { EntryRow } from '../../../components/rows/EntryRow';
 import { Sheet } from '../../../components/Sheet';
 import { GUTTER } from '../../../components/theme/tokens';
-import type { DocumentReading } from '../../../utils/documentTypes';
+import type { DocumentReading } from '../../../utils/search/documentTypes';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 
 export interface DateChoice {

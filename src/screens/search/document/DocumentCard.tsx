@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles, useTheme } from '../../../components/theme/Theme';
 import { BAR_TEXT_SCALE, RADIUS } from '../../../components/theme/tokens';
-import { excerpt, spoken } from '../../../utils/format';
+import { excerpt, spoken } from '../../../utils/text/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { ui } from '../../../utils/wording/ui';
 

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { expandedState } from '../../../components/spokenState';
 import { Tappable } from '../../../components/Tappable';
 import { GUTTER } from '../../../components/theme/tokens';
-import type { UnheldDocument } from '../../../utils/documentTypes';
+import type { UnheldDocument } from '../../../utils/search/documentTypes';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 
 interface UnheldFoldProps {

@@ -1,5 +1,5 @@
-import type { CitedArticle } from '../../../utils/documentTypes';
-import { toChineseNumeral } from '../../../utils/numerals';
+import type { CitedArticle } from '../../../utils/search/documentTypes';
+import { toChineseNumeral } from '../../../utils/text/numerals';
 import type { Article, ArticleTarget } from '../../../utils/statute/entities';
 import { articleIdOf, type Library } from '../../../utils/statute/library';
 import { documentWords as words } from '../../../utils/wording/screens/document';

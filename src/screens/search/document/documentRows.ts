@@ -1,8 +1,8 @@
 import type {
   DocumentReading,
   UnheldDocument,
-} from '../../../utils/documentTypes';
-import type { SearchResult } from '../../../utils/searchTypes';
+} from '../../../utils/search/documentTypes';
+import type { SearchResult } from '../../../utils/search/searchTypes';
 import type { Article } from '../../../utils/statute/entities';
 import { earlierWords } from '../../../utils/wording/screens/earlier';
 import type { Entry, Remark } from '../resultRows';

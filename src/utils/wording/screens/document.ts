@@ -1,5 +1,5 @@
-import type { DocumentDate } from '../../documentTypes';
-import type { EarlierLaw } from '../../statute/earlierLaws';
+import type { DocumentDate } from '../../search/documentTypes';
+import type { EarlierLaw } from '../../statute/entities';
 
 const BASES: Record<DocumentDate['basis'], string> = {
   signed: '落款日期',

@@ -1,7 +1,7 @@
-import { formatDate } from '../../format';
-import { toChineseNumeral } from '../../numerals';
-import type { EarlierArticle, EarlierLaw } from '../../statute/earlierLaws';
-import type { Law } from '../../statute/entities';
+import { formatDate } from '../../text/format';
+import { toChineseNumeral } from '../../text/numerals';
+import type { EarlierArticle } from '../../statute/earlierLaws';
+import type { EarlierLaw, Law } from '../../statute/entities';
 
 export const earlierWords = {
   title: '新旧对照',

@@ -1,5 +1,5 @@
-import { normalizeApartFromMarkers } from './normalize';
-import type { Article, Span } from './statute/entities';
+import { normalizeApartFromMarkers } from '../utils/text/normalize';
+import type { Article, Span } from '../utils/statute/entities';
 
 // 下一日, 最后一日 and 上一年度 name a day or a year, and 一个月工资 is a sum of money.
 const PERIOD =

@@ -1,5 +1,5 @@
-import type { ContentMeta } from './statute/entities';
-import { foldWidthAndCase, simplify } from './normalize';
+import type { ContentMeta } from '../utils/statute/entities';
+import { foldWidthAndCase, simplify } from '../utils/text/normalize';
 
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 // NFKC would run these into the number before them. 1079① and 第②项 are pinpoints; any other is a footnote's mark.

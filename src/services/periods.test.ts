@@ -1,5 +1,5 @@
 import { describeRealText, library } from '../../testing/statutes';
-import { normalize } from './normalize';
+import { normalize } from '../utils/text/normalize';
 import { statedPeriods } from './periods';
 
 function periodsIn(text: string) {

@@ -1,6 +1,6 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from '../text/lexicon';
 import type { SpellingData } from './spellingData';
-import type { EarlierTexts } from './statute/earlierLaws';
+import type { EarlierTexts } from '../statute/earlierLaws';
 
 /** For each gram, a list of positions with a weight each. */
 export interface PackedGrams {

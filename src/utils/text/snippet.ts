@@ -1,6 +1,6 @@
 import { asMatch, findOccurrences, merge, type Occurrence } from './highlight';
-import type { Span } from './statute/entities';
-import type { MarkedText } from './statute/marks';
+import type { Span } from '../statute/entities';
+import type { MarkedText } from '../statute/marks';
 
 const SNIPPET_LENGTH = 44;
 const ELLIPSIS = '…';

@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from '../text/lexicon';
 import { numberAt, packNumber } from './packedNumbers';
 
 export const FIRST_IDEOGRAPH = 0x4e00;

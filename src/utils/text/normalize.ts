@@ -1,4 +1,4 @@
-import type { ContentMeta } from './statute/entities';
+import type { ContentMeta } from '../statute/entities';
 
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{N}]/gu;
 

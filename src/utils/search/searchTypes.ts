@@ -1,12 +1,12 @@
 import type { DocumentReading } from './documentTypes';
-import type { EarlierCitation } from './statute/earlierLaws';
+import type { EarlierCitation } from '../statute/earlierLaws';
 import type {
   Article,
   ArticleTarget,
   Law,
   TocNode,
   Topic,
-} from './statute/entities';
+} from '../statute/entities';
 
 export type ArticleOrder = 'statute' | 'relevance';
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { TocNode } from './statute/entities';
+import type { TocNode } from '../statute/entities';
 
 export function formatDate(date: string): string {
   return dayjs(date).format('YYYY年M月D日');

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { library } from '../../testing/statutes';
+import { library } from '../../../testing/statutes';
 import { findHighlights } from './highlight';
 import { normalize } from './normalize';
 import { makeSnippet } from './snippet';
-import { runsOf } from './statute/marks';
+import { runsOf } from '../statute/marks';
 
 const marked = ({ text, marks }) =>
   runsOf({ start: 0, end: text.length }, marks)

@@ -1,7 +1,7 @@
 // People type 30日 and 20%, and statutes write 三十日 and 百分之二十.
 import { normalize, normalizeApartFromMarkers } from './normalize';
 import { toChineseNumeral } from './numerals';
-import type { Article, Span } from './statute/entities';
+import type { Article, Span } from '../statute/entities';
 
 const NUMERAL = '[零一二两三四五六七八九十百千万]';
 const UNIT = '个?工作日|个月|小时|周岁|分之|[日天年岁万元倍人名次]';

@@ -1,7 +1,7 @@
-import type { Span } from './statute/entities';
+import type { Span } from '../statute/entities';
 import { finderOf } from './figures';
 import { normalize } from './normalize';
-import type { Tint } from './statute/marks';
+import type { Tint } from '../statute/marks';
 
 /** A run of ideographs, which normalizing leaves alone; one of the usual marks, which it drops; or any other one character. */
 const PIECE =
