@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** Lines of the earlier text and of one of today's articles, by their indexes, that stand beside each other. */
 interface LineRow {

@@ -22,7 +22,7 @@ function spellAsStatutes(folded: string): string {
 /** The normalized stretches between a text's punctuation, with numbers spelled one way. Ranking compares these. */
 export function phrasesOf(text: string): string[] {
   return spellAsStatutes(foldWidthAndCase(text))
-    .split(/[^\p{L}\p{N}+]+/u)
+    .split(/(?![\u4e00-\u9fff])[^\p{L}\p{N}+]/u)
     .map(normalize)
     .filter(phrase => phrase !== '');
 }

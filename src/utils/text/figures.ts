@@ -45,6 +45,7 @@ function inWords(digits: string): string {
 
 /** The term itself, then each way in which a statute may spell its figures. */
 export function spellingsOf(term: string): string[] {
+  if (!/\d/.test(term)) return [term];
   const formal = term.replace(/(\d)天/g, '$1日').replace(/(\d)岁/g, '$1周岁');
   const spell = (two: string): string =>
     formal.replace(

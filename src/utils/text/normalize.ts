@@ -1,6 +1,7 @@
 import type { ContentMeta } from '../statute/entities';
 
-const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{N}]/gu;
+// Babel spells the classes out at great length for Hermes, so ideographs are let through first.
+const NOT_LETTER_OR_DIGIT = /(?![\u4e00-\u9fff])[^\p{L}\p{N}]/gu;
 
 // PDFs paste radicals in place of the characters that they look like. NFKC mends all but these.
 const RADICALS = '⺠⻁⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻧⻨⻩⻬⻮⻰';
