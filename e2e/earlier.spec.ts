@@ -98,17 +98,15 @@ test('the old wording is there offline, though it was never opened online', asyn
   await expect(app.shown('earlier')).toContainText(/已废止.*保证的方式有/);
 });
 
-test('every citation of a long document gets its own card', async ({ app }) => {
+test('every citation of a long document gets its own row', async ({ app }) => {
   const numbers = Array.from({ length: 30 }, (_, at) => `第${at + 78}条`);
   await app.launch();
   await app.search(
     `本院认为，依照《中华人民共和国合同法》${numbers.join('、')}之规定，判决如下。`,
   );
-  const last = app
-    .shown('earlier')
-    .filter({ hasText: '《合同法》第一百零七条' });
+  const last = app.control(/^合同法第一百零七条/);
   await scrollTo(app, last);
-  await expect(last).toContainText(/不履行合同义务.*第五百七十七条/);
+  await expect(last).toContainText('→ 民法典第五百七十七条');
 });
 
 test.describe('when the old wording cannot be fetched', () => {
