@@ -302,8 +302,6 @@ test('opening an article redraws no screen that does not show it', async () => {
   const redrawn = headingProps().filter(props => !before.includes(props));
   expect(before.length).toBeGreaterThanOrEqual(6);
   expect(
-    redrawn
-      .map(props => props.children)
-      .filter(title => title !== '一起看'),
+    redrawn.map(props => props.children).filter(title => title !== '一起看'),
   ).toEqual([second.label]);
 });
