@@ -29,7 +29,7 @@ function survey(view: Element, sought?: Words) {
       const line = parseFloat(
         getComputedStyle(node.parentElement!.closest('[dir]')!).lineHeight,
       );
-      const text = whole.slice(at, at + 3);
+      const text = whole.slice(at, at + (sought?.text.length ?? 3));
       return {
         row: whole.slice(0, 10),
         text,
