@@ -1,6 +1,7 @@
 /** @jest-environment node */
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { distinctGrams } from '../../src/services/search/grams';
 import { askedIn } from '../../src/services/search/question';
 import { judge } from '../../src/services/search/relevance';
 import { highest } from '../../src/services/search/scores';
@@ -48,7 +49,9 @@ test.each([
   (query, place) => {
     const weights = read(fit().map(formatTopicWeights).join('\n'));
     const model = new TopicModel(packTopicModel(statutes, weights));
-    expect(highest(model.chances(askedIn(query)), 1)).toEqual([place]);
+    expect(highest(model.chances(distinctGrams(askedIn(query))), 1)).toEqual([
+      place,
+    ]);
   },
 );
 

@@ -1,10 +1,7 @@
+import { distinctGrams } from '../../src/services/search/grams';
 import { askedIn } from '../../src/services/search/question';
 import { Tally } from '../../src/services/search/tally';
-import {
-  distinctGrams,
-  gramStrength,
-  softmax,
-} from '../../src/services/search/topicModel';
+import { gramStrength, softmax } from '../../src/services/search/topicModel';
 import type { Statutes } from '../../src/utils/statute/entities';
 import type { TopicWeights } from '../content/searchIndex/topicWeights';
 import { NO_TOPIC } from '../content/topics';
@@ -216,7 +213,7 @@ export function fitTopics(
   const byArticle = topicsByArticle(statutes);
   const read = examples
     .map(({ kind, text, titles: labels, answers = [] }) => ({
-      grams: distinctGrams(askedIn(text)).map(gram => gram.first + gram.second),
+      grams: distinctGrams(askedIn(text)).map(gram => gram.text),
       topics:
         labels.length > 0
           ? labels.map(title => titles.indexOf(title))

@@ -57,13 +57,13 @@ export function runTrials(
     return examples
       .filter(({ kind, text }) => kind !== 'situation' && !isSeen(text))
       .map(example => {
-        const { topics, candidates } = finder.find(example.text);
+        const { topics, ofQuery, candidates } = finder.find(example.text);
         return {
           example,
           topics,
           candidates: candidates.map(({ position, evidence }) => ({
             article: statutes.articles[position] as Article,
-            evidence,
+            evidence: ofQuery.concat(evidence),
           })),
         };
       });

@@ -61,8 +61,9 @@ test('an article without terms is found by its caption', () => {
 });
 
 test('the relevance model was fitted to the evidence that search gathers', () => {
-  const [{ evidence }] = find(build(''), caption).candidates;
-  expect(relevance.hidden[0]).toHaveLength(evidence.length + 1);
+  const { ofQuery, candidates } = find(build(''), caption);
+  const inputs = ofQuery.concat(candidates[0].evidence);
+  expect(relevance.hidden[0]).toHaveLength(inputs.length + 1);
 });
 
 test('files read the same however an editor saved them', () => {

@@ -1,4 +1,4 @@
-import { gramsOf } from '../../../src/services/search/grams';
+import { forEachGram } from '../../../src/services/search/grams';
 import type { Posting } from '../../../src/services/search/packing';
 import { phrasesOf } from '../../../src/services/search/phrases';
 import { type GramUse, independence, reliability } from './gramWorth';
@@ -25,8 +25,11 @@ interface Use extends GramUse, Omit<Posting, 'weight'> {
   frequency: number;
 }
 
-const keysOf = (normalized: string): string[] =>
-  gramsOf(normalized).map(({ first, second }) => `${first} ${second}`);
+function keysOf(normalized: string): string[] {
+  const keys: string[] = [];
+  forEachGram(normalized, (first, second) => keys.push(`${first} ${second}`));
+  return keys;
+}
 
 /** By each gram's two units, joined by a space: the articles that have it, in order. */
 function collectUses(articles: readonly ArticleFields[]): Map<string, Use[]> {

@@ -1,5 +1,5 @@
 import type { GramIndex, PostingList } from './gramIndex';
-import { gramsOf, isLatin } from './grams';
+import { isLatin, type PhraseGram } from './grams';
 
 /** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
 const POSTING_BUDGET = 5;
@@ -14,8 +14,8 @@ export const TYPED_WEIGHT = 1;
 
 export interface WeightedPhrase {
   phrase: string;
-  /** The stretches of it that name a subject. */
-  subject: string[];
+  /** The stretches of it that name a subject, parted by spaces. */
+  subject: string;
   weight: number;
 }
 
@@ -43,38 +43,32 @@ export interface Scores {
   rare: Float64Array;
 }
 
-/** The phrases' grams, heaviest first. A gram belongs to the first phrase that has it. */
+/** The grams of the phrases that some article holds, heaviest first. */
 export function findClues(
   index: GramIndex,
   phrases: readonly WeightedPhrase[],
+  grams: readonly PhraseGram[],
 ): Clue[] {
-  const seen = new Set<string>();
   const clues: Clue[] = [];
-  phrases.forEach(({ phrase, subject, weight }) =>
-    gramsOf(phrase).forEach(gram => {
-      const text = gram.first + gram.second;
-      if (seen.has(text)) return;
-      seen.add(text);
-      const list = index.list(gram);
-      if (!list) return;
-      const isWord =
-        text.length > 1 ||
-        (text === phrase &&
-          !isLatin(text) &&
-          list.count < index.size * MAX_SHARE_FOR_IDEOGRAPH);
-      clues.push({
-        text,
-        phrase,
-        isSubject:
-          isWord &&
-          subject.some(part => part.includes(text)) &&
-          !PARTICLE.test(text),
-        weight: weight * Math.log((index.size + 1) / (list.count + 0.5)),
-        isTyped: weight === TYPED_WEIGHT,
-        list,
-      });
-    }),
-  );
+  grams.forEach(gram => {
+    const list = index.list(gram);
+    if (!list) return;
+    const { text } = gram;
+    const { phrase, subject, weight } = phrases[gram.phrase] as WeightedPhrase;
+    const isWord =
+      text.length > 1 ||
+      (text === phrase &&
+        !isLatin(text) &&
+        list.count < index.size * MAX_SHARE_FOR_IDEOGRAPH);
+    clues.push({
+      text,
+      phrase,
+      isSubject: isWord && subject.includes(text) && !PARTICLE.test(text),
+      weight: weight * Math.log((index.size + 1) / (list.count + 0.5)),
+      isTyped: weight === TYPED_WEIGHT,
+      list,
+    });
+  });
   return clues.sort((a, b) => b.weight - a.weight);
 }
 

@@ -21,7 +21,7 @@ const BY_TOPICS = 10;
 interface Candidate {
   /** The article's place in the library. */
   position: number;
-  /** The relevance model's inputs. Changing them calls for a new fit. */
+  /** The relevance model's inputs after those of the query. */
   evidence: number[];
 }
 
@@ -33,6 +33,8 @@ interface Findings {
   quoted: Float64Array;
   /** Likeliest first, and each likelier than having no topic. */
   topics: LikelyTopic[];
+  /** The relevance model's first inputs. Changing any input calls for a new fit. */
+  ofQuery: number[];
   candidates: Candidate[];
 }
 
@@ -75,7 +77,14 @@ export class EvidenceFinder {
       question.clues,
     );
     if (question.subject.length === 0) {
-      return { question, scores: total, quoted, topics: [], candidates: [] };
+      return {
+        question,
+        scores: total,
+        quoted,
+        topics: [],
+        ofQuery: [],
+        candidates: [],
+      };
     }
     const headingOf = (at: number): string =>
       (articles[at] as Article).tocNodeId;
@@ -91,7 +100,7 @@ export class EvidenceFinder {
     } = topicEvidence(
       this.library,
       topicModel,
-      this.topicModel.chances(question.phrases),
+      this.topicModel.chances(question.grams),
     );
 
     const byWords = highest(total, BY_WORDS);
@@ -126,7 +135,7 @@ export class EvidenceFinder {
       const rival = total[byWords[at === byWords[0] ? 1 : 0] ?? -1] ?? 0;
       const holds = (word: string): boolean =>
         caption.includes(word) || text.includes(word);
-      return ofQuery.concat(
+      return [
         shareAt(at),
         1 / (1 + byWords.indexOf(at) || Infinity),
         (5 * (total[at] ?? 0)) / typedWeight,
@@ -143,7 +152,7 @@ export class EvidenceFinder {
         stretched(cited[at] ?? 0),
         listed.of(id),
         stretched(citedHeadings.of(tocNodeId)),
-      );
+      ];
     };
     const positions = new Set(
       byWords.concat(
@@ -157,6 +166,7 @@ export class EvidenceFinder {
       scores: total,
       quoted,
       topics,
+      ofQuery,
       candidates: Array.from(positions, position => ({
         position,
         evidence: evidenceAt(position),

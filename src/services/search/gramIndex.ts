@@ -29,7 +29,7 @@ export class PostingList {
     this.read(scores, factor / WEIGHT_LEVELS);
   }
 
-  /** Search spends most of its time in this loop, and on Hermes a call for each posting would double it. */
+  /** Search spends a third of its time in this loop, and on Hermes a call for each posting would double that. */
   private read(scores: Float64Array | null, perLevel: number): number[] {
     const { row } = this;
     const zero = ZERO;
@@ -40,10 +40,12 @@ export class PostingList {
     let position = 0;
     let textBit = 1;
     for (let left = this.count; left > 0; left--) {
-      let high = 0;
-      let digit = row.charCodeAt(at++) - zero;
-      for (; digit >= lowBase; digit = row.charCodeAt(at++) - zero) {
-        high = high * HIGH_BASE + digit - lowBase;
+      let gap = row.charCodeAt(at++) - zero;
+      if (gap >= lowBase) {
+        let high = 0;
+        for (; gap >= lowBase; gap = row.charCodeAt(at++) - zero)
+          high = high * HIGH_BASE + gap - lowBase;
+        gap += high * lowBase;
       }
       const impact = row.charCodeAt(at++) - zero;
       if ((impact & 1) !== textBit) {
@@ -51,10 +53,8 @@ export class PostingList {
         textBit = 0;
         position = 0;
       }
-      position += high * lowBase + digit;
-      if (scores)
-        scores[position] =
-          (scores[position] as number) + (impact >> 1) * perLevel;
+      position += gap;
+      if (scores) (scores[position] as number) += (impact >> 1) * perLevel;
       else inText[found++] = position;
     }
     return inText;

@@ -1,5 +1,6 @@
 /** A unit is one ideograph or one word of Latin letters and digits. */
 const UNIT = /[a-z0-9]+|[^]/g;
+const LATIN = /[a-z0-9]/;
 
 /** One unit, or two adjacent ones. */
 export interface Gram {
@@ -8,21 +9,47 @@ export interface Gram {
   second: string;
 }
 
+/** A gram of a query. */
+export interface PhraseGram extends Gram {
+  text: string;
+  /** The place of the first phrase that has it. */
+  phrase: number;
+}
+
 export function unitsOf(normalized: string): string[] {
-  return normalized.match(UNIT) ?? [];
+  return LATIN.test(normalized)
+    ? (normalized.match(UNIT) ?? [])
+    : normalized.split('');
 }
 
 export function isLatin(unit: string): boolean {
   return unit < '\u0080';
 }
 
-/** Each unit of a normalized text, followed by its pair with the next. */
-export function gramsOf(normalized: string): Gram[] {
-  const grams: Gram[] = [];
-  unitsOf(normalized).forEach((first, at, units) => {
+/** Visits each unit of a normalized text, and then its pair with the next. */
+export function forEachGram(
+  normalized: string,
+  visit: (first: string, second: string) => void,
+): void {
+  const units = unitsOf(normalized);
+  for (let at = 0; at < units.length; at++) {
+    const first = units[at] as string;
     const second = units[at + 1];
-    grams.push({ first, second: '' });
-    if (second) grams.push({ first, second });
-  });
+    visit(first, '');
+    if (second) visit(first, second);
+  }
+}
+
+/** Each gram of some phrases, once. */
+export function distinctGrams(phrases: readonly string[]): PhraseGram[] {
+  const seen = new Set<string>();
+  const grams: PhraseGram[] = [];
+  phrases.forEach((words, phrase) =>
+    forEachGram(words, (first, second) => {
+      const text = first + second;
+      if (seen.add(text).size > grams.length)
+        grams[grams.length] = { first, second, text, phrase };
+    }),
+  );
   return grams;
 }

@@ -1,8 +1,7 @@
 import { foldWidthAndCase, normalize } from '../../utils/text/normalize';
 import { toChineseNumeral } from '../../utils/text/numerals';
 
-const NUMERAL = '[一二三四五六七八九十百]';
-const MEASURE = '(?=[天日月年倍岁人名次个万]|周岁|小时)';
+const MEASURED = /\b([1-9]\d{0,2}) ?(?=[天日月年倍岁人名次个万]|周岁|小时)/g;
 
 const spell = (digits: string): string => toChineseNumeral(Number(digits));
 
@@ -11,12 +10,10 @@ function spellAsStatutes(folded: string): string {
   return folded
     .replace(/\b([1-9]\d?) ?%/g, (_, share) => `百分之${spell(share)}`)
     .replace(/\b([1-9])\/([1-9])\b/g, (_, a, b) => `${spell(b)}分之${spell(a)}`)
-    .replace(new RegExp(`\\b([1-9]\\d{0,2}) ?${MEASURE}`, 'g'), (_, digits) =>
-      spell(digits),
-    )
+    .replace(MEASURED, (_, digits) => spell(digits))
     .replace(/两(?=[天日年倍岁]|周岁|个月)|双(?=倍)/g, '二')
-    .replace(new RegExp(`(${NUMERAL})天`, 'g'), '$1日')
-    .replace(new RegExp(`(${NUMERAL})岁`, 'g'), '$1周岁');
+    .replace(/([一二三四五六七八九十百])天/g, '$1日')
+    .replace(/([一二三四五六七八九十百])岁/g, '$1周岁');
 }
 
 /** The normalized stretches between a text's punctuation, with numbers spelled one way. Ranking compares these. */

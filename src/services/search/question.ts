@@ -6,6 +6,7 @@ import {
   type WeightedPhrase,
 } from './clues';
 import type { GramIndex } from './gramIndex';
+import { distinctGrams, type Gram } from './grams';
 import { phrasesOf } from './phrases';
 import { ASPECT_WORD, QUESTION_WORD } from './questionWords';
 import { translate } from './wordTable';
@@ -17,24 +18,27 @@ const TRANSLATION_WEIGHT = 0.35;
 export interface Question {
   /** What is left of it without punctuation, laws' names and question words. */
   phrases: string[];
+  /** Their distinct grams. */
+  grams: Gram[];
   /** What is left of the phrases without aspect words. */
   subject: string[];
   clues: Clue[];
 }
 
-function without(words: RegExp, phrases: readonly string[]): string[] {
-  return phrases
-    .flatMap(phrase => phrase.split(words))
-    .filter(part => part !== '');
+/** Phrases hold no spaces, so spaces can part them. */
+const partsOf = (spaced: string): string[] => spaced.split(' ').filter(Boolean);
+
+function withoutQuestionWords(phrases: readonly string[]): string[] {
+  return partsOf(phrases.join(' ').replace(QUESTION_WORD, ' '));
 }
 
 /** The phrases that both models read: a text's, without laws' names and question words. */
 export function askedIn(text: string): string[] {
-  return without(QUESTION_WORD, phrasesOf(text));
+  return withoutQuestionWords(phrasesOf(text));
 }
 
 function weigh(phrase: string, weight: number): WeightedPhrase {
-  return { phrase, subject: without(ASPECT_WORD, [phrase]), weight };
+  return { phrase, subject: phrase.replace(ASPECT_WORD, ' '), weight };
 }
 
 export function readQuestion(
@@ -48,16 +52,20 @@ export function readQuestion(
     phrasesOf(query),
   );
   const translations = translate(everydayWords, whole.join('，'));
-  const phrases = without(QUESTION_WORD, whole);
+  const phrases = withoutQuestionWords(whole);
   const typed = phrases.map(phrase => weigh(phrase, TYPED_WEIGHT));
-  const clues = findClues(index, [
-    ...typed,
-    ...translations.flatMap(({ statutory }) =>
+  const weighted = typed.concat(
+    translations.flatMap(({ statutory }) =>
       statutory.map(phrase =>
         weigh(phrase, TRANSLATION_WEIGHT / Math.sqrt(statutory.length)),
       ),
     ),
-  ]);
-  const subject = typed.flatMap(phrase => phrase.subject);
-  return { phrases, subject, clues };
+  );
+  const grams = distinctGrams(weighted.map(({ phrase }) => phrase));
+  return {
+    phrases,
+    grams: grams.filter(gram => gram.phrase < phrases.length),
+    subject: partsOf(typed.map(({ subject }) => subject).join(' ')),
+    clues: findClues(index, weighted, grams),
+  };
 }

@@ -3,7 +3,7 @@ function anyOf(words: string): RegExp {
     .trim()
     .split(/\s+/)
     .sort((a, b) => b.length - a.length);
-  return new RegExp(longestFirst.join('|'));
+  return new RegExp(longestFirst.join('|'), 'g');
 }
 
 /** Words that frame a topic as a question or a ruling, and say nothing about which article answers it. */

@@ -9,7 +9,7 @@ import { findQuoted } from './misquote';
 import { lawsToName } from './otherLaws';
 import { namesOf } from './queryScope';
 import { reasonsAmong, wordsInText } from './reasons';
-import { byMerit, type Chances, judge } from './relevance';
+import { byMerit, type Chances, given, judge } from './relevance';
 import model from './relevanceModel.json';
 import type { LikelyTopic } from './topicEvidence';
 
@@ -90,18 +90,20 @@ export class Ranker {
     const articleAt = (at: number): Article => articles[at] as Article;
     const isNamed = (at: number): boolean =>
       namedLaws.some(law => law.id === articleAt(at).lawId);
-    const { question, scores, quoted, topics, candidates } = this.finder.find(
-      query,
-      namedLaws.flatMap(namesOf).sort((a, b) => b.length - a.length),
-      namedLaws.length > 0 ? isNamed : undefined,
-    );
+    const { question, scores, quoted, topics, ofQuery, candidates } =
+      this.finder.find(
+        query,
+        namedLaws.flatMap(namesOf).sort((a, b) => b.length - a.length),
+        namedLaws.length > 0 ? isNamed : undefined,
+      );
     const words = normalize(query);
     const recalled = findQuoted(words, articles, quoted);
+    const network = given(model, ofQuery);
     const judged = candidates
       .filter(({ position }) => position !== recalled)
       .map(({ position, evidence }) => ({
         position,
-        ...judge(model, evidence),
+        ...judge(network, evidence),
       }))
       .concat(recalled === undefined ? [] : { position: recalled, ...CERTAIN })
       .filter(({ position }) => isInScope(position))

@@ -22,7 +22,7 @@ export interface Chances {
 
 function sum(row: readonly number[], inputs: readonly number[]): number {
   const { length } = inputs;
-  let total = row[length] as number;
+  let total = row[row.length - 1] as number;
   for (let at = 0; at < length; at++) {
     total += (row[at] as number) * (inputs[at] as number);
   }
@@ -41,6 +41,16 @@ export function outputLayer(
   hidden: readonly number[],
 ): number[] {
   return outputs.map(row => 1 / (1 + Math.exp(-sum(row, hidden))));
+}
+
+/** The network for the inputs that follow these, which all of a query's candidates share. */
+export function given(network: Network, shared: readonly number[]): Network {
+  const hidden = network.hidden.map(row => {
+    const rest = row.slice(shared.length);
+    rest[rest.length - 1] = sum(row, shared);
+    return rest;
+  });
+  return { hidden, outputs: network.outputs };
 }
 
 /** Orders articles best first: likely to answer, and safely on the subject. */

@@ -62,6 +62,17 @@ function matchAsTyped(
       );
 }
 
+function matchAnySpelling(
+  index: GramIndex,
+  articles: readonly Article[],
+  term: string,
+): number[] {
+  const positions = spellingsOf(term).flatMap(spelling =>
+    matchAsTyped(index, articles, [spelling]),
+  );
+  return [...new Set(positions)].sort((a, b) => a - b);
+}
+
 /** Positions, ascending, of the articles whose text holds every term. */
 export function matchText(
   index: GramIndex,
@@ -77,7 +88,9 @@ export function matchText(
         const { searchText, text } = articles[at] as Article;
         return find(searchText, text).length > 0;
       }),
-    matchAsTyped(index, articles, words),
+    words.length > 0
+      ? matchAsTyped(index, articles, words)
+      : matchAnySpelling(index, articles, figures[0] ?? ''),
   );
 }
 

@@ -3,6 +3,12 @@ import type { Library } from '../../utils/statute/library';
 import { normalize } from '../../utils/text/normalize';
 import { covers, namesOf, type QueryScope } from './queryScope';
 
+interface Heading {
+  node: TocNode;
+  title: string;
+  name: string;
+}
+
 function holdsAll(text: string, terms: readonly string[]): boolean {
   return terms.length > 0 && terms.every(term => text.includes(term));
 }
@@ -10,7 +16,9 @@ function holdsAll(text: string, terms: readonly string[]): boolean {
 /** Matches laws' names and contents headings by the same rule as article text. */
 export class TitleIndex {
   private readonly laws: { law: Law; names: string[] }[];
-  private readonly headings: { node: TocNode; title: string; name: string }[];
+  private readonly headings: Heading[];
+  /** One look here rules out most queries. */
+  private readonly allHeadings: string;
 
   constructor({ laws, tocNodes }: Library) {
     this.laws = laws.map(law => ({ law, names: namesOf(law) }));
@@ -19,6 +27,13 @@ export class TitleIndex {
       title: normalize(node.title),
       name: normalize(node.name),
     }));
+    this.allHeadings = this.headings.map(({ title }) => title).join(' ');
+  }
+
+  private headingsHolding(terms: readonly string[]): Heading[] {
+    return holdsAll(this.allHeadings, terms)
+      ? this.headings.filter(({ title }) => holdsAll(title, terms))
+      : [];
   }
 
   /** In law order: the named laws, and those with a name that holds every term. */
@@ -35,7 +50,7 @@ export class TitleIndex {
 
   /** The headings of this name in the scope's laws. */
   named(term: string, scope: QueryScope): TocNode[] {
-    return this.headings
+    return this.headingsHolding([term])
       .filter(({ name }) => name === term)
       .map(({ node }) => node)
       .filter(node => covers(scope, node.lawId, node.firstArticleNo));
@@ -43,8 +58,7 @@ export class TitleIndex {
 
   /** The cited nodes, led by those that hold every term; then the other headings that do. */
   findHeadings(scope: QueryScope, cited: readonly TocNode[]): TocNode[] {
-    const matches = this.headings
-      .filter(({ title }) => holdsAll(title, scope.terms))
+    const matches = this.headingsHolding(scope.terms)
       .map(({ node }) => node)
       .filter(node =>
         covers(scope, node.lawId, node.firstArticleNo, node.lastArticleNo),

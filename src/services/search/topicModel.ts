@@ -1,19 +1,6 @@
 import type { TopicModelData } from '../../utils/search/searchIndexData';
 import { GramIndex } from './gramIndex';
-import { type Gram, gramsOf } from './grams';
-
-/** All that the topic model reads of a text: each of its grams, once. */
-export function distinctGrams(phrases: readonly string[]): Gram[] {
-  const seen = new Set<string>();
-  const grams: Gram[] = [];
-  phrases.forEach(phrase =>
-    gramsOf(phrase).forEach(gram => {
-      const { size } = seen;
-      if (seen.add(gram.first + gram.second).size > size) grams.push(gram);
-    }),
-  );
-  return grams;
-}
+import type { Gram } from './grams';
 
 /** What each of so many grams counts for, so that length alone does not make the model sure. */
 export function gramStrength(count: number): number {
@@ -41,9 +28,8 @@ export class TopicModel {
     this.biases = new Float64Array(data.biases);
   }
 
-  /** The chance of each topic, in the subject index's order, and last the chance of none. */
-  chances(phrases: readonly string[]): Float64Array {
-    const grams = distinctGrams(phrases);
+  /** From a text's distinct grams, the chance of each topic, in the subject index's order, and last the chance of none. */
+  chances(grams: readonly Gram[]): Float64Array {
     const factor = this.data.heaviest * gramStrength(grams.length);
     const scores = this.biases.slice();
     grams.forEach(gram => this.grams.list(gram)?.addWeightsTo(scores, factor));
