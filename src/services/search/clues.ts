@@ -1,8 +1,8 @@
 import type { GramIndex, PostingList } from './gramIndex';
 import { isLatin, type PhraseGram } from './grams';
 
-/** Ranking reads this many postings per article at most, which bounds its time whatever the query. */
-const POSTING_BUDGET = 5;
+/** Ranking reads this many postings per article at most. More take time and, in the trials, rank no better. */
+const POSTING_BUDGET = 2;
 /** An ideograph alone is a word when it is as rare as 狗, and not when it is as common as 人. */
 const MAX_SHARE_FOR_IDEOGRAPH = 0.1;
 const RARE_SHARE = 0.015;
