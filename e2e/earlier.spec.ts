@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './app';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
+import { nameOf, setUp } from './settings';
 
 /** A list draws a row only when it comes near. */
 async function scrollTo(app: Driver, row: Locator) {
@@ -12,20 +13,18 @@ async function scrollTo(app: Driver, row: Locator) {
 }
 
 const SETTINGS = [
-  { colorScheme: 'light', width: 390, scale: 1 },
-  { colorScheme: 'dark', width: 320, scale: 1 },
-  { colorScheme: 'dark', width: 320, scale: 3.5 },
+  { colorScheme: 'light', width: 390, height: 844, scale: 1 },
+  { colorScheme: 'dark', width: 320, height: 844, scale: 1 },
+  { colorScheme: 'dark', width: 320, height: 844, scale: 3.5 },
 ] as const;
 
-for (const { colorScheme, width, scale } of SETTINGS) {
-  test(`cards and comparisons are sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
+for (const setting of SETTINGS) {
+  test(`cards and comparisons are sound: ${nameOf(setting)}`, async ({
     app,
     page,
   }) => {
     test.slow();
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 844 });
-    await app.scaleText(scale);
+    await setUp(app, setting);
     await app.launch();
     for (const [query, title] of [
       ['担保法第19条', '《担保法》第十九条'],
@@ -54,8 +53,8 @@ test('wide, old stands beside new, and the arrow keys turn the page', async ({
   await app.launch('/earlier/company-2018-71');
   const earlier = app.shown('earlier').last();
   const today = app.shown('today').last();
-  await expect(earlier).toHaveText(/^公司章程对股权转让/);
-  await expect(today).toHaveText(/^公司章程对股权转让/);
+  await expect(earlier).toHaveText(/^旧条文公司章程对股权转让/);
+  await expect(today).toHaveText(/^现行公司章程对股权转让/);
   const [left, right] = [
     await earlier.boundingBox(),
     await today.boundingBox(),

@@ -1,8 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { earlierWords } from '../../utils/wording/screens/earlier';
+import { AppText } from '../AppText';
 import { themedStyles } from '../theme/Theme';
 import { GUTTER } from '../theme/tokens';
+
+interface SideProps extends ViewProps {
+  name: string;
+}
+
+/** A phone would flatten the view and mix the two sides' lines, and iOS exposes no label of a mere container. */
+function Side({ name, children, ...props }: SideProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} {...props}>
+      {!!children && (
+        <AppText selectable={false} variant="caption" style={styles.spokenOnly}>
+          {name}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
 
 interface ColumnsProps {
   earlier?: ReactNode;
@@ -18,30 +39,27 @@ export function Columns({
   isRuled,
 }: ColumnsProps): ReactElement {
   const styles = useStyles();
-  const cell = [styles.cell, isRuled && styles.ruled];
+  const side = [styles.side, isRuled && styles.ruled];
   return (
     <View style={styles.row}>
-      <View
+      <Side
         testID="earlier"
-        {...(earlier && { role: 'group', 'aria-label': earlierWords.former })}
-        style={[cell, styles.earlier]}
+        name={earlierWords.former}
+        style={[side, styles.earlier]}
       >
         {earlier}
-      </View>
-      <View
-        testID="today"
-        {...(today && { role: 'group', 'aria-label': earlierWords.current })}
-        style={cell}
-      >
+      </Side>
+      <Side testID="today" name={earlierWords.current} style={side}>
         {today}
-      </View>
+      </Side>
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', marginHorizontal: GUTTER },
-  cell: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  side: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 6 },
   earlier: { backgroundColor: colors.surface },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 }));
