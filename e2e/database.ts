@@ -27,3 +27,19 @@ export async function store(
     `(async () => { ${OPEN} await settled(entries.put(${value}, ${JSON.stringify(key)})); })()`,
   );
 }
+
+/** Stars the first articles of each law. They show after a reload. */
+export function storeFavorites(
+  page: Page,
+  lawIds: string[],
+  perLaw: number,
+): Promise<void> {
+  const rows = lawIds.flatMap(lawId =>
+    Array.from({ length: perLaw }, (_, at) => ({
+      articleId: `${lawId}-${at + 1}`,
+      lawId,
+      createdAt: '2025-03-02T04:00:00Z',
+    })),
+  );
+  return store(page, 'favorites', rows);
+}

@@ -1,5 +1,5 @@
 import { expect, labelsOf, scrollTopOf, test } from './app';
-import { store, stored } from './database';
+import { stored, storeFavorites } from './database';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
 
@@ -7,14 +7,7 @@ const PER_LAW = 40;
 
 async function openFavorites(app: Driver) {
   await app.launch('/favorites');
-  const rows = ['civil-code', 'company'].flatMap(lawId =>
-    Array.from({ length: PER_LAW }, (_, at) => ({
-      articleId: `${lawId}-${at + 1}`,
-      lawId,
-      createdAt: '2025-03-02T04:00:00Z',
-    })),
-  );
-  await store(app.page, 'favorites', rows);
+  await storeFavorites(app.page, ['civil-code', 'company'], PER_LAW);
   await app.page.reload();
   await expect(app.articleRows.first()).toBeVisible();
 }

@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from './app';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
+import { nameOf, setUp } from './settings';
 import { expectKept, topWords } from './words';
 
 interface Row {
@@ -267,19 +268,14 @@ test('a keyboard enters the list where it shows, leaves it, and selects', async 
   await expectAtTop(app, '第一编 总则');
 });
 
-for (const { colorScheme, width, height, scale } of [
+for (const setting of [
   { colorScheme: 'light', width: 390, height: 844, scale: 1 },
   { colorScheme: 'dark', width: 320, height: 640, scale: 3.5 },
   { colorScheme: 'dark', width: 844, height: 390, scale: 1 },
 ] as const) {
-  test(`the view is sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
-    app,
-    page,
-  }) => {
+  test(`the view is sound: ${nameOf(setting)}`, async ({ app, page }) => {
     test.slow();
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await app.scaleText(scale);
+    await setUp(app, setting);
     const at = async (heading: string | RegExp) => {
       await expect(app.heading(heading)).toBeVisible();
       await inspect(page, String(heading));

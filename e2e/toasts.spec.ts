@@ -1,18 +1,13 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from './app';
-import { store, stored } from './database';
+import { stored, storeFavorites } from './database';
 import type { Driver } from './driver';
 
 const SAVED = 30;
 
 async function openWithFavorites(app: Driver, path: string) {
   await app.launch(path);
-  const rows = Array.from({ length: SAVED }, (_, at) => ({
-    articleId: `civil-code-${at + 1}`,
-    lawId: 'civil-code',
-    createdAt: '2025-03-02T04:00:00Z',
-  }));
-  await store(app.page, 'favorites', rows);
+  await storeFavorites(app.page, ['civil-code'], SAVED);
   await app.page.reload();
 }
 

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import { expect, test } from './app';
 import { inspect } from './inspect';
+import { nameOf, setUp } from './settings';
 
 const SETTINGS = [
   { colorScheme: 'light', width: 390, height: 844, scale: 1 },
@@ -13,15 +14,10 @@ const SETTINGS = [
   { colorScheme: 'dark', width: 1440, height: 900, scale: 2 },
 ] as const;
 
-for (const { colorScheme, width, height, scale } of SETTINGS) {
-  test(`every screen is sound: ${colorScheme}, ${width} px, text × ${scale}`, async ({
-    app,
-    page,
-  }) => {
+for (const setting of SETTINGS) {
+  test(`every screen is sound: ${nameOf(setting)}`, async ({ app, page }) => {
     test.slow();
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await app.scaleText(scale);
+    await setUp(app, setting);
     const at = async (heading: string | RegExp) => {
       await expect(app.heading(heading).first()).toBeVisible();
       await inspect(page, String(heading));

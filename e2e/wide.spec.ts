@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './app';
 import type { Driver } from './driver';
 import { inspect } from './inspect';
+import { nameOf, setUp } from './settings';
 import { atRest, expectKept, topWords } from './words';
 
 const PHONE = { width: 390, height: 844 };
@@ -45,13 +46,12 @@ const HANDS = {
 for (const viewport of [UPRIGHT, TABLET, LAPTOP]) {
   for (const [hand, operate] of Object.entries(HANDS)) {
     for (const scale of [1, 2]) {
-      test(`the main jobs by ${hand}: ${viewport.width} × ${viewport.height}, dark, text × ${scale}`, async ({
+      const setting = { ...viewport, colorScheme: 'dark', scale } as const;
+      test(`the main jobs by ${hand}: ${nameOf(setting)}`, async ({
         app,
         page,
       }) => {
-        await page.setViewportSize(viewport);
-        await page.emulateMedia({ colorScheme: 'dark' });
-        await app.scaleText(scale);
+        await setUp(app, setting);
         const press: Driver['press'] = (name, role) =>
           operate(app.control(name, role).last());
         const fill = async (field: Locator, text: string) => {
