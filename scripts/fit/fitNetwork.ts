@@ -3,6 +3,7 @@ import {
   type Network,
   outputLayer,
 } from '../../src/services/search/relevance';
+import { round } from './numbers';
 import { type Random, shuffled } from './random';
 
 const HIDDEN_UNITS = 16;
@@ -62,6 +63,6 @@ export function fitNetwork(
     );
   }
   const rounded = (layer: number[][]): number[][] =>
-    layer.map(row => row.map(weight => Number(weight.toFixed(3))));
+    layer.map(row => row.map(weight => round(weight, 3)));
   return { hidden: rounded(network.hidden), outputs: rounded(network.outputs) };
 }
