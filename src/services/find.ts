@@ -1,9 +1,9 @@
 import { finderOf, wordsOf } from '../utils/text/figures';
 import type { Finder } from '../utils/text/figures';
 import { normalize } from '../utils/text/normalize';
-import { statedPeriods } from './periods';
 import type { Article, ContentMeta, Span } from '../utils/statute/entities';
-import { foldQuery } from './citations';
+import { foldQuery } from './foldQuery';
+import { statedPeriods } from './periods';
 
 /** What an article shows, in reading order. */
 const FIELDS = ['label', 'caption', 'text'] as const;

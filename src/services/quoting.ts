@@ -8,8 +8,13 @@ import { shareText } from './shareText';
 export type QuoteForm = keyof typeof shareWording.forms;
 
 const OMISSION = '……';
-const MARKS = '“”‘’';
-const INNER_MARKS = '‘’“”';
+/** What each quotation mark becomes inside another pair. */
+const NESTED: Record<string, string> = {
+  '“': '‘',
+  '”': '’',
+  '‘': '“',
+  '’': '”',
+};
 
 /**
  * The picked parts, each item under its paragraph's opening words. The citation says
@@ -31,7 +36,7 @@ function quotedWords({ article: { text }, parts }: Excerpt): string {
     })
     .filter((words, at, run) => words !== OMISSION || run[at - 1] !== OMISSION)
     .join('')
-    .replace(/[“”‘’]/g, mark => INNER_MARKS.charAt(MARKS.indexOf(mark)));
+    .replace(/[“”‘’]/g, mark => NESTED[mark] ?? mark);
 }
 
 /** What is copied or shared for some excerpts. */

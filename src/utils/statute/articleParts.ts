@@ -24,10 +24,22 @@ export function splitParts(text: string): ArticlePart[] {
   });
 }
 
-/** 第二款第三项. As in the statutes, an article of one paragraph is cited without its 款. */
-export function pinpointLabel(part: ArticlePart, parts: ArticlePart[]): string {
-  const hasSeveral = parts.some(other => other.paragraph > 1);
-  const paragraph = hasSeveral ? `第${toChineseNumeral(part.paragraph)}款` : '';
-  const item = part.item === null ? '' : `第${toChineseNumeral(part.item)}项`;
-  return paragraph + item;
+/** As in the statutes, an article of one paragraph is cited without its 款. */
+export function hasSeveralParagraphs(parts: readonly ArticlePart[]): boolean {
+  return parts.some(({ paragraph }) => paragraph > 1);
+}
+
+export function partLabel(number: number, unit: '款' | '项'): string {
+  return `第${toChineseNumeral(number)}${unit}`;
+}
+
+/** 第二款第三项 */
+export function pinpointLabel(
+  { paragraph, item }: ArticlePart,
+  parts: ArticlePart[],
+): string {
+  return (
+    (hasSeveralParagraphs(parts) ? partLabel(paragraph, '款') : '') +
+    (item === null ? '' : partLabel(item, '项'))
+  );
 }

@@ -1,7 +1,6 @@
-import { splitParts } from './articleParts';
+import { hasSeveralParagraphs, partLabel, splitParts } from './articleParts';
 import type { Article, Law } from './entities';
 import type { Library } from './library';
-import { toChineseNumeral } from '../text/numerals';
 
 /** An article, or some of its paragraphs and items. */
 export interface Excerpt {
@@ -36,17 +35,17 @@ function list(entries: readonly Listed[]): string {
     .join('、');
 }
 
-function nth(number: number, unit: string): Required<Listed> {
-  return { number, label: `第${toChineseNumeral(number)}${unit}` };
+function nth(number: number, unit: '款' | '项'): Required<Listed> {
+  return { number, label: partLabel(number, unit) };
 }
 
-/** 第一款第四项、第二款. As in the statutes, an article of one paragraph is cited without its 款. */
+/** 第一款第四项、第二款; empty for the whole article. */
 export function pinpointsOf({ article, parts }: Excerpt): string {
   if (parts.length === 0) return '';
   const all = splitParts(article.text);
   const picked = all.filter((_, index) => parts.includes(index));
   if (picked.length === all.length) return '';
-  const hasSeveral = all.some(({ paragraph }) => paragraph > 1);
+  const hasSeveral = hasSeveralParagraphs(all);
   const paragraphs = [...new Set(picked.map(part => part.paragraph))];
   return list(
     paragraphs.map(number => {
