@@ -26,21 +26,22 @@ export function Pane({
   const maxWidth = COLUMN_WIDTH * (panes ? columns : 1);
   // The rail clears the left edge, and the tab bar the bottom one.
   const clearance = {
-    paddingLeft: panes ? 0 : insets.left,
-    paddingRight: side === 'left' ? 0 : insets.right,
-    paddingBottom: panes ? insets.bottom : 0,
+    marginLeft: panes ? 0 : insets.left,
+    marginRight: side === 'left' ? 0 : insets.right,
   };
+  const paddingBottom = panes ? insets.bottom : 0;
   return (
     <View
       testID={`${side}-pane`}
       style={[
         styles.pane,
+        clearance,
         side === 'left' && { width: panes?.left },
         side === 'right' && [styles.right, { left: panes?.left }],
       ]}
     >
       <Scene {...scene}>
-        <View style={[styles.column, { maxWidth }, clearance]}>
+        <View style={[styles.column, { maxWidth, paddingBottom }]}>
           <ColumnTheme width={Math.min(panes?.[side] ?? columnWidth, maxWidth)}>
             {children}
           </ColumnTheme>

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFontScale } from '../platform/textScale';
 import { useWindowSize } from '../platform/windowSize';
 import { paneWidthsIn } from './panes';
@@ -45,7 +46,9 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { width, height } = useWindowSize();
+  const { width: windowWidth, height } = useWindowSize();
+  const { left, right } = useSafeAreaInsets();
+  const width = windowWidth - left - right;
   const fontScale = useFontScale();
   const columnWidth = Math.min(width, COLUMN_WIDTH);
   const theme = {
