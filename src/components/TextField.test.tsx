@@ -57,6 +57,15 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     expect(field() === before).toBe(true);
   });
 
+  // Until something is typed, Android sets the native text to this prop whenever the input's frame changes.
+  test('clearing what the app filled in leaves nothing to come back', () => {
+    fireEvent.press(screen.getByText('填入'));
+    const before = field();
+    fireEvent.press(screen.getByText('清空'));
+    expect(field().props.defaultValue).toBe('');
+    expect(field() === before).toBe(true);
+  });
+
   test('the app clears the field in place, so the keyboard stays', () => {
     fireEvent.changeText(field(), '离婚');
     const before = field();

@@ -43,15 +43,12 @@ export function TextField({
   const [held, setHeld] = useState(value);
   const look = `${isDark} ${fontScale}`;
   const [start, setStart] = useState({ key: 0, text: value, look });
-  if (value !== held) {
+  // Phones redraw a restyled input from its `defaultValue`, and Android a resized one too, so that must not go stale.
+  if (value !== held || look !== start.look) {
+    const isFilled = value !== held && value !== '';
     setHeld(value);
-    if (value !== '') {
-      setStart({ key: start.key + 1, text: value, look });
-      setFocused(false);
-    }
-  } else if (look !== start.look) {
-    // Phones redraw a restyled input from its `defaultValue`, whatever was typed since.
-    setStart({ key: start.key, text: value, look });
+    setStart({ key: start.key + Number(isFilled), text: value, look });
+    if (isFilled) setFocused(false);
   }
   useLayoutEffect(() => {
     if (value === '') input.current?.clear();
