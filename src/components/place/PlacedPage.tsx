@@ -1,7 +1,7 @@
 import { useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
-import type { ScrollViewProps, View } from 'react-native';
+import type { LayoutRectangle, ScrollViewProps, View } from 'react-native';
 import type { Span } from '../../utils/statute/entities';
 import type { Box } from '../platform/lines';
 import type { Goal } from './place';
@@ -17,6 +17,7 @@ type PageView = ScrollView & { getInnerViewRef(): View | null };
 
 class PageScroller implements Scroller {
   viewHeight = 0;
+  private viewWidth = 0;
   private view: PageView | null = null;
   private texts?: RowTexts;
 
@@ -24,8 +25,12 @@ class PageScroller implements Scroller {
     this.view = view as PageView | null;
   };
 
-  resize(viewHeight: number): void {
-    this.viewHeight = viewHeight;
+  /** Tells whether the lines may have changed, which a new height alone does not do. */
+  resize({ width, height }: LayoutRectangle): boolean {
+    const isReflowed = this.viewHeight === 0 || width !== this.viewWidth;
+    this.viewWidth = width;
+    this.viewHeight = height;
+    return isReflowed;
   }
 
   watch(onReflow: () => void): RowTexts {
@@ -95,8 +100,9 @@ export function PlacedPage({
         {...scrollProps}
         ref={view => scroller.attach(view)}
         onLayout={({ nativeEvent }) => {
-          scroller.resize(nativeEvent.layout.height);
-          keeper.restore();
+          // Restoring would stop a phone's drag or fling whenever a toast came or went.
+          if (scroller.resize(nativeEvent.layout)) keeper.restore();
+          else keeper.keep();
         }}
       />
     </InRow>
