@@ -92,6 +92,18 @@ describeRealText('a question', () => {
     expect(titles('被狗咬了')).toEqual([]);
   });
 
+  test("is not led to an article's exception by a chance word of a long story", () => {
+    const wordsIn = query =>
+      search(query).related.find(hit => hit.article.id === 'consumer-rights-55')
+        .terms;
+    expect(
+      wordsIn(
+        '嗯就是我老伴在健康讲座上买了一个床垫说是能治高血压花了八千多就是用了也没效果想退人家不给退',
+      ),
+    ).toEqual([]);
+    expect(wordsIn('商家欺诈赔多少')).toContain('欺诈');
+  });
+
   test('is not changed by question words', () => {
     expect(onScreen('请问，拖欠房租怎么办？')).toEqual(onScreen('拖欠房租'));
   });

@@ -8,7 +8,7 @@ import type { GramIndex } from './gramIndex';
 import { findQuoted } from './misquote';
 import { lawsToName } from './otherLaws';
 import { namesOf } from './queryScope';
-import { reasonsAmong, wordsInText } from './reasons';
+import { reasonFinder } from './reasons';
 import { byMerit, type Chances, given, judge } from './relevance';
 import model from './relevanceModel.json';
 import type { LikelyTopic } from './topicEvidence';
@@ -127,7 +127,7 @@ export class Ranker {
           model.showFrom / (chosen[0] === judged[0] ? 1 : 2),
         );
     likely.forEach((at, place) => (scores[at] = LIKELY_SCORE - place));
-    const reasons = reasonsAmong(question.clues);
+    const reasonsIn = reasonFinder(question);
     return {
       scores,
       topics: titled
@@ -142,7 +142,7 @@ export class Ranker {
       hitAt: at => {
         const article = articleAt(at);
         const text = `${article.caption}\n${article.text}`;
-        return { article, terms: wordsInText(reasons, text) };
+        return { article, terms: reasonsIn(text) };
       },
     };
   }
