@@ -50,6 +50,17 @@ export const JOBS: Record<string, (user: User) => Promise<void>> = {
     await user.find('@data-testid="removed"');
   },
 
+  async 'open a topic, and read a document as of its date'(user) {
+    await search(user, '老板突然说不要我了');
+    await user.sees('专题 · 被辞退');
+    await search(
+      user,
+      '依照《中华人民共和国公司法》第七十一条之规定，判决如下。二〇一九年六月十日',
+    );
+    await user.sees('2019年6月10日');
+    await user.sees('第八十四条');
+  },
+
   async 'read through, and find a word'(user) {
     await user.visits('read/civil-code-1200');
     await user.seesInView('第一千二百条');
