@@ -8,11 +8,11 @@ import { dated, type Dated } from './dating';
 import { documentOf, isDocument } from './document';
 import { findDate } from './documentDate';
 import { find } from './find';
-import { directHit, earlierHit, lawIdOf } from './hits';
+import { hitsAt, lawIdOf, type Hits } from './hits';
 import { LawNames } from './lawNames';
 import { noticesOn, unheldNotice } from './notices';
 import type { Page } from './page';
-import { resolve, type Place } from './resolve';
+import { resolve } from './resolve';
 import type { Shelf } from './shelf';
 import { ourLaw } from './source';
 import { onlyCites } from './vocabulary';
@@ -83,25 +83,24 @@ export class CitationReader {
 
     const { places, headings } = resolved;
     const shows = (id: string): boolean => id === (lawId ?? id);
-    const isShown = (place: Place): boolean => shows(lawIdOf(place));
-    const hitsAt = (some: Place[]): search.DirectHit[] =>
-      some.flatMap(place => directHit(place, library) ?? []);
-    const direct = hitsAt(places.filter(isShown));
+    const isShown = ({ place }: Hits): boolean => shows(lawIdOf(place));
+    const hits = places.map(place => hitsAt(place, library));
+    const shown = hits.filter(isShown);
+    const direct = shown.flatMap(it => it.hit ?? []);
     const notices = noticesOn(resolved, direct, shows, library);
     const meant = citations.filter(it => !isIncidental(page, it));
     const reading = {
       isCitation: meant.length > 0,
       direct,
-      hidden: hitsAt(places.filter(place => !isShown(place))),
+      hidden: hits.filter(it => !isShown(it)).flatMap(it => it.hit ?? []),
       contents: [...new Set(headings.flatMap(it => it.nodes))],
       namedLaws: library.laws.filter(law =>
         citations.some(it => it.edition.today === law),
       ),
-      earlier: places.flatMap(place => earlierHit(place, library) ?? []),
+      earlier: hits.flatMap(it => it.earlier ?? []),
     };
     if (isLong || isDocument(resolved, date)) {
-      const shown = { ...resolved, places: places.filter(isShown) };
-      const document = documentOf(shown, date, library);
+      const document = documentOf(resolved, shown, date);
       return { ...reading, rest: '', notices, document };
     }
     const spans = [...meant, ...headings];

@@ -37,12 +37,13 @@ function editionQuoted(
   const isStated = year || age === 'new' || age === 'current';
   const hasRivals = source.earlier && !source.isRepealed;
   if (isStated || !hasRivals || !(usual.today ?? usual.earlier)) return;
+  const quotation = quotationAt(page, end);
+  if (quotation.length < FEWEST_QUOTED) return;
   // A case may run for years after its number, but nothing signed quotes a text not yet written.
   const rivals = editionsOf(source).filter(
     it => !it.today || !(age || (date.length > 4 && date < it.adoptedOn)),
   );
-  const quotation = quotationAt(page, end);
-  const editions = [usual, ...rivals];
+  const editions = [...new Set([usual, ...rivals])];
   const shares = editions.map(it =>
     shareIn(wordingOf(shelf, it, numberOf(citation)), quotation),
   );

@@ -5,23 +5,26 @@ import type {
   LawChange,
 } from '../../utils/search/documentTypes';
 import { normalize } from '../../utils/text/normalize';
-import type { Span } from '../../utils/statute/entities';
-import type { Library } from '../../utils/statute/library';
+import type { Law, Span } from '../../utils/statute/entities';
 import { citationWording as wording } from '../../utils/wording/citations';
 import { shareWording } from '../../utils/wording/share';
 import type { Dated } from './dating';
 import { editionMeant, editionsOf } from './editions';
-import { directHit, earlierHit } from './hits';
+import type { Hits } from './hits';
 import { unheldIn } from './notices';
 import { lettersOf, type Page } from './page';
 import type { Resolved } from './resolve';
-import { ourLaw } from './source';
+import { ourLaw, type Source } from './source';
 import { ASKS } from './vocabulary';
 
 /** A typed citation or question is no longer than this. */
 const LONGEST_TYPED = 50;
 const WORDS_BEFORE = 14;
 const WORDS_AFTER = 14;
+/** What is left of a character that was cut in two. */
+const HALF_AT_START = /^[\udc00-\udfff]/;
+const HALF_AT_END = /[\ud800-\udbff]$/;
+const HALF_WIDTH_MARK = /[,;:!?()](?!\d{3}\b)/g;
 const LIST_OPENING = normalize(shareWording.favoritesTitle);
 const LIST_CLOSING = normalize(shareWording.howFavoritesMove);
 
@@ -45,20 +48,23 @@ export function isDocument(
 
 /** With the punctuation that folding took. */
 function contextOf(page: Page, { start, end }: Span): string {
+  const { text } = page;
   const from = Math.max(start - WORDS_BEFORE, 0);
-  const to = Math.min(end + WORDS_AFTER, page.text.length);
+  const to = Math.min(end + WORDS_AFTER, text.length);
   const words = page
     .spaced(from, to)
-    .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '')
-    .replace(/[,;:!?()](?!\d{3}\b)/g, mark =>
+    .replace(HALF_AT_START, '')
+    .replace(HALF_AT_END, '')
+    .replace(HALF_WIDTH_MARK, mark =>
       String.fromCharCode(mark.charCodeAt(0) + 0xfee0),
     );
-  return `${from > 0 ? '…' : ''}${words}${to < page.text.length ? '…' : ''}`;
+  return `${from > 0 ? '…' : ''}${words}${to < text.length ? '…' : ''}`;
 }
 
 /** The days on which the cited laws changed, newest first. */
 function changesOf(citations: Dated[]): LawChange[] {
-  const laws = new Map(citations.map(({ source }) => [ourLaw(source), source]));
+  const laws = new Map<Law | undefined, Source>();
+  for (const { source } of citations) laws.set(ourLaw(source), source);
   const changes = [...laws].flatMap(([law, { earlier }]) => {
     const source = { kind: 'law', law, earlier } as const;
     const all = editionsOf(source);
@@ -75,17 +81,17 @@ function changesOf(citations: Dated[]): LawChange[] {
 
 export function documentOf(
   resolved: Resolved,
-  date: DocumentDate | undefined,
-  library: Library,
+  shown: Hits[],
+  date?: DocumentDate,
 ): DocumentReading {
-  const { page, citations, places } = resolved;
+  const { page, citations } = resolved;
   return {
     favorites: favoritesIn(page),
     date,
     changes: changesOf(citations),
-    cited: places.map(place => ({
-      hit: directHit(place, library),
-      earlier: earlierHit(place, library),
+    cited: shown.map(({ place, hit, earlier }) => ({
+      hit,
+      earlier,
       pinpoints: wording.parts(place.pinpoints),
       context: contextOf(page, place),
     })),

@@ -1,6 +1,6 @@
 // The texts that a law has had, and which of them a date or a version means.
 import type { EarlierLaw, Law } from '../../utils/statute/entities';
-import type { Source } from './source';
+import { ourLaw, type Source } from './source';
 import type { Version } from './versions';
 
 export interface Edition {
@@ -54,28 +54,26 @@ const UNTRACED: Edition = { versionLabel: '', adoptedOn: '', effectiveOn: '' };
 
 const known = new WeakMap<Law | EarlierLaw, Edition[]>();
 
+/** The editions that a text shows, newest first. */
 function shownBy(text?: Law | EarlierLaw): Edition[] {
   if (!text) return [];
-  if (!known.has(text)) {
-    const { id, versionLabel, adoptedOn } = text;
-    const isToday = 'effectiveOn' in text;
-    const effectiveOn = isToday ? text.effectiveOn : adoptedOn;
-    const own = { versionLabel, adoptedOn, effectiveOn };
-    const shown = isToday ? { today: text } : { earlier: text };
-    const all = [...(TRACED_BY_NUMBER[id] ?? []), own];
-    known.set(
-      text,
-      all.map(edition => ({ ...edition, ...shown })),
-    );
-  }
-  return known.get(text) ?? [];
+  const remembered = known.get(text);
+  if (remembered) return remembered;
+  const { id, versionLabel, adoptedOn } = text;
+  const isToday = 'effectiveOn' in text;
+  const effectiveOn = isToday ? text.effectiveOn : adoptedOn;
+  const own = { versionLabel, adoptedOn, effectiveOn };
+  const shown = isToday ? { today: text } : { earlier: text };
+  const editions = [...(TRACED_BY_NUMBER[id] ?? []), own]
+    .map(edition => ({ ...edition, ...shown }))
+    .reverse();
+  known.set(text, editions);
+  return editions;
 }
 
 /** Newest first. */
-export function editionsOf({ law, earlier, isRepealed }: Source): Edition[] {
-  const today = shownBy(isRepealed ? undefined : law);
-  return [UNTRACED, ...shownBy(earlier), ...today].reverse();
-}
+export const editionsOf = (source: Source): Edition[] =>
+  shownBy(ourLaw(source)).concat(shownBy(source.earlier), UNTRACED);
 
 /** A date without its day or month stands for the last of them, and '' for today. */
 const isBy = (day: string, date: string): boolean =>
@@ -83,6 +81,7 @@ const isBy = (day: string, date: string): boolean =>
 
 /** The edition that a source means in a text of that date. */
 export function editionMeant(source: Source, date: string): Edition {
+  if (!source.law) return UNTRACED;
   const editions = editionsOf(source);
   const { year, age }: Version = source.version ?? {};
   const isFormer = age === 'former' || age === 'before';

@@ -38,8 +38,8 @@ const MAX_PINPOINT = 30;
 export const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
 /** From 0 for a 编 down to 3 for a 节; -1 for what is no heading. */
 export const depthOf = (unit?: Unit): number => LEVELS.indexOf(unit ?? '');
-const isPinpoint = (term: Term): boolean =>
-  ['paragraph', 'item', 'subitem'].includes(term.unit ?? '');
+const isPinpoint = ({ unit }: Term): boolean =>
+  unit === 'paragraph' || unit === 'item' || unit === 'subitem';
 
 function pinpointUnit(term: Term, before: Term): Unit | 'vague' | undefined {
   if (term.joiner === 'dot' && !before.hasOwnUnit && !term.opening)
@@ -92,8 +92,16 @@ function add(run: Run, term: Term): void {
   const list = depthOf(unit) < 0 ? run.articles : run.headings;
   const open = term.joiner === 'to' && !isCutOff ? lastOf(list) : undefined;
   if (!open || depthOf(open.unit) !== depthOf(unit)) {
-    const numbers = { first: value, last: value, pinpoints: [] };
-    list.push({ start, end, unit, ...numbers, isInserted, isCutOff });
+    list.push({
+      start,
+      end,
+      unit,
+      first: value,
+      last: value,
+      pinpoints: [],
+      isInserted,
+      isCutOff,
+    });
   } else if (value < open.first && !term.opening) {
     // 第19-1条 is another way to write 第十九条之一.
     Object.assign(open, { end, isInserted: true });

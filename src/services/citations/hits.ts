@@ -6,6 +6,12 @@ import { successorsOf } from '../earlier';
 import { resolvePinpoints } from './locate';
 import type { Place } from './resolve';
 
+export interface Hits {
+  place: Place;
+  hit?: DirectHit;
+  earlier?: EarlierHit;
+}
+
 /** The law under whose filter it shows. */
 export const lawIdOf = ({ article, earlier }: Place): string =>
   article?.lawId ?? earlier?.law.replacedBy ?? '';
@@ -22,7 +28,7 @@ export function directHit(
   return { ...hit, notice: wording.noSuchPart(law, article.label, missing) };
 }
 
-export function earlierHit(
+function earlierHit(
   { earlier }: Place,
   library: Library,
 ): EarlierHit | undefined {
@@ -30,3 +36,9 @@ export function earlierHit(
   const successors = successorsOf(library, earlier.law, earlier.number);
   return { ...earlier, successors };
 }
+
+export const hitsAt = (place: Place, library: Library): Hits => ({
+  place,
+  hit: directHit(place, library),
+  earlier: earlierHit(place, library),
+});

@@ -2,11 +2,14 @@ import type { Law } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 import { normalize } from '../../utils/text/normalize';
 import { CHINESE_NUMERAL_CHARS } from '../../utils/text/numerals';
+import { searchFor, type Search } from './scan';
 import type { Source } from './source';
+import { versionOf } from './versions';
 import { ENGLISH_TITLE, OTHER_LAWS, STATE } from './vocabulary';
 
 const STATE_PREFIX = RegExp(`^${STATE}`);
-const TITLE = '《((?:[^《》。]|《[^《》。]{1,40}》){1,80})》';
+const TITLE =
+  '《([^《》。]{1,80}|[^《》。]{0,40}(?:《[^《》。]{1,40}》[^《》。]{0,40}){1,3})》';
 const BEFORE_A_NUMBER = `(?=[第§\\d${CHINESE_NUMERAL_CHARS}])`;
 
 export const withoutState = (title: string): string =>
@@ -21,9 +24,10 @@ const compiled = new WeakMap<Library, LawNames>();
 
 /** The names that the library's data gives: its laws, their parts, and the laws they repealed. */
 export class LawNames {
-  readonly known: RegExp;
+  /** Matches a known name that opens a text. */
+  readonly opening: RegExp;
   /** Matches a title in 《》 (group 1), a known name, or another law's. */
-  readonly any: RegExp;
+  readonly any: Search;
   private readonly byName = new Map<string, Source>();
   private readonly patterns = new Set<string>();
   private headings?: Set<string>;
@@ -31,15 +35,11 @@ export class LawNames {
   private constructor(readonly library: Library) {
     library.laws.forEach(law => this.addLaw(law));
     const longestFirst = [...this.patterns].sort((a, b) => b.length - a.length);
-    this.known = RegExp(longestFirst.join('|'));
+    this.opening = RegExp(`^(?:${longestFirst.join('|')})`);
     const names = [...longestFirst, ...OTHER_LAWS];
-    // Checking two characters ahead spares Hermes most tries of the names.
-    const chinese = names.filter(name => !name.startsWith('\\b'));
-    const ahead = [0, 1].map(
-      at => `[${chinese.map(name => name[at]).join('')}]`,
-    );
     const any = [TITLE, ...names, ENGLISH_TITLE].join('|');
-    this.any = RegExp(`(?=[《a-z]|${ahead.join('')})(?:${any})`, 'g');
+    const chinese = names.flatMap(name => /^[一-鿿]+/.exec(name) ?? []);
+    this.any = searchFor(any, [...'《abcdefghijklmnopqrstuvwxyz', ...chinese]);
   }
 
   /** The library's one set, since compiling it takes longer than most searches. */
@@ -49,10 +49,8 @@ export class LawNames {
     return names;
   }
 
-  /** A new source each time, so that dating one mention leaves the others alone. */
   get(letters: string): Source | undefined {
-    const source = this.byName.get(letters);
-    return source && { ...source };
+    return this.byName.get(letters);
   }
 
   isHeading(letters: string): boolean {
@@ -91,7 +89,10 @@ export class LawNames {
   }
 
   private add(names: string[], source: Source, ahead = ''): void {
-    names.forEach(name => this.byName.set(normalize(name), source));
-    names.forEach(name => this.patterns.add(patternOf(name) + ahead));
+    for (const name of names) {
+      // An alias may be of one version: 新公司法.
+      this.byName.set(normalize(name), { ...source, version: versionOf(name) });
+      this.patterns.add(patternOf(name) + ahead);
+    }
   }
 }

@@ -5,6 +5,7 @@ import { startingWith } from './wordPatterns';
 import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
 import { ENGLISH_PLACE, placeEnding } from './places';
+import { scan } from './scan';
 import { PAPER, titled, type Source } from './source';
 import * as versions from './versions';
 import * as words from './vocabulary';
@@ -51,21 +52,24 @@ const DEFINITION = /(?:[简下统]称为?|^[“"])(.+)/;
 /** The marks around “民法典”第5条 open no scope. */
 const OPENING_MARK = /[「『“"'‘([【]/;
 const CLOSING_MARK = /^[」』”"'’)\]】](?![、和及与或,;。])/;
+const LETTER = /[\w〇○一-鿿]/;
+const STATE_NAME = '中华人民共和国';
 /** Enough of the text before a name to hold a place or a longer word. */
 const NEAR = 12;
 /** No qualifier or place reaches back over a stop, a number or 根据. */
-const OUT_OF_REACH = /^.*(?=[。;条据照]|,[^《])/;
+const IN_REACH = /$(?<=((?:[。;,、条据照]|^).*?))/;
 
 /** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
 export function noted(source: Source, notes: string[], beside = ''): Source {
-  if (!source.law || !(notes[0] || beside)) return source;
+  if (!source.law || !(notes[0] || LETTER.test(beside))) return source;
   const foreign = notes.find(
     it => NOT_THE_LAW.test(it) || placeEnding(it) === it,
   );
   if (foreign) return { kind: 'other', name: `${source.name}（${foreign}）` };
-  const qualifiers = [beside, ...notes.filter(versions.isQualifier)];
-  const version = versions.versionOf(qualifiers.join()) ?? source.version;
-  return { ...source, version };
+  const version = versions.versionOf(
+    `${beside},${notes.filter(versions.isQualifier)}`,
+  );
+  return { ...source, version: version ?? source.version };
 }
 
 /** The document that some words name, to go by their ending. Where its title starts is a guess, so it gets no 《》. */
@@ -89,7 +93,8 @@ export function shortNameEnding(
 
 function sourceNamed({ names, shortNames }: Reading, name: string): Source {
   const key = lettersOf(name);
-  const known = shortNames.get(key) ?? names.get(withoutState(key));
+  const known =
+    shortNames.get(key) ?? names.get(key) ?? names.get(withoutState(key));
   if (known) return known;
   return words.PAPER_ENDING.test(key) ? PAPER : titled(withoutState(name));
 }
@@ -103,15 +108,25 @@ function withNotes(
 ): Defining {
   const notes: string[] = [];
   for (let match; (match = AFTER_A_NAME.exec(page.after(end)));) {
-    const [written, ...groups] = match;
-    notes.push(...(groups.join('').match(/[^,;、]+/g) ?? []));
-    end += written.length;
+    const note = match[1] ?? match[2] ?? match[3];
+    if (note) notes.push(...note.split(/[,;、]/).filter(Boolean));
+    end += match[0].length;
   }
   const defines = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
-  const source = noted(named, notes, [name, ...defines].join());
-  const isOpen = OPENING_MARK.test(page.text.charAt(start - 1) + name);
-  if (isOpen && CLOSING_MARK.test(page.after(end))) end += 1;
+  const source = noted(named, notes, defines[0] ? `${name},${defines}` : name);
+  const opening = page.text.charAt(start - 1) + name;
+  if (CLOSING_MARK.test(page.after(end)) && OPENING_MARK.test(opening))
+    end += 1;
   return { start, end, source, defines };
+}
+
+/** Whether the words after a name are at most a part's name, a heading's, a note or a number. */
+function onlyLocates(after: string, names: LawNames): boolean {
+  const rest = lettersOf(after.replace(/[(第\d].*/, '')).replace(
+    names.opening,
+    '',
+  );
+  return rest === '' || names.isHeading(rest);
 }
 
 /** A known name with only qualifiers, a heading or a number is left to `readName`: 《公司法（2018修正）》, 《民法典第5条》. */
@@ -121,13 +136,10 @@ function readTitle(
   title: string,
 ): Defining | undefined {
   const { page, names } = reading;
-  if (names.get(withoutState(title))) return undefined;
-  const [before = '', ...after] = title.split(names.known);
-  const rest = lettersOf(after.join('').replace(/[(第\d].*/, ''));
-  const isKnown =
-    after.length > 0 &&
-    versions.qualifiersEnding(before) === before &&
-    (rest === '' || names.isHeading(rest));
+  if (names.get(title) ?? names.get(withoutState(title))) return undefined;
+  const unqualified = versions.withoutQualifiers(title);
+  const after = unqualified.replace(names.opening, '');
+  const isKnown = after !== unqualified && onlyLocates(after, names);
   if (!isKnown) return withNotes(page, span, sourceNamed(reading, title));
 }
 
@@ -141,7 +153,7 @@ function readName(
   if (!page.hasGap(start) && words.LONGER_WORD.test(upToEnd)) return;
   if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
   const last = lastOf(mentions);
-  const lead = page.before(start, last?.end).replace(OUT_OF_REACH, '');
+  const lead = IN_REACH.exec(page.before(start, last?.end))?.[1] ?? '';
   const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
   start -= prefix.length;
   const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
@@ -156,7 +168,7 @@ function readName(
     return withNotes(page, { start, end }, titled(title), prefix);
   }
   // The state's name keeps 中华人民共和国合同法 apart from a 合同法 that the text defined.
-  const state = /中华人民共和国$/.exec(prefix)?.[0] ?? '';
+  const state = prefix.endsWith(STATE_NAME) ? STATE_NAME : '';
   let source =
     shortNameEnding(shortNames, upToEnd, written.length + 1) ??
     sourceNamed(reading, state + written);
@@ -167,7 +179,9 @@ function readName(
   const { shortTitle, versionLabel = '' } = source.law ?? {};
   const hasOneText = written === shortTitle && versionLabel.endsWith('通过');
   const beside = hasOneText ? versions.withoutFormer(prefix) : prefix;
-  return withNotes(page, { start, end }, source, beside + written);
+  // Each mention has a source of its own, so that dating one leaves the others alone.
+  const own = source.law ? { ...source } : source;
+  return withNotes(page, { start, end }, own, beside);
 }
 
 /** An unlisted title that ends a text with no other name: 第5条 种子法. */
@@ -182,8 +196,7 @@ export function findMentions(page: Page, names: LawNames): Mentions {
   const mentions: Mention[] = [];
   const shortNames = new Map<string, Source>();
   const reading = { page, names, mentions, shortNames };
-  for (let match; (match = names.any.exec(page.text));) {
-    const { 0: written, 1: title, index: start } = match;
+  scan(page.text, names.any, ({ 0: written, 1: title, index: start }) => {
     const span = { start, end: start + written.length };
     const mention = title
       ? readTitle(reading, span, title)
@@ -192,7 +205,7 @@ export function findMentions(page: Page, names: LawNames): Mentions {
     mention?.defines.forEach(it =>
       shortNames.set(lettersOf(it), mention.source),
     );
-    names.any.lastIndex = mention?.end ?? start + 1;
-  }
+    return mention?.end ?? start + 1;
+  });
   return { mentions: mentions[0] ? mentions : closingTitle(page), shortNames };
 }

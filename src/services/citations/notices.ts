@@ -21,11 +21,11 @@ function grouped({ page }: Resolved, misses: Miss[]): Group[] {
   const groups = new Map<string, { miss: Miss; numbers: Set<string> }>();
   for (const miss of misses) {
     const { reason, citation, start, end } = miss;
-    const key = [reason, citation.source.name, lengthOf(citation.edition)];
-    const group = groups.get(key.join()) ?? { miss, numbers: new Set() };
+    const key = `${reason} ${citation.source.name} ${lengthOf(citation.edition)}`;
+    const group = groups.get(key) ?? { miss, numbers: new Set() };
     const written = page.after(start, end).replace(PINPOINTS, '条');
     if (citation.form !== 'name') group.numbers.add(written);
-    groups.set(key.join(), group);
+    groups.set(key, group);
   }
   return [...groups.values()].map(it => ({
     ...it.miss,

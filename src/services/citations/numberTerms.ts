@@ -2,8 +2,9 @@
 import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
 import type { Page } from './page';
+import { scan, searchFor } from './scan';
 import { GLUED_MEASURE, MEASURE } from './vocabulary';
-import { nameIn } from './wordPatterns';
+import { nameIn, wordsIn } from './wordPatterns';
 
 export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';
 
@@ -26,37 +27,49 @@ export interface Term extends Span {
   isCutOff?: boolean;
 }
 
-const UNITS: [Unit, RegExp][] = [
-  ['article', /^(?:前?条|§|art)/],
-  ['paragraph', /^(?:款|¶|para)/],
-  ['item', /^(?:项|item|subpara)/],
-  ['subitem', /^[目句]/],
-  ['part', /^(?:编|篇|book)/],
-  ['subpart', /^分编/],
-  ['chapter', /^(?:章|ch)/],
-  ['section', /^(?:节|sec)/],
-];
+/** By a Chinese mark, or by the first two characters of a label. */
+const UNITS = new Map(
+  Object.entries({
+    article: '条 前条 § §§ ar',
+    paragraph: '款 ¶ pa',
+    item: '项 it su',
+    subitem: '目 句',
+    part: '编 篇 bo',
+    subpart: '分编',
+    chapter: '章 ch',
+    section: '节 se',
+  } satisfies Record<Unit, string>).flatMap(([unit, marks]) =>
+    wordsIn(marks).map(mark => [mark, unit as Unit]),
+  ),
+);
 const LABEL =
   '§§?|¶|\\b(?:art|article|para|(?:sub)?paragraph|item|book|ch|chapter|sec|section)s?';
 const NUMERAL = `[${CHINESE_NUMERAL_CHARS}]`;
 const DIGITS = `\\d${CHINESE_NUMERAL_CHARS}`;
 const NUMBER = `1,\\d{3}(?![\\d,])|\\d+|${NUMERAL}+`;
-const DATE = '(?:19|20)\\d\\d(?:[-./]\\d\\d?){1,2}(?!\\d)';
+const DATE =
+  '(?:19|20)\\d\\d(?:(?:[-./]\\d\\d?){1,2}(?!\\d)|年\\d\\d?月(?:\\d\\d?日)?)';
 const FRACTION = '\\d/\\d(?!\\d{0,3}[条款项/])|\\d\\.\\d+(?![\\d条])';
 const NO_UNIT = '条件|章程|节[课日假约]|编[号辑]|篇[文论]|项目|目[的前标录]';
-const TERM = RegExp(
-  // Hermes tries every alternative at every character, unless told what may come first.
-  `(?=[第弟前§¶a-z([【〔${DIGITS}])` +
-    `(?:${DATE}|${FRACTION}|(前条)(?![件款例])|(?:([第弟])|(${LABEL})\\.? ?)?` +
+const TERM = searchFor(
+  `(?:${DATE}|${FRACTION}|(前条)(?![件款例])|(?:([第弟])|(${LABEL})\\.? ?)?` +
     `(?:[([【〔](${NUMBER})[)\\]】〕]|(${NUMBER}))` +
     // A doubled 条 is a slip of the pen, and 条款 is one word.
     `(?:(?!${NO_UNIT})(分编|[编篇章节条款项目句])(?:[条款](?![件项]))?)?` +
     `(?:之(?:${NUMERAL}|\\d)(?!${NUMERAL}|[\\d款项般]))?)`,
-  'g',
+  [
+    ...`第弟前§¶([【〔0123456789${CHINESE_NUMERAL_CHARS}`,
+    ...wordsIn('art para sub item book ch sec'),
+  ],
 );
 const NO_SIGN = `[^${DIGITS}第条法典§、a-z]{1,12}`;
 /** Fifty numbers in a row with no sign of a citation are a table, which is skipped. */
-const FIGURES = RegExp(`${NO_SIGN}(?:[${DIGITS}]{1,20}${NO_SIGN}){50}`, 'y');
+const FIGURES = RegExp(
+  `(?:${NO_SIGN}[${DIGITS}]{1,20}){50}(?=${NO_SIGN})`,
+  'y',
+);
+/** A table is looked for after so many terms. */
+const TABLE_CHECK = 10;
 
 const AND = '(?:[、/\\\\&+和及与或跟]|以及|或者|还有|and|or)';
 const JOINERS = [
@@ -73,20 +86,23 @@ const JOINERS = [
 const ANY_JOINER = RegExp(
   `^(?:${JOINERS.map(([, it]) => it.source.slice(1)).join('|')})`,
 );
+/** What follows a digit that numbers a line of a list (1. 离婚), or a document (解释三第13条). */
+const LINE_NUMBER = /^[.、)]\D/;
+const SERIAL_NUMBER = /^\W?第[^款项]{1,7}条/;
 const ANY_WORD = /^(?![和及与或至到第的])[一-鿿]/;
 
 function isQuantity(term: Term, page: Page): boolean {
   if (term.unit || term.isBracketed) return false;
   const after = page.after(term.end);
-  // A digit may number a document (解释三第13条) or a line of a list (1. 离婚).
-  const serial = page.hasGap(term.start) ? /^[.、)]\D/ : /^\W?第[^款项]{1,7}条/;
+  const serial = page.hasGap(term.start) ? LINE_NUMBER : SERIAL_NUMBER;
   if (term.value < 10 && !term.opening && serial.test(after)) return true;
   const glued = term.isArabic ? GLUED_MEASURE : ANY_WORD;
-  return MEASURE.test(after) || (!page.hasGap(term.end) && glued.test(after));
+  return (!page.hasGap(term.end) && glued.test(after)) || MEASURE.test(after);
 }
 
 function termOf(match: RegExpExecArray): Term | null {
-  const [written, previous, ordinal, label, bracketed, plain, unit] = match;
+  const { 0: written, 1: previous, 2: ordinal, 3: label } = match;
+  const { 4: bracketed, 5: plain, 6: unit } = match;
   const numeral = bracketed ?? plain ?? '';
   const value = previous ? 0 : parseNumeral(numeral.replace(',', ''));
   // 两条 counts two things; it never names the second.
@@ -97,10 +113,10 @@ function termOf(match: RegExpExecArray): Term | null {
     start: match.index,
     end: match.index + written.length,
     value,
-    unit: mark ? nameIn(UNITS, mark) : undefined,
+    unit: mark ? UNITS.get(mark.slice(0, 2)) : undefined,
     hasOwnUnit: !!mark,
     opening: ordinal ? 'ordinal' : opening,
-    isArabic: /^\d/.test(numeral),
+    isArabic: numeral !== '' && numeral < 'a',
     isBracketed: !!bracketed,
     isInserted: written.includes('之'),
   };
@@ -131,13 +147,17 @@ function isCutOff(term: Term, last: Term | undefined, page: Page): boolean {
     : isListed || !page.isQuery;
 }
 
+function endOfTable({ text }: Page, from: number): number {
+  FIGURES.lastIndex = from;
+  while (FIGURES.test(text)) from = FIGURES.lastIndex;
+  return from;
+}
+
 export function readTerms(page: Page): Term[] {
   const terms: Term[] = [];
-  for (let match; (match = TERM.exec(page.text));) {
-    FIGURES.lastIndex = TERM.lastIndex;
-    if (FIGURES.test(page.text)) TERM.lastIndex = FIGURES.lastIndex;
+  scan(page.text, TERM, match => {
     const term = termOf(match);
-    if (!term) continue;
+    if (!term) return;
     const last = terms[terms.length - 1];
     const gap = page.hasGap(term.start) ? ' ' : '';
     const between = page.before(term.start, last?.end) || gap;
@@ -150,7 +170,8 @@ export function readTerms(page: Page): Term[] {
     term.isQuantity = isQuantity(term, page);
     term.isCutOff = isCutOff(term, last, page);
     terms.push(term);
-  }
+    return terms.length % TABLE_CHECK ? term.end : endOfTable(page, term.end);
+  });
   if (terms.length > 0) terms.reduceRight(shareBackwards);
   return terms;
 }

@@ -1,5 +1,6 @@
 import type { Span } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
+import { offsetsOf, replaceEach, searchFor } from './scan';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;
@@ -13,38 +14,39 @@ const PAGE_NUMBER =
   /[第共] ?\d{1,4} ?页|\s[-–—]\d{1,3}[-–—]\s|\s?[-–—] \d{1,3} [-–—](?! ?\d+(?:$|[\s-]))|\s\d{1,2}\s+(?=第[一二三四五六七八九十])/;
 /** A bullet, or the > of a quoted e-mail. */
 const LINE_OPENING = /\n[ \t>]{0,8}[-–—+] |\s>{1,8}|>\s|>{2,8}/;
-const FURNITURE = RegExp(
-  // Hermes tries every alternative at every character, unless told what may come first.
-  `(?=[\\s[〔【第共>–—-])(?:${FOOTNOTE.source}|${PAGE_NUMBER.source}|${LINE_OPENING.source})`,
-  'g',
+/** What folding leaves of Unicode's white space. */
+const SPACES = ' \t\n\v\f\r\x85\u1680\u2028\u2029';
+const FURNITURE = searchFor(
+  `${FOOTNOTE.source}|${PAGE_NUMBER.source}|${LINE_OPENING.source}`,
+  `${SPACES}[〔【第共>–—-`,
 );
-const DASHES_ALIKE = /(?=[ –—-])( ?[-–—] | ?[-–—](?=第))(?:.{1,40}?\1)+/g;
+const WHITE_SPACE = searchFor(`[${SPACES}]+`, SPACES);
+const DASHES_ALIKE = searchFor(
+  /( ?[-–—] | ?[-–—](?=第))(?:.{1,40}?\1)+/,
+  ' –—-',
+);
 const ENDS_A_NUMBER = RegExp(`[\\d条款项)${CHINESE_NUMERAL_CHARS}]`);
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
 const SPLIT_NUMERAL = new RegExp(
   `${NUMERAL}{1,7}(?: ${NUMERAL}{1,7}){1,6}`,
   'g',
 );
+const SPLIT = RegExp(`^(?:\\d \\d|${NUMERAL} ${NUMERAL})`);
 const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
 
 /** Where line breaks were lost, dashes are bullets if the first follows no number, or if they make a chain that no range is. */
-function withoutBullets(
-  list: string,
-  dash: string,
-  at: number,
-  text: string,
-): string {
-  const isRange = ENDS_A_NUMBER.test(text.charAt(at - 1));
+function withoutBullets(match: RegExpExecArray): string {
+  const { 0: list, 1: dash = '', index, input } = match;
+  const isRange = ENDS_A_NUMBER.test(input.charAt(index - 1));
   return isRange && /[、,;。和及]/.test(list)
     ? list
     : list.split(dash).join(' ');
 }
 
 function withoutLayout(folded: string): string {
-  return folded
-    .replace(FURNITURE, ' ')
-    .replace(/[\s\x85]+/g, ' ')
-    .replace(DASHES_ALIKE, withoutBullets);
+  const bare = replaceEach(folded, FURNITURE, () => ' ');
+  const flat = replaceEach(bare, WHITE_SPACE, () => ' ');
+  return replaceEach(flat, DASHES_ALIKE, withoutBullets);
 }
 
 function joinNumeral(split: string): string {
@@ -54,6 +56,8 @@ function joinNumeral(split: string): string {
 
 /** 第3 9条 is one number and 第36 37条 is two, since no law has an article 3637. */
 function joinNumbers(text: string, highest: number): string {
+  const spaces = offsetsOf(text, [' ']);
+  if (!spaces.some(at => SPLIT.test(text.slice(at - 1, at + 2)))) return text;
   return text
     .replace(SPLIT_NUMERAL, joinNumeral)
     .replace(SPLIT_DIGITS, (split, ordinal, digits, unit) => {
@@ -70,17 +74,19 @@ function joinNumbers(text: string, highest: number): string {
 export class Page {
   /** Spaces remain only between Latin words and between numbers. */
   readonly text: string;
-  private readonly gaps = new Set<number>();
+  /** 1 at each offset where white space stood. */
+  private readonly gaps: Uint8Array;
 
   constructor(folded: string, highestArticle = Infinity) {
     const spaced = withoutLayout(folded);
+    const gaps = (this.gaps = new Uint8Array(spaced.length));
     let length = 0;
     let before = '';
     this.text = joinNumbers(spaced.trim(), highestArticle)
       .split(' ')
       .map(word => {
         const space = NEEDS_SPACE.test(before + word.charAt(0)) ? ' ' : '';
-        if (before) this.gaps.add(length).add(length + space.length);
+        if (before) gaps[length] = gaps[length + space.length] = 1;
         length += space.length + word.length;
         before = word.slice(-1);
         return space + word;
@@ -94,7 +100,7 @@ export class Page {
 
   /** Whether white space stood at this offset. */
   hasGap(at: number): boolean {
-    return this.gaps.has(at);
+    return this.gaps[at] === 1;
   }
 
   before(at: number, floor = 0): string {
@@ -127,11 +133,13 @@ export class Page {
 
   /** A stretch with its gaps put back. */
   spaced(start: number, end: number): string {
+    const gaps = this.gaps.subarray(start, end);
     const words: string[] = [];
-    for (let from = start, at = start + 1; at <= end; at += 1) {
-      if (at < end && !this.gaps.has(at)) continue;
-      words.push(this.text.slice(from, at).trim());
-      from = at;
+    for (let from = 0; from < gaps.length;) {
+      const gap = gaps.indexOf(1, from + 1);
+      const to = gap < 0 ? gaps.length : gap;
+      words.push(this.text.slice(start + from, start + to).trim());
+      from = to;
     }
     return words.filter(Boolean).join(' ');
   }

@@ -1,5 +1,5 @@
 // Other countries and jurisdictions, whose laws may have the titles of ours.
-import { anyOf, wordsIn } from './wordPatterns';
+import { anyOf, endingIn, wordsIn } from './wordPatterns';
 
 const CHINESE = new Set(
   wordsIn(`
@@ -20,6 +20,7 @@ const CHINESE = new Set(
 );
 const LONGEST = 6;
 const SUFFIX = /(?:地区|特区|特别行政区|群岛|共和国|王国)?(?:普通)?$/;
+const ENDS_IN_A_WORD = endingIn('[a-z] [一-鿿]{2}');
 
 export const ENGLISH_PLACE = `\\b${anyOf(`
   uk us usa eu hk bvi (?:japan|taiwan|vietnam)(?:ese)? (?:korea|california|russia|america|india|australia|austria)n?
@@ -30,6 +31,7 @@ const OTHER_PLACE = RegExp(`(?:${ENGLISH_PLACE}|美国.{1,5}州)$`);
 
 /** The place that some words end with, or ''. */
 export function placeEnding(words: string): string {
+  if (!ENDS_IN_A_WORD.test(words)) return '';
   const stem = words.replace(SUFFIX, '');
   for (const name of [stem, stem.replace(/州$/, '')])
     for (let at = Math.max(name.length - LONGEST, 0); at < name.length; at++)

@@ -59,11 +59,16 @@ function earlierArticle(
   return { law, number: shownNumber(edition, number), citedAs, isAssumed };
 }
 
-function findNumber(words: Words, number: number, library: Library): Finding[] {
+function findNumber(
+  words: Words,
+  number: number,
+  pinpoints: Pinpoint[],
+  library: Library,
+): Finding[] {
   const { source, edition, otherwise } = words.citation;
   if (number === edition.deleted) return [{ ...words, reason: 'deleted' }];
   const earlier = earlierArticle(otherwise ?? edition, number, !!otherwise);
-  const place = { ...words, earlier, pinpoints: [] };
+  const place = { ...words, earlier, pinpoints };
   if (earlier && !otherwise)
     return [{ ...place, id: articleIdOf(earlier.law.id, earlier.number) }];
   if (edition.reworded?.includes(number))
@@ -88,18 +93,14 @@ function findArticles(
   if (length === 0) return [{ ...words, reason: 'noText' }];
   if (cited.isInserted || last === 0 || first > length)
     return [{ ...words, reason: 'absent' }];
-  const text = [
-    source.name,
-    source.among,
-    edition.adoptedOn,
-    !otherwise,
-  ].join();
-  const inner = ranges.unseen(text, { first, last: last - 1 }, length);
-  const final = last <= length ? findNumber(words, last, library) : [];
-  return [
-    ...inner.flatMap(number => findNumber(words, number, library)),
-    ...final.map(it => ({ ...it, pinpoints })),
-  ];
+  const final =
+    last <= length ? findNumber(words, last, pinpoints, library) : [];
+  if (first === last) return final;
+  const text = `${source.name} ${source.among} ${edition.adoptedOn} ${!otherwise}`;
+  return ranges
+    .unseen(text, { first, last: last - 1 }, length)
+    .flatMap(number => findNumber(words, number, [], library))
+    .concat(final);
 }
 
 function findHeadings(
@@ -137,9 +138,10 @@ function findName(citation: Dated): Finding[] {
 function merged(places: Place[]): Place[] {
   const byId = new Map<string, Place>();
   for (const place of places) {
-    const first = byId.get(place.id) ?? { ...place, pinpoints: [] };
-    place.pinpoints.forEach(pinpoint => first.pinpoints.push(pinpoint));
-    byId.set(place.id, first);
+    const { id, pinpoints } = place;
+    const first = byId.get(id);
+    if (first) for (const it of pinpoints) first.pinpoints.push(it);
+    else byId.set(id, { ...place, pinpoints: [...pinpoints] });
   }
   // An earlier article that is cited outright needs no "it may be meant" as well.
   return [...byId.values()].map(place => {
@@ -155,13 +157,13 @@ export function resolve(
   library: Library,
 ): Resolved {
   const ranges = new Ranges();
-  const findings = citations.flatMap(citation => [
-    ...citation.articles.flatMap(cited =>
+  const findings = citations.flatMap(citation => {
+    if (citation.form === 'name') return findName(citation);
+    if (citation.headings[0]) return findHeadings(citation, page, library);
+    return citation.articles.flatMap(cited =>
       findArticles(citation, cited, library, ranges),
-    ),
-    ...findHeadings(citation, page, library),
-    ...(citation.form === 'name' ? findName(citation) : []),
-  ]);
+    );
+  });
   return {
     page,
     citations,

@@ -1,6 +1,7 @@
 import type { Page } from './page';
 import { endingIn } from './wordPatterns';
 import type { Mention } from './mentions';
+import { offsetsOf } from './scan';
 import { ourLaw, type Source } from './source';
 import type { Passed, Surroundings } from './surroundings';
 import { REFERRING_VERB } from './vocabulary';
@@ -17,10 +18,9 @@ interface Scope {
 const OPENERS = '([【〔“‘「『"';
 const CLOSERS = ')]】〕”’」』"';
 const STOPS = '。;!?';
-/** The comma of “，其中” parts nothing. */
-const MARK = /[()[\]【】〔〕“”‘’「」『』"。;!?]|,(?!其)/g;
+const MARKS = [...new Set(`${OPENERS}${CLOSERS}${STOPS},`)];
 /** What stands before a name that opens its clause. */
-const SUBJECT = /(?:^|[,;:。!?(“"])(?:[而但且另又在据]|根据|至于)*$/;
+const SUBJECT = endingIn('(?:^|[,;:。!?(“"])(?:[而但且另又在据]|根据|至于)*');
 const REFERS = endingIn(REFERRING_VERB);
 
 /** Tracks the document in force. Brackets and quotations open a scope, and restore the outer one when they close. */
@@ -37,9 +37,13 @@ export class Scopes {
   isQuoting = false;
   private scope: Scope = {};
   private readonly outer: Scope[] = [];
-  private position = 0;
+  /** The offsets of the marks, and how many of them are passed. */
+  private readonly marks: Uint32Array;
+  private passed = 0;
 
-  constructor(private readonly page: Page) {}
+  constructor(private readonly page: Page) {
+    this.marks = offsetsOf(page.text, MARKS);
+  }
 
   get current(): Source {
     const { aside, inForce } = this.scope;
@@ -55,18 +59,13 @@ export class Scopes {
   }
 
   advanceTo(end: number): void {
-    const marks = this.page.text.slice(this.position, end).match(MARK);
-    this.position = end;
-    marks?.forEach(mark => {
-      const { closer, inForce, law, aside } = this.scope;
-      const opened = CLOSERS[OPENERS.indexOf(mark)];
-      if (mark === closer) this.scope = this.outer.pop() ?? {};
-      else if (opened) {
-        this.outer.push(this.scope);
-        this.scope = { closer: opened, inForce, law, aside };
-      } else if (aside?.until.includes(mark)) this.scope.aside = undefined;
-      if (STOPS.includes(mark)) this.isQuoting = false;
-    });
+    const { marks, page } = this;
+    for (let at; (at = marks[this.passed] ?? end) < end; this.passed += 1) {
+      const mark = page.text[at] ?? '';
+      // A comma ends only an aside, and that of “，其中” parts nothing.
+      if (mark !== ',' || (this.scope.aside && page.text[at + 1] !== '其'))
+        this.pass(mark);
+    }
   }
 
   /** A name takes over, unless the wording of what was cited merely mentions it. */
@@ -86,9 +85,22 @@ export class Scopes {
     this.latest = { source, number: at.number, end: at.run.end };
     if (source.law) this.latestOfLaw = this.latest;
     if (at.introducesWording && !this.isQuoting) this.provision = this.latest;
-    const isPasted = at.isLabel(!!this.pasted) && !ourLaw(source);
-    if (at.opensSentence) this.pasted = isPasted ? source : undefined;
+    if (at.opensSentence) {
+      const isPasted = !ourLaw(source) && at.isLabel(!!this.pasted);
+      this.pasted = isPasted ? source : undefined;
+    }
     this.isQuoting = true;
+  }
+
+  private pass(mark: string): void {
+    const { closer, inForce, law, aside } = this.scope;
+    const opened = CLOSERS[OPENERS.indexOf(mark)];
+    if (mark === closer) this.scope = this.outer.pop() ?? {};
+    else if (opened) {
+      this.outer.push(this.scope);
+      this.scope = { closer: opened, inForce, law, aside };
+    } else if (aside?.until.includes(mark)) this.scope.aside = undefined;
+    if (STOPS.includes(mark)) this.isQuoting = false;
   }
 
   private takeOver(inForce: Source): void {

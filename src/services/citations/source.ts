@@ -29,7 +29,8 @@ export const ourLaw = ({ law, isRepealed }: Source): Law | undefined =>
 /** The laws of ours in which to look up the source's numbers. */
 export function lawsOf(source: Source, laws: readonly Law[]): Law[] {
   const { kind, among = [] } = source;
-  if (kind !== 'any') return [ourLaw(source) ?? []].flat();
+  const law = ourLaw(source);
+  if (kind !== 'any') return law ? [law] : [];
   return laws.filter(({ id }) => among.length === 0 || among.includes(id));
 }
 

@@ -27,16 +27,18 @@ const PARTICLES =
 /** What a law is said to do before its number comes: 种子法关于赔偿的第73条, 种子法规定，第73条. */
 const PREDICATE =
   /(法|条例|解释)(?:中?(?:关于|有关|对)[^,;。]*|的?规定[,:]?|:)$/;
-const FILLER =
-  /(?:\([^()]*\)|当中|里面|,其中?|[则也还又]在|[的中里之内在于 》〉>”"*(【])$/;
+/** The last clause (group 1), and the fillers after it. */
+const LAST_CLAUSE =
+  /$(?<=([^,;:。!?、“”"()【】]*)(?:\([^()]*\)|当中|里面|,其中?|[则也还又]在|[的中里之内在于 》〉>”"*(【])*)/;
 /** 74, 39(2) and 七十四. But 三十 and 第三 are words, and 12.5 is an amount. */
 const PLAIN_NUMBER =
   /^第?(?:1,\d\d)?\d+(?:[、(第][^.-]*)?$|^第?[^\d第]{3,}$|条/;
 const AFTER_A_VERB = endingIn(words.CITING_VERB);
 const AFTER_COUNTED =
   /^(?:$|[^一-鿿]|规定|[的之是说讲和与及怎]|内容|原文|如何|什么)/;
+const WORDS = /[\w一-鿿-]/;
 const MAX_COUNT = 30;
-const IN_ALL = /共[有计]?(?:.{1,3}[编章][,、]?)*$/;
+const IN_ALL = endingIn('共[有计]?(?:.{1,3}[编章][,、]?){0,4}');
 const PLAINLY_A_TOPIC = RegExp(
   `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|协议|遗嘱|条款|规则|标准|政策)$`,
 );
@@ -55,12 +57,11 @@ export const LONGEST_PAPER = 100;
 const LONGEST_LIST = 10;
 
 function lastClause(text: string): string {
-  const filler = text.search(FILLER);
-  if (filler >= 0) return lastClause(text.slice(0, filler));
-  return text.split(/[,;:。!?、“”"()【】]/).pop() ?? '';
+  return LAST_CLAUSE.exec(text.replace(PREDICATE, '$1'))?.[1] ?? '';
 }
 
 function onlyJoins(text: string, names: LawNames): boolean {
+  if (text === '') return true;
   if (/[。;、]$/.test(text)) return false;
   const rest = lettersOf(text.replace(PARTICLES, ''));
   return !rest || names.isHeading(rest) || names.isHeading(lettersOf(text));
@@ -75,12 +76,11 @@ export class Surroundings {
   readonly after: string;
   /** Only particles or a heading's name part the run from a name or a heading. */
   readonly followsName: boolean;
-  /** The words of its clause before it, without the particles and notes that end them. */
-  readonly lead: string;
   readonly isQuery: boolean;
   /** Whether white space stood before it, and whether none stood after it. */
   private readonly isApart: boolean;
   readonly isGlued: boolean;
+  private clause?: string;
 
   constructor(
     private readonly page: Page,
@@ -96,9 +96,14 @@ export class Surroundings {
     this.isApart = page.hasGap(run.start);
     this.isGlued = !page.hasGap(run.end);
     const isAfterName = last.kind === 'name' || last.kind === 'heading';
-    this.followsName = isAfterName && onlyJoins(before, names);
-    const lead = this.followsName ? '' : before.replace(PREDICATE, '$1');
-    this.lead = lastClause(lead);
+    const isNear = run.start - before.length === last.end;
+    this.followsName = isAfterName && isNear && onlyJoins(before, names);
+  }
+
+  /** The words of its clause before it, without the particles and notes that end them. */
+  get lead(): string {
+    if (this.followsName) return '';
+    return (this.clause ??= lastClause(this.before));
   }
 
   get quotation(): string {
@@ -208,7 +213,7 @@ export class Surroundings {
   }
 
   get opensText(): boolean {
-    return !/[\w一-鿿-]/.test(this.page.before(this.run.start));
+    return !WORDS.test(this.page.before(this.run.start));
   }
 
   /** It cites if the article is about the words beside it: 1077 离婚. Round numbers are amounts. */

@@ -30,6 +30,7 @@ const QUALIFIER = anyOf(`
 `);
 
 const QUALIFIERS = RegExp(`(?:${QUALIFIER}|[ 《〈<«「『“"'‘([【*·-])+`, 'g');
+const OPENING_QUALIFIERS = RegExp(`^${QUALIFIERS.source}`);
 /** Words whose last character only looks like a qualifier. */
 const LOOK_ALIKE =
   /^(?:[养啃敬孤]老|[还复草平太]原|[折依仍]旧|[发体实出表兑]现|[重创更]新|同时)/;
@@ -59,6 +60,9 @@ export function qualifiersEnding(text: string, isApart = false): string {
   if (endsWord && !CITES.test(text.slice(0, at))) return '';
   return text.slice(LOOK_ALIKE.test(text.slice(at - 1)) ? at + 1 : at);
 }
+
+export const withoutQualifiers = (title: string): string =>
+  title.replace(OPENING_QUALIFIERS, '');
 
 /** 2018年修正 dates a law, and 2018年的借款 does not. */
 export const isQualifier = (note: string): boolean =>

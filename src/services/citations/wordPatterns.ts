@@ -5,7 +5,9 @@ export const anyOf = (words: string): string =>
   `(?:${wordsIn(words).join('|')})`;
 export const startingWith = (words: string): RegExp =>
   RegExp(`^${anyOf(words)}`);
-export const endingIn = (words: string): RegExp => RegExp(`${anyOf(words)}$`);
+/** It looks back from the end, so that the words are tried once and not at every character. */
+export const endingIn = (words: string): RegExp =>
+  RegExp(`$(?<=${anyOf(words)})`);
 
 /** The name of the first pattern that the text matches. */
 export const nameIn = <Name>(

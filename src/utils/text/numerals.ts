@@ -1,67 +1,52 @@
 const DIGITS = '零一二三四五六七八九';
 const UNITS = ['', '十', '百', '千'];
 
-/** Other ways to write a digit or a unit. ○ is the circle that keyboards offer for 〇. */
-const VARIANTS = new Map([
-  ...[...'〇壹贰叁肆伍陆柒捌玖'].map(
-    (char, digit) => [char, DIGITS.charAt(digit)] as const,
+/** Each numeral's value. ○ is the circle that keyboards offer for 〇. */
+const VALUES = new Map([
+  ...[DIGITS, '〇壹贰叁肆伍陆柒捌玖'].flatMap(digits =>
+    [...digits].map((char, value) => [char, value] as const),
   ),
-  ...Object.entries({
-    '○': '零',
-    两: '二',
-    拾: '十',
-    佰: '百',
-    仟: '千',
-    廿: '二十',
-    卅: '三十',
-  }),
+  ...Object.entries({ '○': 0, 两: 2, 廿: 20, 卅: 30 }),
+  ...Object.entries({ 十: 10, 百: 100, 千: 1000, 拾: 10, 佰: 100, 仟: 1000 }),
 ]);
+const ARABIC = /^\d+$/;
 
-const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+export const CHINESE_NUMERAL_CHARS = [...VALUES.keys()].join('');
 
-export const CHINESE_NUMERAL_CHARS = [
-  DIGITS,
-  ...UNITS,
-  ...VARIANTS.keys(),
-].join('');
-
-function digitValue(char: string): number {
-  return char >= '0' && char <= '9' ? Number(char) : DIGITS.indexOf(char);
-}
-
-function parsePositional(chars: string[]): number | null {
-  const digits = chars.map(digitValue);
-  return digits.includes(-1) ? null : Number(digits.join(''));
-}
-
-function parseWithUnits(chars: string[]): number | null {
+function parseWithUnits(values: number[]): number | null {
   let total = 0;
-  let digit: number | null = null;
-  let lastPower = UNITS.length;
-  for (const char of chars) {
-    const power = UNITS.indexOf(char);
-    if (power > 0) {
-      if (power >= lastPower || (digit === null && power > 1)) return null;
-      total += (digit ?? 1) * 10 ** power;
-      digit = null;
-      lastPower = power;
+  let digit = 0;
+  let lastUnit = Infinity;
+  for (const value of values) {
+    const unit = value < 100 ? 10 : value;
+    if (value < 10) {
+      if (digit > 0) return null;
+      digit = value;
     } else {
-      const value = digitValue(char);
-      if (value < 0 || digit !== null) return null;
-      if (value > 0) digit = value;
+      // Only 十 may go without its digit, and 廿 and 卅 bring their own.
+      const isWellFormed = digit > 0 ? value === unit : unit === 10;
+      if (unit >= lastUnit || !isWellFormed) return null;
+      total += (digit || 1) * value;
+      digit = 0;
+      lastUnit = unit;
     }
   }
-  return total + (digit ?? 0);
+  return total + digit;
 }
 
 /** Reads half-width digits or Chinese numerals; null when the text is no well-formed numeral. */
 export function parseNumeral(text: string): number | null {
   if (text === '') return null;
-  if (/^\d+$/.test(text)) return Number(text);
-  const plain = text.replace(VARIANT, char => VARIANTS.get(char) ?? char);
-  return /[十百千]/.test(plain)
-    ? parseWithUnits(plain.split(''))
-    : parsePositional(plain.split(''));
+  if (ARABIC.test(text)) return Number(text);
+  const values: number[] = [];
+  for (const char of text) {
+    const value = VALUES.get(char) ?? '0123456789'.indexOf(char);
+    if (value < 0) return null;
+    values.push(value);
+  }
+  return values.some(value => value >= 10)
+    ? parseWithUnits(values)
+    : values.reduce((number, digit) => number * 10 + digit);
 }
 
 /** Spells 1 to 9,999 as statutes do: 十二, 一百一十, 一千零七十七. */

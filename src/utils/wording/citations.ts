@@ -68,6 +68,7 @@ export const citationWording = {
 };
 
 function partsLabel(parts: Part[]): string {
+  if (parts.length === 0) return '';
   const names = parts.map(
     ({ paragraph, item }) => ordinal(paragraph, '款') + ordinal(item, '项'),
   );
