@@ -60,7 +60,6 @@ export function attribute(
       scopes.mention(name);
       last = { end: name.end, kind: 'name' };
     }
-    if (run.start < last.end) return;
     scopes.advanceTo(run.start);
     const at = new Surroundings(page, run, last, shelf.names);
     const clues: Clues = { at, scopes, shelf, shortNames };

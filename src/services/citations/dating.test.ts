@@ -102,7 +102,53 @@ describeRealText('the text that a citation means', () => {
 });
 
 // Model-written examples.
+describeRealText('a version', () => {
+  test.each(
+    lines(`
+    05公司法第72条 → 旧71
+    比照05年《公司法》第183条 → 旧182
+    公司法（05）第72条 → 旧71
+    公司法（18修正）第16条 → 旧16
+    18公司法16条 → 旧16
+    23公司法第88条 → 公88
+    原告引用了18年公司法第20条 → 旧20
+    99公司法第33条 →
+    05公司法第72条和18公司法第74条 → 旧71 旧74
+    18公司法 → 公18 旧18?
+    12 《公司法》第20条 → 公20 旧20?
+    持股18年公司法第57条怎么说 → 公57 旧57?
+    消法18公司法20 → consumer-rights-18 公20 旧20?
+    消法24和18公司法20 → consumer-rights-24 consumer-rights-18 公20 旧20?
+    公司法第71条 2018年版 → 旧71
+    公司法第16条，2018年修正 → 旧16
+    公司法第47条，2018年设立的公司 → 公47 旧47?
+    上一版公司法第71条 → 旧71
+    修法前的公司法第71条 → 旧71
+    新旧公司法第71条 → 公71 旧71?
+    《公司法》（2005年修订，以下简称新公司法）第74条，新公司法第75条 → 旧73 旧74
+  `),
+  )('%s', line => {
+    const [text, expected] = line.split(' →');
+    expect(cited(text)).toBe(expected.trim());
+  });
+
+  test('is shown by an arrow to the new number', () => {
+    expect(cited('公司法第16条→新公司法第15条')).toBe('公15 旧16');
+  });
+});
+
 describeRealText('a document’s own date', () => {
+  function expectDate(line) {
+    const [text, expected] = line.split(' →');
+    for (const laidOut of layoutsOf(text)) {
+      const { on = '', basis = '' } = read(laidOut).document?.date ?? {};
+      expect([laidOut, `${on} ${basis}`.trim()]).toEqual([
+        laidOut,
+        expected.trim(),
+      ]);
+    }
+  }
+
   test.each(
     lines(`
     审 判 员 张 三⏎二 ○ 一 六 年 七 月 二 十 八 日⏎书 记 员 李 四 → 2016-07-28 signed
@@ -116,6 +162,11 @@ describeRealText('a document’s own date', () => {
     不服（2023）京0105民初1号判决，作出（2025）京03民终2号判决 → 2025 caseNumber
     （2020）京01民终1号⏎借条落款为：⏎某某公司⏎2015年3月1日 → 2020 caseNumber
     京朝劳人仲字[2012]第123号 → 2012 caseNumber
+    某某公司⏎2020年3月2号 → 2020-03-02 signed
+    某某公司⏎贰零贰零年叁月贰日 → 2020-03-02 signed
+    出具日期：2020年3月2日 → 2020-03-02 signed
+    具状人：王五⏎2020年3月2日⏎证据清单：股东名册 → 2020-03-02 signed
+    甲方（签字）：⏎2020年3月2日⏎乙方（盖章）：⏎2020年3月3日 → 2020-03-03 signed
     我2019年6月10日入的股 →
     我入股是在2019年6月10日 →
     入股时间：2019年6月10日 →
@@ -125,16 +176,24 @@ describeRealText('a document’s own date', () => {
     参照法释〔2011〕3号、国发（2013）7号 →
     某某公司⏎2019年13月1日 →
   `),
-  )('%s', line => {
-    const [text, expected] = line.split(' →');
-    for (const laidOut of layoutsOf(`依照《公司法》第十六条。⏎${text}`)) {
-      const { on = '', basis = '' } = read(laidOut).document?.date ?? {};
-      expect([laidOut, `${on} ${basis}`.trim()]).toEqual([
-        laidOut,
-        expected.trim(),
-      ]);
-    }
-  });
+  )('%s', line => expectDate(`依照《公司法》第十六条。⏎${line}`));
+
+  test.each(
+    lines(`
+    2019年5月6日⏎某某有限公司：⏎请予答复 → 2019-05-06 signed
+    律师函⏎2021年3月8日⏎贵司于2019年5月6日设立 → 2021-03-08 signed
+    关于查账的函⏎（2017年8月9日） → 2017-08-09 signed
+    法律意见书⏎日期：2020年4月1日⏎收件人：董事会 → 2020-04-01 signed
+    发件人：王五⏎发送时间：2022年6月7日 10:32 → 2022-06-07 signed
+    From: a@example.com⏎Date: 2022-06-07 → 2022-06-07 signed
+    2019年5月6日⏎入股 →
+    律师函⏎某某公司：⏎2019年5月6日⏎贵司设立 →
+    解除通知书⏎入职日期：2010年4月1日 →
+    我收到律师函 2019年5月6日 入的股 →
+  `),
+  )('at the head: %s', line =>
+    expectDate(line.replace(' →', '⏎依照《公司法》第十六条。 →')),
+  );
 
   test.each([
     ['《公司法》第72条', '2005年12月31日', ''],

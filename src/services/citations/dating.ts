@@ -19,7 +19,7 @@ const ENOUGH = 0.5;
 const FEWEST_QUOTED = 12;
 /** Between an article's old number and its new one, or the reverse. */
 const RENUMBERED =
-  /^(?:\([^()]*|,?(?:现|即|对应|相当于|.{0,3}[改变]为)[^,;。]*)$/;
+  /^(?:\([^()]*|,?(?:→|现|即|对应|相当于|.{0,3}[改变]为)[^,;。]*)$/;
 
 const numberOf = ({ articles }: Citation): number =>
   lastOf(articles)?.last ?? 0;

@@ -12,6 +12,7 @@ export interface Found extends Mentions {
 /** Reads a text from `foldQuery`. */
 export function find(text: string, shelf: Shelf): Found {
   const page = new Page(text, highestNumber(shelf.library));
-  const runs = findRuns(page).filter(run => run.form !== 'previous');
-  return { page, runs, ...findMentions(page, shelf.names) };
+  const { mentions, shortNames } = findMentions(page, shelf.names);
+  const runs = findRuns(page, mentions).filter(run => run.form !== 'previous');
+  return { page, runs, mentions, shortNames };
 }

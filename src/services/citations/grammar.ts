@@ -142,10 +142,10 @@ function startRun(term: Term): Run | undefined {
 }
 
 /** Finds what may be citations, without asking which law they are of. */
-export function findRuns(page: Page): Run[] {
+export function findRuns(page: Page, names: Span[] = []): Run[] {
   const runs: Run[] = [];
   let open: Run | undefined;
-  readTerms(page).forEach((term, index, terms) => {
+  readTerms(page, names).forEach((term, index, terms) => {
     const { value, opening, hasOwnUnit, joiner } = term;
     const isYear = value > 1900 && value < 2100 && !opening && !hasOwnUnit;
     if (isYear && joiner !== 'to' && page.text.length > 4) open = undefined;

@@ -44,7 +44,7 @@ const TITLE_REST = RegExp(
 const NOT_THE_LAW = /^(?:试行|(?:司法)?解释.?)$|草案|[见议审]稿/;
 /** Words in brackets that are not themselves a citation. */
 const NOTE =
-  '[([【〔](?!(?:\\d{2,3}|1[0-8]\\d\\d)[)\\]】]|art|sec|ch[a.]|第.{1,4}[编章节])((?:[^()[\\]【】〔〕条§]|条[例款约]|\\([^()]{1,12}\\)|〔\\d+〕){1,50})[)\\]】〕]';
+  '[([【〔](?!(?:[1-9]\\d\\d?|1[0-8]\\d\\d)[)\\]】]|art|sec|ch[a.]|第.{1,4}[编章节])((?:[^()[\\]【】〔〕条§]|条[例款约]|\\([^()]{1,12}\\)|〔\\d+〕){1,50})[)\\]】〕]';
 const AFTER_A_NAME = RegExp(
   `^(?:[》〉>»*]|${NOTE}|(${versions.AFTER})| of (?:the )?(${ENGLISH_PLACE}))`,
 );
@@ -143,6 +143,15 @@ function readTitle(
   if (!isKnown) return withNotes(page, span, sourceNamed(reading, title));
 }
 
+function qualifiersBefore(page: Page, name: Span, lead: string): string {
+  const qualifiers = versions.qualifiersEnding(lead, page.hasGap(name.start));
+  const start = name.start - qualifiers.length;
+  // 18公司法第16条 is of 2018, but 18 公司法 and a lone 18公司法 are article 18.
+  const mayBeArticle = page.hasGap(start) || name.end === page.text.length;
+  const before = page.before(start, start - NEAR);
+  return versions.yearEnding(before, mayBeArticle) + qualifiers;
+}
+
 function readName(
   reading: Reading,
   { start, end }: Span,
@@ -154,7 +163,7 @@ function readName(
   if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
   const last = lastOf(mentions);
   const lead = IN_REACH.exec(page.before(start, last?.end))?.[1] ?? '';
-  const prefix = versions.qualifiersEnding(lead, page.hasGap(start));
+  const prefix = qualifiersBefore(page, { start, end }, lead);
   start -= prefix.length;
   const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
   const head = TITLE_HEAD.exec(before)?.[0];
@@ -196,8 +205,8 @@ export function findMentions(page: Page, names: LawNames): Mentions {
   const mentions: Mention[] = [];
   const shortNames = new Map<string, Source>();
   const reading = { page, names, mentions, shortNames };
-  scan(page.text, names.any, ({ 0: written, 1: title, index: start }) => {
-    const span = { start, end: start + written.length };
+  scan(page.text, names.any, ({ 0: written, 1: title, index: start }, end) => {
+    const span = { start, end };
     const mention = title
       ? readTitle(reading, span, title)
       : readName(reading, span, written);

@@ -2,9 +2,9 @@
 import type { Span, TocLevel } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
 import type { Page } from './page';
-import { scan, searchFor } from './scan';
+import { scan, searchFor, type Visit } from './scan';
 import { GLUED_MEASURE, MEASURE } from './vocabulary';
-import { nameIn, wordsIn } from './wordPatterns';
+import { wordsIn } from './wordPatterns';
 
 export type Unit = TocLevel | 'article' | 'paragraph' | 'item' | 'subitem';
 
@@ -73,19 +73,17 @@ const TABLE_CHECK = 10;
 
 const AND = '(?:[、/\\\\&+和及与或跟]|以及|或者|还有|and|or)';
 const JOINERS = [
-  ['none', /^$/],
-  ['space', /^ $/],
-  ['and', RegExp(`^[,;]? ?${AND}{1,3} ?$`)],
-  ['to', /^ ?(?:[至到‐–—―−─~〜-]{1,2}|to|through) ?$/],
-  ['comma', /^[,;] ?$/],
-  ['dot', /^\. ?$/],
-  ['within', /^,?[的中之里([【〔]{1,3}$/],
-  ['words', RegExp(`^[的之]?(?:规定|所[列称])[^,;:。法条]{0,20}${AND}$`)],
+  ['none', ''],
+  ['space', ' '],
+  ['and', `[,;]? ?${AND}{1,3} ?`],
+  ['to', ' ?(?:[至到‐–—―−─~〜-]{1,2}|to|through) ?'],
+  ['comma', '[,;] ?'],
+  ['dot', '\\. ?'],
+  ['within', ',?[的中之里([【〔]{1,3}'],
+  ['words', `[的之]?(?:规定|所[列称])[^,;:。法条]{0,20}${AND}`],
 ] as const;
-/** Most numbers of a judgment are joined by nothing, which one test shows. */
-const ANY_JOINER = RegExp(
-  `^(?:${JOINERS.map(([, it]) => it.source.slice(1)).join('|')})`,
-);
+/** Each joiner is a group. */
+const JOINER = RegExp(`^(?:${JOINERS.map(([, it]) => `(${it})`).join('|')})$`);
 /** What follows a digit that numbers a line of a list (1. 离婚), or a document (解释三第13条). */
 const LINE_NUMBER = /^[.、)]\D/;
 const SERIAL_NUMBER = /^\W?第[^款项]{1,7}条/;
@@ -153,25 +151,26 @@ function endOfTable({ text }: Page, from: number): number {
   return from;
 }
 
-export function readTerms(page: Page): Term[] {
+/** The numbers within `names` are years and serial numbers, and are left out. */
+export function readTerms(page: Page, names: Span[]): Term[] {
   const terms: Term[] = [];
-  scan(page.text, TERM, match => {
+  const addTerm: Visit = (match, end) => {
     const term = termOf(match);
-    if (!term) return;
+    if (!term) return end;
     const last = terms[terms.length - 1];
     const gap = page.hasGap(term.start) ? ' ' : '';
     const between = page.before(term.start, last?.end) || gap;
-    term.joiner = ANY_JOINER.test(between)
-      ? nameIn(JOINERS, between)
-      : undefined;
+    const group = JOINER.exec(between)?.indexOf(between, 1);
+    term.joiner = group ? JOINERS[group - 1]?.[0] : undefined;
     // In English a section is an article, unless it is a chapter's.
     const isSection = term.opening === 'label' && term.unit === 'section';
     if (isSection && last?.unit !== 'chapter') term.unit = 'article';
     term.isQuantity = isQuantity(term, page);
     term.isCutOff = isCutOff(term, last, page);
     terms.push(term);
-    return terms.length % TABLE_CHECK ? term.end : endOfTable(page, term.end);
-  });
+    return terms.length % TABLE_CHECK ? end : endOfTable(page, end);
+  };
+  scan(page.text, TERM, addTerm, names);
   if (terms.length > 0) terms.reduceRight(shareBackwards);
   return terms;
 }

@@ -1,11 +1,15 @@
 // Hermes finds a string a hundred times as fast as it runs a pattern over a text.
 // So a pattern for a whole text is sticky, and is tried only where one of its openings stands.
+import type { Span } from '../../utils/statute/entities';
 
 export interface Search {
   pattern: RegExp;
   /** Every match starts with one of them. */
   openings: readonly string[];
 }
+
+/** Returns the offset from which the search goes on. */
+export type Visit = (match: RegExpExecArray, end: number) => number;
 
 export const searchFor = (
   pattern: string | RegExp,
@@ -27,18 +31,21 @@ export function offsetsOf(
   return new Uint32Array(offsets).sort();
 }
 
-/** Visits each match. The search goes on from the offset that `visit` returns, or else after the match. */
+/** Visits each match that starts in none of the `skipped` spans, which are in order. */
 export function scan(
   text: string,
   { pattern, openings }: Search,
-  visit: (match: RegExpExecArray) => number | void,
+  visit: Visit,
+  skipped: Span[] = [],
 ): void {
   let from = 0;
+  let next = 0;
   for (const at of offsetsOf(text, openings)) {
-    if (at < from) continue;
+    while ((skipped[next]?.end ?? Infinity) <= at) next += 1;
+    if (at < from || (skipped[next]?.start ?? Infinity) <= at) continue;
     pattern.lastIndex = at;
     const match = pattern.exec(text);
-    if (match) from = visit(match) ?? at + match[0].length;
+    if (match) from = visit(match, pattern.lastIndex);
   }
 }
 
@@ -49,9 +56,9 @@ export function replaceEach(
 ): string {
   const pieces: string[] = [];
   let from = 0;
-  scan(text, search, match => {
+  scan(text, search, (match, end) => {
     pieces.push(text.slice(from, match.index), replacement(match));
-    from = match.index + match[0].length;
+    return (from = end);
   });
   return pieces.join('') + text.slice(from);
 }

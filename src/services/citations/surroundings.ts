@@ -6,6 +6,7 @@ import type { Run } from './grammar';
 import type { LawNames } from './lawNames';
 import type { Mention } from './mentions';
 import type { Source } from './source';
+import { AFTER_A_NUMBER } from './versions';
 import * as words from './vocabulary';
 
 /** The name or citation before a run. */
@@ -42,6 +43,7 @@ const IN_ALL = endingIn('共[有计]?(?:.{1,3}[编章][,、]?){0,4}');
 const PLAINLY_A_TOPIC = RegExp(
   `^中?(?:关于|有关).+的$|^(?!.*(?:${words.CITING_VERB}|[认规]定|的))..+(?:合同|协议|遗嘱|条款|规则|标准|政策)$`,
 );
+const NOTES = RegExp(`^(?:\\(([^()条]+)\\)|${AFTER_A_NUMBER})`);
 const OF = /^,? ?(?:of(?: \w+){0,3} ?)?$/;
 /** The sentence goes on to speak of the article. */
 const PROVIDES =
@@ -176,9 +178,10 @@ export class Surroundings {
     return (isClause && isSetOff) || (STATEMENT.test(after) && !asks);
   }
 
-  /** The clauses in the brackets of 第16条（2018年修正）. */
+  /** The clauses in the brackets of 第16条（2018年修正）, or a version without them. */
   get notes(): string[] {
-    return /^\(([^()条]+)\)/.exec(this.after)?.[1]?.split(',') ?? [];
+    const match = NOTES.exec(this.after);
+    return (match?.[1] ?? match?.[2])?.split(',') ?? [];
   }
 
   /** "Article 13 of the PIPL", 第39条（劳动合同法）, and a typed 第41条 劳动法. */

@@ -1,6 +1,6 @@
 // The words beside a name or a number that say which version of a law is meant.
 import { parseNumeral } from '../../utils/text/numerals';
-import { anyOf, nameIn } from './wordPatterns';
+import { anyOf } from './wordPatterns';
 import { CITING_VERB, STATE } from './vocabulary';
 
 export interface Version {
@@ -14,18 +14,20 @@ const YEAR =
 const DATE = `(?:${YEAR})(?:年(?:.{1,3}月(?:.{1,3}日)?)?|(?:[-./]\\d\\d?){1,2})?`;
 const AMENDED = '修[订正改]';
 const ENACTED = anyOf(`${AMENDED} 通过 颁布 公布 发布 制定 施行 实施 生效`);
+/** Two digits that can be no article and no span of years: 05, 18版, 13年修正. */
+const SHORT_YEAR = `(?<![\\d第.:/-])(?:0[1-9](?!\\d)年?|\\d\\d年?(?=版|${ENACTED}))`;
 const CHINA = anyOf(
   'people.?s\\srepublic\\sof\\schina p\\.?r\\.?c\\.? china(?:.s)? chinese',
 );
 const FORMER = anyOf(`
-  原[来先有]的? [旧原老] ${AMENDED}[之以]?前 (?:施行|实施|生效)[之以]?前的 [以之此先从]前的 过去的 [当彼]时(?:有效|适用)? (?:行为|发生)时(?:有效|的)
+  原[来先有]的? [旧原老] [上前]一版 (?:${AMENDED}|修法)[之以]?前 (?:施行|实施|生效)[之以]?前的 [以之此先从]前的 过去的 [当彼]时(?:有效|适用)? (?:行为|发生)时(?:有效|的)
   时(?:有效|适用|${ENACTED})的
   已经?(?:于${DATE})?被?(?:${AMENDED}|废止|失效) (?:废止|失效)的 \\b(?:old|former|previous|repealed|pre)\\b
 `);
 const NEW = anyOf(`最?新 ${AMENDED}后 \\bnew\\b`);
 const CURRENT = anyOf('现(?:行有效|行|在)? \\bcurrent\\b');
 const QUALIFIER = anyOf(`
-  ${FORMER} ${NEW} ${CURRENT} ${DATE}(?:[之以]?前)? \\d\\d年?版 (?:^|[,;。据照按])\\d\\d年 ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
+  ${FORMER} ${NEW} ${CURRENT} ${DATE}(?:[之以]?前)? ${SHORT_YEAR} ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
   版本? [的之の起并最] ${STATE} [中我]国 大陆 内地 \\b(?:of|the|revised|revision|amended|${CHINA})(?![a-z])
 `);
 
@@ -37,7 +39,11 @@ const LOOK_ALIKE =
 const WORD_END = /^[一-鿿](?:[原旧老]|\d{4})$/;
 const CITES = RegExp(`(?:${CITING_VERB}了?|[和与及])$`);
 const NOTE_FRAME = /^(?:根据|[自即指系])?(?:法|条文|文?本)?$/;
-const YEARS = RegExp(`${YEAR}|\\d\\d(?=[年版])`, 'g');
+const YEARS = RegExp(`${YEAR}|(?<![\\d第年月./-])\\d\\d(?![\\d月日])`, 'g');
+/** Any two digits are a year where they open a clause or follow a verb, but not in 工作10年 or 消法13公司法20. */
+const OPENING_YEAR = RegExp(
+  `$(?<=(?:^|\\D[,;。:、“和与及]|${CITING_VERB}了?)([129]\\d年?))`,
+);
 const IS_FORMER = RegExp(`${FORMER}|[年月日][之以]?前`);
 const AGES = [
   ['before', RegExp(`(?:${ENACTED}|[年月日])[之以]?前|\\bpre\\b`)],
@@ -51,6 +57,15 @@ export const AFTER = anyOf(`
   (?:\\sof\\s|,?\\s?)${DATE}(?:(?:${ENACTED}|版)[版本]?|(?![\\d年]|(?![第的中])[\\u4e00-\\u9fff]))
   \\d\\d年?版 [新旧老]版本? ${AMENDED}[前后] \\sof\\s(?:the\\s)?${CHINA}
 `);
+
+/** One that follows a number without brackets, as a clause of its own: 第16条，2018年修正。 */
+export const AFTER_A_NUMBER = `,?(${DATE}(?:${AMENDED}|版)[版本]?|[新旧老]版本?)(?=$|[,;。])`;
+
+/** The two-digit year that ends a text. Where it may be an article, it needs its 年. */
+export function yearEnding(text: string, mayBeArticle: boolean): string {
+  const year = OPENING_YEAR.exec(text)?.[1] ?? '';
+  return mayBeArticle && !year.endsWith('年') ? '' : year;
+}
 
 /** The qualifiers and opening marks that end a text: 2018年修正的《. Before a space, 固原 and 工资2000 have none. */
 export function qualifiersEnding(text: string, isApart = false): string {
@@ -77,7 +92,9 @@ function fullYear(written: string): number {
 }
 
 export function versionOf(qualifiers: string): Version | undefined {
+  // 新旧公司法 is neither.
+  if (/新[旧老]/.test(qualifiers)) return undefined;
   const years = qualifiers.match(YEARS)?.map(fullYear);
-  const age = nameIn(AGES, qualifiers);
+  const age = AGES.find(it => it[1].test(qualifiers))?.[0];
   return years ? { year: Math.max(...years), age } : age && { age };
 }

@@ -8,9 +8,3 @@ export const startingWith = (words: string): RegExp =>
 /** It looks back from the end, so that the words are tried once and not at every character. */
 export const endingIn = (words: string): RegExp =>
   RegExp(`$(?<=${anyOf(words)})`);
-
-/** The name of the first pattern that the text matches. */
-export const nameIn = <Name>(
-  patterns: readonly (readonly [Name, RegExp])[],
-  text: string,
-): Name | undefined => patterns.find(entry => entry[1].test(text))?.[0];
