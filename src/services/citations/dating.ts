@@ -1,11 +1,12 @@
 // The third step: which edition of its law each citation means.
 import type { Citation } from './attribution';
 import { editionMeant, editionsOf, type Edition } from './editions';
-import { lastOf } from './grammar';
+import { lastNumberOf } from './grammar';
 import { wordingOf, type Shelf } from './shelf';
 import type { Page } from './page';
 import { quotationAt, shareIn } from './quotation';
 import type { Source } from './source';
+import { isLatest } from './versions';
 
 export interface Dated extends Citation {
   edition: Edition;
@@ -21,9 +22,6 @@ const FEWEST_QUOTED = 12;
 const RENUMBERED =
   /^(?:\([^()]*|,?(?:→|现|即|对应|相当于|.{0,3}[改变]为)[^,;。]*)$/;
 
-const numberOf = ({ articles }: Citation): number =>
-  lastOf(articles)?.last ?? 0;
-
 /** The edition whose wording follows the number. To outrank `usual`, it must hold most of what that one lacks. */
 function editionQuoted(
   citation: Citation,
@@ -34,7 +32,7 @@ function editionQuoted(
 ): Edition | undefined {
   const { source, end } = citation;
   const { year, age } = source.version ?? {};
-  const isStated = year || age === 'new' || age === 'current';
+  const isStated = year || isLatest(source.version);
   const hasRivals = source.earlier && !source.isRepealed;
   if (isStated || !hasRivals || !(usual.today ?? usual.earlier)) return;
   const quotation = quotationAt(page, end);
@@ -43,10 +41,12 @@ function editionQuoted(
   const rivals = editionsOf(source).filter(
     it => !it.today || !(age || (date.length > 4 && date < it.adoptedOn)),
   );
-  const editions = [...new Set([usual, ...rivals])];
-  const shares = editions.map(it =>
-    shareIn(wordingOf(shelf, it, numberOf(citation)), quotation),
-  );
+  const editions = [usual, ...rivals];
+  const number = lastNumberOf(citation);
+  // Of editions with one wording, only the first is weighed.
+  const shares = editions
+    .map(it => wordingOf(shelf, it, number))
+    .map((it, at, all) => (all.indexOf(it) < at ? 0 : shareIn(it, quotation)));
   const [own = 0] = shares;
   const best = Math.max(...shares);
   if (best < ENOUGH || best * quotation.length < FEWEST_QUOTED) return;
@@ -65,7 +65,7 @@ function editionRenumbered(
   if (!RENUMBERED.test(page.before(aside.start, end))) return;
   const other = editionMeant(aside.source, date);
   const editions = editionsOf(source);
-  return other.today || version.age === 'new' || version.age === 'current'
+  return other.today || isLatest(version)
     ? editions[editions.indexOf(other) + 1]
     : editionMeant({ ...source, version: { age: 'new' } }, date);
 }

@@ -36,6 +36,8 @@ const LEVELS = ['part', 'subpart', 'chapter', 'section'];
 const MAX_PINPOINT = 30;
 
 export const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
+export const lastNumberOf = ({ articles }: Pick<Run, 'articles'>): number =>
+  lastOf(articles)?.last ?? 0;
 /** From 0 for a 编 down to 3 for a 节; -1 for what is no heading. */
 export const depthOf = (unit?: Unit): number => LEVELS.indexOf(unit ?? '');
 const isPinpoint = ({ unit }: Term): boolean =>

@@ -57,7 +57,7 @@ const STATE_NAME = '中华人民共和国';
 /** Enough of the text before a name to hold a place or a longer word. */
 const NEAR = 12;
 /** No qualifier or place reaches back over a stop, a number or 根据. */
-const IN_REACH = /$(?<=((?:[。;,、条据照]|^).*?))/;
+const IN_REACH = /$(?<=([^。;,、条据照]*))/;
 
 /** A source as the notes and qualifiers beside its name or number leave it: （德国）, （草案）, （2018年修正）. */
 export function noted(source: Source, notes: string[], beside = ''): Source {
@@ -187,7 +187,8 @@ function readName(
   // A law that was never amended has no former text: 离婚时适用的民法典.
   const { shortTitle, versionLabel = '' } = source.law ?? {};
   const hasOneText = written === shortTitle && versionLabel.endsWith('通过');
-  const beside = hasOneText ? versions.withoutFormer(prefix) : prefix;
+  const qualifiers = prefix.slice(0, prefix.length - state.length);
+  const beside = hasOneText ? versions.withoutFormer(qualifiers) : qualifiers;
   // Each mention has a source of its own, so that dating one leaves the others alone.
   const own = source.law ? { ...source } : source;
   return withNotes(page, { start, end }, own, beside);

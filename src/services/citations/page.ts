@@ -1,6 +1,6 @@
 import type { Span } from '../../utils/statute/entities';
 import { CHINESE_NUMERAL_CHARS, parseNumeral } from '../../utils/text/numerals';
-import { offsetsOf, replaceEach, searchFor } from './scan';
+import { replaceEach, searchFor } from './scan';
 
 /** How far words reach to bear on a name or a number. The bound keeps reading linear. */
 const REACH = 60;
@@ -26,12 +26,12 @@ const DASHES_ALIKE = searchFor(
   ' –—-',
 );
 const ENDS_A_NUMBER = RegExp(`[\\d条款项)${CHINESE_NUMERAL_CHARS}]`);
+const SPLIT = RegExp(`^(?:\\d \\d|${NUMERAL} ${NUMERAL})`);
 const SPLIT_DIGITS = /(第 ?)?(\d{1,4}(?: \d{1,4})+)(?=( ?[条年修版)])?)/g;
 const SPLIT_NUMERAL = new RegExp(
   `${NUMERAL}{1,7}(?: ${NUMERAL}{1,7}){1,6}`,
   'g',
 );
-const SPLIT = RegExp(`^(?:\\d \\d|${NUMERAL} ${NUMERAL})`);
 const NEEDS_SPACE = new RegExp(`[a-z\\d,.][a-z\\d]|${NUMERAL}{2}`);
 
 /** Where line breaks were lost, dashes are bullets if the first follows no number, or if they make a chain that no range is. */
@@ -54,10 +54,15 @@ function joinNumeral(split: string): string {
   return /[十百千〇]/.test(joined) && parseNumeral(joined) ? joined : split;
 }
 
+function hasSplitNumber(text: string): boolean {
+  for (let at = 0; (at = text.indexOf(' ', at + 1)) > 0;)
+    if (SPLIT.test(text.slice(at - 1, at + 2))) return true;
+  return false;
+}
+
 /** 第3 9条 is one number and 第36 37条 is two, since no law has an article 3637. */
 function joinNumbers(text: string, highest: number): string {
-  const spaces = offsetsOf(text, [' ']);
-  if (!spaces.some(at => SPLIT.test(text.slice(at - 1, at + 2)))) return text;
+  if (!hasSplitNumber(text)) return text;
   return text
     .replace(SPLIT_NUMERAL, joinNumeral)
     .replace(SPLIT_DIGITS, (split, ordinal, digits, unit) => {

@@ -23,10 +23,12 @@ export function quotationAt(page: Page, at: number): string {
 
 /** The share of the words, cut into overlapping pieces, that a text holds. */
 export function shareIn(text: string, words: string, size = 3): number {
-  let [pieces, found] = [0, 0];
-  for (; pieces + size <= words.length; pieces += 1)
-    if (text.includes(words.slice(pieces, pieces + size))) found += 1;
-  return pieces && found / pieces;
+  const pieces = words.length - size + 1;
+  if (pieces <= 0 || text === '') return 0;
+  let found = 0;
+  for (let at = 0; at < pieces; at += 1)
+    if (text.includes(words.slice(at, at + size))) found += 1;
+  return found / pieces;
 }
 
 /** Whether an article's caption, headings and text speak of a topic. 家暴 is short for 家庭暴力. */

@@ -2,7 +2,7 @@
 import { normalize } from '../../utils/text/normalize';
 import type { Article } from '../../utils/statute/entities';
 import { editionsOf } from './editions';
-import { lastOf } from './grammar';
+import { lastNumberOf } from './grammar';
 import { wordingOf, type Shelf } from './shelf';
 import { guessed, shortNameEnding } from './mentions';
 import type { Mention, Mentions } from './mentions';
@@ -10,7 +10,7 @@ import { isAbout, shareIn } from './quotation';
 import type { Scopes } from './scopes';
 import { lawsOf, ourLaw, PAPER, titled, UNNAMED, type Source } from './source';
 import { LONGEST_PAPER, type Surroundings } from './surroundings';
-import { qualifiersEnding, versionOf } from './versions';
+import { isLatest, qualifiersEnding, versionOf } from './versions';
 import { BEFORE_A_TITLE, onlyCites } from './vocabulary';
 
 /** All that is known when a number is reached. */
@@ -38,7 +38,7 @@ const NEXT_CLAUSES = 5;
 
 /** The articles of ours that the run's last number may be. */
 function articlesOf({ at, shelf }: Clues, source: Source): Article[] {
-  const number = lastOf(at.run.articles)?.last ?? 0;
+  const number = lastNumberOf(at.run);
   return lawsOf(source, shelf.library.laws).flatMap(
     law => shelf.library.articleByNumber(law.id, number) ?? [],
   );
@@ -59,7 +59,7 @@ const pointedAt: Rule = ({ at: { lead }, scopes, shortNames }) => {
   if (!version) return shortNameEnding(shortNames, lead);
   const source = /法$/.test(lead) ? scopes.pointedAt(lead) : scopes.current;
   const { law, isRepealed } = source;
-  const isToday = version.age === 'current' || version.age === 'new';
+  const isToday = isLatest(version);
   if (law && isRepealed && isToday) return { ...titled(law.shortTitle), law };
   return source.kind === 'any' && !isToday ? UNNAMED : { ...source, version };
 };

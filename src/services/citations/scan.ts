@@ -11,6 +11,8 @@ export interface Search {
 /** Returns the offset from which the search goes on. */
 export type Visit = (match: RegExpExecArray, end: number) => number;
 
+const NOWHERE = new Uint8Array(0);
+
 export const searchFor = (
   pattern: string | RegExp,
   openings: Iterable<string>,
@@ -19,33 +21,30 @@ export const searchFor = (
   openings: [...new Set(openings)],
 });
 
-/** Where each of the strings starts, in order. */
-export function offsetsOf(
-  text: string,
-  strings: readonly string[],
-): Uint32Array {
-  const offsets: number[] = [];
+/** 1 at each offset where one of the strings starts; empty if none does. */
+export function startsOf(text: string, strings: readonly string[]): Uint8Array {
+  let starts = NOWHERE;
   for (const string of strings)
-    for (let at = -1; (at = text.indexOf(string, at + 1)) >= 0;)
-      offsets.push(at);
-  return new Uint32Array(offsets).sort();
+    for (let at = -1; (at = text.indexOf(string, at + 1)) >= 0;) {
+      if (starts === NOWHERE) starts = new Uint8Array(text.length);
+      starts[at] = 1;
+    }
+  return starts;
 }
 
-/** Visits each match that starts in none of the `skipped` spans, which are in order. */
+/** Visits each match that starts in none of the `skipped` spans. */
 export function scan(
   text: string,
   { pattern, openings }: Search,
   visit: Visit,
   skipped: Span[] = [],
 ): void {
-  let from = 0;
-  let next = 0;
-  for (const at of offsetsOf(text, openings)) {
-    while ((skipped[next]?.end ?? Infinity) <= at) next += 1;
-    if (at < from || (skipped[next]?.start ?? Infinity) <= at) continue;
+  const starts = startsOf(text, openings);
+  for (const { start, end } of skipped) starts.fill(0, start, end);
+  for (let at = 0; (at = starts.indexOf(1, at)) >= 0;) {
     pattern.lastIndex = at;
     const match = pattern.exec(text);
-    if (match) from = visit(match, pattern.lastIndex);
+    at = match ? visit(match, pattern.lastIndex) : at + 1;
   }
 }
 

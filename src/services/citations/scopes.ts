@@ -1,7 +1,7 @@
 import type { Page } from './page';
 import { endingIn } from './wordPatterns';
 import type { Mention } from './mentions';
-import { offsetsOf } from './scan';
+import { startsOf } from './scan';
 import { ourLaw, type Source } from './source';
 import type { Passed, Surroundings } from './surroundings';
 import { REFERRING_VERB } from './vocabulary';
@@ -18,7 +18,7 @@ interface Scope {
 const OPENERS = '([【〔“‘「『"';
 const CLOSERS = ')]】〕”’」』"';
 const STOPS = '。;!?';
-const MARKS = [...new Set(`${OPENERS}${CLOSERS}${STOPS},`)];
+const MARKS = [...OPENERS, ...CLOSERS, ...STOPS, ','];
 /** What stands before a name that opens its clause. */
 const SUBJECT = endingIn('(?:^|[,;:。!?(“"])(?:[而但且另又在据]|根据|至于)*');
 const REFERS = endingIn(REFERRING_VERB);
@@ -37,12 +37,13 @@ export class Scopes {
   isQuoting = false;
   private scope: Scope = {};
   private readonly outer: Scope[] = [];
-  /** The offsets of the marks, and how many of them are passed. */
-  private readonly marks: Uint32Array;
-  private passed = 0;
+  private readonly marks: Uint8Array;
+  /** The offset of the next mark, or -1. */
+  private next: number;
 
   constructor(private readonly page: Page) {
-    this.marks = offsetsOf(page.text, MARKS);
+    this.marks = startsOf(page.text, MARKS);
+    this.next = this.marks.indexOf(1);
   }
 
   get current(): Source {
@@ -60,7 +61,8 @@ export class Scopes {
 
   advanceTo(end: number): void {
     const { marks, page } = this;
-    for (let at; (at = marks[this.passed] ?? end) < end; this.passed += 1) {
+    for (let at; (at = this.next) >= 0 && at < end;) {
+      this.next = marks.indexOf(1, at + 1);
       const mark = page.text[at] ?? '';
       // A comma ends only an aside, and that of “，其中” parts nothing.
       if (mark !== ',' || (this.scope.aside && page.text[at + 1] !== '其'))

@@ -9,6 +9,9 @@ export interface Version {
   age?: (typeof AGES)[number][0];
 }
 
+export const isLatest = (version?: Version): boolean =>
+  version?.age === 'new' || version?.age === 'current';
+
 const YEAR =
   '(?:19|20)\\d\\d(?!\\d)|[一二][九〇零○][〇零○一二三四五六七八九]{2}';
 const DATE = `(?:${YEAR})(?:年(?:.{1,3}月(?:.{1,3}日)?)?|(?:[-./]\\d\\d?){1,2})?`;
