@@ -75,13 +75,20 @@ function shownBy(text?: Law | EarlierLaw): Edition[] {
 export const editionsOf = (source: Source): Edition[] =>
   shownBy(ourLaw(source)).concat(shownBy(source.earlier), UNTRACED);
 
+/** Whether one of its texts was adopted, or took effect, in a year that ends in these two digits. */
+export function hasTextOf(source: Source, digits: string): boolean {
+  return editionsOf(source)
+    .flatMap(it => [it.adoptedOn, it.effectiveOn])
+    .concat(ourLaw(source)?.history.map(line => line.replace(/^\D+/, '')) ?? [])
+    .some(date => date.startsWith(digits, 2));
+}
+
 /** A date without its day or month stands for the last of them, and '' for today. */
 const isBy = (day: string, date: string): boolean =>
   day.slice(0, date.length) <= date;
 
 /** The edition that a source means in a text of that date. */
 export function editionMeant(source: Source, date: string): Edition {
-  if (!source.law) return UNTRACED;
   const editions = editionsOf(source);
   const { year, age }: Version = source.version ?? {};
   const isFormer = age === 'former' || age === 'before';

@@ -2,6 +2,7 @@
 import type { Span } from '../../utils/statute/entities';
 import { lettersOf, type Page } from './page';
 import { startingWith } from './wordPatterns';
+import { hasTextOf } from './editions';
 import { lastOf } from './grammar';
 import { withoutState, type LawNames } from './lawNames';
 import { ENGLISH_PLACE, placeEnding } from './places';
@@ -93,8 +94,7 @@ export function shortNameEnding(
 
 function sourceNamed({ names, shortNames }: Reading, name: string): Source {
   const key = lettersOf(name);
-  const known =
-    shortNames.get(key) ?? names.get(key) ?? names.get(withoutState(key));
+  const known = shortNames.get(key) ?? names.get(withoutState(key));
   if (known) return known;
   return words.PAPER_ENDING.test(key) ? PAPER : titled(withoutState(name));
 }
@@ -113,7 +113,7 @@ function withNotes(
     end += match[0].length;
   }
   const defines = notes.flatMap(note => DEFINITION.exec(note)?.[1] ?? []);
-  const source = noted(named, notes, defines[0] ? `${name},${defines}` : name);
+  const source = noted(named, notes, `${name},${defines}`);
   const opening = page.text.charAt(start - 1) + name;
   if (CLOSING_MARK.test(page.after(end)) && OPENING_MARK.test(opening))
     end += 1;
@@ -136,20 +136,27 @@ function readTitle(
   title: string,
 ): Defining | undefined {
   const { page, names } = reading;
-  if (names.get(title) ?? names.get(withoutState(title))) return undefined;
+  if (names.get(withoutState(title))) return undefined;
   const unqualified = versions.withoutQualifiers(title);
   const after = unqualified.replace(names.opening, '');
   const isKnown = after !== unqualified && onlyLocates(after, names);
   if (!isKnown) return withNotes(page, span, sourceNamed(reading, title));
 }
 
-function qualifiersBefore(page: Page, name: Span, lead: string): string {
-  const qualifiers = versions.qualifiersEnding(lead, page.hasGap(name.start));
-  const start = name.start - qualifiers.length;
+/** They may start with a two-digit year, if the law has a text of it: the 01 of 01《民法典》 numbers a list. */
+function qualifiersBefore(
+  { page, names }: Reading,
+  { start, end }: Span,
+  lead: string,
+): string {
+  const qualifiers = versions.qualifiersEnding(lead, page.hasGap(start));
+  const at = start - qualifiers.length;
+  const year = versions.shortYearEnding(page.before(at, at - NEAR));
+  const source = year && names.get(lettersOf(page.after(start, end)));
+  if (!source || !hasTextOf(source, year.slice(0, 2))) return qualifiers;
   // 18公司法第16条 is of 2018, but 18 公司法 and a lone 18公司法 are article 18.
-  const mayBeArticle = page.hasGap(start) || name.end === page.text.length;
-  const before = page.before(start, start - NEAR);
-  return versions.yearEnding(before, mayBeArticle) + qualifiers;
+  const standsApart = page.hasGap(at) || end === page.text.length;
+  return standsApart && /^[1-9]\d$/.test(year) ? qualifiers : year + qualifiers;
 }
 
 function readName(
@@ -163,7 +170,7 @@ function readName(
   if (!page.hasGap(end) && words.NEXT_WORD.test(page.after(end - 1))) return;
   const last = lastOf(mentions);
   const lead = IN_REACH.exec(page.before(start, last?.end))?.[1] ?? '';
-  const prefix = qualifiersBefore(page, { start, end }, lead);
+  const prefix = qualifiersBefore(reading, { start, end }, lead);
   start -= prefix.length;
   const before = lead.slice(0, lead.length - prefix.length).slice(-NEAR);
   const head = TITLE_HEAD.exec(before)?.[0];

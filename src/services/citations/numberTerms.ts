@@ -87,6 +87,7 @@ const JOINER = RegExp(`^(?:${JOINERS.map(([, it]) => `(${it})`).join('|')})$`);
 /** What follows a digit that numbers a line of a list (1. 离婚), or a document (解释三第13条). */
 const LINE_NUMBER = /^[.、)]\D/;
 const SERIAL_NUMBER = /^\W?第[^款项]{1,7}条/;
+const ARABIC = /^\d/;
 const ANY_WORD = /^(?![和及与或至到第的])[一-鿿]/;
 
 function isQuantity(term: Term, page: Page): boolean {
@@ -114,7 +115,7 @@ function termOf(match: RegExpExecArray): Term | null {
     unit: mark ? UNITS.get(mark.slice(0, 2)) : undefined,
     hasOwnUnit: !!mark,
     opening: ordinal ? 'ordinal' : opening,
-    isArabic: numeral !== '' && numeral < 'a',
+    isArabic: ARABIC.test(numeral),
     isBracketed: !!bracketed,
     isInserted: written.includes('之'),
   };

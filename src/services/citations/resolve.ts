@@ -128,10 +128,10 @@ function findHeadings(
 /** Without a number, only a law's name earns a notice: 《三体》 does not. */
 function findName(citation: Dated): Finding[] {
   const { start, end, source, edition } = citation;
-  const { kind, name = '', part } = source;
+  const { name = '', part } = source;
   if (edition.today)
     return part ? [{ citation, start, end, nodes: [part] }] : [];
-  const isLaw = kind === 'law' || /法|条例|解释|纪要/.test(name);
+  const isLaw = /法|条例|解释|纪要/.test(name);
   return isLaw ? [{ citation, start, end, reason: 'noText' }] : [];
 }
 

@@ -66,7 +66,7 @@ function onlyJoins(text: string, names: LawNames): boolean {
   if (text === '') return true;
   if (/[。;、]$/.test(text)) return false;
   const rest = lettersOf(text.replace(PARTICLES, ''));
-  return !rest || names.isHeading(rest) || names.isHeading(lettersOf(text));
+  return !rest || names.isHeading(rest);
 }
 
 export class Surroundings {
@@ -104,8 +104,7 @@ export class Surroundings {
 
   /** The words of its clause before it, without the particles and notes that end them. */
   get lead(): string {
-    if (this.followsName) return '';
-    return (this.clause ??= lastClause(this.before));
+    return (this.clause ??= this.followsName ? '' : lastClause(this.before));
   }
 
   get quotation(): string {

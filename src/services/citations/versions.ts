@@ -17,8 +17,6 @@ const YEAR =
 const DATE = `(?:${YEAR})(?:年(?:.{1,3}月(?:.{1,3}日)?)?|(?:[-./]\\d\\d?){1,2})?`;
 const AMENDED = '修[订正改]';
 const ENACTED = anyOf(`${AMENDED} 通过 颁布 公布 发布 制定 施行 实施 生效`);
-/** Two digits that can be no article and no span of years: 05, 18版, 13年修正. */
-const SHORT_YEAR = `(?<![\\d第.:/-])(?:0[1-9](?!\\d)年?|\\d\\d年?(?=版|${ENACTED}))`;
 const CHINA = anyOf(
   'people.?s\\srepublic\\sof\\schina p\\.?r\\.?c\\.? china(?:.s)? chinese',
 );
@@ -30,22 +28,24 @@ const FORMER = anyOf(`
 const NEW = anyOf(`最?新 ${AMENDED}后 \\bnew\\b`);
 const CURRENT = anyOf('现(?:行有效|行|在)? \\bcurrent\\b');
 const QUALIFIER = anyOf(`
-  ${FORMER} ${NEW} ${CURRENT} ${DATE}(?:[之以]?前)? ${SHORT_YEAR} ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
+  ${FORMER} ${NEW} ${CURRENT} ${DATE}(?:[之以]?前)? \\d\\d年?(?=版|${ENACTED}) ${ENACTED} 第[^条,;。]{1,24}?次(?:会议)?
   版本? [的之の起并最] ${STATE} [中我]国 大陆 内地 \\b(?:of|the|revised|revision|amended|${CHINA})(?![a-z])
 `);
 
 const QUALIFIERS = RegExp(`(?:${QUALIFIER}|[ 《〈<«「『“"'‘([【*·-])+`, 'g');
-const OPENING_QUALIFIERS = RegExp(`^${QUALIFIERS.source}`);
+const OPENING_QUALIFIERS = RegExp(
+  `^(?:\\d\\d(?!\\d)年?)?(?:${QUALIFIERS.source})?`,
+);
 /** Words whose last character only looks like a qualifier. */
 const LOOK_ALIKE =
   /^(?:[养啃敬孤]老|[还复草平太]原|[折依仍]旧|[发体实出表兑]现|[重创更]新|同时)/;
 const WORD_END = /^[一-鿿](?:[原旧老]|\d{4})$/;
 const CITES = RegExp(`(?:${CITING_VERB}了?|[和与及])$`);
-const NOTE_FRAME = /^(?:根据|[自即指系])?(?:法|条文|文?本)?$/;
+const NOTE_FRAME = /^(?:根据|[自即指系]|\d\d年|0\d)?(?:法|条文|文?本)?$/;
 const YEARS = RegExp(`${YEAR}|(?<![\\d第年月./-])\\d\\d(?![\\d月日])`, 'g');
-/** Any two digits are a year where they open a clause or follow a verb, but not in 工作10年 or 消法13公司法20. */
-const OPENING_YEAR = RegExp(
-  `$(?<=(?:^|\\D[,;。:、“和与及]|${CITING_VERB}了?)([129]\\d年?))`,
+/** Two digits may be a year where they start with 0, open a clause or follow a verb: not in 持股18年 or 消法13公司法20. */
+const SHORT_YEAR = RegExp(
+  `$(?<=(?:^|[^\\d第](?=0)|\\D[,;。:、“《和与及]|${CITING_VERB}了?)(\\d\\d年?))`,
 );
 const IS_FORMER = RegExp(`${FORMER}|[年月日][之以]?前`);
 const AGES = [
@@ -64,11 +64,9 @@ export const AFTER = anyOf(`
 /** One that follows a number without brackets, as a clause of its own: 第16条，2018年修正。 */
 export const AFTER_A_NUMBER = `,?(${DATE}(?:${AMENDED}|版)[版本]?|[新旧老]版本?)(?=$|[,;。])`;
 
-/** The two-digit year that ends a text. Where it may be an article, it needs its 年. */
-export function yearEnding(text: string, mayBeArticle: boolean): string {
-  const year = OPENING_YEAR.exec(text)?.[1] ?? '';
-  return mayBeArticle && !year.endsWith('年') ? '' : year;
-}
+/** The two digits that end a text, with their 年, if they may be a year. */
+export const shortYearEnding = (text: string): string =>
+  SHORT_YEAR.exec(text)?.[1] ?? '';
 
 /** The qualifiers and opening marks that end a text: 2018年修正的《. Before a space, 固原 and 工资2000 have none. */
 export function qualifiersEnding(text: string, isApart = false): string {
