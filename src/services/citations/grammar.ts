@@ -36,10 +36,12 @@ const LEVELS = ['part', 'subpart', 'chapter', 'section'];
 const MAX_PINPOINT = 30;
 
 export const lastOf = <T>(items: T[]): T | undefined => items[items.length - 1];
+export const lastNumberOf = ({ articles }: Pick<Run, 'articles'>): number =>
+  lastOf(articles)?.last ?? 0;
 /** From 0 for a 编 down to 3 for a 节; -1 for what is no heading. */
 export const depthOf = (unit?: Unit): number => LEVELS.indexOf(unit ?? '');
-const isPinpoint = (term: Term): boolean =>
-  ['paragraph', 'item', 'subitem'].includes(term.unit ?? '');
+const isPinpoint = ({ unit }: Term): boolean =>
+  unit === 'paragraph' || unit === 'item' || unit === 'subitem';
 
 function pinpointUnit(term: Term, before: Term): Unit | 'vague' | undefined {
   if (term.joiner === 'dot' && !before.hasOwnUnit && !term.opening)
@@ -92,8 +94,16 @@ function add(run: Run, term: Term): void {
   const list = depthOf(unit) < 0 ? run.articles : run.headings;
   const open = term.joiner === 'to' && !isCutOff ? lastOf(list) : undefined;
   if (!open || depthOf(open.unit) !== depthOf(unit)) {
-    const numbers = { first: value, last: value, pinpoints: [] };
-    list.push({ start, end, unit, ...numbers, isInserted, isCutOff });
+    list.push({
+      start,
+      end,
+      unit,
+      first: value,
+      last: value,
+      pinpoints: [],
+      isInserted,
+      isCutOff,
+    });
   } else if (value < open.first && !term.opening) {
     // 第19-1条 is another way to write 第十九条之一.
     Object.assign(open, { end, isInserted: true });
@@ -134,10 +144,10 @@ function startRun(term: Term): Run | undefined {
 }
 
 /** Finds what may be citations, without asking which law they are of. */
-export function findRuns(page: Page): Run[] {
+export function findRuns(page: Page, names: Span[] = []): Run[] {
   const runs: Run[] = [];
   let open: Run | undefined;
-  readTerms(page).forEach((term, index, terms) => {
+  readTerms(page, names).forEach((term, index, terms) => {
     const { value, opening, hasOwnUnit, joiner } = term;
     const isYear = value > 1900 && value < 2100 && !opening && !hasOwnUnit;
     if (isYear && joiner !== 'to' && page.text.length > 4) open = undefined;
