@@ -30,19 +30,17 @@ export function normalizeApartFromMarkers(text: string): string {
 
 type Variants = ContentMeta['variants'];
 
-const tables = new WeakMap<Variants, Map<number, string>>();
+const tables = new WeakMap<Variants, Uint16Array>();
 
-function tableOf(variants: Variants): Map<number, string> {
-  const table = tables.get(variants) ?? new Map<number, string>();
-  if (!tables.has(variants)) {
-    const { traditional, simplified } = variants;
-    traditional
-      .split('')
-      .forEach((char, at) =>
-        table.set(char.charCodeAt(0), simplified.charAt(at)),
-      );
-    tables.set(variants, table);
-  }
+/** By a character's code, that of its simplified form, or 0. */
+function tableOf(variants: Variants): Uint16Array {
+  const known = tables.get(variants);
+  if (known) return known;
+  const { traditional, simplified } = variants;
+  const table = new Uint16Array(0x10000);
+  for (let at = 0; at < traditional.length; at++)
+    table[traditional.charCodeAt(at)] = simplified.charCodeAt(at);
+  tables.set(variants, table);
   return table;
 }
 
@@ -51,10 +49,10 @@ export function simplify(text: string, variants: Variants): string {
   let simplified = '';
   let from = 0;
   // Most texts have nothing to change, so they are not taken apart.
-  for (let at = 0; at < text.length; at++) {
-    const char = table.get(text.charCodeAt(at));
-    if (char === undefined) continue;
-    simplified += text.slice(from, at) + char;
+  for (let at = 0, end = text.length; at < end; at++) {
+    const code = table[text.charCodeAt(at)];
+    if (!code) continue;
+    simplified += text.slice(from, at) + String.fromCharCode(code);
     from = at + 1;
   }
   return simplified + text.slice(from);
