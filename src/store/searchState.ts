@@ -87,15 +87,18 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
     if (submission && engine) answerSubmission();
   }, [submission, engine]);
 
-  const type = (text: string): void => {
+  const fill = (text: string, isWritten: boolean): void => {
     setQuery(text);
-    setWriting(text.length - query.length <= LONGEST_STROKE);
+    setWriting(isWritten);
     setSubmission(null);
+  };
+  const type = (text: string): void => {
+    fill(text, text.length - query.length <= LONGEST_STROKE);
     if (text === '') setSearched('');
   };
+  // It reads no state, so that a key redraws none of the rows that are given it.
   const show: Search['show'] = (text, filter) => {
-    type(text);
-    setWriting(false);
+    fill(text, false);
     setSearched(text);
     setLawId(filter);
   };

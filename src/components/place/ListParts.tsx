@@ -1,10 +1,12 @@
 import { useLayoutState } from '@shopify/flash-list';
-import { createContext, use, useLayoutEffect, useState } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref, RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewProps, ViewProps } from 'react-native';
+import { useOnLayout } from '../platform/onLayout';
 import { useReadingOrder } from '../platform/scrolling';
 import type { ListScroller } from './ListScroller';
+import { differ } from './place';
 import type { PlaceKeeper } from './PlaceKeeper';
 import { InRow, RowTexts } from './rowTexts';
 
@@ -40,23 +42,29 @@ export function Cell({
     [index, ref, scroller, texts],
   );
   useReadingOrder(ref, index);
+  // Layouts are reported late, and FlashList throws at one for a row that it no longer has.
+  const onResize = useOnLayout(
+    ref,
+    event => scroller.boxAt(index) && onLayout?.(event),
+  );
   return (
     <InRow value={texts}>
-      <View
-        {...props}
-        ref={ref}
-        // Layouts are reported late, and FlashList throws at one for a row that it no longer has.
-        onLayout={event => scroller.boxAt(index) && onLayout?.(event)}
-      />
+      <View {...props} ref={ref} onLayout={onResize} />
     </InRow>
   );
 }
 
 /** FlashList would not notice that its header grew. */
 export function Header({ children }: { children: ReactNode }): ReactElement {
+  const { scroller } = use(InList) as Keeping;
   const [, setHeight] = useLayoutState(0);
+  const view = useRef<View>(null);
+  const onResize = useOnLayout(view, ({ nativeEvent: { layout } }) => {
+    if (differ(layout.height, scroller.boxAt(0)?.top ?? 0))
+      setHeight(layout.height);
+  });
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View ref={view} onLayout={onResize}>
       {children}
     </View>
   );

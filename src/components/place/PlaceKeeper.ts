@@ -1,6 +1,6 @@
 import type { NativeScrollEvent } from 'react-native';
 import { scrollsAtOnce } from '../platform/scrolling';
-import { boxSought, offsetOf, placeAt } from './place';
+import { boxSought, differ, offsetOf, placeAt } from './place';
 import type { Goal, Layout, Place, Sought } from './place';
 
 /** How long a phone's scroll events may still tell of the layout before. */
@@ -11,8 +11,6 @@ export interface Scroller extends Layout {
   /** Moves with the content without stopping a phone's fling, as `scrollTo` would. */
   shiftBy?(distance: number): void;
 }
-
-const differ = (a: number, b: number): boolean => Math.abs(a - b) >= 1;
 
 /** Holds a scroll view at a goal through every change of layout, until the user scrolls. */
 export class PlaceKeeper {

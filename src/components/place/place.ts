@@ -40,6 +40,9 @@ const SLIVER = 24;
 /** How far down its share of the view a sought line lands. */
 const LEAD = 0.4;
 
+/** Offsets and sizes are rounded, so less than a point is no change. */
+export const differ = (a: number, b: number): boolean => Math.abs(a - b) >= 1;
+
 /** The first character of the first line that is mostly below `y`; else the last character. */
 function characterAt({ length, lineAt }: Lines, y: number): number {
   let [low, high] = [0, length - 1];

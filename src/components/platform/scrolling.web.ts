@@ -49,6 +49,12 @@ function sortRows(list: Element): void {
   }
 }
 
+/** A new row has no layout yet, so moving it costs nothing. */
+function insertRow(row: Element, list: Element): void {
+  const index = indexOf.get(row) ?? 0;
+  [...list.children].find(it => (indexOf.get(it) ?? 0) > index)?.before(row);
+}
+
 /** A moved row is styled and laid out anew, so only the keyboard gets its order in mid-scroll. */
 function sortSoon(list: Element): void {
   clearTimeout(sortTimers.get(list));
@@ -64,7 +70,10 @@ function sortSoon(list: Element): void {
 export const useReadingOrder: typeof Native.useReadingOrder = (row, index) => {
   useLayoutEffect(() => {
     const cell = row.current as unknown as Element;
+    const isNew = !indexOf.has(cell);
     indexOf.set(cell, index);
-    if (cell.parentElement) sortSoon(cell.parentElement);
+    if (!cell.parentElement) return;
+    if (isNew) insertRow(cell, cell.parentElement);
+    else sortSoon(cell.parentElement);
   }, [index, row]);
 };
