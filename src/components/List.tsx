@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import {
-  use,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import type {
+  FlashListProps,
+  FlashListRef,
+  ListRenderItem,
+} from '@shopify/flash-list';
+import { use, useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import {
@@ -25,6 +23,7 @@ import { listKeys } from './platform/scrolling';
 import { leastRowHeight } from './rows/EntryRow';
 import { TextSize } from './theme/textSize';
 import { useTheme } from './theme/Theme';
+import { TOUCH_TARGET } from './theme/tokens';
 
 /** How anything that scrolls under a text field treats the keyboard. */
 export const SCROLLER_PROPS = {
@@ -53,6 +52,8 @@ export interface ListHandle {
   /** Moves only if it is not in view already. */
   reveal(sought: Sought): void;
   scrollToTop(): void;
+  /** Where a row ends in the content. */
+  bottomOf(row: string): number | undefined;
   /** Scrolls as little as leaves this share of the view under a row. */
   makeRoomUnder(row: string, share: number, animated: boolean): void;
 }
@@ -66,6 +67,8 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   start?: Goal;
   /** A guess at a row's height. */
   rowHeight?: number;
+  /** The footer leaves room for the last row to reach the top. */
+  hasRoomAtEnd?: boolean;
   /** A pinned row is drawn twice. */
   renderRow(row: T, isPinned: boolean): ReactElement | null;
   /** The user scrolled. */
@@ -73,6 +76,13 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   /** After any scroll or layout. */
   onEdge?(edge: Edge): void;
 }
+
+/** FlashList's guess at a row's height, until it has measured one of that kind. */
+const FIRST_GUESS = 200;
+
+const renderBlank = (): ReactElement => (
+  <View style={{ height: FIRST_GUESS }} />
+);
 
 /** More rows than fit on a phone's screen. */
 const SCREENFUL = 12;
@@ -93,6 +103,7 @@ export function List<T extends Row>({
   header,
   start,
   rowHeight,
+  hasRoomAtEnd,
   renderRow,
   onMove,
   onEdge,
@@ -105,12 +116,14 @@ export function List<T extends Row>({
   const [scroller] = useState(
     () => new ListScroller(distance => setShift(sum => sum + distance)),
   );
-  // Each landing far off is a new FlashList, whose rows on the way are blanks until it has painted.
+  const [endRoom, setEndRoom] = useState(0);
+  // Each landing is a new FlashList. It insists on starting at the top, so it gets blanks until it can be sent on.
   const [landings, setLandings] = useState(0);
-  const [blanks, setBlanks] = useState(() => firstRowOf(start, data));
+  const [boundFor, setBoundFor] = useState(() => firstRowOf(start, data));
+  const isBlank = boundFor > 0;
   const land = (goal: Goal): void => {
     setLandings(count => count + 1);
-    setBlanks(firstRowOf(goal, data));
+    setBoundFor(firstRowOf(goal, data));
   };
   const [keeper, scrollProps] = useKeeper(scroller, {
     start,
@@ -119,11 +132,12 @@ export function List<T extends Row>({
     onReflow: goal => firstRowOf(goal, data) > 0 && land(goal),
   });
 
-  const list = useRef<FlashListRef<T>>(null);
-  useLayoutEffect(() => {
-    scroller.attach(list.current as FlashListRef<Row> | null);
-    return () => scroller.attach(null);
-  }, [landings, scroller]);
+  // FlashList first draws as many rows as would fit at its own guess. Stretched while it measures, it draws a screenful in one pass.
+  const [isStretched, setStretched] = useState(!isBlank && guess < FIRST_GUESS);
+  const attach = (list: FlashListRef<T> | null): void => {
+    scroller.attach(list as FlashListRef<Row> | null);
+    setStretched(false);
+  };
 
   const moveTo = (goal: Goal): void => {
     const { offset } = keeper;
@@ -140,6 +154,7 @@ export function List<T extends Row>({
     moveTo,
     reveal: sought => keeper.isInView(sought) || moveTo(sought),
     scrollToTop: () => moveTo(undefined),
+    bottomOf: row => scroller.boxOf(row)?.bottom,
     makeRoomUnder(row, share, animated) {
       const bottom = scroller.boxOf(row)?.bottom ?? 0;
       const offset = bottom - (1 - share) * scroller.viewHeight;
@@ -152,35 +167,42 @@ export function List<T extends Row>({
     if (onEdge) onEdge(scroller.edgeAt(keeper.offset));
   };
 
+  const renderItem: ListRenderItem<T> = ({ item, target }) =>
+    renderRow(item, target === 'StickyHeader');
+  const onLaidOut = (): void => {
+    if (scroller.noteLayout()) keeper.restart();
+    else keeper.keep();
+    if (isBlank) {
+      scroller.drawAt(scroller.boxAt(boundFor)?.top ?? 0);
+      setBoundFor(0);
+    } else if (keeper.goal && !scroller.isLoaded) {
+      scroller.drawAt(keeper.offset);
+    }
+    if (hasRoomAtEnd) setEndRoom(scroller.viewHeight - TOUCH_TARGET);
+    reportEdge();
+  };
+
   return (
     <InList value={{ scroller, keeper }}>
       <Shift value={shift}>
         <FlashList
           key={landings}
-          ref={list}
+          ref={attach}
           drawDistance={Math.max(250, guess)}
+          ListFooterComponentStyle={{ minHeight: endRoom }}
           {...FIXED_PROPS}
           {...scrollProps}
           {...props}
           data={data}
-          ListHeaderComponent={header && <Header>{header}</Header>}
-          renderItem={({ item, index, target }) =>
-            index < blanks ? (
-              <View style={{ height: guess }} />
-            ) : (
-              renderRow(item, target === 'StickyHeader')
-            )
+          style={
+            isStretched
+              ? { minHeight: `${(100 * FIRST_GUESS) / guess}%` }
+              : undefined
           }
-          onLoad={() => setBlanks(0)}
-          onCommitLayoutEffect={() => {
-            if (scroller.noteLayout()) {
-              if (blanks > 0) scroller.drawFrom(blanks);
-              keeper.restart();
-            } else {
-              keeper.keep();
-            }
-            reportEdge();
-          }}
+          ListHeaderComponent={header && <Header>{header}</Header>}
+          renderItem={isBlank ? renderBlank : renderItem}
+          onLoad={() => scroller.noteLoad(keeper.offset)}
+          onCommitLayoutEffect={onLaidOut}
           onScroll={event => {
             scrollProps.onScroll?.(event);
             reportEdge();

@@ -17,13 +17,13 @@ function entering(translateY: number, opacity: number, ms: number): object {
 }
 
 const ENTERING = StyleSheet.create({
-  // Rows can be read from their first frame.
-  above: entering(-12, 1, ROW_MOTION_MS),
+  // For a veil, through which rows can be read from their first frame.
+  haze: entering(0, 0.7, ROW_MOTION_MS),
   below: entering(32, 0, MOTION_MS),
 });
 
 interface RevealProps extends ViewProps {
-  /** Where it slides in from; left out, it just appears. */
+  /** The look that it starts from; left out, it just appears. */
   from?: keyof typeof ENTERING;
 }
 

@@ -80,7 +80,10 @@ export function AnchoredScrollView({
   children,
   ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const { scroller } = use(InList) as Keeping;
   const top = use(Shift);
+  const { onScroll } = props;
+  useLayoutEffect(() => scroller.reportTo(onScroll), [onScroll, scroller]);
   return (
     <ScrollView {...props} maintainVisibleContentPosition={FOLLOWS_FIRST_CHILD}>
       <View testID="anchor" style={[styles.anchor, { top }]} />

@@ -1,4 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type {
+  NativeSyntheticEvent,
+  NativeScrollEvent,
+  ScrollViewProps,
+} from 'react-native';
 import type { Box } from '../platform/lines';
 import type { Scroller } from './PlaceKeeper';
 import type { Lines } from './rowTexts';
@@ -24,12 +29,21 @@ export class ListScroller implements Scroller {
   private readonly drawn = new Map<number, () => Lines | undefined>();
   private list: FlashListRef<Row> | null = null;
   private hasLayout = false;
+  private onScroll: ScrollViewProps['onScroll'];
+  /** FlashList has painted, and from then on draws what each layout brings into view. */
+  isLoaded = false;
 
   constructor(readonly shiftBy: (distance: number) => void) {}
 
   attach(list: FlashListRef<Row> | null): void {
     this.list = list;
     this.hasLayout = false;
+    this.isLoaded = false;
+  }
+
+  /** Takes the handler that FlashList gave its scroll view. */
+  reportTo(onScroll: ScrollViewProps['onScroll']): void {
+    this.onScroll = onScroll;
   }
 
   /** Before its first layout FlashList throws when asked for any. */
@@ -37,6 +51,12 @@ export class ListScroller implements Scroller {
     const isFirst = !this.hasLayout;
     this.hasLayout = true;
     return isFirst;
+  }
+
+  /** FlashList is about to render again, and can draw the rows around the view in that same pass. */
+  noteLoad(offset: number): void {
+    this.isLoaded = true;
+    this.drawAt(offset);
   }
 
   addDrawn(index: number, measure: () => Lines | undefined): () => void {
@@ -106,8 +126,14 @@ export class ListScroller implements Scroller {
     this.list?.scrollToOffset({ offset, animated });
   }
 
-  /** Draws a far row before the next paint, which a scroll alone would not. */
-  drawFrom(index: number): void {
-    this.list?.scrollToIndex({ index, animated: false });
+  /** Draws the rows at an offset without waiting for the view's own event. Having no size, this one is no news to a keeper. */
+  drawAt(y: number): void {
+    const size = { width: 0, height: 0 };
+    const nativeEvent = {
+      contentOffset: { x: 0, y },
+      contentSize: size,
+      layoutMeasurement: size,
+    };
+    this.onScroll?.({ nativeEvent } as NativeSyntheticEvent<NativeScrollEvent>);
   }
 }

@@ -7,8 +7,8 @@ export const MotionView = Animated.View as ComponentType<ViewProps>;
 
 /** The style that animates a view from this look to its own. */
 export function startingFrom(from: {
-  opacity: number;
-  transform: { translateY: number }[];
+  opacity?: number;
+  transform: ({ translateY: number } | { rotate: string })[];
 }): object {
   return { animationName: css.keyframes({ from }) };
 }

@@ -6,9 +6,9 @@ import type { Article, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { PlacedText } from '../place/PlacedText';
-import { MotionView } from '../platform/motion';
+import { MotionView, startingFrom } from '../platform/motion';
 import { rowProps } from '../platform/rowKeys';
-import { ROW_MOTION_MS } from '../Reveal';
+import { Reveal, ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
@@ -18,10 +18,13 @@ import { EntryRow } from './EntryRow';
 
 /** On a narrower screen, a range beside the title would leave the title a few characters a line. */
 const RANGE_BESIDE_FROM = 350;
-const TURNING: object = {
-  transitionProperty: 'transform',
-  transitionDuration: `${ROW_MOTION_MS}ms`,
-};
+const CLOSED = { transform: [{ rotate: '-45deg' }] };
+const OPEN = { transform: [{ rotate: '45deg' }] };
+
+const turningFrom = (look: typeof OPEN): object => ({
+  ...startingFrom(look),
+  animationDuration: `${ROW_MOTION_MS}ms`,
+});
 
 function useIndent(depth: number): number {
   return 12 + depth * (useTheme().isCramped ? 6 : 12);
@@ -33,7 +36,7 @@ interface NodeRowProps {
   isExpanded: boolean;
   /** It is the node that the user came here for. */
   isSought: boolean;
-  /** Only the row just pressed turns its arrow, or recycled rows would while scrolling. */
+  /** It was just pressed. Only then is its arrow an animated view, which costs a phone far more than a plain one. */
   isAnimated: boolean;
   onToggle(node: TocNode, isOpening: boolean): void;
   onRead(node: TocNode): void;
@@ -52,6 +55,11 @@ export const NodeRow = memo(function NodeRow({
   const { isCramped, columnWidth, fontScale } = useTheme();
   const isStacked = columnWidth / fontScale < RANGE_BESIDE_FROM;
   const range = articleRange(node);
+  const arrow = [
+    styles.arrow,
+    isCramped && styles.largeArrow,
+    isExpanded ? styles.open : styles.closed,
+  ];
   const words = (
     <>
       <PlacedText
@@ -75,14 +83,13 @@ export const NodeRow = memo(function NodeRow({
         onPress={() => onToggle(node, !isExpanded)}
         style={[styles.node, { paddingLeft: useIndent(depth) }]}
       >
-        <MotionView
-          style={[
-            styles.arrow,
-            isCramped && styles.largeArrow,
-            isExpanded && styles.turned,
-            isAnimated && styles.turning,
-          ]}
-        />
+        {isAnimated ? (
+          <MotionView
+            style={[arrow, isExpanded ? styles.opening : styles.closing]}
+          />
+        ) : (
+          <View style={arrow} />
+        )}
         {isStacked ? <View style={styles.words}>{words}</View> : words}
       </Tappable>
       <Tappable
@@ -134,6 +141,18 @@ export const LeafRow = memo(function LeafRow({
   );
 });
 
+/** Lifts from the rows under a node that was pressed: one animation, however many rows have changed. */
+export function Veil({ top }: { top: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Reveal
+      testID="veil"
+      from="haze"
+      style={[styles.veil, { marginTop: top }]}
+    />
+  );
+}
+
 /** Lies over the list's top edge, and names the chapter and section at the end of `path`. */
 export function PinnedHeading({ path }: { path: TocNode[] }): ReactElement {
   const styles = useStyles();
@@ -170,13 +189,15 @@ const useStyles = themedStyles(colors => ({
     borderRightWidth: 2,
     borderBottomWidth: 2,
     borderColor: colors.muted,
-    transform: [{ rotate: '-45deg' }],
   },
   largeArrow: { width: 14, height: 14 },
-  turned: { transform: [{ rotate: '45deg' }] },
-  turning: TURNING,
+  open: OPEN,
+  closed: CLOSED,
+  opening: turningFrom(CLOSED),
+  closing: turningFrom(OPEN),
   words: { flex: 1 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
+  veil: { flex: 1, opacity: 0, backgroundColor: colors.surface },
   pinned: {
     position: 'absolute',
     zIndex: 1,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { List } from '../../components/List';
 import type { ListHandle } from '../../components/List';
-import { Reveal } from '../../components/Reveal';
 import {
   LeafRow,
   NodeRow,
   PinnedHeading,
+  Veil,
 } from '../../components/rows/TreeRows';
 import { useFavoriteIds, useLibrary } from '../../store';
 import type { Article, TocNode } from '../../utils/statute/entities';
@@ -21,6 +21,13 @@ import type { Tree } from './useTree';
 /** The share of the list's height that an opened node's children get at least. */
 const CHILDREN_SHARE = 0.25;
 
+/** The node that the user last pressed, and where its row ends. */
+interface Pressed {
+  id: string;
+  isOpening: boolean;
+  bottom: number;
+}
+
 interface TreeListProps {
   tree: Tree;
   marked?: Article;
@@ -28,7 +35,7 @@ interface TreeListProps {
 }
 
 export function TreeList({
-  tree: { rows, arrival, expanded, toggledId, toggle },
+  tree: { rows, arrival, expanded, toggle },
   marked,
   header,
 }: TreeListProps): ReactElement {
@@ -38,9 +45,12 @@ export function TreeList({
   const animated = !useReducedMotion();
   const list = useRef<ListHandle>(null);
   const [pinnedId, setPinnedId] = useState<string | null>(null);
+  const [pressed, setPressed] = useState<Pressed>();
 
   const onToggle = ({ id }: TocNode, isOpening: boolean): void => {
     toggle(id);
+    const bottom = list.current?.bottomOf(id) ?? 0;
+    if (animated) setPressed({ id, isOpening, bottom });
     if (!isOpening) return;
     // The list can scroll that far only once it holds the children.
     requestAnimationFrame(() =>
@@ -50,29 +60,26 @@ export function TreeList({
   const onRead = ({ id, lawId, firstArticleNo }: TocNode): void =>
     open.scroll({ articleId: articleIdOf(lawId, firstArticleNo), nodeId: id });
 
-  const renderRow = (row: TreeRow): ReactElement => (
-    <Reveal from={row.parentId === toggledId ? 'above' : undefined}>
-      {row.kind === 'node' ? (
-        <NodeRow
-          node={row.node}
-          depth={row.depth}
-          isExpanded={expanded.has(row.key)}
-          isSought={row.key === arrival.nodeId}
-          isAnimated={animated && row.key === toggledId}
-          onToggle={onToggle}
-          onRead={onRead}
-        />
-      ) : (
-        <LeafRow
-          article={row.article}
-          depth={row.depth}
-          isCurrent={row.article === marked}
-          isFavorite={favoriteIds.has(row.key)}
-          onOpen={open.reader}
-        />
-      )}
-    </Reveal>
-  );
+  const renderRow = (row: TreeRow): ReactElement =>
+    row.kind === 'node' ? (
+      <NodeRow
+        node={row.node}
+        depth={row.depth}
+        isExpanded={expanded.has(row.key)}
+        isSought={row.key === arrival.nodeId}
+        isAnimated={row.key === pressed?.id}
+        onToggle={onToggle}
+        onRead={onRead}
+      />
+    ) : (
+      <LeafRow
+        article={row.article}
+        depth={row.depth}
+        isCurrent={row.article === marked}
+        isFavorite={favoriteIds.has(row.key)}
+        onOpen={open.reader}
+      />
+    );
 
   return (
     <View style={styles.frame}>
@@ -84,10 +91,29 @@ export function TreeList({
         data={rows}
         start={landingOf(rows, arrival)}
         renderRow={renderRow}
+        // As a kind of their own, the first articles would be guessed so high as to push the rows below out, only to draw them again.
+        getItemType={() => 'row'}
+        ListFooterComponent={
+          pressed && (
+            <Veil
+              key={`${pressed.id} ${pressed.isOpening}`}
+              top={pressed.bottom}
+            />
+          )
+        }
+        ListFooterComponentStyle={styles.overRows}
         onEdge={edge => setPinnedId(nodeScrolledPast(rows, edge))}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  overRows: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -14,8 +14,6 @@ interface TreeState {
   expanded: ReadonlySet<string>;
   /** The node of the article that is open beside the tree. */
   followedId?: string;
-  /** The node that the user last pressed; it and its children animate. */
-  toggledId?: string;
 }
 
 export interface Tree extends TreeState {
@@ -61,7 +59,7 @@ export function useTree(
     setState(before => {
       const expanded = new Set(before.expanded);
       if (!expanded.delete(nodeId)) expanded.add(nodeId);
-      return { ...before, expanded, toggledId: nodeId };
+      return { ...before, expanded };
     });
 
   const isAllExpanded = nodes.every(node => state.expanded.has(node.id));
@@ -69,7 +67,6 @@ export function useTree(
     setState(before => ({
       ...before,
       expanded: new Set(isAllExpanded ? [] : nodes.map(node => node.id)),
-      toggledId: undefined,
     }));
 
   const rows = visibleRows(library, nodes, state.expanded);

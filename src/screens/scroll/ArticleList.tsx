@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { List } from '../../components/List';
 import type { ListHandle } from '../../components/List';
 import type { Place } from '../../components/place/place';
@@ -18,9 +18,6 @@ import type { ScrollRow } from './scrollRows';
 
 /** An article's label and padding. */
 const ROW_FRAME = 60;
-/** The height that bars take from the window. */
-const BARS = 240;
-const BARS_SELECTING = 440;
 /** Square points that the text of a usual article takes at the usual size. */
 const TEXT_AREA = 70000;
 /** Sought words stay in the part of the list that a keyboard leaves free. */
@@ -62,7 +59,6 @@ export function ArticleList({
   const open = useOpen();
   const textSize = useTextSize();
   const { columnWidth, fontScale } = useTheme();
-  const { height } = useWindowDimensions();
   const list = useRef<ListHandle>(null);
   const { follow, pointed, sheet } = usePreview(open, (span, row) =>
     list.current?.reveal({ row, span, within: 1 }),
@@ -130,11 +126,8 @@ export function ArticleList({
         start={start}
         rowHeight={rowHeight}
         renderRow={renderRow}
-        ListFooterComponent={hasEnding ? <Ending /> : undefined}
-        // Room for the last row to reach the top.
-        ListFooterComponentStyle={{
-          minHeight: height - (chosen ? BARS_SELECTING : BARS),
-        }}
+        ListFooterComponent={hasEnding ? Ending : View}
+        hasRoomAtEnd
         // A stray tap on an iPhone's status bar would lose the place.
         scrollsToTop={false}
         onMove={place => {
