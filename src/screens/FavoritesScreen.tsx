@@ -70,7 +70,7 @@ function LawHeading({
 }
 
 function FavoriteRow({ article, createdAt }: Saved): ReactElement {
-  const { shortTitle } = useLibrary().lawOf(article);
+  const name = useLibrary().nameOf(article);
   const { removeFavorite } = useActions();
   const open = useOpen();
   const remove = (): void => removeFavorite(article);
@@ -89,7 +89,7 @@ function FavoriteRow({ article, createdAt }: Saved): ReactElement {
             name="star"
             tone="accent"
             filled
-            label={spoken(ui.reader.unfavorite, shortTitle + article.label)}
+            label={spoken(ui.reader.unfavorite, name)}
             onPress={remove}
           />
         }

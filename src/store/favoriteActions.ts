@@ -125,7 +125,7 @@ export function createFavoriteActions(
     const rows = favorites.shown.get();
     const position = rows.findIndex(row => row.articleId === article.id);
     const favorite = rows[position];
-    const name = library.lawOf(article).shortTitle + article.label;
+    const name = library.nameOf(article);
     return favorite && { favorite, position, name };
   }
 

@@ -6,7 +6,7 @@ import {
   termsOf,
 } from '../services/find';
 import type { Match } from '../services/find';
-import { searchedAs } from '../utils/text/figures';
+import { searchedAs, spellingsOf } from '../utils/text/figures';
 import type { Article, TocNode } from '../utils/statute/entities';
 import { useLibrary } from './hooks';
 
@@ -39,6 +39,11 @@ export interface Find {
   close(): void;
 }
 
+function spelledIn(matches: Match[], terms: string[]): string | undefined {
+  if (terms.every(term => spellingsOf(term).length === 1)) return undefined;
+  return searchedAs(terms, [...new Set(matches.map(match => match.article))]);
+}
+
 /** 查找 among some articles. It starts from the one that the user last scrolled to, wherever a match has led since. */
 export function useFind(
   articles: readonly Article[],
@@ -59,10 +64,7 @@ export function useFind(
     const matches = isPeriods ? findPeriods(scope) : findMatches(scope, terms);
     const index = firstMatch(matches, articles, scrolledTo());
     const isBlank = !isPeriods && terms.length === 0;
-    const spelled = searchedAs(
-      terms,
-      matches.map(match => match.article),
-    );
+    const spelled = spelledIn(matches, terms);
     setFound({ query, isPeriods, chapter, isBlank, spelled, matches, index });
   }
 

@@ -141,7 +141,7 @@ function pageNameOf(route: StackRoute, library: Library): string | undefined {
     case 'Reader':
     case 'Scroll': {
       const article = library.article(route.params.articleId);
-      return article && library.lawOf(article).shortTitle + article.label;
+      return article && library.nameOf(article);
     }
     case 'ArticleSet':
       return scrollWords.setTitle(route.params.articleIds.length);

@@ -76,9 +76,7 @@ export function ResultEntry({
       const { article } = row;
       return (
         <AppText variant="caption" tone="muted" style={styles.shownAbove}>
-          {ui.search.shownAbove(
-            library.lawOf(article).shortTitle + article.label,
-          )}
+          {ui.search.shownAbove(library.nameOf(article))}
         </AppText>
       );
     }

@@ -43,8 +43,7 @@ export function ResultRemark({
     const article = library.article(row.action.articleId);
     return (
       article && {
-        title:
-          ui.reader.open + library.lawOf(article).shortTitle + article.label,
+        title: ui.reader.open + library.nameOf(article),
         onPress: () => leave().reader({ articleId: article.id }),
       }
     );

@@ -1,15 +1,14 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { SectionHeader } from '../../components/Headers';
 import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import type { Action } from '../../components/Message';
-import { useActions, useLibrary } from '../../store';
+import { useLibrary } from '../../store';
 import type { Answer } from '../../store/searchState';
 import { spoken } from '../../utils/text/format';
 import type { SearchResult } from '../../utils/search/searchTypes';
 import { ui } from '../../utils/wording/ui';
-import { useTabList } from '../navigation/useTabList';
 import { DirectActions } from './DirectActions';
 import { OrderSwitch } from './OrderSwitch';
 import type { OrderSwitchProps } from './OrderSwitch';
@@ -19,11 +18,13 @@ import { ResultRemark } from './ResultRemark';
 import { countOf, remarksOn, resultRows } from './resultRows';
 import type { ResultRow } from './resultRows';
 import { TopicRow } from './TopicRow';
+import { useAnswerList } from './useAnswerList';
 
 const PAGE_SIZE = 50;
 const words = ui.search;
 
-interface ResultsProps extends Answer, OrderSwitchProps {
+interface ResultsProps extends Pick<OrderSwitchProps, 'onOrder'> {
+  answer: Answer;
   onSearch(query: string, lawId: string | null): void;
   leave: Leave;
 }
@@ -40,17 +41,14 @@ function summaryOf(result: SearchResult): string {
 }
 
 export function Results({
-  result,
-  query,
-  lawId,
-  order,
+  answer,
   onSearch,
   onOrder,
   leave,
 }: ResultsProps): ReactElement {
   const library = useLibrary();
-  const { announce } = useActions();
-  const list = useTabList();
+  const { result, query, lawId, order } = answer;
+  const list = useAnswerList(answer, summaryOf(result));
   const [paged, setPaged] = useState<{ of: SearchResult; count: number }>();
   const shownCount = paged?.of === result ? paged.count : PAGE_SIZE;
   const showMore = (): void => {
@@ -58,10 +56,6 @@ export function Results({
     setPaged({ of: result, count: shownCount + PAGE_SIZE });
   };
   const [moreOf, setMoreOf] = useState<SearchResult>();
-
-  // Not for a new order, so that its switch stays under the finger.
-  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
-  useEffect(() => announce(summaryOf(result)), [announce, result]);
 
   const clearFilter: Action = {
     title: words.clearFilter,

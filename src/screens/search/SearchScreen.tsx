@@ -55,7 +55,7 @@ export function SearchScreen(): ReactElement {
   } else if (answer?.result.document) {
     body = (
       <DocumentResults
-        {...answer}
+        answer={answer}
         document={answer.result.document}
         onAsOf={setAsOf}
         onClearFilter={() => setLawId(null)}
@@ -64,7 +64,12 @@ export function SearchScreen(): ReactElement {
     );
   } else if (answer) {
     body = (
-      <Results {...answer} onSearch={show} onOrder={setOrder} leave={leave} />
+      <Results
+        answer={answer}
+        onSearch={show}
+        onOrder={setOrder}
+        leave={leave}
+      />
     );
   } else if (!isBlank) {
     body = <Spinner label={ui.search.loading} />;

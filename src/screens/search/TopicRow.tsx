@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/Headers';
-import { Icon } from '../../components/Icon';
-import { expandedState } from '../../components/spokenState';
-import { Tappable } from '../../components/Tappable';
-import { GUTTER } from '../../components/theme/tokens';
+import { FoldRow } from '../../components/rows/FoldRow';
 import { ui } from '../../utils/wording/ui';
 import type { Leave } from './ResultEntry';
 import type { Frame } from './resultRows';
@@ -54,28 +49,12 @@ export function TopicRow({
       );
     case 'more':
       return (
-        <Tappable
-          label={words.more}
-          {...expandedState(row.isOpen)}
-          onPress={() => onMore(!row.isOpen)}
-          style={styles.more}
-        >
-          <AppText variant="small" tone="accent" style={styles.moreTitle}>
-            {words.more}
-          </AppText>
-          <Icon name={row.isOpen ? 'up' : 'down'} tone="accent" size={16} />
-        </Tappable>
+        <FoldRow
+          title={words.more}
+          tone="accent"
+          isOpen={row.isOpen}
+          onToggle={onMore}
+        />
       );
   }
 }
-
-const styles = StyleSheet.create({
-  more: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: 4,
-    paddingHorizontal: GUTTER,
-  },
-  moreTitle: { flexShrink: 1 },
-});

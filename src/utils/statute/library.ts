@@ -53,6 +53,11 @@ export class Library {
     return law;
   }
 
+  /** 民法典第一条 */
+  nameOf(article: Article): string {
+    return this.lawOf(article).shortTitle + article.label;
+  }
+
   /** The nodes from the law's top level down to this one. */
   pathTo(nodeId: string | null): TocNode[] {
     const node = nodeId === null ? undefined : this.node(nodeId);

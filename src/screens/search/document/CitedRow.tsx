@@ -6,7 +6,7 @@ import { spoken } from '../../../utils/text/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { setOf } from '../../navigation/routes';
 import type { Leave } from '../ResultEntry';
-import { nameOf, type CitedEntry } from './citedEntries';
+import type { CitedEntry } from './citedEntries';
 
 interface CitedRowProps {
   entry: CitedEntry;
@@ -21,7 +21,7 @@ export function CitedRow({ entry, leave }: CitedRowProps): ReactElement {
     if (earlierId) leave().comparison({ earlierId });
   };
   const open = (): void => {
-    if (others[0]) leave().articleSet(setOf(entry.targets));
+    if (others[0]) leave().articleSet(setOf(targets));
     else if (targets[0]) leave().reader(targets[0]);
     else compare();
   };
@@ -29,7 +29,7 @@ export function CitedRow({ entry, leave }: CitedRowProps): ReactElement {
     ? { label: name, context: status }
     : {
         overline: `${name} · ${status}`,
-        label: first && `→ ${nameOf(library, first)}`,
+        label: first && `→ ${library.nameOf(first)}`,
         context: others[0] && words.andAlso(others.map(it => it.number)),
       };
   return (

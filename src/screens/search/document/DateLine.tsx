@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { EntryRow } from '../../../components/rows/EntryRow';
 import { Sheet } from '../../../components/Sheet';
+import { SheetRow } from '../../../components/SheetControls';
 import { GUTTER } from '../../../components/theme/tokens';
 import type { DocumentReading } from '../../../utils/search/documentTypes';
 import { documentWords as words } from '../../../utils/wording/screens/document';
@@ -45,15 +45,12 @@ export function DateLine({
       {isChoosing && (
         <Sheet title={words.chooseDate} onClose={() => setChoosing(false)}>
           {[own, ...periods].map(({ on, title, edition }) => (
-            <EntryRow
+            <SheetRow
               key={title}
               title={title}
               footnote={edition || undefined}
               isCurrent={on === asOf}
-              onPress={() => {
-                onAsOf(on);
-                setChoosing(false);
-              }}
+              onPress={() => onAsOf(on)}
             />
           ))}
         </Sheet>

@@ -1,25 +1,27 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { SectionHeader } from '../../../components/Headers';
 import { List } from '../../../components/List';
 import { Message } from '../../../components/Message';
-import { useActions, useLibrary } from '../../../store';
+import { FoldRow } from '../../../components/rows/FoldRow';
+import { useLibrary } from '../../../store';
 import type { Answer } from '../../../store/searchState';
 import type { DocumentReading } from '../../../utils/search/documentTypes';
 import { counted, spoken } from '../../../utils/text/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { ui } from '../../../utils/wording/ui';
-import { useTabList } from '../../navigation/useTabList';
 import { ResultEntry, type Leave } from '../ResultEntry';
 import { ResultRemark } from '../ResultRemark';
+import { useAnswerList } from '../useAnswerList';
 import { entryOf } from './citedEntries';
 import { CitedRow } from './CitedRow';
 import { DateLine, type DateChoice } from './DateLine';
 import { documentRows, type DocumentRow } from './documentRows';
 import { ListActions } from './ListActions';
-import { UnheldFold, UnheldRow } from './UnheldRows';
+import { UnheldRow } from './UnheldRow';
 
-interface DocumentResultsProps extends Answer, DateChoice {
+interface DocumentResultsProps extends Pick<DateChoice, 'onAsOf'> {
+  answer: Answer;
   document: DocumentReading;
   onClearFilter(): void;
   leave: Leave;
@@ -27,25 +29,20 @@ interface DocumentResultsProps extends Answer, DateChoice {
 
 /** What a pasted document cites, as one list from its numbers to today's. */
 export function DocumentResults({
+  answer,
   document,
-  result,
-  query,
-  lawId,
-  asOf,
   onAsOf,
   onClearFilter,
   leave,
 }: DocumentResultsProps): ReactElement {
   const library = useLibrary();
-  const { announce } = useActions();
-  const list = useTabList();
+  const { result, query, asOf } = answer;
   const [unfolded, setUnfolded] = useState<string>();
   const isUnfolded = unfolded === query;
   const entries = document.cited.flatMap(it => entryOf(library, it));
   const title = counted(words.cited, entries.length);
   const summary = spoken(...result.notices.map(it => it.message), title);
-  useLayoutEffect(() => list.current?.scrollToTop(), [list, query, lawId]);
-  useEffect(() => announce(summary), [announce, summary, result]);
+  const list = useAnswerList(answer, summary);
 
   const clearFilter = { title: ui.search.clearFilter, onPress: onClearFilter };
   const renderRow = (row: DocumentRow): ReactElement => {
@@ -70,13 +67,14 @@ export function DocumentResults({
         return <Message icon="search" title={ui.search.nothing} />;
       case 'fold':
         return (
-          <UnheldFold
-            count={document.unheld.length}
+          <FoldRow
+            title={words.unheld(document.unheld.length)}
+            tone="muted"
             isOpen={isUnfolded}
-            onPress={() => {
-              setUnfolded(isUnfolded ? undefined : query);
+            onToggle={isOpening => {
+              setUnfolded(isOpening ? query : undefined);
               // It is the last line, so what it unfolds would be out of sight.
-              if (!isUnfolded) list.current?.moveTo({ row: row.key });
+              if (isOpening) list.current?.moveTo({ row: row.key });
             }}
           />
         );

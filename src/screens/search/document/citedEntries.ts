@@ -23,9 +23,6 @@ export interface CitedEntry {
   context: string;
 }
 
-export const nameOf = (library: Library, article: Article): string =>
-  library.lawOf(article).shortTitle + article.label;
-
 export function entryOf(
   library: Library,
   { hit, earlier, pinpoints, context }: CitedArticle,
@@ -36,7 +33,7 @@ export function entryOf(
     const numbers = earlier?.successors.map(it => it.number) ?? [];
     return [
       {
-        name: nameOf(library, article) + pinpoints,
+        name: library.nameOf(article) + pinpoints,
         status: words.inForce,
         isInForce: true,
         articles: [article],
@@ -72,7 +69,7 @@ export function tableOf(library: Library, entries: CitedEntry[]): string {
   const rows = entries.map(({ name, status, isInForce, articles, note }) => [
     name,
     status,
-    articles.map(it => nameOf(library, it)).join('、') || words.noCounterpart,
+    articles.map(it => library.nameOf(it)).join('、') || words.noCounterpart,
     (isInForce && note) || '',
   ]);
   const lines = [words.columns, ...rows].map(row => row.join('\t').trimEnd());
