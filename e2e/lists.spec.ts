@@ -103,18 +103,27 @@ test('Tab walks the tree row by row, in both directions', async ({
 });
 
 test('a row animates open, unless motion is reduced', async ({ app, page }) => {
-  const animatedRows = async () => {
+  const openChapter = async () => {
     await app.press(/^第一章/);
     await expect(app.control(/^第一条/)).toBeVisible();
-    return app
-      .control(/^第一条/)
-      .evaluate(row => getComputedStyle(row.parentElement!).animationName);
   };
+  const animated = () => page.evaluate(() => Reflect.get(window, 'animated'));
+  await page.addInitScript(() => {
+    const animated: string[] = [];
+    Object.assign(window, { animated });
+    addEventListener('animationstart', ({ target }) => {
+      const part = target as HTMLElement;
+      if (part.closest('[data-scene]'))
+        animated.push(part.dataset.testid ?? 'arrow');
+    });
+  });
   await app.launch('/laws/company');
-  expect(await animatedRows()).not.toBe('none');
+  await openChapter();
+  await expect.poll(animated).toEqual(['arrow', 'veil']);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
-  expect(await animatedRows()).toBe('none');
+  await openChapter();
+  expect(await animated()).toEqual([]);
 });
 
 for (const tab of ['法库', '搜索', '收藏', '最近']) {

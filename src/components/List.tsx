@@ -4,7 +4,7 @@ import type {
   FlashListRef,
   ListRenderItem,
 } from '@shopify/flash-list';
-import { use, useImperativeHandle, useState } from 'react';
+import { use, useCallback, useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import {
@@ -52,8 +52,8 @@ export interface ListHandle {
   /** Moves only if it is not in view already. */
   reveal(sought: Sought): void;
   scrollToTop(): void;
-  /** Where a row ends in the content. */
-  bottomOf(row: string): number | undefined;
+  /** How far down the view a row ends. */
+  bottomOf(row: string): number;
   /** Scrolls as little as leaves this share of the view under a row. */
   makeRoomUnder(row: string, share: number, animated: boolean): void;
 }
@@ -134,10 +134,13 @@ export function List<T extends Row>({
 
   // FlashList first draws as many rows as would fit at its own guess. Stretched while it measures, it draws a screenful in one pass.
   const [isStretched, setStretched] = useState(!isBlank && guess < FIRST_GUESS);
-  const attach = (list: FlashListRef<T> | null): void => {
-    scroller.attach(list as FlashListRef<Row> | null);
-    setStretched(false);
-  };
+  const attach = useCallback(
+    (list: FlashListRef<T> | null) => {
+      scroller.attach(list as FlashListRef<Row> | null);
+      setStretched(false);
+    },
+    [scroller],
+  );
 
   const moveTo = (goal: Goal): void => {
     const { offset } = keeper;
@@ -148,18 +151,19 @@ export function List<T extends Row>({
     if (isFar) land(goal);
     keeper.moveTo(goal);
   };
+  const bottomOf = (row: string): number =>
+    (scroller.boxOf(row)?.bottom ?? 0) - keeper.offset;
   useFollowing({ rows: data, layout: scroller, keeper, moveTo });
   useImperativeHandle(ref, () => ({
     place: () => keeper.place,
     moveTo,
     reveal: sought => keeper.isInView(sought) || moveTo(sought),
     scrollToTop: () => moveTo(undefined),
-    bottomOf: row => scroller.boxOf(row)?.bottom,
+    bottomOf,
     makeRoomUnder(row, share, animated) {
-      const bottom = scroller.boxOf(row)?.bottom ?? 0;
-      const offset = bottom - (1 - share) * scroller.viewHeight;
+      const lacking = bottomOf(row) - (1 - share) * scroller.viewHeight;
       keeper.release();
-      if (offset > keeper.offset) scroller.scrollTo(offset, animated);
+      if (lacking > 0) scroller.scrollTo(keeper.offset + lacking, animated);
     },
   }));
 

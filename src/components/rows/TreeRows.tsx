@@ -144,13 +144,7 @@ export const LeafRow = memo(function LeafRow({
 /** Lifts from the rows under a node that was pressed: one animation, however many rows have changed. */
 export function Veil({ top }: { top: number }): ReactElement {
   const styles = useStyles();
-  return (
-    <Reveal
-      testID="veil"
-      from="haze"
-      style={[styles.veil, { marginTop: top }]}
-    />
-  );
+  return <Reveal testID="veil" from="haze" style={[styles.veil, { top }]} />;
 }
 
 /** Lies over the list's top edge, and names the chapter and section at the end of `path`. */
@@ -197,7 +191,15 @@ const useStyles = themedStyles(colors => ({
   closing: turningFrom(OPEN),
   words: { flex: 1 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
-  veil: { flex: 1, opacity: 0, backgroundColor: colors.surface },
+  veil: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+  },
   pinned: {
     position: 'absolute',
     zIndex: 1,

@@ -21,7 +21,7 @@ import type { Tree } from './useTree';
 /** The share of the list's height that an opened node's children get at least. */
 const CHILDREN_SHARE = 0.25;
 
-/** The node that the user last pressed, and where its row ends. */
+/** The node that the user last pressed, and where in the view its row ended. */
 interface Pressed {
   id: string;
   isOpening: boolean;
@@ -93,27 +93,15 @@ export function TreeList({
         renderRow={renderRow}
         // As a kind of their own, the first articles would be guessed so high as to push the rows below out, only to draw them again.
         getItemType={() => 'row'}
-        ListFooterComponent={
-          pressed && (
-            <Veil
-              key={`${pressed.id} ${pressed.isOpening}`}
-              top={pressed.bottom}
-            />
-          )
-        }
-        ListFooterComponentStyle={styles.overRows}
         onEdge={edge => setPinnedId(nodeScrolledPast(rows, edge))}
       />
+      {pressed && (
+        <Veil key={`${pressed.id} ${pressed.isOpening}`} top={pressed.bottom} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  overRows: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
 });

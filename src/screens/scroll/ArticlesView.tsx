@@ -10,6 +10,7 @@ import { useActions } from '../../store';
 import { useFind } from '../../store/findState';
 import { Observable } from '../../store/observable';
 import { useArticleSelection } from '../../store/selection';
+import type { Excerpt } from '../../utils/statute/citation';
 import type { Article } from '../../utils/statute/entities';
 import { scrollWords } from '../../utils/wording/screens/scroll';
 import { ui } from '../../utils/wording/ui';
@@ -66,11 +67,12 @@ export function ArticlesView({
   const { found } = find;
   const { chosen } = selection;
   const hasAll = chosen?.size === articles.length;
-  const all = articles.map(article => ({
-    article,
-    parts: cited?.[article.id] ?? [],
-  }));
-  const picked = articles.flatMap(article => {
+  const all = (): Excerpt[] =>
+    articles.map(article => ({
+      article,
+      parts: cited?.[article.id] ?? [],
+    }));
+  const picked = (chosen ? articles : []).flatMap(article => {
     const parts = chosen?.get(article);
     return parts ? { article, parts } : [];
   });
@@ -93,7 +95,7 @@ export function ArticlesView({
           {findButton}
           <BarButton
             title={hasAll ? words.none : words.all}
-            onPress={() => selection.choose(hasAll ? [] : all)}
+            onPress={() => selection.choose(hasAll ? [] : all())}
           />
         </BackHeader>
       ) : (
@@ -102,12 +104,12 @@ export function ArticlesView({
           {findButton}
           <BarButton
             title={words.title}
-            onPress={() => selection.choose(isSet ? all : [])}
+            onPress={() => selection.choose(isSet ? all() : [])}
           />
           {isSet && (
             <ShareSetButton
-              excerpts={all}
-              onTooLong={() => selection.choose(all)}
+              excerpts={all()}
+              onTooLong={() => selection.choose(all())}
             />
           )}
         </BackHeader>
