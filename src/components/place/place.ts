@@ -35,8 +35,8 @@ export interface Layout {
   linesOf(row: string): Lines | undefined;
 }
 
-/** A row that shows less than this has been read. */
-const SLIVER = 24;
+/** A row that shows less than this has been read: most of its last line is gone. */
+const SLIVER = 18;
 /** How far down its share of the view a sought line lands. */
 const LEAD = 0.4;
 
