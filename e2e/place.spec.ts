@@ -197,3 +197,20 @@ test('a new search straight after a long scroll shows its results from the top',
     await expect(app.articleRows.first()).toBeInViewport();
   }
 });
+
+test('通读 ends with room for its last article to reach the top, in any window', async ({
+  app,
+  page,
+}) => {
+  await app.launch('/read/consumer-rights-63');
+  const view = app.shown('scroll');
+  for (const size of [PORTRAIT, LANDSCAPE, { width: 1280, height: 800 }]) {
+    await page.setViewportSize(size);
+    await scrollBy(view, 1e6);
+    const stillShown = await view.evaluate(list => {
+      const footer = list.firstElementChild!.lastElementChild!;
+      return list.clientHeight - footer.clientHeight;
+    });
+    expect(stillShown).toBe(48);
+  }
+});

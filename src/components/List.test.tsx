@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { createRef, Profiler } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { scrollEvent } from '../../testing/scrollEvent';
 import { List } from './List';
@@ -110,4 +110,15 @@ test('a late layout of a row that is gone throws nothing', async () => {
   screen.rerender(listOf(rows(0, 2)));
   const layout = { width: 400, height: 50 };
   expect(() => act(() => onLayout({ nativeEvent: { layout } }))).not.toThrow();
+});
+
+test('a far row is drawn before the first paint, in a few passes', () => {
+  const onRender = jest.fn();
+  render(
+    <Profiler id="list" onRender={onRender}>
+      {listOf(rows(0, 2000), { start: { row: 'row 1200' } })}
+    </Profiler>,
+  );
+  expect(screen.getByText('row 1200')).toBeOnTheScreen();
+  expect(onRender.mock.calls.length).toBeLessThanOrEqual(8);
 });

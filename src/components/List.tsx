@@ -1,10 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type {
-  FlashListProps,
-  FlashListRef,
-  ListRenderItem,
-} from '@shopify/flash-list';
-import { use, useCallback, useImperativeHandle, useState } from 'react';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
+import { use, useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import {
@@ -19,6 +15,7 @@ import type { Edge, Row } from './place/ListScroller';
 import type { Goal, Place, Sought } from './place/place';
 import { useFollowing } from './place/useFollowing';
 import { useKeeper } from './place/useKeeper';
+import { FIRST_GUESS, useLanding } from './place/useLanding';
 import { listKeys } from './platform/scrolling';
 import { leastRowHeight } from './rows/EntryRow';
 import { TextSize } from './theme/textSize';
@@ -58,7 +55,10 @@ export interface ListHandle {
   makeRoomUnder(row: string, share: number, animated: boolean): void;
 }
 
-interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
+interface ListProps<T> extends Omit<
+  FlashListProps<T>,
+  'data' | 'renderItem' | 'style'
+> {
   ref?: Ref<ListHandle>;
   data: readonly T[];
   /** Scrolls away above the rows. */
@@ -77,9 +77,7 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   onEdge?(edge: Edge): void;
 }
 
-/** FlashList's guess at a row's height, until it has measured one of that kind. */
-const FIRST_GUESS = 200;
-
+// At FlashList's own guess, so that measuring it moves no row.
 const renderBlank = (): ReactElement => (
   <View style={{ height: FIRST_GUESS }} />
 );
@@ -117,38 +115,28 @@ export function List<T extends Row>({
     () => new ListScroller(distance => setShift(sum => sum + distance)),
   );
   const [endRoom, setEndRoom] = useState(0);
-  // Each landing is a new FlashList. It insists on starting at the top, so it gets blanks until it can be sent on.
-  const [landings, setLandings] = useState(0);
-  const [boundFor, setBoundFor] = useState(() => firstRowOf(start, data));
-  const isBlank = boundFor > 0;
-  const land = (goal: Goal): void => {
-    setLandings(count => count + 1);
-    setBoundFor(firstRowOf(goal, data));
-  };
+  const { key, attach, isBlank, stretch, landAt, goOn } = useLanding<T>(
+    scroller,
+    () => firstRowOf(start, data),
+    guess,
+  );
   const [keeper, scrollProps] = useKeeper(scroller, {
     start,
     onMove,
     // FlashList would keep the old heights of the rows above.
-    onReflow: goal => firstRowOf(goal, data) > 0 && land(goal),
-  });
-
-  // FlashList first draws as many rows as would fit at its own guess. Stretched while it measures, it draws a screenful in one pass.
-  const [isStretched, setStretched] = useState(!isBlank && guess < FIRST_GUESS);
-  const attach = useCallback(
-    (list: FlashListRef<T> | null) => {
-      scroller.attach(list as FlashListRef<Row> | null);
-      setStretched(false);
+    onReflow(goal) {
+      const index = firstRowOf(goal, data);
+      if (index > 0) landAt(index);
     },
-    [scroller],
-  );
+  });
 
   const moveTo = (goal: Goal): void => {
     const { offset } = keeper;
-    const { top = 0, bottom = 0 } =
-      scroller.boxAt(firstRowOf(goal, data)) ?? {};
+    const index = firstRowOf(goal, data);
+    const { top = 0, bottom = 0 } = scroller.boxAt(index) ?? {};
     const { viewHeight } = scroller;
     const isFar = bottom < offset - viewHeight || top > offset + 2 * viewHeight;
-    if (isFar) land(goal);
+    if (isFar) landAt(index);
     keeper.moveTo(goal);
   };
   const bottomOf = (row: string): number =>
@@ -176,12 +164,8 @@ export function List<T extends Row>({
   const onLaidOut = (): void => {
     if (scroller.noteLayout()) keeper.restart();
     else keeper.keep();
-    if (isBlank) {
-      scroller.drawAt(scroller.boxAt(boundFor)?.top ?? 0);
-      setBoundFor(0);
-    } else if (keeper.goal && !scroller.isLoaded) {
-      scroller.drawAt(keeper.offset);
-    }
+    if (isBlank) goOn();
+    else if (keeper.goal && !scroller.isLoaded) scroller.drawAt(keeper.offset);
     if (hasRoomAtEnd) setEndRoom(scroller.viewHeight - TOUCH_TARGET);
     reportEdge();
   };
@@ -190,7 +174,7 @@ export function List<T extends Row>({
     <InList value={{ scroller, keeper }}>
       <Shift value={shift}>
         <FlashList
-          key={landings}
+          key={key}
           ref={attach}
           drawDistance={Math.max(250, guess)}
           ListFooterComponentStyle={{ minHeight: endRoom }}
@@ -198,11 +182,7 @@ export function List<T extends Row>({
           {...scrollProps}
           {...props}
           data={data}
-          style={
-            isStretched
-              ? { minHeight: `${(100 * FIRST_GUESS) / guess}%` }
-              : undefined
-          }
+          style={stretch}
           ListHeaderComponent={header && <Header>{header}</Header>}
           renderItem={isBlank ? renderBlank : renderItem}
           onLoad={() => scroller.noteLoad(keeper.offset)}

@@ -96,7 +96,7 @@ export function useSearch(onPlainAnswer: (hit: DirectHit) => void): Search {
     fill(text, text.length - query.length <= LONGEST_STROKE);
     if (text === '') setSearched('');
   };
-  // It reads no state, so that a key redraws none of the rows that are given it.
+  // It reads no state, so that a key does not redraw all that is given it.
   const show: Search['show'] = (text, filter) => {
     fill(text, false);
     setSearched(text);

@@ -51,7 +51,7 @@ export function useKeeper(
       scrollEventThrottle: 1,
       onScrollBeginDrag: keeper.release,
       onScroll({ nativeEvent }) {
-        // A browser reports once more, with no size, after the view is gone.
+        // A browser reports once more, with no size, after the view is gone. So does a list to its FlashList.
         if (!isShown || nativeEvent.layoutMeasurement.height === 0) return;
         keeper.follow(nativeEvent, onMove);
       },

@@ -9,7 +9,7 @@ import type { Answer } from '../../store/searchState';
 import { spoken } from '../../utils/text/format';
 import type { SearchResult } from '../../utils/search/searchTypes';
 import { ui } from '../../utils/wording/ui';
-import { DirectActions } from './DirectActions';
+import { HitActions } from './HitActions';
 import { OrderSwitch } from './OrderSwitch';
 import type { OrderSwitchProps } from './OrderSwitch';
 import { ResultEntry } from './ResultEntry';
@@ -70,7 +70,7 @@ export function Results({
             <OrderSwitch order={order} onOrder={onOrder} />
           )}
           {item.control === 'together' && (
-            <DirectActions hits={result.direct} leave={leave} />
+            <HitActions hits={result.direct} leave={leave} />
           )}
         </SectionHeader>
       );

@@ -46,6 +46,18 @@ describeRealText('the Search screen', () => {
     expect(environment.storage.dataOf('recentSearches')).toBeUndefined();
   });
 
+  // A redraw gives a host element new props.
+  test('a key redraws no suggestion while its search waits', async () => {
+    const drawn = () =>
+      within(screen.getByTestId('suggestions'))
+        .getAllByRole('button')
+        .map(control => control.props);
+    const before = new Set(drawn());
+    fireEvent.changeText(screen.getByLabelText('搜索法条'), '试');
+    await settle(200);
+    expect(drawn().filter(props => !before.has(props)).length).toBe(0);
+  });
+
   test('submitting opens an only direct hit, once, and lists several', async () => {
     await submit('消法55');
     expect(screen.getByText('55 / 63')).toBeOnTheScreen();

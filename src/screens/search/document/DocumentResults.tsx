@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
 import { SectionHeader } from '../../../components/Headers';
 import { List } from '../../../components/List';
 import { Message } from '../../../components/Message';
 import { FoldRow } from '../../../components/rows/FoldRow';
-import { useLibrary } from '../../../store';
+import { useActions, useLibrary } from '../../../store';
 import type { Answer } from '../../../store/searchState';
 import type { DocumentReading } from '../../../utils/search/documentTypes';
 import { counted, spoken } from '../../../utils/text/format';
 import { documentWords as words } from '../../../utils/wording/screens/document';
 import { ui } from '../../../utils/wording/ui';
+import { HitActions } from '../HitActions';
 import { ResultEntry, type Leave } from '../ResultEntry';
 import { ResultRemark } from '../ResultRemark';
 import { useAnswerList } from '../useAnswerList';
-import { entryOf } from './citedEntries';
+import { entryOf, tableOf } from './citedEntries';
 import { CitedRow } from './CitedRow';
 import { DateLine, type DateChoice } from './DateLine';
 import { documentRows, type DocumentRow } from './documentRows';
-import { ListActions } from './ListActions';
 import { UnheldRow } from './UnheldRow';
 
 interface DocumentResultsProps extends Pick<DateChoice, 'onAsOf'> {
@@ -36,6 +37,7 @@ export function DocumentResults({
   leave,
 }: DocumentResultsProps): ReactElement {
   const library = useLibrary();
+  const { copyText } = useActions();
   const { result, query, asOf } = answer;
   const [unfolded, setUnfolded] = useState<string>();
   const isUnfolded = unfolded === query;
@@ -52,11 +54,15 @@ export function DocumentResults({
       case 'title':
         return (
           <SectionHeader title={title}>
-            <ListActions
-              entries={entries}
-              isFavorites={!!document.favorites}
-              leave={leave}
-            />
+            <HitActions hits={entries.flatMap(it => it.targets)} leave={leave}>
+              {document.favorites ? undefined : (
+                <Button
+                  look="plain"
+                  title={words.copy}
+                  onPress={() => copyText(tableOf(library, entries))}
+                />
+              )}
+            </HitActions>
           </SectionHeader>
         );
       case 'cited':
