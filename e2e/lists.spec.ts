@@ -107,19 +107,24 @@ test('a row animates open, unless motion is reduced', async ({ app, page }) => {
     await app.press(/^第一章/);
     await expect(app.control(/^第一条/)).toBeVisible();
   };
-  const animated = () => page.evaluate(() => Reflect.get(window, 'animated'));
+  const animated = () =>
+    page.evaluate(() => [...Reflect.get(window, 'animated')].sort());
   await page.addInitScript(() => {
-    const animated: string[] = [];
+    const animated = new Set();
     Object.assign(window, { animated });
-    addEventListener('animationstart', ({ target }) => {
-      const part = target as HTMLElement;
-      if (part.closest('[data-scene]'))
-        animated.push(part.dataset.testid ?? 'arrow');
-    });
+    // As they are added, since a slow frame may outlast them.
+    new MutationObserver(() => {
+      for (const { effect } of document.getAnimations()) {
+        const motion = effect as KeyframeEffect;
+        const { opacity, transform } = motion.getKeyframes()[0] ?? {};
+        if (motion.target?.closest('[data-scene]'))
+          animated.add(opacity ?? transform);
+      }
+    }).observe(document, { childList: true, subtree: true });
   });
   await app.launch('/laws/company');
   await openChapter();
-  await expect.poll(animated).toEqual(['arrow', 'veil']);
+  await expect.poll(animated).toEqual(['0.7', 'rotate(-45deg)']);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
   await openChapter();

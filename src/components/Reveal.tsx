@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native';
 import type { ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MotionView, startingFrom } from './platform/motion';
+import type { Look } from './platform/motion';
 import { MOTION_MS } from './theme/tokens';
 
-/** Rows move a short way, and each frame of it is work. */
+/** Brief, so that rows can be used at once. */
 export const ROW_MOTION_MS = 100;
 
-function entering(translateY: number, opacity: number, ms: number): object {
+/** The style that animates a view from a look to its own. */
+export function entering(from: Look, ms: number): object {
   return {
-    ...startingFrom({ opacity, transform: [{ translateY }] }),
+    ...startingFrom(from),
     animationDuration: `${ms}ms`,
     animationTimingFunction: 'ease-out',
   };
@@ -18,8 +20,8 @@ function entering(translateY: number, opacity: number, ms: number): object {
 
 const ENTERING = StyleSheet.create({
   // For a veil, through which rows can be read from their first frame.
-  haze: entering(0, 0.7, ROW_MOTION_MS),
-  below: entering(32, 0, MOTION_MS),
+  haze: entering({ opacity: 0.7 }, ROW_MOTION_MS),
+  below: entering({ opacity: 0, transform: 'translateY(32px)' }, MOTION_MS),
 });
 
 interface RevealProps extends ViewProps {

@@ -5,10 +5,13 @@ import Animated, { css } from 'react-native-reanimated';
 /** A view whose style may hold CSS animations and transitions. */
 export const MotionView = Animated.View as ComponentType<ViewProps>;
 
-/** The style that animates a view from this look to its own. */
-export function startingFrom(from: {
+export interface Look {
   opacity?: number;
-  transform: ({ translateY: number } | { rotate: string })[];
-}): object {
+  /** A string, since react-native-web's keyframes drop the list form. */
+  transform?: string;
+}
+
+/** Keyframes that lead from this look to a view's own. */
+export function startingFrom(from: Look): object {
   return { animationName: css.keyframes({ from }) };
 }

@@ -6,9 +6,9 @@ import type { Article, TocNode } from '../../utils/statute/entities';
 import { ui } from '../../utils/wording/ui';
 import { AppText } from '../AppText';
 import { PlacedText } from '../place/PlacedText';
-import { MotionView, startingFrom } from '../platform/motion';
+import { MotionView } from '../platform/motion';
 import { rowProps } from '../platform/rowKeys';
-import { Reveal, ROW_MOTION_MS } from '../Reveal';
+import { entering, Reveal, ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
@@ -18,13 +18,8 @@ import { EntryRow } from './EntryRow';
 
 /** On a narrower screen, a range beside the title would leave the title a few characters a line. */
 const RANGE_BESIDE_FROM = 350;
-const CLOSED = { transform: [{ rotate: '-45deg' }] };
-const OPEN = { transform: [{ rotate: '45deg' }] };
-
-const turningFrom = (look: typeof OPEN): object => ({
-  ...startingFrom(look),
-  animationDuration: `${ROW_MOTION_MS}ms`,
-});
+const CLOSED = { transform: 'rotate(-45deg)' };
+const OPEN = { transform: 'rotate(45deg)' };
 
 function useIndent(depth: number): number {
   return 12 + depth * (useTheme().isCramped ? 6 : 12);
@@ -144,7 +139,7 @@ export const LeafRow = memo(function LeafRow({
 /** Lifts from the rows under a node that was pressed: one animation, however many rows have changed. */
 export function Veil({ top }: { top: number }): ReactElement {
   const styles = useStyles();
-  return <Reveal testID="veil" from="haze" style={[styles.veil, { top }]} />;
+  return <Reveal from="haze" style={[styles.veil, { top }]} />;
 }
 
 /** Lies over the list's top edge, and names the chapter and section at the end of `path`. */
@@ -187,8 +182,8 @@ const useStyles = themedStyles(colors => ({
   largeArrow: { width: 14, height: 14 },
   open: OPEN,
   closed: CLOSED,
-  opening: turningFrom(CLOSED),
-  closing: turningFrom(OPEN),
+  opening: entering(CLOSED, ROW_MOTION_MS),
+  closing: entering(OPEN, ROW_MOTION_MS),
   words: { flex: 1 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
   veil: {
