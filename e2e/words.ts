@@ -39,11 +39,13 @@ function survey(view: Element, sought?: Words) {
       };
     });
   });
+  const own = characters.filter(({ row }) => row === sought?.row);
   const found = sought
-    ? characters.find(
-        ({ row, text, nth }) =>
-          row === sought.row && text === sought.text && nth === sought.nth,
-      )
+    ? (own.find(
+        ({ text, nth }) => text === sought.text && nth === sought.nth,
+      ) ??
+      // A snippet that has shrunk may end before them.
+      own.pop())
     : characters
         .filter(({ middle }) => middle > 0)
         .sort((a, b) => Math.round((a.middle - b.middle) / 8))[0];
