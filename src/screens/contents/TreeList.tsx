@@ -24,8 +24,9 @@ const CHILDREN_SHARE = 0.25;
 /** The node that the user last pressed, and where in the view its row ended. */
 interface Pressed {
   id: string;
-  isOpening: boolean;
   bottom: number;
+  /** Each press gets a new veil. */
+  count: number;
 }
 
 interface TreeListProps {
@@ -50,7 +51,8 @@ export function TreeList({
   const onToggle = ({ id }: TocNode, isOpening: boolean): void => {
     toggle(id);
     const bottom = list.current?.bottomOf(id) ?? 0;
-    if (animated) setPressed({ id, isOpening, bottom });
+    if (animated)
+      setPressed(last => ({ id, bottom, count: (last?.count ?? 0) + 1 }));
     if (!isOpening) return;
     // The list can scroll that far only once it holds the children.
     requestAnimationFrame(() =>
@@ -95,9 +97,7 @@ export function TreeList({
         getItemType={() => 'row'}
         onEdge={edge => setPinnedId(nodeScrolledPast(rows, edge))}
       />
-      {pressed && (
-        <Veil key={`${pressed.id} ${pressed.isOpening}`} top={pressed.bottom} />
-      )}
+      {pressed && <Veil key={pressed.count} top={pressed.bottom} />}
     </View>
   );
 }
