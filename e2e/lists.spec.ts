@@ -103,18 +103,32 @@ test('Tab walks the tree row by row, in both directions', async ({
 });
 
 test('a row animates open, unless motion is reduced', async ({ app, page }) => {
-  const animatedRows = async () => {
+  const openChapter = async () => {
     await app.press(/^第一章/);
     await expect(app.control(/^第一条/)).toBeVisible();
-    return app
-      .control(/^第一条/)
-      .evaluate(row => getComputedStyle(row.parentElement!).animationName);
   };
+  const animated = () =>
+    page.evaluate(() => [...Reflect.get(window, 'animated')].sort());
+  await page.addInitScript(() => {
+    const animated = new Set();
+    Object.assign(window, { animated });
+    // As they are added, since a slow frame may outlast them.
+    new MutationObserver(() => {
+      for (const { effect } of document.getAnimations()) {
+        const motion = effect as KeyframeEffect;
+        const { opacity, transform } = motion.getKeyframes()[0] ?? {};
+        if (motion.target?.closest('[data-scene]'))
+          animated.add(opacity ?? transform);
+      }
+    }).observe(document, { childList: true, subtree: true });
+  });
   await app.launch('/laws/company');
-  expect(await animatedRows()).not.toBe('none');
+  await openChapter();
+  await expect.poll(animated).toEqual(['0.7', 'rotate(-45deg)']);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
-  expect(await animatedRows()).toBe('none');
+  await openChapter();
+  expect(await animated()).toEqual([]);
 });
 
 for (const tab of ['法库', '搜索', '收藏', '最近']) {

@@ -1,12 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import {
-  use,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
+import { use, useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import {
@@ -21,10 +15,12 @@ import type { Edge, Row } from './place/ListScroller';
 import type { Goal, Place, Sought } from './place/place';
 import { useFollowing } from './place/useFollowing';
 import { useKeeper } from './place/useKeeper';
+import { FIRST_GUESS, useLanding } from './place/useLanding';
 import { listKeys } from './platform/scrolling';
 import { leastRowHeight } from './rows/EntryRow';
 import { TextSize } from './theme/textSize';
 import { useTheme } from './theme/Theme';
+import { TOUCH_TARGET } from './theme/tokens';
 
 /** How anything that scrolls under a text field treats the keyboard. */
 export const SCROLLER_PROPS = {
@@ -53,11 +49,16 @@ export interface ListHandle {
   /** Moves only if it is not in view already. */
   reveal(sought: Sought): void;
   scrollToTop(): void;
+  /** How far down the view a row ends. */
+  bottomOf(row: string): number;
   /** Scrolls as little as leaves this share of the view under a row. */
   makeRoomUnder(row: string, share: number, animated: boolean): void;
 }
 
-interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
+interface ListProps<T> extends Omit<
+  FlashListProps<T>,
+  'data' | 'renderItem' | 'style'
+> {
   ref?: Ref<ListHandle>;
   data: readonly T[];
   /** Scrolls away above the rows. */
@@ -66,6 +67,8 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   start?: Goal;
   /** A guess at a row's height. */
   rowHeight?: number;
+  /** The footer leaves room for the last row to reach the top. */
+  hasRoomAtEnd?: boolean;
   /** A pinned row is drawn twice. */
   renderRow(row: T, isPinned: boolean): ReactElement | null;
   /** The user scrolled. */
@@ -73,6 +76,11 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'data' | 'renderItem'> {
   /** After any scroll or layout. */
   onEdge?(edge: Edge): void;
 }
+
+// At FlashList's own guess, so that measuring it moves no row.
+const renderBlank = (): ReactElement => (
+  <View style={{ height: FIRST_GUESS }} />
+);
 
 /** More rows than fit on a phone's screen. */
 const SCREENFUL = 12;
@@ -93,6 +101,7 @@ export function List<T extends Row>({
   header,
   start,
   rowHeight,
+  hasRoomAtEnd,
   renderRow,
   onMove,
   onEdge,
@@ -105,46 +114,44 @@ export function List<T extends Row>({
   const [scroller] = useState(
     () => new ListScroller(distance => setShift(sum => sum + distance)),
   );
-  // Each landing far off is a new FlashList, whose rows on the way are blanks until it has painted.
-  const [landings, setLandings] = useState(0);
-  const [blanks, setBlanks] = useState(() => firstRowOf(start, data));
-  const land = (goal: Goal): void => {
-    setLandings(count => count + 1);
-    setBlanks(firstRowOf(goal, data));
-  };
+  const [endRoom, setEndRoom] = useState(0);
+  const { key, attach, isBlank, stretch, landAt, goOn } = useLanding<T>(
+    scroller,
+    () => firstRowOf(start, data),
+    guess,
+  );
   const [keeper, scrollProps] = useKeeper(scroller, {
     start,
     onMove,
     // FlashList would keep the old heights of the rows above.
-    onReflow: goal => firstRowOf(goal, data) > 0 && land(goal),
+    onReflow(goal) {
+      const index = firstRowOf(goal, data);
+      if (index > 0) landAt(index);
+    },
   });
-
-  const list = useRef<FlashListRef<T>>(null);
-  useLayoutEffect(() => {
-    scroller.attach(list.current as FlashListRef<Row> | null);
-    return () => scroller.attach(null);
-  }, [landings, scroller]);
 
   const moveTo = (goal: Goal): void => {
     const { offset } = keeper;
-    const { top = 0, bottom = 0 } =
-      scroller.boxAt(firstRowOf(goal, data)) ?? {};
+    const index = firstRowOf(goal, data);
+    const { top = 0, bottom = 0 } = scroller.boxAt(index) ?? {};
     const { viewHeight } = scroller;
     const isFar = bottom < offset - viewHeight || top > offset + 2 * viewHeight;
-    if (isFar) land(goal);
+    if (isFar) landAt(index);
     keeper.moveTo(goal);
   };
+  const bottomOf = (row: string): number =>
+    (scroller.boxOf(row)?.bottom ?? 0) - keeper.offset;
   useFollowing({ rows: data, layout: scroller, keeper, moveTo });
   useImperativeHandle(ref, () => ({
     place: () => keeper.place,
     moveTo,
     reveal: sought => keeper.isInView(sought) || moveTo(sought),
     scrollToTop: () => moveTo(undefined),
+    bottomOf,
     makeRoomUnder(row, share, animated) {
-      const bottom = scroller.boxOf(row)?.bottom ?? 0;
-      const offset = bottom - (1 - share) * scroller.viewHeight;
+      const lacking = bottomOf(row) - (1 - share) * scroller.viewHeight;
       keeper.release();
-      if (offset > keeper.offset) scroller.scrollTo(offset, animated);
+      if (lacking > 0) scroller.scrollTo(keeper.offset + lacking, animated);
     },
   }));
 
@@ -152,35 +159,34 @@ export function List<T extends Row>({
     if (onEdge) onEdge(scroller.edgeAt(keeper.offset));
   };
 
+  const renderItem: ListRenderItem<T> = ({ item, target }) =>
+    renderRow(item, target === 'StickyHeader');
+  const onLaidOut = (): void => {
+    if (scroller.noteLayout()) keeper.restart();
+    else keeper.keep();
+    if (isBlank) goOn();
+    else if (keeper.goal && !scroller.isLoaded) scroller.drawAt(keeper.offset);
+    if (hasRoomAtEnd) setEndRoom(scroller.viewHeight - TOUCH_TARGET);
+    reportEdge();
+  };
+
   return (
     <InList value={{ scroller, keeper }}>
       <Shift value={shift}>
         <FlashList
-          key={landings}
-          ref={list}
+          key={key}
+          ref={attach}
           drawDistance={Math.max(250, guess)}
+          ListFooterComponentStyle={{ minHeight: endRoom }}
           {...FIXED_PROPS}
           {...scrollProps}
           {...props}
           data={data}
+          style={stretch}
           ListHeaderComponent={header && <Header>{header}</Header>}
-          renderItem={({ item, index, target }) =>
-            index < blanks ? (
-              <View style={{ height: guess }} />
-            ) : (
-              renderRow(item, target === 'StickyHeader')
-            )
-          }
-          onLoad={() => setBlanks(0)}
-          onCommitLayoutEffect={() => {
-            if (scroller.noteLayout()) {
-              if (blanks > 0) scroller.drawFrom(blanks);
-              keeper.restart();
-            } else {
-              keeper.keep();
-            }
-            reportEdge();
-          }}
+          renderItem={isBlank ? renderBlank : renderItem}
+          onLoad={() => scroller.noteLoad(keeper.offset)}
+          onCommitLayoutEffect={onLaidOut}
           onScroll={event => {
             scrollProps.onScroll?.(event);
             reportEdge();

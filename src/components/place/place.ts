@@ -35,10 +35,13 @@ export interface Layout {
   linesOf(row: string): Lines | undefined;
 }
 
-/** A row that shows less than this has been read. */
-const SLIVER = 24;
+/** A row that shows less than this has been read: most of its last line is gone. */
+const SLIVER = 18;
 /** How far down its share of the view a sought line lands. */
 const LEAD = 0.4;
+
+/** Offsets and sizes are rounded, so less than a point is no change. */
+export const differ = (a: number, b: number): boolean => Math.abs(a - b) >= 1;
 
 /** The first character of the first line that is mostly below `y`; else the last character. */
 function characterAt({ length, lineAt }: Lines, y: number): number {

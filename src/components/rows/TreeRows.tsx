@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { PlacedText } from '../place/PlacedText';
 import { MotionView } from '../platform/motion';
 import { rowProps } from '../platform/rowKeys';
-import { ROW_MOTION_MS } from '../Reveal';
+import { entering, Reveal, ROW_MOTION_MS } from '../Reveal';
 import { expandedState } from '../spokenState';
 import { Tappable } from '../Tappable';
 import { themedStyles, useTheme } from '../theme/Theme';
@@ -18,10 +18,8 @@ import { EntryRow } from './EntryRow';
 
 /** On a narrower screen, a range beside the title would leave the title a few characters a line. */
 const RANGE_BESIDE_FROM = 350;
-const TURNING: object = {
-  transitionProperty: 'transform',
-  transitionDuration: `${ROW_MOTION_MS}ms`,
-};
+const CLOSED = { transform: 'rotate(-45deg)' };
+const OPEN = { transform: 'rotate(45deg)' };
 
 function useIndent(depth: number): number {
   return 12 + depth * (useTheme().isCramped ? 6 : 12);
@@ -33,7 +31,7 @@ interface NodeRowProps {
   isExpanded: boolean;
   /** It is the node that the user came here for. */
   isSought: boolean;
-  /** Only the row just pressed turns its arrow, or recycled rows would while scrolling. */
+  /** It was just pressed. Only then is its arrow an animated view, which costs a phone far more than a plain one. */
   isAnimated: boolean;
   onToggle(node: TocNode, isOpening: boolean): void;
   onRead(node: TocNode): void;
@@ -52,6 +50,11 @@ export const NodeRow = memo(function NodeRow({
   const { isCramped, columnWidth, fontScale } = useTheme();
   const isStacked = columnWidth / fontScale < RANGE_BESIDE_FROM;
   const range = articleRange(node);
+  const arrow = [
+    styles.arrow,
+    isCramped && styles.largeArrow,
+    isExpanded ? styles.open : styles.closed,
+  ];
   const words = (
     <>
       <PlacedText
@@ -75,14 +78,13 @@ export const NodeRow = memo(function NodeRow({
         onPress={() => onToggle(node, !isExpanded)}
         style={[styles.node, { paddingLeft: useIndent(depth) }]}
       >
-        <MotionView
-          style={[
-            styles.arrow,
-            isCramped && styles.largeArrow,
-            isExpanded && styles.turned,
-            isAnimated && styles.turning,
-          ]}
-        />
+        {isAnimated ? (
+          <MotionView
+            style={[arrow, isExpanded ? styles.opening : styles.closing]}
+          />
+        ) : (
+          <View style={arrow} />
+        )}
         {isStacked ? <View style={styles.words}>{words}</View> : words}
       </Tappable>
       <Tappable
@@ -134,6 +136,12 @@ export const LeafRow = memo(function LeafRow({
   );
 });
 
+/** Lifts from the rows under a node that was pressed: one animation, however many rows have changed. */
+export function Veil({ top }: { top: number }): ReactElement {
+  const styles = useStyles();
+  return <Reveal from="haze" style={[styles.veil, { top }]} />;
+}
+
 /** Lies over the list's top edge, and names the chapter and section at the end of `path`. */
 export function PinnedHeading({ path }: { path: TocNode[] }): ReactElement {
   const styles = useStyles();
@@ -170,13 +178,23 @@ const useStyles = themedStyles(colors => ({
     borderRightWidth: 2,
     borderBottomWidth: 2,
     borderColor: colors.muted,
-    transform: [{ rotate: '-45deg' }],
   },
   largeArrow: { width: 14, height: 14 },
-  turned: { transform: [{ rotate: '45deg' }] },
-  turning: TURNING,
+  open: OPEN,
+  closed: CLOSED,
+  opening: entering(CLOSED, ROW_MOTION_MS),
+  closing: entering(OPEN, ROW_MOTION_MS),
   words: { flex: 1 },
   read: { paddingLeft: 12, paddingRight: GUTTER },
+  veil: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+  },
   pinned: {
     position: 'absolute',
     zIndex: 1,
