@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { MotionView, startingFrom } from './platform/motion';
+import { MotionView, startingFrom, useReducedMotion } from './platform/motion';
 import { MOTION_MS } from './theme/tokens';
 
 /** Rows move a short way, and each frame of it is work. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { TabHeader } from '../components/Headers';
@@ -120,7 +121,7 @@ export function FavoritesScreen(): ReactElement {
   });
 
   return (
-    <>
+    <GestureHandlerRootView>
       <TabHeader title={ui.tabs.favorites}>
         {rows.length > 0 && (
           <Button
@@ -157,7 +158,7 @@ export function FavoritesScreen(): ReactElement {
       ) : (
         <NoRecords icon="star" words={ui.favorites} />
       )}
-    </>
+    </GestureHandlerRootView>
   );
 }
 

@@ -7,3 +7,8 @@ export const MotionView: typeof Native.MotionView = View;
 export const startingFrom: typeof Native.startingFrom = from => ({
   animationKeyframes: [{ from }],
 });
+
+const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
+
+export const useReducedMotion: typeof Native.useReducedMotion = () =>
+  reducedMotion.matches;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { Swipe } from '../Swipe';
 
@@ -20,7 +21,7 @@ export function SwipePager({
 }: PagerProps): ReactElement {
   const offset = useSharedValue(0);
   return (
-    <View style={styles.frame}>
+    <GestureHandlerRootView style={styles.frame}>
       <Swipe
         testID="page"
         offset={offset}
@@ -33,7 +34,7 @@ export function SwipePager({
       >
         {children}
       </Swipe>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../components/platform/motion';
 import { List } from '../../components/List';
 import type { ListHandle } from '../../components/List';
 import { Reveal } from '../../components/Reveal';

@@ -3,30 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentProps, ReactElement } from 'react';
 import { IsShown } from '../../utils/IsShown';
-import { ComparisonScreen } from '../comparison/ComparisonScreen';
-import { ContentsScreen } from '../contents/ContentsScreen';
-import { FavoritesScreen } from '../FavoritesScreen';
-import { LawInfoScreen } from '../LawInfoScreen';
-import { LibraryScreen } from '../LibraryScreen';
-import { NotFoundScreen } from '../NotFoundScreen';
-import { ReaderScreen } from '../reader/ReaderScreen';
-import { RecentScreen } from '../RecentScreen';
-import { ArticleSetScreen } from '../scroll/ArticleSetScreen';
-import { ScrollScreen } from '../scroll/ScrollScreen';
-import { SearchScreen } from '../search/SearchScreen';
 import { Frame } from './Frame';
 import type { FrameProps } from './Frame';
 import { Panes } from './Panes';
 import type { StackParams, Tab } from './routes';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const HOMES = {
-  Library: <Stack.Screen name="Library" component={LibraryScreen} />,
-  Search: <Stack.Screen name="Search" component={SearchScreen} />,
-  Favorites: <Stack.Screen name="Favorites" component={FavoritesScreen} />,
-  Recent: <Stack.Screen name="Recent" component={RecentScreen} />,
-};
 
 const OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
@@ -55,14 +38,14 @@ export function TabStack({ home }: { home: Tab['home'] }): ReactElement {
         layout={inPanes}
         screenLayout={framed}
       >
-        {HOMES[home]}
-        <Stack.Screen name="Contents" component={ContentsScreen} />
-        <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen name="Scroll" component={ScrollScreen} />
-        <Stack.Screen name="ArticleSet" component={ArticleSetScreen} />
-        <Stack.Screen name="Comparison" component={ComparisonScreen} />
-        <Stack.Screen name="LawInfo" component={LawInfoScreen} />
-        <Stack.Screen name="NotFound" component={NotFoundScreen} />
+        <Stack.Screen name={home} getComponent={SCREENS[home]} />
+        <Stack.Screen name="Contents" getComponent={SCREENS.Contents} />
+        <Stack.Screen name="Reader" getComponent={SCREENS.Reader} />
+        <Stack.Screen name="Scroll" getComponent={SCREENS.Scroll} />
+        <Stack.Screen name="ArticleSet" getComponent={SCREENS.ArticleSet} />
+        <Stack.Screen name="Comparison" getComponent={SCREENS.Comparison} />
+        <Stack.Screen name="LawInfo" getComponent={SCREENS.LawInfo} />
+        <Stack.Screen name="NotFound" getComponent={SCREENS.NotFound} />
       </Stack.Navigator>
     </IsShown>
   );
