@@ -1,4 +1,4 @@
-import { openStore } from '../src/store/openStore';
+import { openStore, type Attempt } from '../src/store/openStore';
 import { Toasts } from '../src/store/toasts';
 import { createTestEnvironment, type TestEnvironment } from './environment';
 import { statutes } from './statutes';
@@ -21,12 +21,12 @@ export function holdTimers() {
 /** Starts the store without React. */
 export async function launch(
   overrides: Partial<TestEnvironment> = {},
-  isReadOnly = false,
+  attempt: Attempt = {},
 ) {
   muteLog();
   const environment = createTestEnvironment(overrides);
   const toasts = new Toasts();
-  const store = await openStore(environment, toasts, isReadOnly);
+  const store = await openStore(environment, toasts, attempt);
   store.followOtherTabs();
   return {
     ...environment,

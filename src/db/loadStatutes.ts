@@ -1,11 +1,12 @@
 import type { Statutes } from '../utils/statute/entities';
+import { Library } from '../utils/statute/library';
 import { FORMATS, RECORD_KEYS } from './recordFormats';
 import { editionOf } from './renumbering/followText';
-import { moveRecords, type OldEdition } from './renumbering/moveRecords';
+import { moveRecords } from './renumbering/moveRecords';
 import {
   copyOf,
-  legibleArticles,
   MANIFEST_KEY,
+  outgoingEdition,
   readCopy,
   type StatuteCopy,
 } from './statuteCopy';
@@ -33,41 +34,35 @@ export class BundleError extends Error {
 export const HEAD_KEYS = [...RECORD_KEYS, MANIFEST_KEY];
 
 /** The stored statutes, unless they are absent, damaged or not those of the bundle and the records. */
-export async function loadStatutes(
+export async function storedStatutes(
   storage: KeyValueStorage,
-  bundle: StatuteBundle,
+  { contentVersion }: StatuteBundle,
   head: Found,
   records: StoredRecord<unknown>[],
-): Promise<Required<StatuteCopy> & { isNew: boolean }> {
-  const copy = await readCopy(storage, head);
+  onDamage: () => void,
+): Promise<StatuteCopy | null> {
   const { loadedContentVersion } = decodeRecord(FORMATS.appState, head).value;
-  if (copy?.edition) {
-    const { statutes, edition } = copy;
-    const isCurrent =
-      loadedContentVersion === bundle.contentVersion &&
-      statutes.meta.contentVersion === bundle.contentVersion &&
-      !records.some(record => isOfOtherEdition(record, edition));
-    if (isCurrent) return { statutes, edition, isNew: false };
-  }
-  return { ...(await install(storage, bundle, copy)), isNew: true };
+  if (loadedContentVersion !== contentVersion) return null;
+  const copy = await readCopy(storage, head, onDamage);
+  const isCurrent =
+    copy?.library.meta.contentVersion === contentVersion &&
+    !records.some(record => isOfOtherEdition(record, copy.edition));
+  return isCurrent ? copy : null;
 }
 
 /** One transaction replaces the old text and moves the records that depend on it. */
-async function install(
+export async function installStatutes(
   storage: KeyValueStorage,
   bundle: StatuteBundle,
-  copy: StatuteCopy | null,
-): Promise<Required<StatuteCopy>> {
+  head: Found,
+): Promise<StatuteCopy> {
   const statutes = await bundle.load().catch(cause => {
     throw new BundleError(cause);
   });
   const { laws, articles } = statutes;
   const edition = editionOf(articles);
   const lawIds = laws.map(law => law.id);
-  const oldArticles = copy?.statutes.articles;
-  const old: OldEdition = oldArticles
-    ? { name: editionOf(oldArticles), articles: oldArticles }
-    : { articles: await legibleArticles(storage, lawIds) };
+  const old = await outgoingEdition(storage, head, lawIds);
 
   await storage.update(RECORD_KEYS, found => {
     const appState = decodeRecord(FORMATS.appState, found);
@@ -79,5 +74,5 @@ async function install(
         replacementOf(appState, { ...appState.value, loadedContentVersion })),
     };
   });
-  return { statutes, edition };
+  return { library: new Library(statutes), edition };
 }

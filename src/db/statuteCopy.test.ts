@@ -3,7 +3,7 @@ import { bundleOf } from '../../testing/environment';
 import { statutes } from '../../testing/statutes';
 import { inventStatutes, launch, settle } from '../../testing/storeHarness';
 
-const content = inventStatutes({ a: 3, b: 2 });
+const content = inventStatutes({ a: 3, b: 120 });
 const LAW = 'statutes/law/a';
 const MANIFEST = 'statutes/manifest';
 
@@ -15,13 +15,23 @@ function contentOf({ library: { meta, laws, tocNodes, articles } }) {
   return { meta, laws, tocNodes, articles };
 }
 
+/** Reads everything, and opens the store anew if it asks for that, as the app does. */
+async function readAll(environment) {
+  const app = await launch(environment);
+  const read = contentOf(app);
+  const isDamaged = await Promise.race([app.damage.then(() => true), settle()]);
+  if (!isDamaged) return read;
+  expect(content.articles).toEqual(expect.arrayContaining(read.articles));
+  return contentOf(await launch(environment, { isCopyDamaged: true }));
+}
+
 /** Installs, damages the store, and expects one reload to put it right. */
 async function expectReloadAfter(damage) {
   const bundle = watched(content);
   const { storage } = await launch({ bundle });
   await damage(storage);
-  expect(contentOf(await launch({ storage, bundle }))).toEqual(content);
-  await launch({ storage, bundle });
+  expect(await readAll({ storage, bundle })).toEqual(content);
+  expect(await readAll({ storage, bundle })).toEqual(content);
   expect(bundle.load).toHaveBeenCalledTimes(2);
 }
 
@@ -35,6 +45,17 @@ test('a later launch gets every statute from storage, and writes nothing', async
     'write',
     expect.anything(),
   );
+});
+
+test('each stored article is found by its id, before any other was read', async () => {
+  const bundle = bundleOf(content);
+  const { storage } = await launch({ bundle });
+  for (const article of content.articles) {
+    const { library } = await launch({ storage, bundle });
+    const found = library.article(article.id);
+    expect(found).toEqual(article);
+    expect(library.articles).toContain(found);
+  }
 });
 
 test('no value comes near the 2 MB that Android can read from one row', async () => {
@@ -51,6 +72,8 @@ test.each([
   ['a value that is no string', LAW, () => 7],
   ['cut-off JSON', LAW, raw => raw.slice(0, -1)],
   ['changed metadata', 'statutes/meta', raw => raw.replace('true', 'false')],
+  ['an added tail', LAW, raw => `${raw} `],
+  ['another edition', MANIFEST, raw => raw.replace('"edition":"', '$&0')],
   ['a law left out', MANIFEST, raw => raw.replace(',"b"', '')],
   ['laws reordered', MANIFEST, raw => raw.replace('"a","b"', '"b","a"')],
   ['a manifest that is no JSON', MANIFEST, () => '{'],

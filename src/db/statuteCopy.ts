@@ -1,90 +1,106 @@
-import type {
-  Article,
-  ContentMeta,
-  Law,
-  Statutes,
-  TocNode,
-} from '../utils/statute/entities';
-import { articleIdOf } from '../utils/statute/library';
+import type { Statutes } from '../utils/statute/entities';
+import { articleIdOf, Library } from '../utils/statute/library';
 import { checksum } from './checksum';
 import { fieldsOf, legibleObjects, textOf, unwrap, wrap } from './envelope';
-import type { LawWording } from './renumbering/followText';
+import { articlesIn, inParts, type Part } from './lawParts';
+import { editionOf } from './renumbering/followText';
+import type { OldEdition } from './renumbering/moveRecords';
 import type { Entries, Found, ReadableStorage } from './storage';
 
 export interface StatuteCopy {
-  statutes: Statutes;
-  /** Release 1.0.0 saved none. */
-  edition?: string;
+  library: Library;
+  edition: string;
 }
 
-interface StoredLaw {
-  law: Law;
-  tocNodes: TocNode[];
-  articles: Article[];
-}
+/** All but the articles, and how each law's are parted. */
+type Outline = Omit<Statutes, 'articles'> & { parts: Part[][] };
 
+const FORMAT = 2;
 export const MANIFEST_KEY = 'statutes/manifest';
-const META_KEY = 'statutes/meta';
+const OUTLINE_KEY = 'statutes/meta';
 
 function lawKey(lawId: string): string {
   return `statutes/law/${lawId}`;
 }
 
 export function copyOf(statutes: Statutes, edition: string): Entries {
-  const entries: Entries = { [META_KEY]: wrap(statutes.meta) };
-  for (const law of statutes.laws) {
-    const stored: StoredLaw = {
-      law,
-      tocNodes: statutes.tocNodes.filter(node => node.lawId === law.id),
-      articles: statutes.articles.filter(article => article.lawId === law.id),
-    };
-    entries[lawKey(law.id)] = wrap(stored);
-  }
-  const manifest = {
-    lawIds: statutes.laws.map(law => law.id),
-    edition,
-    checksum: checksum([edition, ...Object.values(entries)]),
+  const { articles, ...outline } = statutes;
+  const lawIds = statutes.laws.map(law => law.id);
+  const entries: Entries = {};
+  const parts = lawIds.map(lawId => {
+    const law = inParts(articles.filter(article => article.lawId === lawId));
+    entries[lawKey(lawId)] = law.raw;
+    return law.parts;
+  });
+  const raw = wrap({ ...outline, parts } satisfies Outline, FORMAT);
+  const sum = checksum([edition, ...lawIds, raw]);
+  return {
+    ...entries,
+    [OUTLINE_KEY]: raw,
+    [MANIFEST_KEY]: wrap({ lawIds, edition, checksum: sum }, FORMAT),
   };
-  return { ...entries, [MANIFEST_KEY]: wrap(manifest) };
 }
 
-/** The copy that the manifest in `head` lists, unless it differs by a byte from what was saved. */
+function manifestIn(head: Found): {
+  lawIds: string[];
+  edition: string;
+  checksum: unknown;
+} {
+  const fields = fieldsOf(unwrap(textOf(head[MANIFEST_KEY])).data);
+  return {
+    lawIds: Array.isArray(fields.lawIds) ? fields.lawIds.map(textOf) : [],
+    edition: textOf(fields.edition),
+    checksum: fields.checksum,
+  };
+}
+
+/** Unlike a user's record, a copy that cannot be read is safe to replace. */
+function readOrNothing(
+  storage: ReadableStorage,
+  keys: string[],
+): Promise<Found> {
+  return storage.getMany(keys).catch(() => ({}));
+}
+
+/**
+ * The copy that the manifest in `head` lists, if it is of this format, its outline is as saved and
+ * no law has changed in length. Other damage is told to `onDamage` when it is come upon.
+ */
 export async function readCopy(
   storage: ReadableStorage,
   head: Found,
+  onDamage: () => void,
 ): Promise<StatuteCopy | null> {
-  const manifest = fieldsOf(unwrap(textOf(head[MANIFEST_KEY])).data);
-  if (!Array.isArray(manifest.lawIds)) return null;
+  const { lawIds, edition, checksum: sum } = manifestIn(head);
+  const keys = [OUTLINE_KEY, ...lawIds.map(lawKey)];
+  const found = await readOrNothing(storage, keys);
+  const raw = textOf(found[OUTLINE_KEY]);
+  if (checksum([edition, ...lawIds, raw]) !== sum) return null;
 
-  const keys = [META_KEY, ...manifest.lawIds.map(lawKey)];
-  // Unlike a user's record, a copy that cannot be read is safe to replace.
-  const found = await storage.getMany(keys).catch((): Found => ({}));
-  const raws = keys.map(key => textOf(found[key]));
-  const [meta, ...laws] = raws.map(raw => unwrap(raw).data) as [
-    ContentMeta,
-    ...StoredLaw[],
-  ];
-  const edition = manifest.edition as string | undefined;
-  const name = textOf(edition ?? fieldsOf(meta).contentVersion);
-  if (checksum([name, ...raws]) !== manifest.checksum) return null;
-
-  const statutes = {
-    meta,
-    laws: laws.map(stored => stored.law),
-    tocNodes: laws.flatMap(stored => stored.tocNodes),
-    articles: laws.flatMap(stored => stored.articles),
-  };
-  return { statutes, edition };
+  const outline = unwrap(raw).data as Outline;
+  const laws = new Map(
+    lawIds.map((lawId, at) => [
+      lawId,
+      { raw: textOf(found[lawKey(lawId)]), parts: outline.parts[at] ?? [] },
+    ]),
+  );
+  for (const law of laws.values()) {
+    if (law.raw.length !== law.parts.at(-1)?.end) return null;
+  }
+  const articles = articlesIn(laws, onDamage);
+  return { library: new Library({ ...outline, articles }), edition };
 }
 
-/** The articles of these laws that can still be made out in a damaged copy. */
-export async function legibleArticles(
+/** The articles that can be made out in a copy of any format, whole or damaged. These laws are tried whatever its manifest says. */
+export async function outgoingEdition(
   storage: ReadableStorage,
-  lawIds: string[],
-): Promise<LawWording[]> {
-  const laws = lawIds.map(async lawId => {
+  head: Found,
+  knownLawIds: string[],
+): Promise<OldEdition> {
+  const { lawIds, edition } = manifestIn(head);
+  const laws = [...new Set([...lawIds, ...knownLawIds])].map(async lawId => {
     const key = lawKey(lawId);
-    const found = await storage.getMany([key]).catch((): Found => ({}));
+    const found = await readOrNothing(storage, [key]);
     return legibleObjects(textOf(found[key])).flatMap(({ id, number, text }) =>
       typeof number === 'number' &&
       typeof text === 'string' &&
@@ -93,5 +109,8 @@ export async function legibleArticles(
         : [],
     );
   });
-  return (await Promise.all(laws)).flat();
+  const articles = (await Promise.all(laws)).flat();
+  return editionOf(articles) === edition
+    ? { name: edition, articles }
+    : { articles };
 }

@@ -11,7 +11,7 @@ import type { Assets } from '../db/assets';
 import type { Platform } from '../services/platform/types';
 import { logError } from '../utils/errors';
 import type { Environment } from './environment';
-import { openStore, type Store } from './openStore';
+import { openStore, type Attempt, type Store } from './openStore';
 import { diagnose, type StartupFailure } from './startupFailure';
 import { Toasts } from './toasts';
 
@@ -39,7 +39,7 @@ interface Props {
 export function StoreProvider({ environment, children }: Props): ReactElement {
   const [toasts] = useState(() => new Toasts());
   const [store, setStore] = useState<Store | null>(null);
-  const [attempt, setAttempt] = useState({ isReadOnly: false });
+  const [attempt, setAttempt] = useState<Attempt>({});
   const [failure, setFailure] = useState<StartupFailure | null>(null);
   const isReady = store !== null;
 
@@ -50,7 +50,7 @@ export function StoreProvider({ environment, children }: Props): ReactElement {
       () => setFailure({ cause: 'slow' }),
       SLOW_START_MS,
     );
-    openStore(environment, toasts, attempt.isReadOnly).then(
+    openStore(environment, toasts, attempt).then(
       // Attempts may overlap; the first store to open is kept.
       opened => setStore(current => current ?? opened),
       error => {
@@ -67,9 +67,17 @@ export function StoreProvider({ environment, children }: Props): ReactElement {
 
   useEffect(() => store?.followOtherTabs(), [store]);
 
+  useEffect(() => {
+    void store?.damage.then(() => {
+      setStore(null);
+      setFailure(null);
+      setAttempt({ isReadOnly: store.isReadOnly, isCopyDamaged: true });
+    });
+  }, [store]);
+
   function start(isReadOnly: boolean): void {
     setFailure(null);
-    setAttempt({ isReadOnly });
+    setAttempt({ ...attempt, isReadOnly });
   }
   const startup: Startup = {
     isReady,

@@ -1,9 +1,9 @@
 import { migrateLegacyFavorites } from '../db/legacyMigration';
-import { HEAD_KEYS, loadStatutes } from '../db/loadStatutes';
+import { HEAD_KEYS, installStatutes, storedStatutes } from '../db/loadStatutes';
 import { FORMATS, RECORD_KEYS } from '../db/recordFormats';
 import { decodeRecord, type StoredRecord } from '../db/storedRecord';
 import { untouched } from '../db/untouchedStorage';
-import { Library } from '../utils/statute/library';
+import type { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
 import {
@@ -30,8 +30,17 @@ export interface Store {
   /** The articles chosen in each law or set. Never stored. */
   selections: Observable<ReadonlyMap<string, Chosen>>;
   actions: Actions;
+  /** Resolves if a stored article proves damaged. The store must then be opened anew. */
+  damage: Promise<void>;
   /** Returns a function that stops following. */
   followOtherTabs(): () => void;
+}
+
+export interface Attempt {
+  /** Nothing is written to storage. */
+  isReadOnly?: boolean;
+  /** The statutes come from the bundle, though the stored copy looks whole. */
+  isCopyDamaged?: boolean;
 }
 
 function troubleWith({
@@ -50,7 +59,8 @@ function troubleWith({
 async function load(
   { storage, legacyStorage, bundle, now }: Environment,
   toasts: Toasts,
-): Promise<Pick<Store, 'library' | 'records'>> {
+  { isCopyDamaged }: Attempt,
+): Promise<Pick<Store, 'library' | 'records' | 'damage'>> {
   function report(record: StoredRecord<unknown>): void {
     const trouble = troubleWith(record);
     if (trouble) toasts.report(trouble);
@@ -60,12 +70,13 @@ async function load(
   const stored = RECORD_KEYS.map(key =>
     decodeRecord<unknown>(FORMATS[key], head),
   );
-  const { statutes, edition, isNew } = await loadStatutes(
-    storage,
-    bundle,
-    head,
-    stored,
-  );
+  let onDamage!: () => void;
+  const damage = new Promise<void>(resolve => (onDamage = resolve));
+  const copy = isCopyDamaged
+    ? null
+    : await storedStatutes(storage, bundle, head, stored, onDamage);
+  const { library, edition } =
+    copy ?? (await installStatutes(storage, bundle, head));
   stored.forEach(report);
   const records = Object.fromEntries(
     stored.map(it => [
@@ -85,7 +96,7 @@ async function load(
     );
     if (outcome !== 'done') toasts.report(storeWording.legacy[outcome]);
   }
-  if (isNew || !legacyMigrated) {
+  if (!copy || !legacyMigrated) {
     await refreshRecords(storage, records, RECORD_KEYS);
   }
   // Saving a damaged record backs it up. If that fails, its next write does.
@@ -94,23 +105,25 @@ async function load(
     .map(record => saveEdits(storage, [record.edit(<T>(value: T) => value)]));
   await Promise.all(repairs);
 
-  return { library: new Library(statutes), records };
+  return { library, records, damage };
 }
 
 export async function openStore(
   given: Environment,
   toasts: Toasts,
-  isReadOnly = false,
+  attempt: Attempt,
 ): Promise<Store> {
+  const { isReadOnly = false } = attempt;
   const storage = isReadOnly ? untouched(given.storage) : given.storage;
   const environment = { ...given, storage };
   // Another tab may write while this one starts.
   const missed: string[] = [];
   const stopNoting = storage.onChange(keys => missed.push(...keys));
   // When only reading, nothing is really repaired or imported, so there is nothing to report.
-  const { library, records } = await load(
+  const { library, records, damage } = await load(
     environment,
     isReadOnly ? new Toasts() : toasts,
+    attempt,
   );
 
   const appState = records.appState.shown;
@@ -123,6 +136,7 @@ export async function openStore(
     library,
     records,
     isReadOnly,
+    damage,
     disclaimerAccepted,
     selections: new Observable<ReadonlyMap<string, Chosen>>(new Map()),
     actions: {

@@ -237,7 +237,7 @@ describe('only reading', () => {
     storage.intercept = (_, keys) => {
       if (keys.includes('progress')) throw new Error('Busy');
     };
-    const app = await launch({ storage, bundle }, true);
+    const app = await launch({ storage, bundle }, { isReadOnly: true });
     await changeEverything(app);
     expect(app.favoriteIds()).toEqual(['company-20', 'labor-contract-39']);
     expect(app.readToasts()).toEqual([storeWording.readOnlyFavorites]);

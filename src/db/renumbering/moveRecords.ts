@@ -13,7 +13,7 @@ export interface Edition {
   articles: readonly LawWording[];
 }
 
-/** What is left of a damaged copy has no name. */
+/** A damaged copy has no name, nor has that of release 1.0.0. */
 export type OldEdition = Omit<Edition, 'name'> & { name?: string };
 
 /** Release 1.0.0 named no edition in its records, and had only this one. */

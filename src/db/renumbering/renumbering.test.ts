@@ -5,8 +5,9 @@ import { inventEdition, launch, settle } from '../../../testing/storeHarness';
 import { storeWording } from '../../utils/wording/store';
 import format1 from '../format1.fixture.json';
 import { matchArticles } from './matchArticles';
-// All that release 1.0.0 stored for an invented law: favorites 4, 3 and 1, and a reading of 4.
+// All that releases 1.0.0 and 2.0.0 stored for an invented law: favorites 4, 3 and 1, and a reading of 4.
 import release1 from './release1.fixture.json';
+import release2 from './release2.fixture.json';
 
 const LAW = 'statutes/law/kite';
 const [aim, wires, lantern, found, judge] = JSON.parse(
@@ -23,7 +24,7 @@ function update(
 ) {
   return launch(
     { storage, bundle: bundleOf(inventEdition('kite', texts)) },
-    isReadOnly,
+    { isReadOnly },
   );
 }
 
@@ -61,6 +62,52 @@ test('every kind of record follows its text, with its date, and the user is told
   app.actions.acknowledgeArticleChanges();
   await settle();
   expect(told(await update(INSERTED, app.storage))).toEqual([]);
+});
+
+describe.each([
+  ['1.0.0', release1],
+  ['2.0.0', release2],
+])('what %s stored', (_, release) => {
+  const texts = [aim, wires, lantern, found, judge];
+
+  test('opens whole under the same content version, and is rewritten once', async () => {
+    const content = inventEdition('kite', texts);
+    content.meta.contentVersion = 'kite-1';
+    const bundle = { ...bundleOf(content), load: jest.fn(async () => content) };
+    const { storage } = await launch({
+      storage: new MemoryStorage(release),
+      bundle,
+    });
+    const app = await launch({ storage, bundle });
+    expect(app.library.articles.map(({ text }) => text)).toEqual(texts);
+    for (const key of ['favorites', 'progress', 'recentReads']) {
+      expect(storage.dataOf(key)).toEqual(JSON.parse(release[key]).data);
+    }
+    expect([...told(app), ...app.readToasts()]).toEqual([]);
+    expect(bundle.load).toHaveBeenCalledTimes(1);
+  });
+
+  test('follows its text into a new edition', async () => {
+    const app = await update(INSERTED, new MemoryStorage(release));
+    expect(shown(app)).toEqual([found, lantern, aim]);
+    expect(told(app)).toEqual(['4>5', '3>4']);
+  });
+
+  test('for a law that is dropped comes back with that law, renumbered', async () => {
+    const { storage } = await launch({
+      storage: new MemoryStorage(release),
+      bundle: bundleOf(inventEdition('top', [wind])),
+    });
+    const app = await update(INSERTED, storage);
+    expect(shown(app)).toEqual([found, lantern, aim]);
+  });
+});
+
+test('records of another edition than the old copy are not guided by it', async () => {
+  const favorites = release2.favorites.replace(/"edition":"/, '$&other');
+  const storage = new MemoryStorage({ ...release2, favorites });
+  const app = await update(INSERTED, storage);
+  expect(app.favoriteIds()).toEqual(['kite-4', 'kite-3', 'kite-1']);
 });
 
 test('an article amended in place keeps its records, silently', async () => {

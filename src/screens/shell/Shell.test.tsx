@@ -305,3 +305,53 @@ test('opening an article redraws no screen that does not show it', async () => {
     redrawn.map(props => props.children).filter(title => title !== '一起看'),
   ).toEqual([second.label]);
 });
+
+describe('a stored article with a changed word', () => {
+  const other = library.laws[1];
+  const article = library.articleByNumber(other.id, 2)!;
+  const key = `statutes/law/${other.id}`;
+  const words = article.text.slice(0, 8);
+
+  /** After a reading of `second`, so that the Library shows an article too. */
+  async function damaged() {
+    const { storage } = await launch();
+    await openArticle(law.shortTitle, 2);
+    screen.unmount();
+    const raw = storage.values.get(key)!;
+    storage.values.set(key, raw.replaceAll(words, `${words.slice(0, -1)}囧`));
+    const load = jest.fn(async () => statutes);
+    const bundle = { ...bundleOf(statutes), load };
+    return {
+      raw,
+      load,
+      environment: createTestEnvironment({ storage, bundle }),
+    };
+  }
+
+  test('is not looked at by a launch, and is replaced before it is shown', async () => {
+    const { raw, load, environment } = await damaged();
+    await start(environment);
+    expect(labels(/^继续阅读/)).toHaveLength(1);
+    expect(load).not.toHaveBeenCalled();
+
+    await openArticle(other.shortTitle, 2);
+    expect(environment.storage.values.get(key)).toBe(raw);
+    await openArticle(other.shortTitle, 2);
+    expect(screen.getAllByText(new RegExp(words))).not.toEqual([]);
+    expect(load).toHaveBeenCalledTimes(1);
+  });
+
+  test('that cannot be replaced shows the error screen, and 仅阅读 has the right text', async () => {
+    const { environment } = await damaged();
+    await start(environment);
+    environment.storage.intercept = access => {
+      if (access === 'write') throw new Error('I/O');
+    };
+    await openArticle(other.shortTitle, 2);
+    await press('重试');
+    expectHeading('法条载入失败');
+    await press('仅阅读');
+    await openArticle(other.shortTitle, 2);
+    expect(screen.getAllByText(new RegExp(words))).not.toEqual([]);
+  });
+});

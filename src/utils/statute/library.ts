@@ -10,25 +10,41 @@ function byId<T extends { id: string }>(rows: T[]): Map<string, T> {
   return map;
 }
 
+/** Articles that may be read only as they are asked for. */
+export interface Articles {
+  get(id: string): Article | undefined;
+  all(): readonly Article[];
+}
+
+function held(articles: Article[]): Articles {
+  const articleById = byId(articles);
+  return { get: id => articleById.get(id), all: () => articles };
+}
+
+type Source = Omit<Statutes, 'articles'> & { articles: Article[] | Articles };
+
 /** Look-ups over the loaded statutes. */
 export class Library {
   readonly meta: ContentMeta;
   readonly laws: readonly Law[];
   readonly tocNodes: readonly TocNode[];
-  readonly articles: readonly Article[];
   private readonly lawById: Map<string, Law>;
   private readonly nodeById: Map<string, TocNode>;
-  private readonly articleById: Map<string, Article>;
+  private readonly source: Articles;
   private citingById?: Map<string, Article[]>;
 
-  constructor({ meta, laws, tocNodes, articles }: Statutes) {
+  constructor({ meta, laws, tocNodes, articles }: Source) {
     this.meta = meta;
     this.laws = laws;
     this.tocNodes = tocNodes;
-    this.articles = articles;
     this.lawById = byId(laws);
     this.nodeById = byId(tocNodes);
-    this.articleById = byId(articles);
+    this.source = Array.isArray(articles) ? held(articles) : articles;
+  }
+
+  /** Reads every article, so a launch must not ask for it. */
+  get articles(): readonly Article[] {
+    return this.source.all();
   }
 
   law(id: string): Law | undefined {
@@ -40,7 +56,7 @@ export class Library {
   }
 
   article(id: string): Article | undefined {
-    return this.articleById.get(id);
+    return this.source.get(id);
   }
 
   articleByNumber(lawId: string, number: number): Article | undefined {
