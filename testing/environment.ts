@@ -1,7 +1,7 @@
 import { bundledAssets } from '../src/db/assets';
 import type { StatuteBundle } from '../src/db/loadStatutes';
 import type { Environment } from '../src/store';
-import { Observable } from '../src/store/observable';
+import { Observable } from '../src/utils/observable';
 import type { Statutes } from '../src/utils/statute/entities';
 import { FakePlatform } from './fakePlatform';
 import { MemoryStorage } from './memoryStorage';

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Observable } from '../utils/observable';
 import { ui } from '../utils/wording/ui';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import type { Action } from './Message';
-import { Presence, useCountIn } from './presence';
+import { useCountIn } from './presence';
 import { Tappable } from './Tappable';
 import { themedStyles } from './theme/Theme';
 import { GUTTER, TOUCH_TARGET } from './theme/tokens';
 
 /** What stops a toast's time: a sheet over it, or the focus on its buttons. */
-export const toastHolds = new Presence();
+export const toastHolds = new Observable(0);
 
 interface ToastProps {
   message: string;

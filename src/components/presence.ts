@@ -1,31 +1,17 @@
 import { useLayoutEffect, useSyncExternalStore } from 'react';
+import type { Observable } from '../utils/observable';
 
-/** Counts the components of one kind, wherever they are in the tree. */
-export class Presence {
-  private count = 0;
-  private readonly listeners = new Set<() => void>();
-
-  readonly hasAny = (): boolean => this.count > 0;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  add(change: 1 | -1): void {
-    this.count += change;
-    this.listeners.forEach(listener => listener());
-  }
-}
+/** How many components of one kind there are, wherever they are in the tree. */
+type Presence = Observable<number>;
 
 export function useCountIn(presence: Presence, isCounted: boolean): void {
   useLayoutEffect(() => {
     if (!isCounted) return;
-    presence.add(1);
-    return () => presence.add(-1);
+    presence.set(presence.get() + 1);
+    return () => presence.set(presence.get() - 1);
   }, [presence, isCounted]);
 }
 
-export function useHasAny({ subscribe, hasAny }: Presence): boolean {
-  return useSyncExternalStore(subscribe, hasAny);
+export function useHasAny(presence: Presence): boolean {
+  return useSyncExternalStore(presence.subscribe, () => presence.get() > 0);
 }

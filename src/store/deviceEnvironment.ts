@@ -3,8 +3,8 @@ import { bundledAssets } from '../db/assets';
 import { bundledStatutes } from '../db/bundledStatutes';
 import { deviceStorage } from '../db/deviceStorage';
 import { devicePlatform } from '../services/platform/devicePlatform';
+import { Observable } from '../utils/observable';
 import type { Environment, OfflineCopy } from './environment';
-import { Observable } from './observable';
 
 export const deviceEnvironment: Environment = {
   storage: deviceStorage,

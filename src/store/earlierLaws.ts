@@ -7,6 +7,7 @@ import {
   predecessorsOf,
   successorsOf,
 } from '../services/earlier';
+import { Observable } from '../utils/observable';
 import type {
   Comparison,
   EarlierArticle,
@@ -16,7 +17,6 @@ import type { Article, EarlierLaw } from '../utils/statute/entities';
 import { logError } from '../utils/errors';
 import type { Lexicon } from '../utils/text/lexicon';
 import { useLibrary } from './hooks';
-import { Observable } from './observable';
 import { useAssets } from './StoreProvider';
 
 interface Load {

@@ -1,6 +1,7 @@
 import { use, useSyncExternalStore } from 'react';
 import { storableAmong } from '../db/storableSearch';
 import { IsShown } from '../utils/IsShown';
+import type { Observable } from '../utils/observable';
 import type { Article } from '../utils/statute/entities';
 import type { Library } from '../utils/statute/library';
 import type {
@@ -11,7 +12,6 @@ import type {
   RecentSearch,
 } from '../utils/records';
 import type { OfflineCopy } from './environment';
-import type { Observable } from './observable';
 import type { Actions } from './openStore';
 import {
   useEnvironment,

@@ -3,6 +3,7 @@ import { HEAD_KEYS, installStatutes, storedStatutes } from '../db/loadStatutes';
 import { FORMATS, RECORD_KEYS } from '../db/recordFormats';
 import { decodeRecord, type StoredRecord } from '../db/storedRecord';
 import { untouched } from '../db/untouchedStorage';
+import { Observable } from '../utils/observable';
 import type { Library } from '../utils/statute/library';
 import { storeWording } from '../utils/wording/store';
 import type { Environment } from './environment';
@@ -11,7 +12,6 @@ import {
   refuseFavoriteActions,
   type FavoriteActions,
 } from './favoriteActions';
-import { Observable } from './observable';
 import { OptimisticRecord } from './optimisticRecord';
 import { createPlatformActions, type PlatformActions } from './platformActions';
 import { createRecordActions, type RecordActions } from './recordActions';

@@ -6,7 +6,7 @@ import {
   replacementOf,
   type StoredRecord,
 } from '../db/storedRecord';
-import { Observable } from './observable';
+import { Observable } from '../utils/observable';
 
 /** An operation that is shown and not yet saved. */
 export interface Edit {

@@ -1,14 +1,7 @@
 import { createContext, use, useSyncExternalStore } from 'react';
+import { Observable } from '../../utils/observable';
 
-interface Source {
-  get(): string | undefined;
-  subscribe(listener: () => void): () => void;
-}
-
-export const NOTHING_OPEN: Source = {
-  get: () => undefined,
-  subscribe: () => () => {},
-};
+export const NOTHING_OPEN = new Observable<string | undefined>(undefined);
 
 /** Inside a list's pane: the id of the article that is open beside it. */
 export const OpenArticle = createContext(NOTHING_OPEN);

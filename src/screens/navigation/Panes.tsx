@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../components/theme/Theme';
-import { Observable } from '../../store/observable';
+import { Observable } from '../../utils/observable';
 import { shownOf, useSideOf } from './arrangement';
 import { OpenInTab } from './useMarkInList';
 

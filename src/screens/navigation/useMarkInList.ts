@@ -1,20 +1,16 @@
 import { createContext, use, useEffect } from 'react';
-import { Observable } from '../../store/observable';
 import { IsShown } from '../../utils/IsShown';
+import { Observable } from '../../utils/observable';
 
 /** The id of the article that a tab's top screen shows. */
 export const OpenInTab = createContext(
   new Observable<string | undefined>(undefined),
 );
 
-interface Source {
-  subscribe(listener: () => void): () => void;
-}
-
 /** Has the list beside this screen mark an article, and follow it as `source` changes. */
 export function useMarkInList(
   articleId: () => string | undefined,
-  source?: Source,
+  source?: Observable<unknown>,
 ): void {
   const open = use(OpenInTab);
   const isShown = use(IsShown);

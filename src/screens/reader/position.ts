@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Observable } from '../../store/observable';
+import { Observable } from '../../utils/observable';
 import type { Article } from '../../utils/statute/entities';
 import type { Library } from '../../utils/statute/library';
 

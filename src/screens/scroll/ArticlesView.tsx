@@ -8,7 +8,7 @@ import { BarButton } from '../../components/scroll/BarButton';
 import { useTheme } from '../../components/theme/Theme';
 import { useActions } from '../../store';
 import { useFind } from '../../store/findState';
-import { Observable } from '../../store/observable';
+import { Observable } from '../../utils/observable';
 import { useArticleSelection } from '../../store/selection';
 import type { Article } from '../../utils/statute/entities';
 import { scrollWords } from '../../utils/wording/screens/scroll';

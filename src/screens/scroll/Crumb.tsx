@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
 import { PlaceBar } from '../../components/scroll/PlaceBar';
 import { useLibrary } from '../../store';
-import type { Observable } from '../../store/observable';
+import type { Observable } from '../../utils/observable';
 import type { Article } from '../../utils/statute/entities';
 import { useOpen } from '../navigation/useOpen';
 import { versioned } from './scrollRows';

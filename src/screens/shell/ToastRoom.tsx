@@ -1,12 +1,13 @@
 import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { IsShown } from '../../utils/IsShown';
-import { Presence, useCountIn, useHasAny } from '../../components/presence';
+import { useCountIn, useHasAny } from '../../components/presence';
 import { Toast } from '../../components/Toast';
 import { useDismissToast, useToast } from '../../store';
+import { IsShown } from '../../utils/IsShown';
+import { Observable } from '../../utils/observable';
 
-const shownBars = new Presence();
+const shownBars = new Observable(0);
 
 function CurrentToast(): ReactElement | null {
   const toast = useToast();
