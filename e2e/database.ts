@@ -17,6 +17,20 @@ export async function stored<T = never>(page: Page, key: string): Promise<T> {
   return raw ? JSON.parse(raw).data : ([] as T);
 }
 
+/** Replaces some words wherever a key's raw text has them. */
+export async function corrupt(
+  page: Page,
+  key: string,
+  words: string,
+  by: string,
+): Promise<void> {
+  const [name, from, to] = [key, words, by].map(it => JSON.stringify(it));
+  await page.evaluate(
+    `(async () => { ${OPEN} const raw = await settled(entries.get(${name}));
+      await settled(entries.put(raw.replaceAll(${from}, ${to}), ${name})); })()`,
+  );
+}
+
 export async function store(
   page: Page,
   key: string,

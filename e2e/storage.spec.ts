@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { expect, test } from './app';
-import { stored } from './database';
+import { corrupt, stored } from './database';
 import { Driver } from './driver';
 import { inspect } from './inspect';
 
@@ -54,6 +54,18 @@ test('a put that throws saves nothing of its transaction', async ({
   await app.press('下一条');
   await expect(app.shown('toast')).toContainText('未能记录阅读位置');
   expect(await stored(page, 'progress')).toMatchObject([{ articleId }]);
+});
+
+test('an address whose stored article is damaged opens with the right words', async ({
+  app,
+  page,
+}) => {
+  await app.launch(ARTICLE);
+  await corrupt(page, 'statutes/law/labor-contract', '试用期', '囧囧囧');
+  await page.reload();
+  await expect(app.heading(/^第三十九条/)).toBeVisible();
+  await expect(app.shown('article')).toContainText('试用期');
+  await expect(page).toHaveURL(ARTICLE);
 });
 
 test('it saves without BroadcastChannel', async ({ app, page }) => {

@@ -78,9 +78,10 @@ function routesAt(path: string, library: Library): StackRoute[] {
   }
   // Whatever was passed over above makes the address differ from the screen's own.
   const top = routes[routes.length - 1];
-  return top && pathOf(top) === path
-    ? routes
-    : [{ name: 'NotFound', params: undefined }];
+  if (top && pathOf(top) === path) return routes;
+  // The address stays, and opens after all if its article was only damaged. Two slashes would name a host.
+  const kept = { path: basePath + path.replace(/^\/+/, '') };
+  return [{ name: 'NotFound', params: undefined, ...kept }];
 }
 
 function pathOf(route: StackRoute): string {
