@@ -78,9 +78,10 @@ interface Origin {
 
 export function useOrigin(article: Article): Origin {
   const library = useLibrary();
+  const predecessors = predecessorsOf(library, article);
   return {
-    predecessors: predecessorsOf(library, article),
-    isNew: isNew(library, article),
+    predecessors,
+    isNew: predecessors.length === 0 && isNew(library, article),
   };
 }
 

@@ -64,54 +64,60 @@ function Path({
 
 function Body({
   position,
-  open,
   parts,
   onPick,
   onLink,
-  onCompanion,
-}: Omit<ArticlePageProps, 'ref'>): ReactElement {
+}: Pick<
+  ArticlePageProps,
+  'position' | 'parts' | 'onPick' | 'onLink'
+>): ReactElement {
   const page = usePosition(position, it => it);
   const { article, notice } = page;
   const { label, caption, text } = article;
   return (
+    <ArticleView
+      look="page"
+      label={label}
+      caption={caption}
+      text={text}
+      marks={[
+        ...linksOf(article),
+        ...marksOf(parts ? { ...page, parts } : page),
+      ]}
+      onLink={onPick ? undefined : onLink}
+      onPick={onPick}
+    >
+      {notice !== undefined && <Notice message={notice} />}
+    </ArticleView>
+  );
+}
+
+function Related({
+  position,
+  open,
+  onCompanion,
+}: Pick<ArticlePageProps, 'position' | 'open' | 'onCompanion'>): ReactElement {
+  const article = usePosition(position, page => page.article);
+  return (
     <>
-      <ArticleView
-        look="page"
-        label={label}
-        caption={caption}
-        text={text}
-        marks={[
-          ...linksOf(article),
-          ...marksOf(parts ? { ...page, parts } : page),
-        ]}
-        onLink={onPick ? undefined : onLink}
-        onPick={onPick}
-      >
-        {notice !== undefined && <Notice message={notice} />}
-      </ArticleView>
-      {!onPick && (
-        <View style={styles.aids}>
-          <Companions
-            article={article}
-            onTopic={open.articleSet}
-            onCompanion={onCompanion}
-          />
-          <Predecessors article={article} onCompare={open.comparison} />
-          <QuietRow
-            lead={`${ui.reader.readOn} ›`}
-            label={ui.reader.readOn}
-            onPress={() =>
-              open.scroll({ articleId: position.get().article.id })
-            }
-          />
-        </View>
-      )}
+      <Companions
+        article={article}
+        onTopic={open.articleSet}
+        onCompanion={onCompanion}
+      />
+      <Predecessors article={article} onCompare={open.comparison} />
     </>
   );
 }
 
-export function ArticlePage({ ref, ...props }: ArticlePageProps): ReactElement {
-  const { position, open } = props;
+/** A turn redraws only the parts that read the position. */
+export function ArticlePage({
+  ref,
+  position,
+  open,
+  onCompanion,
+  ...body
+}: ArticlePageProps): ReactElement {
   const measure = useMeasure();
   const [sought] = useState(() => soughtAmong(marksOf(position.get())));
   useEffect(
@@ -126,7 +132,19 @@ export function ArticlePage({ ref, ...props }: ArticlePageProps): ReactElement {
       sought={sought}
     >
       <Path position={position} open={open} />
-      <Body {...props} />
+      <Body position={position} {...body} />
+      {!body.onPick && (
+        <View style={styles.aids}>
+          <Related position={position} open={open} onCompanion={onCompanion} />
+          <QuietRow
+            lead={`${ui.reader.readOn} ›`}
+            label={ui.reader.readOn}
+            onPress={() =>
+              open.scroll({ articleId: position.get().article.id })
+            }
+          />
+        </View>
+      )}
     </PlacedPage>
   );
 }

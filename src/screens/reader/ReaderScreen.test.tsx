@@ -31,7 +31,7 @@ describeRealText('the Reader', () => {
     expect(control('继续阅读 第二十一条')).toBeOnTheScreen();
   });
 
-  test('a turn redraws twenty views at most, and no navigator, pager or scroller', async () => {
+  test('a turn redraws twenty views at most, and no navigator, pager, scroller or unchanged control', async () => {
     await launch();
     await openArticle('民法典', 403);
     const all = () => screen.UNSAFE_root.findAll(() => true);
@@ -47,6 +47,9 @@ describeRealText('the Reader', () => {
     expect(
       redrawn.filter(({ props }) => props.navigation || props.gesture),
     ).toHaveLength(0);
+    const controls = redrawn.map(({ props }) => props.label);
+    expect(controls).not.toContain('收藏');
+    expect(controls).not.toContain('从本条起通读');
   });
 
   test('showing a tab again opens nothing', async () => {

@@ -20,16 +20,11 @@ import { QuotePanel } from '../quoting/QuotePanel';
 import { BottomBar } from '../shell/ToastRoom';
 import { ArticlePage } from './ArticlePage';
 import { useAnnouncing, useRecording } from './arrival';
-import { FavoriteStar } from './FavoriteStar';
+import { PageStar } from './FavoriteStar';
 import { Position, usePosition } from './position';
 import type { Page } from './position';
 import { TextSizeButton } from './TextSizeButton';
 import { usePreview } from './usePreview';
-
-function Star({ position }: { position: Position }): ReactElement {
-  const article = usePosition(position, page => page.article);
-  return <FavoriteStar article={article} />;
-}
 
 function Count({ position }: { position: Position }): ReactElement {
   const article = usePosition(position, page => page.article);
@@ -92,13 +87,13 @@ export function ReadingView({
   );
   useMarkInList(() => position.get().article.id, position);
   useBackKey(quoted && endQuoting);
-  useEffect(() => position.subscribe(unpoint), [position, unpoint]);
   useEffect(
     () =>
-      position.subscribe(() =>
-        onMove({ articleId: position.get().article.id }),
-      ),
-    [onMove, position],
+      position.subscribe(() => {
+        unpoint();
+        onMove({ articleId: position.get().article.id });
+      }),
+    [onMove, position, unpoint],
   );
 
   const pager = {
@@ -123,7 +118,7 @@ export function ReadingView({
         <BackHeader onBack={open.back}>
           {isShort && pageBar}
           <TextSizeButton />
-          <Star position={position} />
+          <PageStar position={position} />
           <IconButton
             name="copy"
             label={ui.reader.copy}
