@@ -6,7 +6,8 @@ import { deviceEnvironment } from '../src/store/deviceEnvironment';
 import { keepOfflineCopy } from './offlineCopy';
 import './global.css';
 
-const AFTER_LAUNCH_MS = 1000;
+// They arrive while storage is read, so that text is set once and not first in a fallback.
+document.fonts.forEach(font => font.load().catch(console.warn));
 
 const root = document.getElementById('root');
 
@@ -14,9 +15,3 @@ void mayDraw.then(() => {
   void keepOfflineCopy(state => deviceEnvironment.offlineCopy.set(state));
   if (root) createRoot(root).render(<App />);
 });
-
-// The Library may need no statute font, and the first article would then be set twice.
-setTimeout(
-  () => document.fonts.forEach(font => font.load().catch(console.warn)),
-  AFTER_LAUNCH_MS,
-);
