@@ -170,3 +170,32 @@ test('in landscape the law gets most of the height, and Back brings the tabs aga
   await app.press('返回');
   expect((await app.control('法库', 'tab').boundingBox())!.height).toBe(48);
 });
+
+test('a launch leaves the animation library to the first screen that needs it', async ({
+  app,
+  page,
+}) => {
+  const isEvaluated = () =>
+    page.evaluate(() =>
+      Object.keys(window).some(key => /reanimated/i.test(key)),
+    );
+  await app.launch('/');
+  expect(await isEvaluated()).toBe(false);
+  await app.press(/^民法典，/);
+  await app.jumpTo('5');
+  await expect(app.heading(/^第五条/)).toBeVisible();
+  expect(await isEvaluated()).toBe(true);
+});
+
+test('an address that is not found stays, and never names another host', async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  await app.launch('/articles/company-999');
+  await expect(app.heading('未找到该页面')).toBeVisible();
+  await expect(page).toHaveURL('/articles/company-999');
+  await page.goto(`${baseURL}//laws.test/page`);
+  await expect(app.heading('未找到该页面')).toBeVisible();
+  await expect(page).toHaveURL('/laws.test/page');
+});

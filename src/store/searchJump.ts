@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { jump } from '../services/citations';
 import type { Jump } from '../utils/search/searchTypes';
 import { useLibrary } from './hooks';
@@ -6,5 +5,5 @@ import { useLibrary } from './hooks';
 /** Reads the text of a law's jump field. */
 export function useJump(lawId: string): (text: string) => Jump {
   const library = useLibrary();
-  return useCallback(text => jump(library, text, lawId), [library, lawId]);
+  return text => jump(library, text, lawId);
 }
