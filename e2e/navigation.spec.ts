@@ -175,16 +175,14 @@ test('a launch leaves the animation library to the first screen that needs it', 
   app,
   page,
 }) => {
-  const isEvaluated = () =>
-    page.evaluate(() =>
-      Object.keys(window).some(key => /reanimated/i.test(key)),
-    );
+  // It adds these as it is evaluated.
+  const styles = page.locator('style[id^=Reanimated]');
   await app.launch('/');
-  expect(await isEvaluated()).toBe(false);
+  await expect(styles).toHaveCount(0);
   await app.press(/^民法典，/);
   await app.jumpTo('5');
   await expect(app.heading(/^第五条/)).toBeVisible();
-  expect(await isEvaluated()).toBe(true);
+  await expect(styles).not.toHaveCount(0);
 });
 
 test('an address that is not found stays, and never names another host', async ({

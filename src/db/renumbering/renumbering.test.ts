@@ -94,10 +94,11 @@ describe.each([
   });
 
   test('for a law that is dropped comes back with that law, renumbered', async () => {
-    const { storage } = await launch({
+    const { storage, favoriteIds } = await launch({
       storage: new MemoryStorage(release),
       bundle: bundleOf(inventEdition('top', [wind])),
     });
+    expect(favoriteIds()[0]).toMatch(/^kite-4@/);
     const app = await update(INSERTED, storage);
     expect(shown(app)).toEqual([found, lantern, aim]);
   });
