@@ -7,8 +7,12 @@ const FORMAT = 'field | title | articles | other laws';
 const MAX_ARTICLES = 8;
 const MAX_OTHER_LAWS = 2;
 
-/** Stands where a title would, for a text that has no topic. */
-export const NO_TOPIC = '无';
+/** They stand where a title would: for a legal text that has no topic, and for small talk. */
+export const NON_TOPICS = ['无', '闲话'];
+
+/** All that the topic model decides among, in its order. */
+export const classesOf = (topics: readonly Topic[]): string[] =>
+  topics.map(topic => topic.title).concat(NON_TOPICS);
 
 /** A column's entries, where a lone "-" stands for none. */
 export const listed = (entries: string[]): string[] =>
@@ -58,13 +62,13 @@ export function readTopics(
   );
 }
 
-/** Refuses a title that is neither a topic's nor `NO_TOPIC`. */
+/** Refuses a title that is neither a topic's nor one of `NON_TOPICS`. */
 export function checkTitle(
   title: string,
   topics: readonly Topic[],
   fail: ContentLine['fail'],
 ): string {
-  return title === NO_TOPIC || topics.some(topic => topic.title === title)
+  return classesOf(topics).includes(title)
     ? title
     : fail(`no topic has the title "${title}"`);
 }

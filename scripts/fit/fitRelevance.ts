@@ -13,10 +13,15 @@ import type { Trial } from './trials';
 
 /** The share of real questions whose first row, if any, must be on the subject. Half were chosen for being hard, and the labels are strict. */
 const FIRST_ROW_GOAL = 0.725;
+/** The share of questions on our articles that must name no other law. */
+const OURS_GOAL = 0.88;
 const THRESHOLDS = Array.from({ length: 19 }, (_, at) => (at + 1) / 20);
 
 const shareOf = <T>(rows: readonly T[], holds: (row: T) => boolean): number =>
   round(rows.filter(holds).length / rows.length, 3);
+
+const lowestThreshold = (suffices: (threshold: number) => boolean): number =>
+  THRESHOLDS.find(suffices) ?? 1;
 
 function bestThreshold(worth: (threshold: number) => number): number {
   const worths = THRESHOLDS.map(worth);
@@ -86,16 +91,18 @@ export function fitRelevance(
   const ofKind = (kind: string): Rows =>
     judged.filter(row => row.kind === kind);
   const real = ofKind('real');
-  const showFrom =
-    THRESHOLDS.find(from => showing(real, from).firstRow >= FIRST_ROW_GOAL) ??
-    1;
+  const showFrom = lowestThreshold(
+    from => showing(real, from).firstRow >= FIRST_ROW_GOAL,
+  );
   // A missing name and a wrong one count the same.
-  const worth = (from: number, against: number): number => {
-    const { named, notMisnamed } = naming(judged, from, against);
+  const nameFrom = bestThreshold(from => {
+    const { named, notMisnamed } = naming(judged, from, 1);
     return named + notMisnamed;
-  };
-  const nameFrom = bestThreshold(from => worth(from, 1));
-  const nameAgainst = bestThreshold(against => worth(nameFrom, against));
+  });
+  const ours = ofKind('question');
+  const nameAgainst = lowestThreshold(
+    against => naming(ours, nameFrom, against).notMisnamed >= OURS_GOAL,
+  );
   return {
     model: { ...network, showFrom, nameFrom, nameAgainst },
     figures: Object.fromEntries(

@@ -3,7 +3,7 @@ import { askedIn } from '../../src/services/search/question';
 import { gramStrength } from '../../src/services/search/topicModel';
 import type { Statutes } from '../../src/utils/statute/entities';
 import type { TopicWeights } from '../content/searchIndex/topicWeights';
-import { NO_TOPIC } from '../content/topics';
+import { classesOf } from '../content/topics';
 import type { Example } from './examples';
 import { round } from './numbers';
 import { type Random, shuffled } from './random';
@@ -16,8 +16,8 @@ import {
   rowsFor,
 } from './topicRows';
 
-const EPOCHS = 4;
-const FIRST_STEP = 2.4;
+const EPOCHS = 8;
+const FIRST_STEP = 1.5;
 /** An example counts by its topic's rarity, to this power. */
 const RARITY_POWER = 0.3;
 /** A keyword is learnt as if among so many grams, or it would count for too little in a sentence. */
@@ -88,7 +88,7 @@ export function fitTopics(
   random: Random,
 ): TopicWeights[] {
   const { topics } = statutes.meta;
-  const titles = [...topics.map(topic => topic.title), NO_TOPIC];
+  const titles = classesOf(topics);
   const byArticle = topicsByArticle(statutes);
   const read = examples
     .map(({ kind, text, titles: labels, answers = [] }) => ({

@@ -3,7 +3,7 @@ import { unitsOf } from '../../../src/services/search/grams';
 import type { Posting } from '../../../src/services/search/packing';
 import type { TopicModelData } from '../../../src/utils/search/searchIndexData';
 import type { Statutes } from '../../../src/utils/statute/entities';
-import { checkTitle, listed, NO_TOPIC } from '../topics';
+import { checkTitle, classesOf, listed } from '../topics';
 import { readContentLines } from './contentLines';
 import { packRows, type PostingTable } from './packRows';
 
@@ -63,8 +63,8 @@ export function packTopicModel(
   { meta, articles }: Statutes,
   weights: readonly TopicWeights[],
 ): TopicModelData {
-  const fitted = [...meta.topics.map(topic => topic.title), NO_TOPIC].map(
-    title => weights.find(row => row.title === title),
+  const fitted = classesOf(meta.topics).map(title =>
+    weights.find(row => row.title === title),
   );
   const heaviest = Math.max(
     0,

@@ -4,7 +4,7 @@ import type { Statutes } from '../../../src/utils/statute/entities';
 import { readContentLines } from '../searchIndex/contentLines';
 import { readEverydayWords } from '../searchIndex/everydayWords';
 import { readSearchTerms } from '../searchIndex/searchTerms';
-import { NO_TOPIC, readWordings } from '../topics';
+import { NON_TOPICS, readWordings } from '../topics';
 
 const PHRASE = /[\u4e00-\u9fa5]+|[a-z]{2,}/g;
 /** Nobody spells out a longer title. */
@@ -39,7 +39,7 @@ export function gatherVocabulary(
   const wordings = meta.isSample
     ? []
     : readWordings(contentDir, meta.topics).flatMap(({ title, texts }) =>
-        title === NO_TOPIC ? [] : texts,
+        NON_TOPICS.includes(title) ? [] : texts,
       );
   const definedTerms = articles.flatMap(({ text, terms = [] }) =>
     terms.map(({ start, end }) => text.slice(start, end)),

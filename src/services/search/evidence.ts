@@ -92,6 +92,7 @@ export class EvidenceFinder {
     const {
       topics,
       noTopic,
+      smallTalk,
       elsewhere,
       cited,
       citedHeadings,
@@ -122,13 +123,19 @@ export class EvidenceFinder {
       );
     const ofQuery = [
       Math.log1p(name.length) / 3,
+      Number(namesakes.length > 0),
       Math.log1p(best) / 3,
       shareAt(byWords[1] ?? -1),
       shareAt(byWords[BY_WORDS - 1] ?? -1),
       topics[0]?.chance ?? 0,
       cited[byTopics[0] ?? -1] ?? 0,
       stretched(noTopic),
+      stretched(smallTalk),
+      smallTalk,
       elsewhere,
+      // The share of its pairs that some article has.
+      typed.filter(clue => clue.text.length > 1).length /
+        (name.length - question.phrases.length + 1),
     ];
     const evidenceAt = (at: number): number[] => {
       const { id, caption, text, tocNodeId } = articles[at] as Article;
@@ -152,6 +159,7 @@ export class EvidenceFinder {
         stretched(cited[at] ?? 0),
         listed.of(id),
         stretched(citedHeadings.of(tocNodeId)),
+        Math.log(text.length) / 2 - 2,
       ];
     };
     const positions = new Set(

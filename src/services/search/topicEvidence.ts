@@ -18,7 +18,9 @@ export interface LikelyTopic {
 interface TopicEvidence {
   /** Likeliest first, and each likelier than having no topic. */
   topics: LikelyTopic[];
+  /** The chance that it is about law, but on no topic. */
   noTopic: number;
+  smallTalk: number;
   /** The chance of a topic that only other laws govern. */
   elsewhere: number;
   /** By position, the chance that the article answers, going by the topic alone. */
@@ -39,6 +41,7 @@ export function topicEvidence(
   const found: TopicEvidence = {
     topics: [],
     noTopic: chances[meta.topics.length] ?? 0,
+    smallTalk: chances[meta.topics.length + 1] ?? 0,
     elsewhere: 0,
     cited: new Float64Array(articles.length),
     pointedTo: [],
@@ -49,7 +52,7 @@ export function topicEvidence(
     const topic = meta.topics[place];
     const chance = chances[place] ?? 0;
     if (!topic) return;
-    if (chance > found.noTopic)
+    if (chance > found.noTopic + found.smallTalk)
       found.topics.push({ topic, chance, answers: answers[place] });
     if (topic.articleIds.length === 0) found.elsewhere += chance;
     topic.articleIds.forEach(id => found.listed.add(id, chance));

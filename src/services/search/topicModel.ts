@@ -28,7 +28,7 @@ export class TopicModel {
     this.biases = new Float64Array(data.biases);
   }
 
-  /** From a text's distinct grams, the chance of each topic, in the subject index's order, and last the chance of none. */
+  /** From a text's distinct grams, the chance of each topic, in the subject index's order, then those of no topic and of small talk. */
   chances(grams: readonly Gram[]): Float64Array {
     const factor = this.data.heaviest * gramStrength(grams.length);
     const scores = this.biases.slice();

@@ -20,7 +20,7 @@ export interface ArticleIndexData extends PackedGrams {
   everydayWords: Lexicon;
 }
 
-/** Positions are those of the subject index's topics, and the last stands for none. */
+/** Positions are those of the subject index's topics, and then one for no topic and one for small talk. */
 export interface TopicModelData extends PackedGrams {
   /** The weight that a packed weight of 1 stands for. */
   heaviest: number;
