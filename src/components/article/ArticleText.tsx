@@ -1,9 +1,13 @@
-import { use, useRef } from 'react';
+import { Fragment, use, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import type { Text, TextProps } from 'react-native';
 import { spoken } from '../../utils/text/format';
-import { pinpointLabel, splitParts } from '../../utils/statute/articleParts';
+import {
+  hasSeveralParagraphs,
+  pinpointLabel,
+  splitParts,
+} from '../../utils/statute/articleParts';
 import type { Span } from '../../utils/statute/entities';
 import { overlaps } from '../../utils/statute/marks';
 import type { Link, Mark } from '../../utils/statute/marks';
@@ -82,12 +86,15 @@ function Line({
   );
 }
 
-/** In the margin, level with the first line. It is no part of the text, so it is neither copied nor spoken. */
+/** In the margin, level with the line that follows it, and taking no room. It is no part of the text, so it is neither copied nor spoken. */
 function ParagraphNumber({ number }: { number: number }): ReactElement {
   const styles = useStyles();
   const height = STATUTE_LINE * useTheme().fontScale * use(TextSize);
   return (
-    <View aria-hidden style={[styles.margin, { height }]}>
+    <View
+      aria-hidden
+      style={[styles.margin, { height, marginBottom: -height }]}
+    >
       <AppText
         testID="paragraph-number"
         selectable={false}
@@ -111,7 +118,7 @@ export function ArticleText({
   const lines = onPick ? { ...props, selectable: false } : props;
   const { text, marks = [] } = lines;
   const parts = splitParts(text);
-  const hasNumbers = isNumbered && parts.some(part => part.paragraph > 1);
+  const hasNumbers = isNumbered && hasSeveralParagraphs(parts);
   // Spreading a handful of characters would leave holes.
   const flush = !isCramped && styles.flush;
 
@@ -124,19 +131,13 @@ export function ArticleText({
     const number = hasNumbers && part.item === null && (
       <ParagraphNumber number={part.paragraph} />
     );
-    const isChoice = onPick && parts.length > 1;
-    const style = [
-      styles.part,
-      isCited && styles.cited,
-      !number && !isChoice && styles.reach,
-    ];
+    const style = [styles.part, isCited && styles.cited];
     // At large sizes the marker would take the whole line.
     const body = { start: isCramped ? start : start + marker.length, end };
     const speech = spokenMarks(text, marks, body);
     const words =
       body.start === start ? (
         <Line
-          key={index}
           {...lines}
           {...block}
           {...speech}
@@ -144,7 +145,7 @@ export function ArticleText({
           style={[style, flush]}
         />
       ) : (
-        <View key={index} {...block} style={[style, styles.item]}>
+        <View {...block} style={[style, styles.item]}>
           <Line {...lines} span={{ start, end: body.start }} />
           <Line
             {...lines}
@@ -154,34 +155,29 @@ export function ArticleText({
           />
         </View>
       );
-    if (isChoice) {
-      return (
-        <Tappable
-          key={index}
-          label={spoken(pinpointLabel(part, parts), text.slice(start, end))}
-          {...choiceState('checkbox', isCited)}
-          onPress={() => onPick(index)}
-          style={styles.reach}
-        >
-          {words}
-          {number}
-        </Tappable>
-      );
-    }
-    return number ? (
-      <View key={index} style={styles.reach}>
-        {words}
+    // A page turn reuses the words' view, whether or not they have a number.
+    return onPick && parts.length > 1 ? (
+      <Tappable
+        key={index}
+        label={spoken(pinpointLabel(part, parts), text.slice(start, end))}
+        {...choiceState('checkbox', isCited)}
+        onPress={() => onPick(index)}
+      >
         {number}
-      </View>
+        {words}
+      </Tappable>
     ) : (
-      words
+      <Fragment key={index}>
+        {number}
+        {words}
+      </Fragment>
     );
   });
 }
 
 const useStyles = themedStyles(colors => ({
-  reach: { marginHorizontal: -TINT },
   part: {
+    marginHorizontal: -TINT,
     paddingHorizontal: TINT,
     paddingVertical: SPACING,
   },
@@ -191,9 +187,8 @@ const useStyles = themedStyles(colors => ({
   item: { flexDirection: 'row' },
   body: { flex: 1 },
   margin: {
-    position: 'absolute',
     top: SPACING,
-    left: TINT - MARGIN,
+    left: -MARGIN,
     width: MARGIN - TINT,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import { earlierWords } from '../../utils/wording/screens/earlier';
 import { AppText } from '../AppText';
 import { themedStyles } from '../theme/Theme';
-import { GUTTER } from '../theme/tokens';
+import { GUTTER, SPOKEN_ONLY } from '../theme/tokens';
 
 interface SideProps extends ViewProps {
   name: string;
@@ -16,7 +16,7 @@ function Side({ name, children, ...props }: SideProps): ReactElement {
   return (
     <View collapsable={false} {...props}>
       {!!children && (
-        <AppText selectable={false} variant="caption" style={styles.spokenOnly}>
+        <AppText selectable={false} variant="caption" style={SPOKEN_ONLY}>
           {name}
         </AppText>
       )}
@@ -61,5 +61,4 @@ const useStyles = themedStyles(colors => ({
   side: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 6 },
   earlier: { backgroundColor: colors.surface },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 }));

@@ -47,3 +47,11 @@ export const column = {
   maxWidth: COLUMN_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** For a text that a screen reader finds and the eye does not. */
+export const SPOKEN_ONLY = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  overflow: 'hidden',
+} as const;

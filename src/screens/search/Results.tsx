@@ -79,13 +79,14 @@ export function Results({
       // A notice offers to clear the filter itself, where that would help.
       const law = item.isExplained ? undefined : library.law(lawId ?? '');
       const titles = library.laws.map(({ shortTitle }) => shortTitle);
+      // After a pointer to another law, other words would not help.
+      const hint =
+        result.elsewhere.length > 0 ? undefined : words.onlyTheseLaws(titles);
       return (
         <Message
           icon="search"
           title={words.nothing}
-          hint={
-            law ? words.filtered(law.shortTitle) : words.onlyTheseLaws(titles)
-          }
+          hint={law ? words.filtered(law.shortTitle) : hint}
           action={law && clearFilter}
         />
       );

@@ -135,6 +135,7 @@ describeRealText('the Search screen', () => {
   test('with nothing likely it says so, and offers the nearest topics', async () => {
     await type('女员工生孩子能休几个月');
     expectHeading('未找到相关条文');
+    expect(screen.queryByText(/换个说法/)).toBeNull();
     expect(labels(/^第.+条，/)).toEqual([]);
     await press('专题 · 产假与生育待遇，未收录');
     expect(screen.getByLabelText('搜索法条')).toHaveDisplayValue(

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MessagePage } from '../../components/Message';
 import { Spinner } from '../../components/Spinner';
-import { GUTTER } from '../../components/theme/tokens';
+import { GUTTER, SPOKEN_ONLY } from '../../components/theme/tokens';
 import { useSearch } from '../../store/searchState';
 import { ui } from '../../utils/wording/ui';
 import { useOpen } from '../navigation/useOpen';
@@ -77,7 +77,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <>
-      <AppText headingLevel={1} variant="barCaption" style={styles.spokenOnly}>
+      <AppText headingLevel={1} variant="barCaption" style={SPOKEN_ONLY}>
         {ui.tabs.search}
       </AppText>
       <View style={styles.field}>
@@ -99,6 +99,5 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   field: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 12 },
 });

@@ -27,6 +27,8 @@ describeRealText('a question', () => {
       '被辞退',
       'labor-contract-40',
     ],
+    ['没写遗嘱', '遗产由谁继承', 'civil-code-1127'],
+    ['孕妇', '孕期病期被辞退', 'labor-contract-42'],
     ['N+1怎么算', '经济补偿怎么算', 'labor-contract-47'],
     ['信用卡还不起', '信用卡欠款', 'civil-code-676'],
     ['热水器坏了房东不修', '出租房维修与损坏', 'civil-code-713'],
@@ -135,6 +137,8 @@ describeRealText('a question', () => {
   test.each([
     '明天会下雨吗',
     '世界杯冠军是谁',
+    '糖醋排骨怎么做',
+    '哪种狗最聪明',
     'python列表排序',
     '你好',
     '怎么办',

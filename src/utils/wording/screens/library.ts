@@ -5,7 +5,7 @@ export const libraryWords = {
     offlineCopy: {
       complete: '全部离线可读',
       saving: '正在保存离线副本…',
-      retrying: '离线副本未存全，将自动重试',
+      retrying: '离线副本未存全，将重试',
       unavailable: '此处需联网使用',
     },
     lawFacts: (articles: number, version: string): string =>
