@@ -162,6 +162,7 @@ export function ArticleText({
         label={spoken(pinpointLabel(part, parts), text.slice(start, end))}
         {...choiceState('checkbox', isCited)}
         onPress={() => onPick(index)}
+        style={styles.choice}
       >
         {number}
         {words}
@@ -176,6 +177,7 @@ export function ArticleText({
 }
 
 const useStyles = themedStyles(colors => ({
+  choice: { marginHorizontal: -TINT, paddingHorizontal: TINT },
   part: {
     marginHorizontal: -TINT,
     paddingHorizontal: TINT,
