@@ -6,12 +6,11 @@ import { deviceEnvironment } from '../src/store/deviceEnvironment';
 import { keepOfflineCopy } from './offlineCopy';
 import './global.css';
 
-// They arrive while storage is read, so that text is set once and not first in a fallback.
-document.fonts.forEach(font => font.load().catch(console.warn));
-
 const root = document.getElementById('root');
 
 void mayDraw.then(() => {
+  // They arrive while storage is read, so that text is set once and not first in a fallback.
+  document.fonts.forEach(font => font.load().catch(console.warn));
   void keepOfflineCopy(state => deviceEnvironment.offlineCopy.set(state));
   if (root) createRoot(root).render(<App />);
 });

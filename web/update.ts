@@ -2,6 +2,8 @@ import { inTime } from '../src/utils/deadline';
 
 /** Every open tab shares this lock, so it is free only when there is none. */
 const OPEN_TABS = `tabs of ${document.baseURI}`;
+/** The page that a reload replaces may hold it for a moment longer. */
+const LEAVING_MS = 500;
 
 const forever = (): Promise<never> => new Promise(() => {});
 
@@ -18,17 +20,18 @@ function joinOpenTabs(): Promise<void> {
 
 /** A new version deletes the old one's files as it takes over, and an open tab may yet need them. */
 async function activateIfAlone(worker: ServiceWorker): Promise<void> {
-  await navigator.locks.request(
-    OPEN_TABS,
-    { ifAvailable: true },
-    async lock => {
-      if (!lock || worker.state !== 'installed') return;
-      await new Promise(resolve => {
-        worker.addEventListener('statechange', resolve);
-        worker.postMessage({ type: 'SKIP_WAITING' });
-      });
-    },
-  );
+  const signal = AbortSignal.timeout(LEAVING_MS);
+  const activate = async (): Promise<void> => {
+    if (worker.state !== 'installed') return;
+    await new Promise(resolve => {
+      worker.addEventListener('statechange', resolve);
+      worker.postMessage({ type: 'SKIP_WAITING' });
+    });
+  };
+  // It is refused at the timeout if another tab stays open.
+  await navigator.locks
+    .request(OPEN_TABS, { signal }, activate)
+    .catch(() => {});
 }
 
 async function takeUpUpdate(): Promise<void> {

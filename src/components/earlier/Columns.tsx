@@ -12,7 +12,6 @@ interface SideProps extends ViewProps {
 
 /** A phone would flatten the view and mix the two sides' lines, and iOS exposes no label of a mere container. */
 function Side({ name, children, ...props }: SideProps): ReactElement {
-  const styles = useStyles();
   return (
     <View collapsable={false} {...props}>
       {!!children && (
